@@ -1,0 +1,34 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+module.exports = defineConfig([
+  {
+    ignores: [".dev", "client/api/generated", "dist", "server", "test-results"],
+  },
+  expoConfig,
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ["client/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: ["**/dev/**", "**/test/**"],
+              message: "client/ must not import from dev/ or test/.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Playwright's fixture callback is named `use`, which is not a React hook.
+    files: ["test/e2e/**", "test/screenshots/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+]);

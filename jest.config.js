@@ -1,0 +1,23 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ["<rootDir>/client", "<rootDir>/test/app"],
+  testMatch: ["<rootDir>/test/app/**/*.test.ts?(x)"],
+  setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
+  // @gorhom/bottom-sheet needs the worklets Babel transform.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", "(?!(@gorhom|"),
+  ),
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/client/$1",
+    // Jest ignores the package's react-native field, which Metro resolves to src.
+    "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+  },
+});
+
+module.exports = {
+  testTimeout: 30000,
+  projects: ["ios", "android"].map(createProject),
+};

@@ -1,0 +1,11 @@
+import { defineConfig } from "@hey-api/openapi-ts";
+
+export default defineConfig({
+  input: "./server/openapi.json",
+  output: "client/api/generated",
+  plugins: [
+    "@hey-api/client-axios",
+    "@tanstack/react-query",
+    { name: "zod", responses: false },
+  ],
+});
