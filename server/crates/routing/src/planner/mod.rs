@@ -1,0 +1,1 @@
+//! Chooses the charging stops of a trip.

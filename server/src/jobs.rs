@@ -1,0 +1,130 @@
+//! Durable jobs, queued in PostgreSQL, and timed jobs.
+
+use std::time::Duration;
+
+use graphile_worker::{
+    JobSpec, TaskHandler, Worker, WorkerContext, WorkerOptions, WorkerRecoveryConfig, WorkerUtils,
+};
+use sqlx::{PgConnection, PgPool};
+use tokio_cron_scheduler::{Job, JobScheduler};
+
+use crate::state::AppState;
+use crate::{alerts, billing, ocpi, ocpp, push, sessions, stations, venues};
+
+const SCHEMA: &str = "graphile_worker";
+const CONCURRENCY: usize = 12;
+
+pub struct JobQueue(WorkerUtils);
+
+impl JobQueue {
+    pub fn new(pool: &PgPool) -> Self {
+        Self(WorkerUtils::new(pool.clone(), SCHEMA))
+    }
+
+    pub async fn migrate(&self) -> anyhow::Result<()> {
+        Ok(self.0.migrate().await?)
+    }
+
+    /// Queues `job` on `connection`, so that it commits with the caller's transaction.
+    pub async fn enqueue<T: TaskHandler>(
+        &self,
+        connection: &mut PgConnection,
+        job: T,
+        spec: JobSpec,
+    ) -> anyhow::Result<()> {
+        self.0
+            .clone()
+            .with_executor(connection)
+            .add_job(job, spec)
+            .await?;
+        Ok(())
+    }
+}
+
+/// Returns the application state inside a job.
+pub fn get_state(context: &WorkerContext) -> &AppState {
+    context
+        .get_ext()
+        .expect("create_worker registers the AppState extension")
+}
+
+pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
+    // Without recovery, a job held by a killed instance stays locked for 4 hours.
+    let recovery = WorkerRecoveryConfig::default()
+        .heartbeat_interval(Duration::from_secs(5))
+        .sweep_interval(Duration::from_secs(10))
+        .sweep_threshold(Duration::from_secs(30))
+        .recovery_delay(Duration::ZERO);
+    let options = WorkerOptions::default()
+        .pg_pool(state.pool.clone())
+        .schema(SCHEMA)
+        .concurrency(CONCURRENCY)
+        .worker_recovery(recovery)
+        .listen_os_shutdown_signals(false)
+        .shutdown_signal(state.shutdown.clone().cancelled_owned())
+        .add_extension(state.clone());
+
+    let registrations = [
+        alerts::register_jobs,
+        billing::register_jobs,
+        ocpi::register_jobs,
+        ocpp::register_jobs,
+        push::register_jobs,
+        sessions::register_jobs,
+        stations::register_jobs,
+        venues::register_jobs,
+    ];
+    let options = registrations
+        .iter()
+        .fold(options, |options, register| register(options));
+    Ok(options.init().await?)
+}
+
+/// Runs queued jobs until shutdown, and restarts the worker after a failure such as a lost database.
+pub async fn run_worker(state: AppState) {
+    while !state.shutdown.is_cancelled() {
+        let result = async { anyhow::Ok(create_worker(&state).await?.run().await?) }.await;
+        if let Err(error) = result {
+            tracing::error!("job worker failed: {error:#}");
+            tokio::time::sleep(Duration::from_secs(1)).await;
+        }
+    }
+}
+
+/// Runs `task` on every instance by `schedule`: six cron fields, seconds first, in UTC.
+pub async fn schedule_task<F>(
+    state: &AppState,
+    name: &'static str,
+    schedule: &str,
+    task: fn(AppState) -> F,
+) -> anyhow::Result<()>
+where
+    F: Future<Output = anyhow::Result<()>> + Send + 'static,
+{
+    let task_state = state.clone();
+    let job = Job::new_async(schedule, move |_, _| {
+        let run = task(task_state.clone());
+        Box::pin(async move {
+            if let Err(error) = run.await {
+                tracing::error!("timed job {name} failed: {error:#}");
+            }
+        })
+    })?;
+    state
+        .scheduler
+        .get_or_try_init(JobScheduler::new)
+        .await?
+        .add(job)
+        .await?;
+    Ok(())
+}
+
+/// Starts the tasks that `schedule_task` registered.
+pub async fn start_scheduler(state: &AppState) -> anyhow::Result<()> {
+    Ok(state
+        .scheduler
+        .get_or_try_init(JobScheduler::new)
+        .await?
+        .start()
+        .await?)
+}

@@ -1,0 +1,32 @@
+//! The Ohmward API server.
+
+pub mod accounts;
+pub mod alerts;
+pub mod billing;
+pub mod card_processor;
+pub mod cli;
+pub mod clock;
+pub mod database;
+pub mod error;
+pub mod extract;
+pub mod favourites;
+pub mod geography;
+pub mod import;
+pub mod jobs;
+pub mod notifications;
+pub mod ocpi;
+pub mod ocpp;
+pub mod places;
+pub mod push;
+pub mod rate_limit;
+pub mod reports;
+pub mod roads;
+pub mod router;
+pub mod serve;
+pub mod sessions;
+pub mod settings;
+pub mod state;
+pub mod stations;
+pub mod trips;
+pub mod vehicles;
+pub mod venues;

@@ -1,0 +1,84 @@
+//! Configuration, read from the environment.
+
+use std::net::SocketAddr;
+use std::num::NonZeroU32;
+use std::path::PathBuf;
+
+use axum::http::HeaderValue;
+use clap::Parser;
+use secrecy::SecretString;
+use url::Url;
+
+use crate::{billing, card_processor, ocpi, push};
+
+#[derive(Debug, Clone, Parser)]
+#[command(no_binary_name = true)]
+pub struct Settings {
+    /// Address of the PostgreSQL database.
+    #[arg(long, env)]
+    pub database_url: SecretString,
+
+    /// Maximum number of database connections of this instance.
+    #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(4..))]
+    pub database_pool_size: u32,
+
+    /// Key that signs session tokens. `serve` requires it.
+    #[arg(long, env)]
+    pub jwt_secret: Option<SecretString>,
+
+    #[arg(long, env, default_value = "127.0.0.1:8080")]
+    pub listen_address: SocketAddr,
+
+    /// Address at which phones and partners reach this server. Defaults to the listen address.
+    #[arg(long, env)]
+    pub public_url: Option<Url>,
+
+    /// Directory that holds the road graph and uploaded files.
+    #[arg(long, env, default_value = "storage")]
+    pub storage_directory: PathBuf,
+
+    /// Browser origins that may call the API. The phone app needs none.
+    #[arg(long, env, value_delimiter = ',')]
+    pub cors_origins: Vec<HeaderValue>,
+
+    /// Number of reverse proxies in front of the server that append to `X-Forwarded-For`.
+    #[arg(long, env, default_value_t = 0)]
+    pub trusted_proxy_count: usize,
+
+    /// Sign-up and login attempts that one client address may make per minute.
+    #[arg(long, env, default_value = "30")]
+    pub auth_requests_per_minute: NonZeroU32,
+
+    #[command(flatten)]
+    pub billing: billing::Settings,
+
+    #[command(flatten)]
+    pub card_processor: card_processor::Settings,
+
+    #[command(flatten)]
+    pub ocpi: ocpi::Settings,
+
+    #[command(flatten)]
+    pub push: push::Settings,
+}
+
+impl Settings {
+    pub fn from_environment() -> anyhow::Result<Self> {
+        Self::try_parse_from::<_, &str>([]).map_err(|error| {
+            let message = error.to_string();
+            let cause = message.split("\n\n").next().unwrap_or_default();
+            anyhow::anyhow!(
+                "invalid environment: {}",
+                cause.trim_start_matches("error: ")
+            )
+        })
+    }
+
+    /// Returns the absolute address of `path`, which starts with `/`, as seen from outside.
+    pub fn build_public_url(&self, path: &str) -> String {
+        match &self.public_url {
+            Some(url) => format!("{}{path}", url.as_str().trim_end_matches('/')),
+            None => format!("http://{}{path}", self.listen_address),
+        }
+    }
+}

@@ -1,0 +1,151 @@
+use std::num::NonZeroU32;
+
+use chrono::TimeDelta;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use crate::harness::{PASSWORD, TestClient, TestResponse, TestServer};
+
+fn create_sign_up_request(email: &str) -> Value {
+    json!({ "email": email, "password": PASSWORD, "displayName": "Driver" })
+}
+
+async fn log_in(server: &TestServer, email: &str, password: &str) -> TestResponse {
+    server
+        .guest()
+        .post(
+            "/auth/login",
+            json!({ "email": email, "password": password }),
+        )
+        .await
+}
+
+#[sqlx::test(migrations = false)]
+async fn sign_up_returns_a_token_for_the_account(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let account = user.get("/account").await.expect_success();
+
+    assert_eq!(account["email"], user.email);
+}
+
+#[sqlx::test(migrations = false)]
+async fn login_ignores_case_and_surrounding_spaces_of_the_email(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let response = log_in(
+        &server,
+        &format!(" {} ", user.email.to_uppercase()),
+        PASSWORD,
+    )
+    .await;
+
+    assert_eq!(response.expect_success()["user"]["id"], user.id.to_string());
+}
+
+#[sqlx::test(migrations = false)]
+async fn sign_up_rejects_a_taken_email(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let response = server
+        .guest()
+        .post(
+            "/auth/signup",
+            create_sign_up_request(&user.email.to_uppercase()),
+        )
+        .await;
+
+    response.assert_error(409, "email_taken");
+}
+
+#[sqlx::test(migrations = false)]
+async fn sign_up_names_each_invalid_field(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let request = json!({ "email": "driver", "password": "short", "displayName": "  " });
+
+    let response = server.guest().post("/auth/signup", request).await;
+
+    for field in ["email", "password", "displayName"] {
+        response.assert_invalid_field(field);
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let wrong_password = log_in(&server, &user.email, "wrong password").await;
+    let unknown_email = log_in(&server, "unknown@example.com", PASSWORD).await;
+
+    wrong_password.assert_error(401, "invalid_credentials");
+    assert_eq!(wrong_password.body, unknown_email.body);
+}
+
+#[sqlx::test(migrations = false)]
+async fn logout_revokes_only_the_presented_token(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let second_login = log_in(&server, &user.email, PASSWORD)
+        .await
+        .expect_success();
+    let second_phone = TestClient::new(&server.url, second_login["token"].as_str());
+
+    user.post("/auth/logout", json!({})).await.expect_success();
+
+    user.get("/account")
+        .await
+        .assert_error(401, "unauthenticated");
+    second_phone.get("/account").await.expect_success();
+}
+
+#[sqlx::test(migrations = false)]
+async fn token_expires_after_180_days(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    server.advance_clock(TimeDelta::days(180));
+
+    user.get("/account")
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrations = false)]
+async fn limits_attempts_per_client_address(pool: PgPool) {
+    let server = TestServer::start_with_settings(pool, |settings| {
+        settings.auth_requests_per_minute = NonZeroU32::MIN
+    })
+    .await;
+    log_in(&server, "first@example.com", PASSWORD).await;
+
+    let response = log_in(&server, "second@example.com", PASSWORD).await;
+
+    response.assert_error(429, "rate_limited");
+    assert!(response.headers.contains_key("retry-after"));
+}
+
+#[sqlx::test(migrations = false)]
+async fn limits_logins_per_email(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+
+    let attempts = (0..15).map(|_| log_in(&server, "driver@example.com", "wrong password"));
+    let responses = futures::future::join_all(attempts).await;
+
+    assert!(responses.iter().any(|response| response.status == 429));
+}
+
+#[sqlx::test(migrations = false)]
+async fn updates_the_display_name(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    user.patch("/account", json!({ "displayName": " Zoë " }))
+        .await
+        .expect_success();
+
+    assert_eq!(user.get("/account").await.body["displayName"], "Zoë");
+}
