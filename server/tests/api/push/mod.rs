@@ -1,1 +1,4 @@
-//! Tests of the `push` module.
+mod apns;
+mod fcm;
+pub mod fixtures;
+mod tokens;

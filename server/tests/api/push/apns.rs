@@ -1,0 +1,139 @@
+use chrono::{TimeDelta, Utc};
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+use crate::harness::{TestServer, TestUser};
+
+async fn start_with_device(pool: PgPool) -> (PushService, TestServer, TestUser) {
+    let (push, server) = PushService::start_with_server(pool).await;
+    let user = server.create_user().await;
+    register_device(&user).await;
+    (push, server, user)
+}
+
+async fn list_provider_tokens(push: &PushService) -> Vec<String> {
+    let requests = push.list_requests(APNS_PATH).await;
+    let headers = requests
+        .iter()
+        .map(|request| request.headers["authorization"].to_str().unwrap());
+    headers
+        .map(|header| header.replace("Bearer ", ""))
+        .collect()
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_alert_with_data_in_body_key(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+
+    send_message(&server, &user).await;
+
+    let expected = json!({
+        "aps": { "alert": { "title": "Title", "body": "Text" }, "sound": "default" },
+        "body": { "stationId": STATION_ID },
+    });
+    assert_eq!(push.list_notifications().await, [expected]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn signs_provider_token_with_key_and_team_id(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+
+    send_message(&server, &user).await;
+
+    let [header, claims] = decode_jwt(&list_provider_tokens(&push).await[0]);
+    assert_eq!(
+        [&header["alg"], &header["kid"], &claims["iss"]],
+        ["ES256", "KEY_ID", "TEAM_ID"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn reuses_provider_token_for_less_than_an_hour(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+
+    for _ in 0..3 {
+        send_message(&server, &user).await;
+        server.advance_clock(TimeDelta::minutes(29));
+    }
+
+    let tokens = list_provider_tokens(&push).await;
+    assert_eq!(tokens[0], tokens[1]);
+    assert_ne!(tokens[1], tokens[2]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn retries_with_new_provider_token_after_expiry(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+    push.fail_next_request(APNS_PATH, 403, json!({ "reason": "ExpiredProviderToken" }))
+        .await;
+
+    send_message(&server, &user).await;
+    server.advance_clock(TimeDelta::minutes(1));
+    server.run_jobs().await;
+
+    let tokens = list_provider_tokens(&push).await;
+    assert_ne!(tokens[0], tokens[1]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn retries_after_server_error(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+    push.fail_next_request(APNS_PATH, 503, json!({ "reason": "ServiceUnavailable" }))
+        .await;
+
+    send_message(&server, &user).await;
+    server.advance_clock(TimeDelta::minutes(1));
+    server.run_jobs().await;
+
+    assert_eq!(push.list_notifications().await.len(), 2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn drops_station_alert_after_ten_minutes(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+
+    enqueue_message(&server, &user).await;
+    server.advance_clock(TimeDelta::minutes(10));
+    server.run_jobs().await;
+
+    assert!(push.list_notifications().await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletes_unregistered_token(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+    let error = json!({ "reason": "Unregistered", "timestamp": Utc::now().timestamp_millis() });
+    push.fail_next_request(APNS_PATH, 410, error).await;
+
+    send_message(&server, &user).await;
+    send_message(&server, &user).await;
+
+    assert_eq!(push.list_notifications().await.len(), 1);
+}
+
+#[sqlx::test(migrations = false)]
+async fn keeps_token_registered_after_it_became_invalid(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+    let yesterday = Utc::now() - TimeDelta::days(1);
+    let error = json!({ "reason": "Unregistered", "timestamp": yesterday.timestamp_millis() });
+    push.fail_next_request(APNS_PATH, 410, error).await;
+
+    send_message(&server, &user).await;
+    send_message(&server, &user).await;
+
+    assert_eq!(push.list_notifications().await.len(), 2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn neither_retries_nor_deletes_bad_device_token(pool: PgPool) {
+    let (push, server, user) = start_with_device(pool).await;
+    push.fail_next_request(APNS_PATH, 400, json!({ "reason": "BadDeviceToken" }))
+        .await;
+
+    send_message(&server, &user).await;
+    server.advance_clock(TimeDelta::minutes(1));
+    send_message(&server, &user).await;
+
+    assert_eq!(push.list_notifications().await.len(), 2);
+}
