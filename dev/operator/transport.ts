@@ -35,13 +35,11 @@ export function sendError(
   statusCode: number,
   message: string,
 ): void {
-  response
-    .status(httpStatus)
-    .json({
-      status_code: statusCode,
-      status_message: message,
-      timestamp: new Date(),
-    });
+  response.status(httpStatus).json({
+    status_code: statusCode,
+    status_message: message,
+    timestamp: new Date(),
+  });
 }
 
 export function sendPage(
