@@ -1,0 +1,183 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
+import { getToneColor, radii, sizes } from "@/constants/theme";
+import { useAppTheme } from "@/context/ThemeContext";
+import type { MapMarker } from "@/platform/map/types";
+
+const Z_INDEX_BY_KIND = { position: 0, endpoint: 1, cluster: 2, station: 3 };
+
+interface MarkerLayout {
+  height: number;
+  /** The point that lies on the coordinates, from 0 (top edge) to 1 (bottom edge). */
+  anchorY: number;
+  zIndex: number;
+}
+
+/** Pins of available stations cover the other pins, and the selected pin covers them all. */
+export function getMarkerLayout({
+  kind,
+  status,
+  isSelected,
+}: MapMarker): MarkerLayout {
+  return {
+    height: sizes.touchTarget,
+    anchorY: kind === "station" ? 1 : 0.5,
+    zIndex:
+      Z_INDEX_BY_KIND[kind] +
+      (status === "available" ? 1 : 0) +
+      (isSelected ? 2 : 0),
+  };
+}
+
+function StationPin({ status = "unknown", text, isSelected }: MapMarker) {
+  const { colors } = useAppTheme();
+  const { icon, tone } = STATUS_APPEARANCE[status];
+  const backgroundColor = getToneColor(colors, tone);
+  const borderColor = isSelected ? colors.text : colors.background;
+
+  return (
+    <View style={styles.pin}>
+      <View
+        style={[
+          styles.pill,
+          isSelected && styles.selectedPill,
+          { backgroundColor, borderColor },
+        ]}
+      >
+        <Icon name={icon} size={isSelected ? 15 : 13} color={colors.onAccent} />
+        {text !== undefined && (
+          <AppText
+            variant={isSelected ? "bodyStrong" : "detailStrong"}
+            color="onAccent"
+            allowFontScaling={false}
+          >
+            {text}
+          </AppText>
+        )}
+      </View>
+      <View
+        style={[
+          styles.tip,
+          { borderTopColor: isSelected ? borderColor : backgroundColor },
+        ]}
+      />
+    </View>
+  );
+}
+
+function ClusterCircle({ text }: MapMarker) {
+  const { colors } = useAppTheme();
+
+  return (
+    <View
+      style={[
+        styles.cluster,
+        { backgroundColor: colors.surface, borderColor: colors.accent },
+      ]}
+    >
+      <AppText variant="captionStrong" allowFontScaling={false}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function PointDot({ kind }: MapMarker) {
+  const { colors } = useAppTheme();
+
+  if (kind === "endpoint") {
+    return (
+      <View
+        style={[
+          styles.dot,
+          { backgroundColor: colors.onHero, borderColor: colors.info },
+        ]}
+      />
+    );
+  }
+  return (
+    <View style={[styles.halo, { backgroundColor: `${colors.info}38` }]}>
+      <View
+        style={[
+          styles.dot,
+          { backgroundColor: colors.info, borderColor: colors.onHero },
+        ]}
+      />
+    </View>
+  );
+}
+
+const GRAPHIC_BY_KIND = {
+  station: StationPin,
+  cluster: ClusterCircle,
+  endpoint: PointDot,
+  position: PointDot,
+};
+
+/** The picture of a marker, in a box of at least the minimum touch target. */
+export function MarkerGraphic(marker: MapMarker) {
+  const Graphic = GRAPHIC_BY_KIND[marker.kind];
+
+  return (
+    <View
+      collapsable={false}
+      style={[styles.box, marker.isOutdated && styles.outdated]}
+    >
+      <Graphic {...marker} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    height: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  outdated: { opacity: 0.65 },
+  pin: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  pill: {
+    height: 26,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    paddingHorizontal: 7,
+    borderRadius: 11,
+    borderWidth: 1,
+  },
+  selectedPill: {
+    height: 34,
+    paddingHorizontal: 10,
+    borderRadius: 14,
+    borderWidth: 2,
+  },
+  tip: {
+    marginTop: -1,
+    borderTopWidth: 6,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderLeftColor: "transparent",
+    borderRightColor: "transparent",
+  },
+  cluster: {
+    height: 38,
+    minWidth: 38,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 4,
+    borderRadius: radii.full,
+    borderWidth: 2.5,
+  },
+  halo: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+  },
+  dot: { width: 18, height: 18, borderRadius: radii.full, borderWidth: 3 },
+});
