@@ -1,0 +1,38 @@
+import { AxiosError, isAxiosError } from "axios";
+
+import type { ErrorBody } from "@/api/generated";
+import { i18n } from "@/lib/i18n";
+import { resources } from "@/locales/en";
+
+type KnownErrorCode = keyof typeof resources.errors;
+
+function isKnownErrorCode(code: string): code is KnownErrorCode {
+  return Object.hasOwn(resources.errors, code);
+}
+
+export function getErrorBody(error: unknown): ErrorBody | undefined {
+  return isAxiosError<ErrorBody>(error) ? error.response?.data : undefined;
+}
+
+/** Returns the API's `code`, or `timeout` or `unreachable` for a request without a response. */
+export function getErrorCode(error: unknown): string | undefined {
+  if (!isAxiosError(error)) return undefined;
+  if (error.response) return getErrorBody(error)?.code;
+  return error.code === AxiosError.ECONNABORTED ? "timeout" : "unreachable";
+}
+
+/** Returns the driver's words for `error`. The server's `message` is never shown. */
+export function getErrorMessage(error: unknown): string {
+  const code = getErrorCode(error);
+  return i18n.t(code && isKnownErrorCode(code) ? code : "unknown", {
+    ns: "errors",
+  });
+}
+
+/** Whether an immediate retry may succeed. A timeout is excluded: the driver has waited 10 s. */
+export function isTransientError(error: unknown): boolean {
+  if (!isAxiosError(error)) return false;
+  return error.response
+    ? error.response.status >= 500
+    : getErrorCode(error) === "unreachable";
+}

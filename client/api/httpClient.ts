@@ -1,0 +1,35 @@
+import { isAxiosError } from "axios";
+
+import { client } from "@/api/generated/client.gen";
+import type { AuthStore } from "@/lib/authStore";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** Sets the address, the timeout, the bearer header and 401 handling on the generated client. */
+export function configureHttpClient(
+  apiUrl: string,
+  authStore: AuthStore,
+): void {
+  client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  const { request, response } = client.instance.interceptors;
+  request.clear();
+  response.clear();
+
+  request.use(async (config) => {
+    const token = await authStore.loadToken();
+    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    return config;
+  });
+
+  response.use(undefined, async (error: unknown) => {
+    if (isAxiosError(error) && error.response?.status === 401) {
+      const token = await authStore.loadToken();
+      // A late reply to a request with an earlier token must not end the current sign-in.
+      if (token && error.config?.headers.Authorization === `Bearer ${token}`) {
+        await authStore.signOut("expired");
+      }
+    }
+    throw error;
+  });
+}

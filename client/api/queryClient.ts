@@ -1,0 +1,71 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+} from "@tanstack/react-query";
+import {
+  type PersistQueryClientOptions,
+  removeOldestQuery,
+} from "@tanstack/react-query-persist-client";
+import { AppState } from "react-native";
+
+import { isTransientError } from "@/api/errors";
+
+const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Change this when a response type changes, to discard caches written by earlier releases. */
+const CACHE_VERSION = "1";
+
+export type PersistOptions = Omit<PersistQueryClientOptions, "queryClient">;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < 1 && isTransientError(error),
+      },
+      // By default a mutation waits for the network, which would start a charge much later.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Persists every query that has data, except those with `meta: { persist: false }`. */
+export function createPersistOptions(): PersistOptions {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      retry: removeOldestQuery,
+    }),
+    maxAge: CACHE_LIFETIME_MS,
+    buster: CACHE_VERSION,
+    hydrateOptions: {
+      defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS } },
+    },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persist !== false,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** Makes queries pause while offline, and refetch on reconnection and on return to the app. */
+export function observeDeviceState(): void {
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) =>
+      setOnline(isConnected !== false),
+    ),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (appState) =>
+      setFocused(appState === "active"),
+    );
+    return () => subscription.remove();
+  });
+}

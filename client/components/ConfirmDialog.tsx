@@ -1,0 +1,95 @@
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { Surface } from "@/components/Surface";
+import { radii, spacing } from "@/constants/theme";
+import { useAppTheme } from "@/context/ThemeContext";
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: "danger" | "primary";
+  isLoading?: boolean;
+  /** Why the confirmed action failed. */
+  error?: Error | null;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  variant = "danger",
+  isLoading = false,
+  error = null,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Surface testID="confirm-dialog" style={styles.dialog}>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="textMuted" align="center" style={styles.message}>
+            {message}
+          </AppText>
+          <ErrorBanner error={error} />
+          <ActionButton
+            label={confirmLabel}
+            variant={variant}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <ActionButton
+            label={cancelLabel ?? t("actions.cancel")}
+            variant="secondary"
+            onPress={onCancel}
+          />
+        </Surface>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: spacing.xl,
+  },
+  dialog: {
+    width: "100%",
+    maxWidth: 380,
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  message: { marginBottom: spacing.md },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "@/api/errors";
+import { StateMessage } from "@/components/StateMessage";
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+
+  return (
+    <StateMessage
+      icon="alert-triangle"
+      tone="danger"
+      title={t("loadFailed")}
+      message={getErrorMessage(error)}
+      actionLabel={t("actions.retry")}
+      actionIcon="refresh-cw"
+      onAction={onRetry}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorState } from "@/components/ErrorState";
+import { SkeletonRows } from "@/components/SkeletonRows";
+import { StateMessage } from "@/components/StateMessage";
+
+interface QueryContentProps<Data> {
+  query: Pick<
+    UseQueryResult<Data, unknown>,
+    "data" | "error" | "isError" | "isPaused"
+  > & {
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data, cached data included, or else its offline, error or loading state. */
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  children,
+}: QueryContentProps<Data>) {
+  const { t } = useTranslation();
+
+  if (query.data !== undefined) return children(query.data);
+  if (query.isPaused) {
+    return (
+      <StateMessage
+        icon="wifi-off"
+        tone="warning"
+        title={t("offline.title")}
+        message={t("offline.message")}
+      />
+    );
+  }
+  if (query.isError)
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  return skeleton ?? <SkeletonRows />;
+}

@@ -1,0 +1,76 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useSyncExternalStore,
+} from "react";
+import { io, type Socket } from "socket.io-client";
+
+import { useAuth } from "@/context/AuthContext";
+import { useRuntime } from "@/context/RuntimeContext";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+const MAX_RECONNECTION_DELAY_MS = 10_000;
+
+interface SocketConnection {
+  socket: Socket;
+  isConnected: boolean;
+}
+
+/** Keeps a socket.io connection to `namespace` open while mounted, online and `isEnabled`. */
+export function useSocket(
+  namespace: string,
+  isEnabled = true,
+): SocketConnection {
+  const { apiUrl } = useRuntime();
+  const { state } = useAuth();
+  const isOnline = useIsOnline();
+  const token = state.status === "signedIn" ? state.token : undefined;
+
+  const socket = useMemo(
+    () =>
+      io(`${apiUrl}${namespace}`, {
+        auth: { token },
+        autoConnect: false,
+        forceNew: true,
+        reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+        // Long polling would need sticky sessions across server instances.
+        transports: ["websocket"],
+      }),
+    [apiUrl, namespace, token],
+  );
+
+  useEffect(() => {
+    if (!isEnabled || !isOnline) return;
+    socket.connect();
+    return () => {
+      socket.disconnect();
+    };
+  }, [socket, isEnabled, isOnline]);
+
+  const isConnected = useSyncExternalStore(
+    (onChange) => {
+      socket.on("connect", onChange).on("disconnect", onChange);
+      return () => socket.off("connect", onChange).off("disconnect", onChange);
+    },
+    () => socket.connected,
+  );
+
+  return { socket, isConnected };
+}
+
+export function useSocketEvent<Payload>(
+  socket: Socket,
+  eventName: string,
+  onEvent: (payload: Payload) => void,
+): void {
+  const handleEvent = useEffectEvent(onEvent);
+
+  useEffect(() => {
+    const listener = (payload: Payload) => handleEvent(payload);
+    socket.on(eventName, listener);
+    return () => {
+      socket.off(eventName, listener);
+    };
+  }, [socket, eventName]);
+}

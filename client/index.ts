@@ -1,0 +1,26 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { parseApiUrl } from "@/api/apiUrl";
+import App from "@/App";
+import { createRuntime } from "@/lib/runtime";
+import { nativeBrowser } from "@/platform/browser";
+import { nativeFiles } from "@/platform/files";
+import { nativeLinks } from "@/platform/links";
+import { nativeMapServices } from "@/platform/nativeMapServices";
+import { nativeSecureStorage } from "@/platform/secureStorage";
+
+const runtime = createRuntime({
+  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, {
+    requireHttps: !__DEV__,
+  }),
+  services: {
+    ...nativeMapServices,
+    secureStorage: nativeSecureStorage,
+    files: nativeFiles,
+    browser: nativeBrowser,
+    links: nativeLinks,
+  },
+});
+
+registerRootComponent(() => createElement(App, { runtime }));

@@ -1,0 +1,50 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { configureHttpClient } from "@/api/httpClient";
+import {
+  createPersistOptions,
+  createQueryClient,
+  observeDeviceState,
+  type PersistOptions,
+} from "@/api/queryClient";
+import { type AuthStore, createAuthStore } from "@/lib/authStore";
+import { reportError } from "@/lib/reportError";
+import { clearPersonalStorage } from "@/lib/storage";
+import { configureValidationMessages } from "@/lib/validation";
+import type { PlatformServices } from "@/platform/types";
+
+interface RuntimeOptions {
+  apiUrl: string;
+  services: PlatformServices;
+}
+
+/** The parts of the app that exist before, and without, a mounted screen. */
+export interface Runtime extends RuntimeOptions {
+  authStore: AuthStore;
+  queryClient: QueryClient;
+  persistOptions: PersistOptions;
+}
+
+export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
+  const authStore = createAuthStore(services.secureStorage);
+  const queryClient = createQueryClient();
+
+  configureHttpClient(apiUrl, authStore);
+  configureValidationMessages();
+  observeDeviceState();
+
+  authStore.subscribe(() => {
+    if (authStore.getState().status !== "signedOut") return;
+    queryClient.clear();
+    clearPersonalStorage().catch(reportError);
+  });
+  void authStore.loadToken();
+
+  return {
+    apiUrl,
+    services,
+    authStore,
+    queryClient,
+    persistOptions: createPersistOptions(),
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { fontFamilies } from "@/constants/theme";
+import { useAuth } from "@/context/AuthContext";
+import { usePreferences } from "@/context/PreferencesContext";
+import { usePlatform } from "@/context/RuntimeContext";
+import { useAppTheme } from "@/context/ThemeContext";
+import { renderAccountScreens } from "@/navigation/accountScreens";
+import { renderChargingScreens } from "@/navigation/chargingScreens";
+import { createLinking } from "@/navigation/linking";
+import { renderMapScreens } from "@/navigation/mapScreens";
+import { navigationRef } from "@/navigation/navigationRef";
+import { Stack } from "@/navigation/stack";
+import TabNavigator from "@/navigation/TabNavigator";
+import { renderTripScreens } from "@/navigation/tripScreens";
+import { renderWalletScreens } from "@/navigation/walletScreens";
+import { AlertsRuntime } from "@/screens/alerts/AlertsRuntime";
+
+function useNavigationTheme(): Theme {
+  const { colors, scheme } = useAppTheme();
+
+  return {
+    dark: scheme === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export default function AppNavigation() {
+  const { t } = useTranslation();
+  const { colors, scheme } = useAppTheme();
+  const { links } = usePlatform();
+  const { state, isSignedIn } = useAuth();
+  const { preferences } = usePreferences();
+  const theme = useNavigationTheme();
+  const hasSignedOut = state.status === "signedOut";
+  const opensOnMap =
+    isSignedIn || (preferences.hasChosenGuestMode && !hasSignedOut);
+
+  // The reset also unmounts every screen that holds the driver's data in its state.
+  useEffect(() => {
+    if (hasSignedOut && navigationRef.isReady()) {
+      navigationRef.resetRoot({ index: 0, routes: [{ name: "SignIn" }] });
+    }
+  }, [hasSignedOut]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={createLinking(links)}
+    >
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <Stack.Navigator
+        initialRouteName={opensOnMap ? "Tabs" : "SignIn"}
+        screenOptions={{
+          headerBackButtonDisplayMode: "minimal",
+          headerShadowVisible: false,
+          headerTintColor: colors.text,
+          headerTitleAlign: "center",
+          headerTitleStyle: {
+            fontFamily: fontFamilies.semiBold,
+            fontSize: 18,
+            fontWeight: "600",
+          },
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+        {renderAccountScreens(t)}
+        {renderChargingScreens(t)}
+        {renderMapScreens(t)}
+        {renderTripScreens(t)}
+        {renderWalletScreens(t)}
+      </Stack.Navigator>
+      <AlertsRuntime />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import type { MapPlatformServices } from "@/platform/mapServices";
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  contents: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface FileService {
+  /** Opens the system's share sheet with the file. */
+  shareFile: (file: SharedFile) => Promise<void>;
+}
+
+export interface BrowserService {
+  /** The address to which a hosted page redirects when it is done. */
+  returnUrl: string;
+  /** Opens a web page, and resolves when it redirects to `returnUrl` or the driver closes it. */
+  openHostedPage: (url: string) => Promise<"returned" | "dismissed">;
+}
+
+export interface LinkService {
+  canOpenUrl: (url: string) => Promise<boolean>;
+  /** Opens `url` in the app that handles it. Rejects if there is none. */
+  openUrl: (url: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  /** Returns the link that launched the app. */
+  getInitialUrl: () => Promise<string | null>;
+  /** Calls `listener` for links that arrive while the app runs. Returns the unsubscribe function. */
+  subscribe: (listener: (url: string) => void) => () => void;
+}
+
+/** Everything that only a phone provides. The entry point passes the implementations in. */
+export interface PlatformServices extends MapPlatformServices {
+  secureStorage: SecureStorage;
+  files: FileService;
+  browser: BrowserService;
+  links: LinkService;
+}

@@ -1,0 +1,86 @@
+import { revalidateLogic } from "@tanstack/react-form";
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { logInMutation } from "@/api/generated/@tanstack/react-query.gen";
+import { zLoginRequest } from "@/api/generated/zod.gen";
+import { ActionButton } from "@/components/ActionButton";
+import { Banner } from "@/components/Banner";
+import { FormErrorBanner } from "@/components/form/FormErrorBanner";
+import { spacing } from "@/constants/theme";
+import { useAuth } from "@/context/AuthContext";
+import { useAppForm } from "@/hooks/useAppForm";
+import { useOfflineReason } from "@/hooks/useOfflineReason";
+import { showFieldErrors } from "@/lib/formErrors";
+import type { StackScreenProps } from "@/navigation/types";
+import { AuthLayout } from "@/screens/auth/AuthLayout";
+import { EmailField } from "@/screens/auth/EmailField";
+import { useAuthFlow } from "@/screens/auth/useAuthFlow";
+
+export default function SignInScreen({
+  navigation,
+}: StackScreenProps<"SignIn">) {
+  const { t } = useTranslation("auth");
+  const { state } = useAuth();
+  const offlineReason = useOfflineReason();
+  const passwordInput = useRef<TextInput>(null);
+  const { completeSignIn } = useAuthFlow();
+  const logIn = useMutation({
+    ...logInMutation(),
+    gcTime: 0,
+    onSuccess: completeSignIn,
+  });
+  const form = useAppForm({
+    defaultValues: { email: "", password: "" },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: zLoginRequest },
+    onSubmit: ({ value, formApi }) =>
+      logIn.mutate(
+        { body: value },
+        { onError: (error) => showFieldErrors(formApi, error) },
+      ),
+  });
+
+  return (
+    <AuthLayout mode="signIn" onSwitchMode={() => navigation.replace("SignUp")}>
+      {state.status === "signedOut" && state.cause === "expired" && (
+        <Banner
+          icon="lock"
+          title={t("signIn.expiredTitle")}
+          message={t("signIn.expiredMessage")}
+        />
+      )}
+      <form.AppField name="email">
+        {() => (
+          <EmailField onSubmitEditing={() => passwordInput.current?.focus()} />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.PasswordField
+            ref={passwordInput}
+            label={t("password")}
+            placeholder={t("signIn.passwordPlaceholder")}
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <FormErrorBanner error={logIn.error} />
+      <ActionButton
+        label={t("signIn.submit")}
+        isLoading={logIn.isPending}
+        disabledReason={offlineReason}
+        onPress={form.handleSubmit}
+        style={styles.submit}
+      />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.md },
+});

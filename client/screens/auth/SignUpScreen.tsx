@@ -1,0 +1,94 @@
+import { revalidateLogic } from "@tanstack/react-form";
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { signUpMutation } from "@/api/generated/@tanstack/react-query.gen";
+import { zSignUpRequest } from "@/api/generated/zod.gen";
+import { ActionButton } from "@/components/ActionButton";
+import { FormErrorBanner } from "@/components/form/FormErrorBanner";
+import { spacing } from "@/constants/theme";
+import { useAppForm } from "@/hooks/useAppForm";
+import { useOfflineReason } from "@/hooks/useOfflineReason";
+import { showFieldErrors } from "@/lib/formErrors";
+import type { StackScreenProps } from "@/navigation/types";
+import { AuthLayout } from "@/screens/auth/AuthLayout";
+import { EmailField } from "@/screens/auth/EmailField";
+import { useAuthFlow } from "@/screens/auth/useAuthFlow";
+
+export default function SignUpScreen({
+  navigation,
+}: StackScreenProps<"SignUp">) {
+  const { t } = useTranslation("auth");
+  const offlineReason = useOfflineReason();
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const { completeSignIn } = useAuthFlow();
+  const signUp = useMutation({
+    ...signUpMutation(),
+    gcTime: 0,
+    onSuccess: completeSignIn,
+  });
+  const form = useAppForm({
+    defaultValues: { displayName: "", email: "", password: "" },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: zSignUpRequest },
+    onSubmit: ({ value, formApi }) =>
+      signUp.mutate(
+        { body: value },
+        { onError: (error) => showFieldErrors(formApi, error) },
+      ),
+  });
+
+  return (
+    <AuthLayout mode="signUp" onSwitchMode={() => navigation.replace("SignIn")}>
+      <form.AppField name="displayName">
+        {(field) => (
+          <field.TextField
+            label={t("signUp.name")}
+            placeholder={t("signUp.namePlaceholder")}
+            icon="user"
+            autoCapitalize="words"
+            autoComplete="name"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => emailInput.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="email">
+        {() => (
+          <EmailField
+            ref={emailInput}
+            onSubmitEditing={() => passwordInput.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.PasswordField
+            ref={passwordInput}
+            label={t("password")}
+            placeholder={t("signUp.passwordPlaceholder")}
+            autoComplete="new-password"
+            returnKeyType="go"
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <FormErrorBanner error={signUp.error} />
+      <ActionButton
+        label={t("signUp.submit")}
+        isLoading={signUp.isPending}
+        disabledReason={offlineReason}
+        onPress={form.handleSubmit}
+        style={styles.submit}
+      />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.md },
+});

@@ -1,0 +1,46 @@
+import "@expo/metro-runtime";
+
+import { Exo2_400Regular } from "@expo-google-fonts/exo-2/400Regular";
+import { Exo2_600SemiBold } from "@expo-google-fonts/exo-2/600SemiBold";
+import { Exo2_700Bold } from "@expo-google-fonts/exo-2/700Bold";
+import { registerRootComponent } from "expo";
+import { useFonts } from "expo-font";
+
+import { parseApiUrl } from "@/api/apiUrl";
+import App from "@/App";
+import { fontFamilies } from "@/constants/theme";
+import { createRuntime } from "@/lib/runtime";
+
+import { previewMapServices } from "./previewMapServices";
+import { launchWithLink, previewLinks } from "./links";
+import { previewBrowser, previewFiles, previewSecureStorage } from "./services";
+
+const query = new URLSearchParams(window.location.search);
+
+launchWithLink(query.get("link"));
+
+const runtime = createRuntime({
+  apiUrl: parseApiUrl(query.get("api") ?? process.env.EXPO_PUBLIC_API_URL, {
+    requireHttps: false,
+  }),
+  services: {
+    ...previewMapServices,
+    secureStorage: previewSecureStorage,
+    files: previewFiles,
+    browser: previewBrowser,
+    links: previewLinks,
+  },
+});
+
+function Preview() {
+  // A phone build embeds these fonts.
+  const [areFontsLoaded] = useFonts({
+    [fontFamilies.regular]: Exo2_400Regular,
+    [fontFamilies.semiBold]: Exo2_600SemiBold,
+    [fontFamilies.bold]: Exo2_700Bold,
+  });
+
+  return areFontsLoaded ? <App runtime={runtime} /> : null;
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Returning to Ohmward</title>
+  </head>
+  <body>
+    <script>
+      localStorage.setItem("hasHostedPageReturned", "true");
+      window.close();
+    </script>
+  </body>
+</html>

@@ -1,0 +1,90 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure, render, waitFor } from "@testing-library/react-native";
+
+import App from "@/App";
+import { createRuntime, type Runtime } from "@/lib/runtime";
+import { PREFERENCES_KEY } from "@/lib/storage";
+import { navigationRef } from "@/navigation/navigationRef";
+import type { PlatformServices } from "@/platform/types";
+
+import { API_URL, mockApi } from "./api";
+import { createFakeServices } from "./services";
+
+const TAB_NAMES = ["Trip", "Favourites", "Map", "Wallet", "Account"];
+
+export const TOKEN = "session-token";
+export const USER = {
+  id: "7b0c1f0e-5d55-4a39-9d53-0d3c1b1f7a10",
+  email: "mara@example.com",
+  displayName: "Mara Visser",
+  deletionRequestedAt: null,
+};
+
+interface RenderOptions {
+  /** A tab, or a stack screen that opens above the tabs. Defaults to the map. */
+  route?: string;
+  params?: object;
+  isSignedIn?: boolean;
+  isFirstLaunch?: boolean;
+  /** The link that launches the app. */
+  link?: string;
+  services?: Partial<PlatformServices>;
+}
+
+let runtimes: Runtime[] = [];
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+afterEach(() => {
+  runtimes.forEach(({ queryClient }) => queryClient.clear());
+  runtimes = [];
+});
+
+/** Renders the whole app on fake services. A second call in one test acts as a restart. */
+export async function renderApp({
+  route,
+  params,
+  isSignedIn = false,
+  isFirstLaunch = false,
+  link,
+  services: serviceOverrides,
+}: RenderOptions = {}) {
+  if (!isFirstLaunch && !(await AsyncStorage.getItem(PREFERENCES_KEY))) {
+    await AsyncStorage.setItem(
+      PREFERENCES_KEY,
+      JSON.stringify({ hasChosenGuestMode: true }),
+    );
+  }
+  if (isSignedIn) mockApi("GET", "/account", USER);
+
+  const services = {
+    ...createFakeServices({ token: isSignedIn ? TOKEN : undefined, link }),
+    ...serviceOverrides,
+  };
+  const runtime = createRuntime({ apiUrl: API_URL, services });
+  runtimes.push(runtime);
+  // Garbage collection timers would keep Jest from exiting.
+  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
+  runtime.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+
+  const { unmount } = render(<App runtime={runtime} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (route) {
+    await act(async () =>
+      TAB_NAMES.includes(route)
+        ? navigationRef.navigate("Tabs", { screen: route, params })
+        : navigationRef.navigate(route, params),
+    );
+  }
+
+  return { services, queryClient: runtime.queryClient, unmount };
+}
+
+export function getCurrentRoute() {
+  return navigationRef.getCurrentRoute();
+}

@@ -1,0 +1,41 @@
+import { createMapFakes } from "../map/fakes";
+
+export function createFakeSecureStorage(
+  initialItems: Record<string, string> = {},
+) {
+  const items = new Map(Object.entries(initialItems));
+  return {
+    getItem: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItem: jest.fn(
+      async (key: string, value: string) => void items.set(key, value),
+    ),
+    removeItem: jest.fn(async (key: string) => void items.delete(key)),
+  };
+}
+
+export function createFakeServices({
+  token,
+  link,
+}: {
+  token?: string;
+  link?: string;
+}) {
+  return {
+    ...createMapFakes(),
+    secureStorage: createFakeSecureStorage(
+      token ? { sessionToken: token } : {},
+    ),
+    files: { shareFile: jest.fn(async () => undefined) },
+    browser: {
+      returnUrl: "ohmward://card-setup",
+      openHostedPage: jest.fn(async () => "returned" as const),
+    },
+    links: {
+      canOpenUrl: jest.fn(async () => true),
+      openUrl: jest.fn(async () => undefined),
+      openSettings: jest.fn(async () => undefined),
+      getInitialUrl: jest.fn(async () => link ?? null),
+      subscribe: jest.fn(() => () => undefined),
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import "react-native-gesture-handler/jestSetup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { resetApi } from "./api";
+import { resetNetwork } from "./network";
+import { resetSockets } from "./socket";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual(
+    "@react-native-async-storage/async-storage/jest/async-storage-mock",
+  ),
+);
+jest.mock(
+  "@react-native-community/netinfo",
+  () => jest.requireActual("./network").netInfo,
+);
+jest.mock("socket.io-client", () => ({
+  io: jest.requireActual("./socket").createSocket,
+}));
+jest.mock("expo-localization", () => ({
+  useLocales: () => [{ languageTag: "en-GB", regionCode: "NL" }],
+}));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+}));
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/lib/module/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+// FlashList's own jestSetup replaces FlashList with an undefined export.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual(
+    "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
+
+beforeEach(async () => {
+  resetApi();
+  resetNetwork();
+  resetSockets();
+  await AsyncStorage.clear();
+});
