@@ -7,7 +7,7 @@ import { createRuntime } from "@/lib/runtime";
 import { nativeBrowser } from "@/platform/browser";
 import { nativeFiles } from "@/platform/files";
 import { nativeLinks } from "@/platform/links";
-import { nativeMapServices } from "@/platform/nativeMapServices";
+import { nativeMapServices } from "@/platform/map";
 import { nativeSecureStorage } from "@/platform/secureStorage";
 
 const runtime = createRuntime({

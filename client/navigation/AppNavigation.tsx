@@ -21,7 +21,6 @@ import { Stack } from "@/navigation/stack";
 import TabNavigator from "@/navigation/TabNavigator";
 import { renderTripScreens } from "@/navigation/tripScreens";
 import { renderWalletScreens } from "@/navigation/walletScreens";
-import { AlertsRuntime } from "@/screens/alerts/AlertsRuntime";
 
 function useNavigationTheme(): Theme {
   const { colors, scheme } = useAppTheme();
@@ -90,7 +89,6 @@ export default function AppNavigation() {
         {renderTripScreens(t)}
         {renderWalletScreens(t)}
       </Stack.Navigator>
-      <AlertsRuntime />
     </NavigationContainer>
   );
 }

@@ -11,6 +11,7 @@ import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import type { TabParamList } from "@/navigation/types";
 
 const TABS = [
   { name: "Trip", icon: "navigation", labelKey: "tabs.trip" },
@@ -24,7 +25,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const selectedName = state.routes[state.index]?.name;
+  const selectedRoute = state.routes[state.index];
+  const selectedName = selectedRoute?.name;
+  const params: TabParamList["Map"] = selectedRoute?.params;
+
+  // The station sheet takes the bar's place.
+  if (params?.stationId) return null;
 
   return (
     <View

@@ -18,12 +18,11 @@ export function createLinking(
           screens: {
             Trip: "trip",
             Favourites: "favourites",
-            Map: "map",
+            Map: "stations/:stationId?",
             Wallet: "wallet",
             Account: "account",
           },
         },
-        Station: "stations/:stationId",
         ActiveCharging: "sessions/:sessionId",
       },
     },

@@ -14,7 +14,7 @@ import type { WalletStackParamList } from "@/navigation/walletScreens";
 export type TabParamList = {
   Trip: undefined;
   Favourites: undefined;
-  Map: undefined;
+  Map: { stationId?: string } | undefined;
   Wallet: undefined;
   Account: undefined;
 };

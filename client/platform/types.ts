@@ -1,4 +1,4 @@
-import type { MapPlatformServices } from "@/platform/mapServices";
+import type { MapPlatformServices } from "@/platform/map/types";
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;

@@ -11,7 +11,7 @@ import App from "@/App";
 import { fontFamilies } from "@/constants/theme";
 import { createRuntime } from "@/lib/runtime";
 
-import { previewMapServices } from "./previewMapServices";
+import { previewMapServices } from "./map";
 import { launchWithLink, previewLinks } from "./links";
 import { previewBrowser, previewFiles, previewSecureStorage } from "./services";
 

@@ -1,4 +1,4 @@
-import { createMapFakes } from "../map/fakes";
+import { createFakeMapServices } from "../map/services";
 
 export function createFakeSecureStorage(
   initialItems: Record<string, string> = {},
@@ -21,7 +21,7 @@ export function createFakeServices({
   link?: string;
 }) {
   return {
-    ...createMapFakes(),
+    ...createFakeMapServices(),
     secureStorage: createFakeSecureStorage(
       token ? { sessionToken: token } : {},
     ),
