@@ -1,28 +1,19 @@
 //! The road graph and driving directions.
 
-use utoipa_axum::router::OpenApiRouter;
+mod directions;
+mod import;
+mod network;
+mod types;
 
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+pub use self::directions::convert_routing_error;
+pub use self::import::{ImportOsmArguments, import_osm};
+pub use self::network::{RoadNetwork, get_graph_path, load_graph, start};
+pub use self::types::Directions;
 use crate::state::AppState;
 
-pub struct RoadNetwork {}
-
-impl RoadNetwork {
-    pub fn new(_settings: &crate::settings::Settings) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-
 pub fn create_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub async fn start(_state: &AppState) -> anyhow::Result<()> {
-    Ok(())
-}
-
-#[derive(Debug, clap::Args)]
-pub struct ImportOsmArguments {}
-
-pub async fn import_osm(_state: &AppState, _arguments: ImportOsmArguments) -> anyhow::Result<()> {
-    anyhow::bail!("import_osm is not implemented")
+    OpenApiRouter::new().routes(routes!(directions::create_directions))
 }
