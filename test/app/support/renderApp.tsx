@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, render, waitFor } from "@testing-library/react-native";
@@ -11,6 +13,7 @@ import type { PlatformServices } from "@/platform/types";
 import { API_URL, mockApi } from "./api";
 import { createFakeServices } from "./services";
 
+const TAB_TRANSITION_MS = 50;
 const TAB_NAMES = ["Trip", "Favourites", "Map", "Wallet", "Account"];
 
 export const TOKEN = "session-token";
@@ -81,6 +84,8 @@ export async function renderApp({
         : navigationRef.navigate(route, params),
     );
   }
+  // The tab view updates its state on a timer after each transition.
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 
   return { services, queryClient: runtime.queryClient, unmount };
 }

@@ -1,0 +1,14 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+
+export async function press(name: string | RegExp, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function pressInDialog(name: string) {
+  const dialog = within(await screen.findByTestId("confirm-dialog"));
+  fireEvent.press(dialog.getByRole("button", { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
