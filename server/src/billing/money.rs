@@ -1,0 +1,18 @@
+use anyhow::Context;
+use rust_decimal::prelude::ToPrimitive;
+use rust_decimal::{Decimal, RoundingStrategy};
+
+/// Rounds half up. `Decimal::round_dp` would round half to even.
+pub fn round_to_cents(amount_eur: Decimal) -> Decimal {
+    amount_eur.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero)
+}
+
+pub fn convert_to_cents(amount_eur: Decimal) -> anyhow::Result<i32> {
+    (round_to_cents(amount_eur) * Decimal::ONE_HUNDRED)
+        .to_i32()
+        .with_context(|| format!("amount_eur {amount_eur} is out of range"))
+}
+
+pub fn convert_to_euros(cents: impl Into<i64>) -> Decimal {
+    Decimal::new(cents.into(), 2)
+}
