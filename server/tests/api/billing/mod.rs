@@ -1,1 +1,4 @@
-//! Tests of the `billing` module.
+mod cards;
+mod fees;
+pub mod fixtures;
+mod webhooks;

@@ -1,1 +1,1 @@
-//! Tests of the `card_processor` module.
+pub mod fixtures;
