@@ -22,7 +22,7 @@ use crate::places::PlaceIndex;
 use crate::push::PushSender;
 use crate::roads::RoadNetwork;
 use crate::settings::Settings;
-use crate::stations::StationIndex;
+use crate::stations::StationService;
 use crate::trips::TripPlanner;
 
 const MAX_SOCKET_MESSAGE_BYTES: usize = 32 * 1024;
@@ -49,7 +49,7 @@ pub struct Services {
     pub push_sender: PushSender,
     pub road_network: RoadNetwork,
     pub station_connections: StationConnections,
-    pub station_index: StationIndex,
+    pub stations: StationService,
     pub trip_planner: TripPlanner,
 }
 
@@ -77,7 +77,7 @@ impl AppState {
             push_sender: PushSender::new(&settings)?,
             road_network: RoadNetwork::new(&settings)?,
             station_connections: StationConnections::new(&settings)?,
-            station_index: StationIndex::new(&settings)?,
+            stations: StationService::new(&settings)?,
             trip_planner: TripPlanner::new(&settings)?,
             pool,
             settings,

@@ -1,13 +1,268 @@
-//! Station file importers.
+//! Station file importers. One thread reads the file while one transaction writes it.
 
+mod bnetza;
+mod hours;
+mod irve;
+mod ocm;
+pub mod ocpi;
+mod report;
+mod sink;
+mod table;
+mod values;
+
+use std::fs::File;
+use std::io::Read;
+use std::path::{Path, PathBuf};
+
+use anyhow::{Context, bail, ensure};
+use chrono::{DateTime, Utc};
+use encoding_rs::{Encoding, WINDOWS_1252};
+use encoding_rs_io::DecodeReaderBytesBuilder;
+use indicatif::{ProgressBar, ProgressFinish, ProgressStyle};
+use itertools::Itertools;
+use sqlx::PgConnection;
+use tokio::sync::mpsc;
+
+pub use self::report::{ImportReport, RowNote};
+use self::sink::{ReadOutcome, StationSink};
 use crate::state::AppState;
+use crate::stations::{
+    Source, SourceKind, SourceStation, UpsertOutcome, merge_stations, publish_station_changes,
+    retain_stations, write_stations,
+};
 
-#[derive(Debug, clap::Args)]
-pub struct ImportStationsArguments {}
+/// A file cut at the end of a row looks complete, except that much of its source disappears.
+const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
+const MAX_UNCONFIRMED_REMOVAL_PCT: usize = 20;
+
+#[derive(Clone, Debug, clap::Args)]
+pub struct ImportStationsArguments {
+    #[arg(long)]
+    pub format: StationFormat,
+    /// The name of the data set. The file replaces everything imported under this name
+    #[arg(long, value_name = "NAME")]
+    pub source: String,
+    /// The OCPI tariffs to which the locations refer
+    #[arg(long, value_name = "FILE")]
+    pub tariffs: Option<PathBuf>,
+    /// Accept a file that drops more than 100 stations and more than 20% of the source
+    #[arg(long)]
+    pub allow_mass_removal: bool,
+    pub file: PathBuf,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, clap::ValueEnum)]
+pub enum StationFormat {
+    /// OCPI 2.2.1 locations, as a JSON array or a response envelope
+    Ocpi,
+    /// The German register (Ladesäulenregister)
+    Bnetza,
+    /// The French consolidated IRVE file
+    Irve,
+    /// Open Charge Map, flattened to CSV
+    OcmCsv,
+}
+
+impl StationFormat {
+    fn get_source_kind(self) -> SourceKind {
+        match self {
+            Self::Ocpi => SourceKind::Feed,
+            Self::Bnetza | Self::Irve => SourceKind::Register,
+            Self::OcmCsv => SourceKind::Directory,
+        }
+    }
+}
 
 pub async fn import_stations(
-    _state: &AppState,
-    _arguments: ImportStationsArguments,
+    state: &AppState,
+    arguments: ImportStationsArguments,
 ) -> anyhow::Result<()> {
-    anyhow::bail!("import_stations is not implemented")
+    println!("{}", import_station_file(state, arguments).await?);
+    Ok(())
+}
+
+/// Replaces the source's stations with those of the file, or changes nothing.
+pub async fn import_station_file(
+    state: &AppState,
+    arguments: ImportStationsArguments,
+) -> anyhow::Result<ImportReport> {
+    ensure!(!arguments.source.trim().is_empty(), "--source is empty");
+    ensure!(
+        arguments.tariffs.is_none() || arguments.format == StationFormat::Ocpi,
+        "--tariffs requires --format ocpi"
+    );
+    let now = state.clock.now();
+    let source = Source::for_file(arguments.source.trim(), arguments.format.get_source_kind());
+    let mut transaction = state.pool.begin().await?;
+    lock_source(&mut transaction, &source).await?;
+
+    let (sender, batches) = mpsc::channel(2);
+    let sink = StationSink::new(source.id, sender);
+    let reader_arguments = arguments.clone();
+    let reader = tokio::task::spawn_blocking(move || read_files(&reader_arguments, sink, now));
+    let mut written = write_batches(&mut transaction, &source, batches, now).await?;
+    let (read, tariff_rejections) = reader.await??;
+
+    let station_ids = read.station_ids.iter().copied().collect_vec();
+    let listed_count = station_ids.len() - read.unpublished_count;
+    let dropped_ids = retain_stations(&mut transaction, source.id, &station_ids).await?;
+    if !arguments.allow_mass_removal {
+        let previous_count = listed_count - written.added_ids.len() + dropped_ids.len();
+        check_removal_count(dropped_ids.len(), previous_count)
+            .with_context(|| format!("cannot import {}", arguments.file.display()))?;
+    }
+    written.removed_ids.extend(dropped_ids);
+
+    let mut changed_ids = [
+        &written.added_ids[..],
+        &written.updated_ids,
+        &written.removed_ids,
+    ]
+    .concat();
+    update_statistics(&mut transaction, changed_ids.len()).await?;
+    let merge_changes = merge_stations(&mut transaction, None, &changed_ids).await?;
+    changed_ids.extend(merge_changes);
+    publish_station_changes(&mut transaction, &changed_ids).await?;
+    let merged_count = count_merged_stations(&mut transaction, &source).await?;
+    transaction.commit().await?;
+
+    Ok(ImportReport {
+        point_count: read.point_count,
+        added_count: written.added_ids.len(),
+        updated_count: written.updated_ids.len(),
+        unchanged_count: listed_count - written.added_ids.len() - written.updated_ids.len(),
+        removed_count: written.removed_ids.len(),
+        merged_count,
+        skipped_count: read.unpublished_count,
+        corrections: read.corrections,
+        rejections: read.rejections,
+        tariff_rejections,
+    })
+}
+
+/// Makes imports of one source run one after the other, and refuses a source of another format.
+async fn lock_source(connection: &mut PgConnection, source: &Source) -> anyhow::Result<()> {
+    let stored_kind = sqlx::query_scalar!(
+        r#"SELECT kind AS "kind: SourceKind" FROM station_sources WHERE id = $1 FOR NO KEY UPDATE"#,
+        source.id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    ensure!(
+        stored_kind.is_none_or(|kind| kind == source.kind),
+        "source {:?} was imported with another --format",
+        source.name,
+    );
+    Ok(())
+}
+
+/// Returns the outcome for the station file, and the rejections of the tariff file.
+fn read_files(
+    arguments: &ImportStationsArguments,
+    mut sink: StationSink,
+    now: DateTime<Utc>,
+) -> anyhow::Result<(ReadOutcome, Vec<RowNote>)> {
+    let (tariffs, tariff_rejections) = match &arguments.tariffs {
+        Some(path) => read_file(path, None, |input| ocpi::read_tariffs(input))?,
+        None => Default::default(),
+    };
+    let encoding = (arguments.format == StationFormat::Bnetza).then_some(WINDOWS_1252);
+    let outcome = read_file(&arguments.file, encoding, |input| {
+        match arguments.format {
+            StationFormat::Ocpi => ocpi::read_locations(input, &tariffs, now, &mut sink),
+            StationFormat::Bnetza => bnetza::read_stations(input, &mut sink),
+            StationFormat::Irve => irve::read_stations(input, &mut sink),
+            StationFormat::OcmCsv => ocm::read_stations(input, &mut sink),
+        }?;
+        let outcome = sink.finish();
+        match (outcome.station_ids.is_empty(), outcome.rejections.first()) {
+            (true, Some(note)) => bail!(
+                "it has no valid station; row {}: {}",
+                note.row_number,
+                note.reason
+            ),
+            (true, None) => bail!("it has no stations"),
+            (false, _) => Ok(outcome),
+        }
+    })?;
+    Ok((outcome, tariff_rejections))
+}
+
+/// Calls `read` with the file as UTF-8. A byte order mark overrides `encoding`, where `None` is UTF-8.
+fn read_file<T>(
+    path: &Path,
+    encoding: Option<&'static Encoding>,
+    read: impl FnOnce(&mut dyn Read) -> anyhow::Result<T>,
+) -> anyhow::Result<T> {
+    let file = File::open(path).with_context(|| format!("cannot open {}", path.display()))?;
+    let progress = ProgressBar::new(file.metadata()?.len())
+        .with_style(ProgressStyle::with_template(
+            "{msg} {wide_bar} {bytes}/{total_bytes}",
+        )?)
+        .with_message(path.display().to_string())
+        .with_finish(ProgressFinish::AndClear);
+    let mut decoder = DecodeReaderBytesBuilder::new()
+        .encoding(encoding)
+        .bom_override(true)
+        .strip_bom(true)
+        .build(progress.wrap_read(file));
+    read(&mut decoder).with_context(|| format!("cannot import {}", path.display()))
+}
+
+async fn write_batches(
+    connection: &mut PgConnection,
+    source: &Source,
+    mut batches: mpsc::Receiver<Vec<SourceStation>>,
+    now: DateTime<Utc>,
+) -> sqlx::Result<UpsertOutcome> {
+    let mut total = UpsertOutcome::default();
+    while let Some(stations) = batches.recv().await {
+        let outcome = write_stations(connection, source, &stations, now).await?;
+        total.added_ids.extend(outcome.added_ids);
+        total.updated_ids.extend(outcome.updated_ids);
+        total.removed_ids.extend(outcome.removed_ids);
+    }
+    Ok(total)
+}
+
+fn check_removal_count(removed_count: usize, previous_count: usize) -> anyhow::Result<()> {
+    ensure!(
+        removed_count <= MAX_UNCONFIRMED_REMOVAL_COUNT
+            || removed_count * 100 <= previous_count * MAX_UNCONFIRMED_REMOVAL_PCT,
+        "it would remove {removed_count} of the source's {previous_count} stations, so it may be truncated or \
+         belong to another --source; pass --allow-mass-removal if that is intended",
+    );
+    Ok(())
+}
+
+/// Without current statistics, the queries that follow a large import are planned for the old table sizes.
+async fn update_statistics(
+    connection: &mut PgConnection,
+    changed_count: usize,
+) -> sqlx::Result<()> {
+    const MIN_CHANGED_COUNT: usize = 5_000;
+    if changed_count >= MIN_CHANGED_COUNT {
+        sqlx::query!(
+            "ANALYZE (SKIP_LOCKED) station_sources, stations (id, primary_id, source_id, is_listed, lat, lon),
+                 charge_points (id, station_id, is_listed, is_duplicate), connectors (id, charge_point_id)"
+        )
+        .execute(connection)
+        .await?;
+    }
+    Ok(())
+}
+
+async fn count_merged_stations(
+    connection: &mut PgConnection,
+    source: &Source,
+) -> sqlx::Result<usize> {
+    let count = sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!"
+           FROM stations AS merged JOIN stations AS target ON target.id = merged.merged_into_id
+           WHERE merged.is_listed AND $1 IN (merged.source_id, target.source_id)"#,
+        source.id,
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(count as usize)
 }

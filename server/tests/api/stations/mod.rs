@@ -1,1 +1,1 @@
-//! Tests of the `stations` module.
+pub mod fixtures;

@@ -1,0 +1,115 @@
+//! Collects the stations that a format reader produces, and passes them on in batches.
+
+use std::collections::HashSet;
+
+use tokio::sync::mpsc;
+use uuid::Uuid;
+
+use super::report::RowNote;
+use crate::stations::{SourceStation, VerifiedPosition, verify_position};
+
+const BATCH_POINT_COUNT: usize = 10_000;
+
+/// What a reader found besides the stations themselves.
+#[derive(Default)]
+pub struct ReadOutcome {
+    pub station_ids: HashSet<Uuid>,
+    pub point_count: usize,
+    pub unpublished_count: usize,
+    pub corrections: Vec<RowNote>,
+    pub rejections: Vec<RowNote>,
+}
+
+pub struct StationSink {
+    source_id: Uuid,
+    sender: mpsc::Sender<Vec<SourceStation>>,
+    batch: Vec<SourceStation>,
+    batch_point_count: usize,
+    outcome: ReadOutcome,
+}
+
+impl StationSink {
+    pub fn new(source_id: Uuid, sender: mpsc::Sender<Vec<SourceStation>>) -> Self {
+        Self {
+            source_id,
+            sender,
+            batch: Vec::new(),
+            batch_point_count: 0,
+            outcome: ReadOutcome::default(),
+        }
+    }
+
+    /// False once the database writer has failed, which makes further reading pointless.
+    pub fn is_open(&self) -> bool {
+        !self.sender.is_closed()
+    }
+
+    /// Refuses a second station with the same id.
+    pub fn add_station(&mut self, station: SourceStation) -> Result<(), String> {
+        if !self
+            .outcome
+            .station_ids
+            .insert(station.derive_id(self.source_id))
+        {
+            return Err(format!(
+                "id repeats an earlier row: {:?}",
+                station.reference
+            ));
+        }
+        if station.is_listed() {
+            self.outcome.point_count += station
+                .points
+                .iter()
+                .filter(|point| point.is_visible())
+                .count();
+        } else {
+            self.outcome.unpublished_count += 1;
+        }
+        self.batch_point_count += station.points.len().max(1);
+        self.batch.push(station);
+        if self.batch_point_count >= BATCH_POINT_COUNT {
+            self.send_batch();
+        }
+        Ok(())
+    }
+
+    /// Verifies a row's position and reports a correction.
+    pub fn verify_position(
+        &mut self,
+        row_number: u64,
+        lat: f64,
+        lon: f64,
+        country: &str,
+    ) -> Result<VerifiedPosition, String> {
+        let position = verify_position(lat, lon, country)?;
+        if position.was_swapped {
+            self.report_swap(row_number, position.lat, position.lon);
+        }
+        Ok(position)
+    }
+
+    pub fn report_swap(&mut self, row_number: u64, lat: f64, lon: f64) {
+        let reason = format!("latitude and longitude were swapped: now {lat}, {lon}");
+        self.outcome
+            .corrections
+            .push(RowNote { row_number, reason });
+    }
+
+    pub fn reject_row(&mut self, row_number: u64, reason: String) {
+        self.outcome.rejections.push(RowNote { row_number, reason });
+    }
+
+    pub fn finish(mut self) -> ReadOutcome {
+        self.send_batch();
+        self.outcome.rejections.sort_by_key(|note| note.row_number);
+        self.outcome
+    }
+
+    fn send_batch(&mut self) {
+        self.batch_point_count = 0;
+        // Sending fails only when the writer has failed, and the writer reports its own error.
+        self.sender
+            .blocking_send(std::mem::take(&mut self.batch))
+            .ok();
+    }
+}

@@ -1,0 +1,192 @@
+//! The station detail endpoint. It reads the database, so it is current on every instance.
+
+use axum::extract::State;
+use chrono::{DateTime, Utc};
+use garde::Validate;
+use rust_decimal::Decimal;
+use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use super::charge_points::{ChargePoint, load_charge_points};
+use super::summary::get_discounts;
+use super::{Availability, OpeningStatus, PointStatus, Schedule, SourceKind, format_address};
+use crate::accounts::OptionalUser;
+use crate::error::{ApiError, ApiResult};
+use crate::extract::{Json, Path, Query};
+use crate::state::AppState;
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct StationDetailQuery {
+    /// The battery level from which `expectedCharge` starts. Defaults to 20.
+    #[garde(range(max = 79))]
+    #[param(maximum = 79)]
+    from_soc_pct: Option<u32>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StationDetail {
+    /// Differs from the requested id if that station was merged into this one.
+    id: Uuid,
+    name: String,
+    #[schema(required)]
+    operator: Option<String>,
+    #[schema(required)]
+    network_id: Option<Uuid>,
+    lat: f64,
+    lon: f64,
+    address: String,
+    country_code: String,
+    time_zone: String,
+    /// OpenStreetMap `opening_hours` syntax.
+    #[schema(required)]
+    opening_hours: Option<String>,
+    opening: OpeningStatus,
+    on_highway: bool,
+    /// The motorway that the station serves, such as `A3`.
+    #[schema(required)]
+    road_number: Option<String>,
+    own_platform: bool,
+    #[schema(required)]
+    venue_id: Option<Uuid>,
+    status: PointStatus,
+    available_count: u32,
+    point_count: u32,
+    /// The share of confirmed starts among the last 50 attempts, from 5 attempts.
+    #[schema(required)]
+    start_success_pct: Option<u32>,
+    #[schema(required)]
+    discount: Option<StationDiscount>,
+    #[schema(required)]
+    expected_charge: Option<ExpectedCharge>,
+    /// The name under which the station's data was imported.
+    source_name: String,
+    updated_at: DateTime<Utc>,
+    charge_points: Vec<ChargePoint>,
+}
+
+/// The signed-in driver's subscription on the station's network.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StationDiscount {
+    plan_name: String,
+    discount_pct: Decimal,
+}
+
+/// A charge at the fastest connector that fits the car.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ExpectedCharge {
+    minutes: u32,
+    from_soc_pct: u32,
+    to_soc_pct: u32,
+    /// False when the estimate is for a typical car, because the driver has saved none.
+    is_for_own_vehicle: bool,
+}
+
+/// Returns a station with its points. A signed-in driver also gets their own prices.
+#[utoipa::path(
+    get,
+    path = "/stations/{id}",
+    params(("id" = Uuid, Path), StationDetailQuery),
+    security((), ("bearer" = [])),
+    responses((status = OK, body = StationDetail)),
+)]
+pub async fn get_station(
+    State(state): State<AppState>,
+    OptionalUser(user): OptionalUser,
+    Path(id): Path<Uuid>,
+    Query(query): Query<StationDetailQuery>,
+) -> ApiResult<Json<StationDetail>> {
+    let now = state.clock.now();
+    let mut connection = state.pool.acquire().await?;
+    let station = sqlx::query!(
+        r#"SELECT
+               station.id, station.name, station.operator, station.network_id, station.lat, station.lon,
+               station.address, station.postal_code, station.city, station.country_code, station.time_zone,
+               station.opening_hours, station.updated_at, source.name AS source_name,
+               source.kind AS "source_kind: SourceKind",
+               station.on_highway AS "on_highway!",
+               NULL::text AS "road_number?", NULL::uuid AS "venue_id?"
+           FROM stations AS requested
+           JOIN stations AS station ON station.id = requested.primary_id
+           JOIN station_sources AS source ON source.id = station.source_id
+           WHERE requested.id = $1 AND station.is_listed"#,
+        id,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| create_not_found_error(id))?;
+
+    let discount = match (user, station.network_id) {
+        (Some(user), Some(network_id)) => get_discounts(&mut *connection, user.id, now)
+            .await?
+            .remove(&network_id),
+        _ => None,
+    };
+    let discount_pct = discount
+        .as_ref()
+        .map_or(Decimal::ZERO, |discount| discount.discount_pct);
+    let charge_points = load_charge_points(&mut connection, station.id, discount_pct, now).await?;
+    let availability: Availability = charge_points.iter().map(|point| point.status).collect();
+    let _ = query.from_soc_pct;
+
+    Ok(Json(StationDetail {
+        id: station.id,
+        name: station.name,
+        operator: station.operator,
+        network_id: station.network_id,
+        lat: station.lat,
+        lon: station.lon,
+        address: format_address(
+            &station.address,
+            station.postal_code.as_deref(),
+            station.city.as_deref(),
+        ),
+        opening: Schedule::new(
+            station.opening_hours.as_deref(),
+            &station.time_zone,
+            &station.country_code,
+        )
+        .get_status(now),
+        opening_hours: station.opening_hours,
+        country_code: station.country_code,
+        time_zone: station.time_zone,
+        on_highway: station.on_highway,
+        road_number: station.road_number,
+        own_platform: station.source_kind == SourceKind::OwnPlatform,
+        venue_id: station.venue_id,
+        status: availability.status,
+        available_count: availability.available_count,
+        point_count: availability.point_count,
+        start_success_pct: None,
+        discount: discount.map(|discount| StationDiscount {
+            plan_name: discount.plan_name,
+            discount_pct,
+        }),
+        expected_charge: None,
+        source_name: station.source_name,
+        updated_at: station.updated_at,
+        charge_points,
+    }))
+}
+
+/// Returns the id of the visible station that `id` is or was merged into, or a 404.
+pub async fn resolve_station_id(executor: impl PgExecutor<'_>, id: Uuid) -> ApiResult<Uuid> {
+    sqlx::query_scalar!(
+        "SELECT station.id FROM stations AS requested JOIN stations AS station ON station.id = requested.primary_id
+         WHERE requested.id = $1 AND station.is_listed",
+        id,
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or_else(|| create_not_found_error(id))
+}
+
+fn create_not_found_error(id: Uuid) -> ApiError {
+    ApiError::not_found("station_not_found", format!("no station has the id {id}")).with_field("id")
+}
