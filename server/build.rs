@@ -1,4 +1,5 @@
 fn main() {
-    // `sqlx::migrate!` embeds the directory, but Cargo does not track files added to it.
+    // Macros embed these directories, but Cargo does not track them.
     println!("cargo:rerun-if-changed=migrations");
+    println!("cargo:rerun-if-changed=locales");
 }

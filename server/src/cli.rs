@@ -8,7 +8,7 @@ use crate::clock::Clock;
 use crate::settings::Settings;
 use crate::state::AppState;
 use crate::{
-    billing, database, import, ocpi, ocpp, places, reports, roads, router, serve, sessions,
+    billing, database, import, ocpi, ocpp, places, reports, rfid, roads, router, serve, sessions,
     stations, vehicles,
 };
 
@@ -49,6 +49,8 @@ pub enum OperatorCommand {
     Billing(billing::Command),
     #[command(flatten)]
     Reports(reports::Command),
+    #[command(flatten)]
+    Rfid(rfid::Command),
 }
 
 #[derive(Debug, Subcommand)]
@@ -107,6 +109,7 @@ pub async fn run_operator_command(
         OperatorCommand::Ocpp(command) => ocpp::run_command(state, command).await,
         OperatorCommand::Sessions(command) => sessions::run_command(state, command).await,
         OperatorCommand::Billing(command) => billing::run_command(state, command).await,
+        OperatorCommand::Rfid(command) => rfid::run_command(state, command).await,
         OperatorCommand::Reports(command) => reports::run_command(state, command).await,
     }
 }

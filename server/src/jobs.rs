@@ -9,7 +9,7 @@ use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{alerts, billing, ocpi, ocpp, push, sessions, stations, venues};
+use crate::{alerts, billing, mail, ocpi, ocpp, push, sessions, stations, venues};
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 12;
@@ -67,6 +67,7 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
     let registrations = [
         alerts::register_jobs,
         billing::register_jobs,
+        mail::register_jobs,
         ocpi::register_jobs,
         ocpp::register_jobs,
         push::register_jobs,

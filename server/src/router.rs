@@ -21,8 +21,8 @@ use utoipa_axum::routes;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::state::AppState;
 use crate::{
-    accounts, alerts, billing, favourites, ocpi, ocpp, places, push, reports, roads, sessions,
-    stations, trips, vehicles, venues,
+    accounts, alerts, billing, favourites, ocpi, ocpp, places, push, reports, rfid, roads,
+    sessions, stations, support, trips, vehicles, venues,
 };
 
 /// Routes that take uploads or partner data set their own limit.
@@ -45,9 +45,11 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(places::create_router())
         .merge(push::create_router())
         .merge(reports::create_router())
+        .merge(rfid::create_router())
         .merge(roads::create_router())
         .merge(sessions::create_router())
         .merge(stations::create_router())
+        .merge(support::create_router())
         .merge(trips::create_router())
         .merge(vehicles::create_router())
         .merge(venues::create_router())

@@ -9,7 +9,7 @@ use clap::Parser;
 use secrecy::SecretString;
 use url::Url;
 
-use crate::{billing, card_processor, ocpi, push};
+use crate::{accounts, billing, card_processor, mail, ocpi, push, support};
 
 #[derive(Debug, Clone, Parser)]
 #[command(no_binary_name = true)]
@@ -37,7 +37,7 @@ pub struct Settings {
     #[arg(long, env, default_value = "storage")]
     pub storage_directory: PathBuf,
 
-    /// Browser origins that may call the API. The phone app needs none.
+    /// Browser origins that may call the API and be returned to. The phone app needs none.
     #[arg(long, env, value_delimiter = ',')]
     pub cors_origins: Vec<HeaderValue>,
 
@@ -48,6 +48,15 @@ pub struct Settings {
     /// Sign-up and login attempts that one client address may make per minute.
     #[arg(long, env, default_value = "30")]
     pub auth_requests_per_minute: NonZeroU32,
+
+    #[command(flatten)]
+    pub accounts: accounts::Settings,
+
+    #[command(flatten)]
+    pub mail: mail::Settings,
+
+    #[command(flatten)]
+    pub support: support::Settings,
 
     #[command(flatten)]
     pub billing: billing::Settings,

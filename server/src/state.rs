@@ -15,6 +15,7 @@ use crate::accounts::{AuthRateLimits, TokenKeys};
 use crate::card_processor::CardProcessor;
 use crate::clock::Clock;
 use crate::jobs::JobQueue;
+use crate::mail::Mailer;
 use crate::notifications::Notifications;
 use crate::ocpi::OcpiClient;
 use crate::ocpp::StationConnections;
@@ -44,6 +45,7 @@ pub struct Services {
     pub token_keys: TokenKeys,
     pub auth_rate_limits: AuthRateLimits,
     pub card_processor: CardProcessor,
+    pub mailer: Mailer,
     pub ocpi_client: OcpiClient,
     pub place_index: PlaceIndex,
     pub push_sender: PushSender,
@@ -72,6 +74,7 @@ impl AppState {
             notifications: Notifications::default(),
             auth_rate_limits: AuthRateLimits::new(&settings),
             card_processor: CardProcessor::new(&settings)?,
+            mailer: Mailer::new(&settings.mail)?,
             ocpi_client: OcpiClient::new(&settings)?,
             place_index: PlaceIndex::new(&settings)?,
             push_sender: PushSender::new(&settings)?,

@@ -1,20 +1,36 @@
-//! E-mail normalisation and password hashing.
+//! E-mail addresses and passwords.
 
 use std::sync::LazyLock;
 
 use argon2::Argon2;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
-use serde::{Deserialize, Deserializer};
+use garde::Validate;
+use serde::Deserialize;
 use tokio::sync::Semaphore;
+use utoipa::ToSchema;
 
 /// Each hash takes 19 MiB and one core, so a burst of logins must queue.
 static HASH_PERMITS: LazyLock<Semaphore> =
     LazyLock::new(|| Semaphore::new(std::thread::available_parallelism().map_or(1, usize::from)));
 
-/// Deserializes an e-mail address without surrounding whitespace and in lower case.
-pub fn deserialize_email<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
-    String::deserialize(deserializer).map(|email| email.trim().to_lowercase())
+/// An e-mail address. Case and surrounding spaces are ignored.
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(from = "String")]
+#[garde(transparent)]
+#[schema(format = Email, max_length = 254)]
+pub struct EmailAddress(#[garde(email, length(chars, max = 254))] pub String);
+
+impl From<String> for EmailAddress {
+    fn from(text: String) -> Self {
+        Self(text.trim().to_lowercase())
+    }
 }
+
+/// A password that is being chosen.
+#[derive(Deserialize, Validate, ToSchema)]
+#[garde(transparent)]
+#[schema(min_length = 8, max_length = 128)]
+pub struct NewPassword(#[garde(length(chars, min = 8, max = 128))] pub String);
 
 pub async fn hash_password(password: String) -> anyhow::Result<String> {
     let _permit = HASH_PERMITS.acquire().await?;

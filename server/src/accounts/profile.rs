@@ -4,31 +4,50 @@ use axum::extract::State;
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::AuthenticatedUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, deserialize_trimmed};
+use crate::i18n::Language;
+
+pub const MAX_DISPLAY_NAME_LENGTH: usize = 80;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct User {
     id: Uuid,
-    email: String,
+    pub(super) email: String,
+    is_email_verified: bool,
+    /// False for an account that signs in only through an identity provider.
+    has_password: bool,
     display_name: String,
+    language: Language,
     #[schema(required)]
     deletion_requested_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
+#[garde(transparent)]
+#[schema(min_length = 1, max_length = 80)]
+pub struct DisplayName(
+    #[serde(deserialize_with = "deserialize_trimmed")]
+    #[garde(length(chars, min = 1, max = MAX_DISPLAY_NAME_LENGTH))]
+    pub String,
+);
+
+/// Absent fields keep their value.
+#[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UpdateAccountRequest {
-    #[serde(deserialize_with = "deserialize_trimmed")]
-    #[garde(length(chars, min = 1, max = 80))]
-    #[schema(min_length = 1, max_length = 80)]
-    display_name: String,
+    #[garde(dive)]
+    #[schema(nullable = false)]
+    display_name: Option<DisplayName>,
+    #[garde(skip)]
+    #[schema(nullable = false)]
+    language: Option<Language>,
 }
 
 /// Returns the profile of the authenticated user.
@@ -48,21 +67,25 @@ pub async fn update_account(
     Json(request): Json<UpdateAccountRequest>,
 ) -> ApiResult<Json<User>> {
     sqlx::query!(
-        "UPDATE users SET display_name = $2 WHERE id = $1",
+        "UPDATE users SET display_name = coalesce($2, display_name), language = coalesce($3, language)
+         WHERE id = $1",
         user.id,
-        request.display_name
+        request.display_name.map(|name| name.0),
+        request.language as Option<Language>,
     )
     .execute(&pool)
     .await?;
     Ok(Json(load_user(&pool, user.id).await?))
 }
 
-pub async fn load_user(pool: &PgPool, user_id: Uuid) -> sqlx::Result<User> {
+pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Result<User> {
     sqlx::query_as!(
         User,
-        "SELECT id, email, display_name, deletion_requested_at FROM users WHERE id = $1",
-        user_id
+        r#"SELECT id, email, is_email_verified, password_hash IS NOT NULL AS "has_password!", display_name,
+                  language AS "language: _", deletion_requested_at
+           FROM users WHERE id = $1"#,
+        user_id,
     )
-    .fetch_one(pool)
+    .fetch_one(executor)
     .await
 }

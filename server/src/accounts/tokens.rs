@@ -91,12 +91,18 @@ pub async fn issue_token(
     )?)
 }
 
-pub async fn delete_expired_tokens(state: AppState) -> anyhow::Result<()> {
+/// Signs the user out everywhere, except for the token of `kept_auth_session_id`.
+pub async fn revoke_tokens(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    kept_auth_session_id: Option<Uuid>,
+) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM auth_sessions WHERE expires_at <= $1",
-        state.clock.now()
+        "DELETE FROM auth_sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
+        user_id,
+        kept_auth_session_id
     )
-    .execute(&state.pool)
+    .execute(executor)
     .await?;
     Ok(())
 }

@@ -1,0 +1,5 @@
+//! Monthly plans that discount charging on one network.
+
+mod discounts;
+
+pub use self::discounts::{Discount, Discounts, get_discounts};
