@@ -1,1 +1,3 @@
-//! Tests of the `vehicles` module.
+mod catalogue;
+pub mod fixtures;
+mod user_vehicles;

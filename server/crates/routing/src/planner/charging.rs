@@ -47,6 +47,13 @@ impl ChargingCurve {
         }
     }
 
+    pub fn get_peak_power_kw(&self) -> f64 {
+        self.points
+            .iter()
+            .map(|point| point.power_kw)
+            .fold(0.0, f64::max)
+    }
+
     fn get_power_kw(&self, soc_pct: f64) -> f64 {
         let upper_index = self
             .points
