@@ -22,9 +22,12 @@ pub(super) fn assign_components(network: &mut Network) -> Vec<u32> {
                 .iter()
                 .map(move |turn| (vertex, turn.to_vertex))
         }));
+    let has_cycle = |vertices: &[NodeIndex]| {
+        vertices.len() > 1 || turn_graph.contains_edge(vertices[0], vertices[0])
+    };
     let components: Vec<(i64, Vec<NodeIndex>)> = kosaraju_scc(&turn_graph)
         .into_iter()
-        .filter(|vertices| vertices.len() > 1)
+        .filter(|vertices| has_cycle(vertices))
         .map(|vertices| (measure_size_dm(network, &vertices), vertices))
         .collect();
 

@@ -1,4 +1,4 @@
-use std::{iter, sync::OnceLock};
+use std::{hint::select_unpredictable, iter, sync::OnceLock};
 
 use super::{ArcList, Hierarchy, MAX_WEIGHT, Metric};
 use crate::network::{Avoid, Cost, Totals};
@@ -152,14 +152,12 @@ impl<'a> Label<'a> {
 
 /// Two paths from the root never rejoin, so a binary search finds where they part.
 fn count_common_prefix(a: &[u32], b: &[u32]) -> usize {
-    let (mut low, mut high) = (0, a.len().min(b.len()));
-    while low < high {
-        let middle = low.midpoint(high);
-        if a[middle] == b[middle] {
-            low = middle + 1;
-        } else {
-            high = middle;
-        }
+    let (mut common_count, mut unknown_count) = (0, a.len().min(b.len()));
+    while unknown_count > 0 {
+        let half = unknown_count / 2;
+        let is_common = a[common_count + half] == b[common_count + half];
+        common_count += select_unpredictable(is_common, unknown_count - half, 0);
+        unknown_count = half;
     }
-    low
+    common_count
 }

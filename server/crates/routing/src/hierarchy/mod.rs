@@ -9,6 +9,8 @@
 
 mod build;
 mod label;
+#[cfg(test)]
+mod tests;
 
 use std::ops::Range;
 

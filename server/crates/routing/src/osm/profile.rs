@@ -92,7 +92,7 @@ impl WayProfile {
     /// Average speed in `direction` on a way of `way_length_m`.
     pub fn get_speed_kmh(&self, country: Country, direction: usize, way_length_m: f64) -> f64 {
         if let Some(duration_s) = self.ferry_duration_s {
-            return (way_length_m / duration_s * 3.6).max(1.0);
+            return (way_length_m / duration_s * 3.6).max(f64::EPSILON);
         }
         let share = if self.road.is_motorway_carriageway() {
             MOTORWAY_SPEED_SHARE

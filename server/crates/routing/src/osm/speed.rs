@@ -142,7 +142,7 @@ fn parse_speed_rule(value: &str) -> Option<SpeedRule> {
     }
 }
 
-/// Parses `MM`, `HH:MM`, `HH:MM:SS` and `PT1H30M` into seconds, up to a week.
+/// Parses `MM`, `HH:MM`, `HH:MM:SS` and `PT1H30M` into seconds, up to four days.
 pub(super) fn parse_duration_s(value: &str) -> Option<f64> {
     let duration_s: f64 = if let Some(period) = value.strip_prefix("PT") {
         period
@@ -166,7 +166,7 @@ pub(super) fn parse_duration_s(value: &str) -> Option<f64> {
             _ => return None,
         }
     };
-    (1.0..=7.0 * 86_400.0)
+    (1.0..=4.0 * 86_400.0)
         .contains(&duration_s)
         .then_some(duration_s)
 }
