@@ -80,6 +80,15 @@ fn skips_a_small_fragment() {
 }
 
 #[test]
+fn keeps_a_small_network_that_is_far_from_all_others() {
+    let graph = build_roads(&[MAINLAND, &[(0, 30_000), (300, 30_000)]]);
+
+    let points = snap_offsets(&graph, &[(100, 30_000)]).unwrap();
+
+    assert_snapped_to(&points[0], (100, 30_000));
+}
+
+#[test]
 fn routes_within_an_island() {
     let points = snap_offsets(
         &build_roads(&[MAINLAND, ISLAND]),
