@@ -29,6 +29,6 @@ module.exports = defineConfig([
   {
     // Playwright's fixture callback is named `use`, which is not a React hook.
     files: ["test/e2e/**", "test/screenshots/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

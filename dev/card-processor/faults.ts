@@ -48,11 +48,9 @@ export class FaultInjector {
     if (fault === "errorAfter" || fault === "timeoutAfter") operation();
     this.counts[fault] += 1;
     if (fault === "errorBefore" || fault === "errorAfter") {
-      response
-        .status(500)
-        .json({
-          error: { type: "api", code: "HE_00", message: "Injected fault" },
-        });
+      response.status(500).json({
+        error: { type: "api", code: "HE_00", message: "Injected fault" },
+      });
     }
   }
 

@@ -1,0 +1,75 @@
+import { test as base, expect } from "@playwright/test";
+
+import {
+  callApi,
+  createDriver,
+  type Driver,
+  type DriverOptions,
+} from "../../dev/drivers";
+import { PointControl } from "../station/control";
+import { urls } from "./addresses";
+
+export interface OpenAppOptions {
+  /** Opens the app signed in as this driver. */
+  driver?: Driver;
+  /** The `ohmward://` link that launches the app. */
+  link?: string;
+  /** The device's position as `LAT,LON`. */
+  position?: string;
+  /** Comma-separated permissions to deny: location, backgroundLocation, notifications, camera. */
+  deny?: string;
+}
+
+interface Fixtures {
+  openApp(options?: OpenAppOptions): Promise<void>;
+  createDriver(options?: DriverOptions): Promise<Driver>;
+  /** Controls the stand-in point with this EVSE id, and resets it after the test. */
+  controlPoint(evseId: string): PointControl;
+}
+
+export const test = base.extend<Fixtures>({
+  openApp: async ({ page }, use) => {
+    const pageErrors: Error[] = [];
+    page.on("pageerror", (error) => pageErrors.push(error));
+
+    await use(async ({ driver, ...parameters } = {}) => {
+      if (driver) {
+        // The preview's secure storage is the tab's session storage.
+        await page.goto("/status");
+        await page.evaluate(
+          (token) => sessionStorage.setItem("sessionToken", token),
+          driver.token,
+        );
+      }
+      const query = new URLSearchParams({
+        api: urls.server,
+        push: urls.push,
+        ...parameters,
+      });
+      await page.goto(`/preview.html?${query}`);
+    });
+
+    expect(pageErrors).toEqual([]);
+  },
+
+  createDriver: async ({}, use) => {
+    await use((options) => createDriver(urls.server, options));
+  },
+
+  controlPoint: async ({}, use) => {
+    const controls: PointControl[] = [];
+    await use((evseId) => {
+      const control = new PointControl(urls.station, evseId);
+      controls.push(control);
+      return control;
+    });
+    await Promise.all(controls.map((control) => control.reset()));
+  },
+});
+
+/** Reads `path` from the API as a guest. */
+export function getFromApi<T>(path: string): Promise<T> {
+  return callApi<T>(urls.server + path);
+}
+
+export { expect, urls };
