@@ -8,7 +8,6 @@ use chrono::TimeDelta;
 use garde::Validate;
 use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext};
 use serde::{Deserialize, Serialize};
-use url::Url;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -18,9 +17,9 @@ use crate::card_processor::{self, Payment, PaymentStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::jobs;
+use crate::return_url::parse_return_url;
 use crate::state::AppState;
 
-const APP_SCHEME: &str = "ohmward";
 /// Limits the use of an account for testing stolen card numbers.
 const MAX_SETUPS_PER_WINDOW: i64 = 20;
 const RATE_LIMIT_WINDOW: TimeDelta = TimeDelta::hours(1);
@@ -38,7 +37,7 @@ pub enum CardSetupStatus {
 #[serde(rename_all = "camelCase")]
 pub struct CreateCardSetupRequest {
     /// Where the browser goes afterwards, with `setupId` added to the query. An `ohmward://`
-    /// address, or one whose origin is in `CARD_RETURN_URLS`.
+    /// address, or one whose origin is in `CORS_ORIGINS`.
     #[garde(length(max = 500))]
     return_url: String,
 }
@@ -89,10 +88,7 @@ pub async fn create_card_setup(
 ) -> ApiResult<(StatusCode, Json<CardSetupLink>)> {
     state.card_processor.require_configuration()?;
     let id = Uuid::new_v4();
-    let mut return_url = parse_return_url(
-        &request.return_url,
-        &state.settings.billing.card_return_urls,
-    )?;
+    let mut return_url = parse_return_url(&state.settings, &request.return_url)?;
     return_url
         .query_pairs_mut()
         .append_pair("setupId", &id.to_string());
@@ -160,21 +156,6 @@ pub async fn return_to_app(
         .await?
         .ok_or_else(create_not_found_error)?;
     Ok(Redirect::to(&return_url))
-}
-
-fn parse_return_url(text: &str, allowed_urls: &[Url]) -> ApiResult<Url> {
-    let is_allowed = |url: &Url| {
-        url.scheme() == APP_SCHEME
-            || allowed_urls.iter().any(|allowed| {
-                (allowed.scheme(), allowed.authority()) == (url.scheme(), url.authority())
-            })
-    };
-    Url::parse(text).ok().filter(is_allowed).ok_or_else(|| {
-        ApiError::invalid_field(
-            "returnUrl",
-            "must be an ohmward:// address or have an origin in CARD_RETURN_URLS",
-        )
-    })
 }
 
 async fn load_setup(state: &AppState, user_id: Uuid, id: Uuid) -> ApiResult<CardSetup> {

@@ -19,7 +19,6 @@ mod webhooks;
 use axum::routing::{get, post};
 use graphile_worker::WorkerOptions;
 use serde::Serialize;
-use url::Url;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -41,10 +40,6 @@ use crate::state::AppState;
 #[derive(Debug, Clone, clap::Args)]
 #[group(skip)]
 pub struct Settings {
-    /// Origins besides `ohmward://` to which the card page may return, for development builds.
-    #[arg(long, env, value_delimiter = ',')]
-    pub card_return_urls: Vec<Url>,
-
     /// The seller's legal name on receipts.
     #[arg(long, env)]
     pub seller_name: Option<String>,

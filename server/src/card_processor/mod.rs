@@ -27,7 +27,7 @@ const ALREADY_DELETED_CODE: &str = "IR_11";
 #[group(skip)]
 pub struct Settings {
     /// Base address of the Hyperswitch API. Without it, cards and sessions answer 503.
-    #[arg(long, env, requires_all = [
+    #[arg(long, env, value_parser = crate::outbound::parse_secure_url, requires_all = [
         "card_processor_api_key", "card_processor_webhook_key", "seller_name", "seller_address", "seller_vat_id",
     ])]
     pub card_processor_url: Option<Url>,

@@ -143,7 +143,7 @@ async fn accepts_only_listed_web_origins_as_return_url(pool: PgPool) {
     let processor = FakeProcessor::start().await;
     let server = TestServer::start_with_settings(pool, |settings| {
         processor.configure(settings);
-        settings.billing.card_return_urls = vec!["https://preview.example".parse().unwrap()];
+        settings.cors_origins = vec!["https://preview.example".parse().unwrap()];
     })
     .await;
     let user = server.create_user().await;
