@@ -9,7 +9,7 @@ use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{alerts, billing, mail, ocpi, ocpp, push, stations, venues};
+use crate::{alerts, billing, mail, push, stations, venues};
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 12;
@@ -68,8 +68,6 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
         alerts::register_jobs,
         billing::register_jobs,
         mail::register_jobs,
-        ocpi::register_jobs,
-        ocpp::register_jobs,
         push::register_jobs,
         stations::register_jobs,
         venues::register_jobs,

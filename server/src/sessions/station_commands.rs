@@ -6,14 +6,15 @@ use super::events::apply_station_event;
 use super::lifecycle::StationEvent;
 use crate::state::AppState;
 use crate::stations::{ConnectorOffer, SourceKind};
+use crate::{ocpi, ocpp};
 
 /// A start with an unknown outcome is not repeated: the session's timeout covers it.
 pub async fn send_start(state: AppState, session_id: Uuid, user_id: Uuid, offer: ConnectorOffer) {
     let result = async {
         let is_accepted = if offer.source_kind == SourceKind::OwnPlatform {
-            report_missing_protocol("ocpp", user_id)?
+            ocpp::send_start(&state, session_id, user_id, &offer).await?
         } else {
-            report_missing_protocol("ocpi", user_id)?
+            ocpi::send_start(&state, session_id, user_id, &offer).await?
         };
         if !is_accepted {
             apply_station_event(&state, session_id, StationEvent::StartRefused).await?;
@@ -28,19 +29,15 @@ pub async fn send_start(state: AppState, session_id: Uuid, user_id: Uuid, offer:
 }
 
 /// A stop that is lost or refused is repeated at the session's next deadline.
-pub async fn send_stop(_state: AppState, session_id: Uuid, is_own_platform: bool) {
+pub async fn send_stop(state: AppState, session_id: Uuid, is_own_platform: bool) {
     let result = if is_own_platform {
-        report_missing_protocol("ocpp", session_id)
+        ocpp::send_stop(&state, session_id).await
     } else {
-        report_missing_protocol("ocpi", session_id)
+        ocpi::send_stop(&state, session_id).await
     };
     if let Err(error) = result {
         tracing::warn!(
             "the stop command of session {session_id} has an unknown outcome: {error:#}"
         );
     }
-}
-
-fn report_missing_protocol(protocol: &str, id: Uuid) -> anyhow::Result<bool> {
-    anyhow::bail!("{protocol} cannot send commands for {id}")
 }

@@ -1,1 +1,6 @@
-//! Tests of the `ocpi` module.
+mod charging;
+mod credentials;
+pub mod fixtures;
+mod locations;
+mod pull;
+mod tokens;

@@ -1,1 +1,5 @@
-//! Tests of the `ocpp` module.
+mod connection;
+mod fixtures;
+mod provisioning;
+mod v16;
+mod v201;

@@ -1,0 +1,108 @@
+//! An authenticated charger, and whether it is online.
+
+use anyhow::Context;
+use chrono::TimeDelta;
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::dispatch::close_other_connections;
+use super::statuses::{publish_statuses, publish_unknown};
+use crate::state::AppState;
+
+pub const HEARTBEAT_INTERVAL_SECONDS: i64 = 300;
+/// Two missed heartbeats and a margin.
+const SILENCE_TIMEOUT: TimeDelta = TimeDelta::seconds(2 * HEARTBEAT_INTERVAL_SECONDS + 60);
+
+/// One connection of a charger.
+pub struct Charger {
+    pub identity: String,
+    pub connection_id: Uuid,
+}
+
+pub struct Point {
+    pub point_id: Uuid,
+    pub token_connector_id: Uuid,
+}
+
+impl Charger {
+    pub async fn find_point(&self, pool: &PgPool, number: i32) -> sqlx::Result<Option<Point>> {
+        sqlx::query_as!(
+            Point,
+            "SELECT point_id, token_connector_id FROM ocpp_points WHERE identity = $1 AND number = $2",
+            self.identity,
+            number,
+        )
+        .fetch_optional(pool)
+        .await
+    }
+
+    /// Makes this connection the charger's only one, and restores the last reported statuses.
+    pub async fn record_connection(&self, state: &AppState) -> anyhow::Result<()> {
+        let mut transaction = state.pool.begin().await?;
+        sqlx::query!(
+            "UPDATE ocpp_chargers SET connection_id = $2, last_seen_at = $3 WHERE identity = $1
+             RETURNING identity",
+            self.identity,
+            self.connection_id,
+            state.clock.now(),
+        )
+        .fetch_optional(&mut *transaction)
+        .await?
+        .context("the charger was removed")?;
+        publish_statuses(state, &mut transaction, &self.identity).await?;
+        close_other_connections(&mut *transaction, &self.identity, Some(self.connection_id))
+            .await?;
+        Ok(transaction.commit().await?)
+    }
+
+    /// Records a sign of life. Returns `false` if the charger has a newer connection or was removed.
+    pub async fn record_activity(&self, state: &AppState) -> anyhow::Result<bool> {
+        let connection_id = sqlx::query_scalar!(
+            "UPDATE ocpp_chargers SET last_seen_at = $2 WHERE identity = $1 RETURNING connection_id",
+            self.identity,
+            state.clock.now(),
+        )
+        .fetch_optional(&state.pool)
+        .await?;
+        match connection_id {
+            Some(Some(connection_id)) => Ok(connection_id == self.connection_id),
+            // The charger had been declared offline for its silence.
+            Some(None) => self.record_connection(state).await.map(|()| true),
+            None => Ok(false),
+        }
+    }
+
+    pub async fn record_disconnection(&self, state: &AppState) -> anyhow::Result<()> {
+        let now = state.clock.now();
+        let mut transaction = state.pool.begin().await?;
+        let result = sqlx::query!(
+            "UPDATE ocpp_chargers SET connection_id = NULL WHERE identity = $1 AND connection_id = $2",
+            self.identity,
+            self.connection_id,
+        )
+        .execute(&mut *transaction)
+        .await?;
+        if result.rows_affected() == 1 {
+            publish_unknown(&mut transaction, &self.identity, now).await?;
+        }
+        Ok(transaction.commit().await?)
+    }
+}
+
+/// Declares offline the chargers that have gone silent, or whose instance died without a trace.
+pub async fn expire_silent_chargers(state: AppState) -> anyhow::Result<()> {
+    let now = state.clock.now();
+    let mut transaction = state.pool.begin().await?;
+    let identities = sqlx::query_scalar!(
+        "UPDATE ocpp_chargers SET connection_id = NULL
+         WHERE connection_id IS NOT NULL AND last_seen_at < $1
+         RETURNING identity",
+        now - SILENCE_TIMEOUT,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    for identity in identities {
+        publish_unknown(&mut transaction, &identity, now).await?;
+    }
+    Ok(transaction.commit().await?)
+}

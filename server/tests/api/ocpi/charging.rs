@@ -1,0 +1,335 @@
+use chrono::{DateTime, TimeDelta, Utc};
+use ohmward_server::ocpi::poll_due_partners;
+use ohmward_server::sessions::process_deadlines;
+use reqwest::Method;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::fixtures::*;
+use crate::card_processor::fixtures::FakeProcessor;
+use crate::harness::{TestResponse, TestServer, TestUser, wait_until};
+
+/// A pending session at a partner's station that costs €0.50 per kWh.
+struct Charge {
+    server: TestServer,
+    processor: FakeProcessor,
+    partner: FakePartner,
+    user: TestUser,
+    id: Uuid,
+    started_at: DateTime<Utc>,
+    start_command: Value,
+}
+
+impl Charge {
+    async fn request(pool: PgPool) -> Self {
+        Self::request_with_answer(pool, "ACCEPTED").await
+    }
+
+    async fn request_with_answer(pool: PgPool, answer: &str) -> Self {
+        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+        let partner = FakePartner::register(&server).await;
+        partner.push_station().await;
+        partner.answer_commands(answer).await;
+        let user = server.create_user().await;
+        processor.add_card(&user).await;
+        let body = json!({ "connectorId": partner.derive_connector_id("L1") });
+        let session = user.post("/sessions", body).await.expect_success();
+        let id = session["id"].as_str().unwrap().parse().unwrap();
+        let start_command = partner.wait_for_command("START_SESSION", id).await;
+        let started_at = server.state.clock.now();
+        Self {
+            server,
+            processor,
+            partner,
+            user,
+            id,
+            started_at,
+            start_command,
+        }
+    }
+
+    async fn start(pool: PgPool) -> Self {
+        let charge = Self::request(pool).await;
+        charge.push_session("ACTIVE", 0, 0.0).await;
+        charge
+    }
+
+    fn create_session(&self, status: &str, minute: i64, kwh: f64) -> Value {
+        self.partner
+            .create_session(self.id, self.started_at, status, minute, kwh)
+    }
+
+    async fn push_session(&self, status: &str, minute: i64, kwh: f64) {
+        expect_data(
+            self.partner
+                .put_object("sessions", self.create_session(status, minute, kwh))
+                .await,
+        );
+    }
+
+    async fn post_cdr(&self, cdr_id: &str, kwh: f64) -> TestResponse {
+        let cdr = self
+            .partner
+            .create_cdr(cdr_id, self.id, self.started_at, kwh);
+        self.partner.send(Method::POST, "cdrs", cdr).await
+    }
+
+    async fn post_start_result(&self, sender: &FakePartner, result: &str) -> TestResponse {
+        let url = self.start_command["response_url"].as_str().unwrap();
+        let path = url.split_once("/2.2.1/").unwrap().1;
+        sender
+            .send(Method::POST, path, json!({ "result": result }))
+            .await
+    }
+
+    async fn get(&self) -> Value {
+        self.user
+            .get(&format!("/sessions/{}", self.id))
+            .await
+            .expect_success()
+    }
+
+    async fn list_payments(&self) -> Vec<String> {
+        self.server.run_jobs().await;
+        self.processor.list_payments()
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn start_command_names_the_connector_and_the_session(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+
+    let command = &charge.start_command;
+
+    assert_eq!(
+        [
+            &command["location_id"],
+            &command["evse_uid"],
+            &command["connector_id"]
+        ],
+        ["L1", "E1", "1"]
+    );
+    assert_eq!(command["authorization_reference"], charge.id.to_string());
+}
+
+#[sqlx::test(migrations = false)]
+async fn accepted_result_does_not_confirm_the_start(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+
+    expect_data(charge.post_start_result(&charge.partner, "ACCEPTED").await);
+
+    assert_eq!(charge.get().await["state"], "pending");
+}
+
+#[sqlx::test(migrations = false)]
+async fn active_session_confirms_the_start(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+
+    assert_eq!(charge.get().await["state"], "charging");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejected_command_releases_the_preauthorisation(pool: PgPool) {
+    let charge = Charge::request_with_answer(pool, "REJECTED").await;
+
+    wait_until("the session fails", async || {
+        charge.get().await["state"] == "failed"
+    })
+    .await;
+
+    assert_eq!(charge.list_payments().await, ["cancelled 0/5000"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn negative_result_fails_the_session(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+
+    expect_data(
+        charge
+            .post_start_result(&charge.partner, "EVSE_OCCUPIED")
+            .await,
+    );
+
+    assert_eq!(charge.get().await["failureReason"], "start_refused");
+}
+
+#[sqlx::test(migrations = false)]
+async fn session_without_a_reference_is_matched_by_token_and_evse(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+    let mut session = charge.create_session("ACTIVE", 0, 0.0);
+    session["authorization_reference"] = Value::Null;
+    session["cdr_token"] = charge.start_command["token"].clone();
+
+    expect_data(charge.partner.put_object("sessions", session).await);
+
+    assert_eq!(charge.get().await["state"], "charging");
+}
+
+#[sqlx::test(migrations = false)]
+async fn session_patch_updates_energy_power_and_battery_level(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    let patch = json!({
+        "kwh": 15.0,
+        "charging_periods": [{ "dimensions": [
+            { "type": "POWER", "volume": 120.5 },
+            { "type": "STATE_OF_CHARGE", "volume": 55 },
+        ] }],
+        "last_updated": charge.started_at + TimeDelta::minutes(10),
+    });
+    let path = format!("sessions/DE/CPO/{}", format_partner_session_id(charge.id));
+
+    expect_data(charge.partner.send(Method::PATCH, &path, patch).await);
+
+    let session = charge.get().await;
+    assert_eq!(
+        [&session["kwh"], &session["powerKw"], &session["carSocPct"]],
+        [15.0, 120.5, 55.0]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn stop_command_names_the_session_of_the_partner(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+
+    charge
+        .user
+        .post(&format!("/sessions/{}/stop", charge.id), json!({}))
+        .await
+        .expect_success();
+
+    let command = charge
+        .partner
+        .wait_for_command("STOP_SESSION", charge.id)
+        .await;
+    assert_eq!(command["session_id"], format_partner_session_id(charge.id));
+}
+
+#[sqlx::test(migrations = false)]
+async fn completed_session_is_captured(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+
+    charge.push_session("COMPLETED", 60, 20.0).await;
+
+    assert_eq!(
+        charge.list_payments().await,
+        ["partially_captured 1000/5000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn session_that_ends_at_a_faulted_evse_fails_with_its_energy(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    expect_data(charge.partner.push_status("OUTOFORDER").await);
+
+    charge.push_session("COMPLETED", 10, 4.0).await;
+
+    assert_eq!(charge.get().await["failureReason"], "station_error");
+    assert_eq!(
+        charge.list_payments().await,
+        ["partially_captured 200/5000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn invalid_session_is_not_billed(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+
+    charge.push_session("INVALID", 10, 4.0).await;
+
+    assert_eq!(charge.list_payments().await, ["cancelled 0/5000"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn start_after_the_timeout_is_stopped(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+    charge.server.advance_clock(TimeDelta::seconds(75));
+    process_deadlines(charge.server.state.clone())
+        .await
+        .unwrap();
+
+    charge.push_session("ACTIVE", 1, 0.1).await;
+
+    charge
+        .partner
+        .wait_for_command("STOP_SESSION", charge.id)
+        .await;
+    assert_eq!(charge.get().await["failureReason"], "timeout");
+}
+
+#[sqlx::test(migrations = false)]
+async fn poll_recovers_an_end_whose_push_was_lost(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    let sessions = json!([charge.create_session("COMPLETED", 60, 20.0)]);
+    charge
+        .partner
+        .api
+        .answer_get("/sessions", create_envelope(sessions))
+        .await;
+
+    poll_due_partners(charge.server.state.clone())
+        .await
+        .unwrap();
+
+    assert_eq!(charge.get().await["state"], "completed");
+}
+
+#[sqlx::test(migrations = false)]
+async fn cdr_corrects_the_bill(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    charge.push_session("COMPLETED", 60, 20.0).await;
+
+    expect_data(charge.post_cdr("C1", 18.0).await);
+
+    assert_eq!(charge.get().await["costEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn repeated_cdr_id_changes_nothing(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    expect_data(charge.post_cdr("C1", 18.0).await);
+
+    expect_data(charge.post_cdr("c1", 40.0).await);
+
+    assert_eq!(charge.get().await["costEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn cdr_can_be_read_at_the_returned_location(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    let response = charge.post_cdr("C/1", 18.0).await;
+    let path = response.headers["Location"]
+        .to_str()
+        .unwrap()
+        .split_once("/2.2.1/")
+        .unwrap()
+        .1;
+
+    let cdr = expect_data(charge.partner.send(Method::GET, path, Value::Null).await);
+
+    assert_eq!(cdr["id"], "C/1");
+}
+
+#[sqlx::test(migrations = false)]
+async fn another_partner_cannot_affect_the_session(pool: PgPool) {
+    let charge = Charge::request(pool).await;
+    let other = FakePartner::register_party(&charge.server, "OTH").await;
+
+    let result = charge.post_start_result(&other, "REJECTED").await;
+    other
+        .put_object(
+            "sessions",
+            other.create_session(charge.id, charge.started_at, "COMPLETED", 60, 20.0),
+        )
+        .await;
+    other
+        .send(
+            Method::POST,
+            "cdrs",
+            other.create_cdr("C1", charge.id, charge.started_at, 20.0),
+        )
+        .await;
+
+    assert_statuses(&result, 404, 2000);
+    assert_eq!(charge.get().await["state"], "pending");
+}

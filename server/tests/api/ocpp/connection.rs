@@ -1,0 +1,231 @@
+use chrono::{DateTime, TimeDelta, Utc};
+use ohmward_server::ocpp::expire_silent_chargers;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use tokio_tungstenite::tungstenite::Error;
+
+use super::fixtures::*;
+use crate::harness::{TestServer, wait_until};
+
+async fn get_refusal_status(server: &TestServer, identity: &str, password: &str) -> u16 {
+    match TestCharger::try_connect(server, identity, password.as_bytes(), Some(V16)).await {
+        Err(Error::Http(response)) => response.status().as_u16(),
+        _ => panic!("expected an HTTP error"),
+    }
+}
+
+async fn connect_available_charger(server: &TestServer) -> TestCharger {
+    let mut charger = TestCharger::connect(server, V16).await;
+    charger.report_status("Available").await;
+    charger
+}
+
+async fn pass_silent_minutes(server: &TestServer, minutes: i64) {
+    server.advance_clock(TimeDelta::minutes(minutes));
+    expire_silent_chargers(server.state.clone()).await.unwrap();
+}
+
+async fn wait_for_status(server: &TestServer, status: &str) {
+    wait_until(status, async || get_point(server).await["status"] == status).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn unknown_identity_is_not_found(pool: PgPool) {
+    let server = start_with_station(pool).await;
+
+    assert_eq!(get_refusal_status(&server, "CP-2", PASSWORD).await, 404);
+}
+
+#[sqlx::test(migrations = false)]
+async fn wrong_password_is_unauthorized(pool: PgPool) {
+    let server = start_with_station(pool).await;
+
+    assert_eq!(
+        get_refusal_status(&server, IDENTITY, "another password of 16").await,
+        401
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn hex_password_is_accepted_as_bytes(pool: PgPool) {
+    let server = start_with_station(pool).await;
+
+    let result = TestCharger::try_connect(
+        &server,
+        IDENTITY,
+        &hex::decode(PASSWORD).unwrap(),
+        Some(V16),
+    )
+    .await;
+
+    assert!(result.is_ok());
+}
+
+#[sqlx::test(migrations = false)]
+async fn charger_without_a_subprotocol_speaks_1_6(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::try_connect(&server, IDENTITY, PASSWORD.as_bytes(), None)
+        .await
+        .unwrap();
+
+    charger.report_status("Charging").await;
+
+    assert_eq!(get_point(&server).await["status"], "occupied");
+}
+
+#[sqlx::test(migrations = false)]
+async fn boot_returns_the_interval_and_the_time_in_milliseconds(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V201).await;
+
+    let result = charger.call("BootNotification", json!({})).await;
+
+    let time_pattern = regex::Regex::new(r":\d\d(\.\d{3})?Z$").unwrap();
+    assert_eq!(
+        (&result["status"], &result["interval"]),
+        (&json!("Accepted"), &json!(300))
+    );
+    assert!(time_pattern.is_match(result["currentTime"].as_str().unwrap()));
+}
+
+#[sqlx::test(migrations = false)]
+async fn configuration_is_sent_after_the_first_boot_only(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+    charger.call("BootNotification", json!({})).await;
+    let first_call = charger
+        .answer_call("ChangeConfiguration", "RebootRequired")
+        .await;
+
+    let mut charger = TestCharger::connect(&server, V16).await;
+    charger.call("BootNotification", json!({})).await;
+    charger.call("Heartbeat", json!({})).await;
+
+    assert_eq!(first_call["key"], "MeterValuesSampledData");
+    assert_eq!(charger.count_received_calls(), 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn unknown_action_is_not_implemented(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+
+    assert_eq!(
+        charger.exchange("Unknown", json!({})).await[2],
+        "NotImplemented"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn invalid_payload_gets_the_error_code_of_its_version(pool: PgPool) {
+    let server = start_with_station(pool).await;
+
+    for (protocol, code) in [(V16, "FormationViolation"), (V201, "FormatViolation")] {
+        let mut charger = TestCharger::connect(&server, protocol).await;
+        assert_eq!(charger.exchange("Authorize", json!({})).await[2], code);
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn invalid_json_does_not_end_the_connection(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+
+    charger.send_text("[2,").await;
+
+    assert!(charger.call("Heartbeat", Value::Null).await["currentTime"].is_string());
+}
+
+#[sqlx::test(migrations = false)]
+async fn disconnection_makes_the_points_unknown(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let charger = connect_available_charger(&server).await;
+
+    drop(charger);
+
+    wait_for_status(&server, "unknown").await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn reconnection_restores_the_last_reported_status(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    drop(connect_available_charger(&server).await);
+    wait_for_status(&server, "unknown").await;
+
+    let _charger = TestCharger::connect(&server, V16).await;
+
+    assert_eq!(get_point(&server).await["status"], "available");
+}
+
+#[sqlx::test(migrations = false)]
+async fn connection_to_another_instance_replaces_the_old_one(pool: PgPool) {
+    let server = start_with_station(pool.clone()).await;
+    let other_server = TestServer::start(pool).await;
+    let mut old_charger = connect_available_charger(&server).await;
+
+    let _new_charger = TestCharger::connect(&other_server, V16).await;
+
+    assert_eq!(old_charger.receive_frame().await, None);
+    assert_eq!(get_point(&server).await["status"], "available");
+}
+
+#[sqlx::test(migrations = false)]
+async fn one_missed_heartbeat_keeps_the_status(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let _charger = connect_available_charger(&server).await;
+
+    pass_silent_minutes(&server, 9).await;
+
+    assert_eq!(get_point(&server).await["status"], "available");
+}
+
+#[sqlx::test(migrations = false)]
+async fn charger_silent_for_15_minutes_is_unknown_with_its_last_seen_time(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = connect_available_charger(&server).await;
+    server.advance_clock(TimeDelta::minutes(5));
+    charger.call("Heartbeat", json!({})).await;
+    let last_seen_at = server.state.clock.now();
+
+    pass_silent_minutes(&server, 15).await;
+
+    let point = get_point(&server).await;
+    let updated_at: DateTime<Utc> = point["statusUpdatedAt"].as_str().unwrap().parse().unwrap();
+    assert_eq!(point["status"], "unknown");
+    assert_eq!((last_seen_at - updated_at).num_minutes(), 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn silent_charger_is_excluded_by_available_only(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let _charger = connect_available_charger(&server).await;
+    let count_available = async || {
+        let path = r#"/stations?bbox=8,50.3,8.2,50.5&filters={"availableOnly":true}"#;
+        server.guest().get(path).await.expect_success()["stations"]
+            .as_array()
+            .unwrap()
+            .len()
+    };
+    wait_until("the station is listed", async || {
+        count_available().await == 1
+    })
+    .await;
+
+    pass_silent_minutes(&server, 15).await;
+
+    wait_until("the station is excluded", async || {
+        count_available().await == 0
+    })
+    .await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn heartbeat_after_a_silence_restores_the_status(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = connect_available_charger(&server).await;
+    pass_silent_minutes(&server, 15).await;
+
+    charger.call("Heartbeat", json!({})).await;
+
+    assert_eq!(get_point(&server).await["status"], "available");
+}

@@ -1,0 +1,85 @@
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+use crate::harness::TestServer;
+
+#[sqlx::test(migrations = false)]
+async fn imported_station_is_on_the_own_platform_with_an_unknown_status(pool: PgPool) {
+    let server = start_with_station(pool).await;
+
+    let station = get_station(&server).await.expect_success();
+
+    assert_eq!(
+        (&station["ownPlatform"], &station["status"]),
+        (&json!(true), &json!("unknown"))
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn second_import_keeps_the_connection_and_the_status(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+    charger.report_status("Available").await;
+
+    import_stations(&server, json!([create_station_record()]))
+        .await
+        .unwrap();
+
+    charger.call("Heartbeat", json!({})).await;
+    assert_eq!(get_point(&server).await["status"], "available");
+}
+
+#[sqlx::test(migrations = false)]
+async fn new_password_disconnects_the_charger(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+    let mut record = create_station_record();
+    record["chargers"][0]["password"] = json!("a new password of 16");
+
+    import_stations(&server, json!([record])).await.unwrap();
+
+    assert_eq!(charger.receive_frame().await, None);
+}
+
+#[sqlx::test(migrations = false)]
+async fn invalid_file_names_the_field(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let mut record = create_station_record();
+    record["chargers"][0]["password"] = json!("short");
+
+    let error = import_stations(&server, json!([record])).await.unwrap_err();
+
+    assert!(
+        error.to_string().contains("[0].chargers[0].password"),
+        "{error}"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn charger_of_another_station_cannot_be_reused(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut record = create_station_record();
+    record["id"] = json!("S2");
+
+    let error = import_stations(&server, json!([record])).await.unwrap_err();
+
+    assert_eq!(
+        error.to_string(),
+        "charger CP-1 belongs to a station that is not in the file"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn removal_hides_the_station_and_disconnects_its_charger(pool: PgPool) {
+    let server = start_with_station(pool).await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+
+    server
+        .run_command(&["own-stations", "remove", "S1"])
+        .await
+        .unwrap();
+
+    assert_eq!(get_station(&server).await.status, 404);
+    assert_eq!(charger.receive_frame().await, None);
+}
