@@ -9,7 +9,7 @@ use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{alerts, billing, mail, push, stations, venues};
+use crate::{alerts, billing, mail, push, stations};
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 12;
@@ -70,7 +70,6 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
         mail::register_jobs,
         push::register_jobs,
         stations::register_jobs,
-        venues::register_jobs,
     ];
     let options = registrations
         .iter()

@@ -1,31 +1,23 @@
 //! Place search and reverse geocoding.
 
+mod geonames;
+mod index;
+mod osm;
+mod place;
+mod reverse;
+mod search;
+
 use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+pub use self::geonames::{ImportPlacesArguments, import_places};
+pub use self::index::{IndexOutdated, PlaceIndex, start};
+pub use self::osm::import_osm;
 
 use crate::state::AppState;
 
-pub struct PlaceIndex {}
-
-impl PlaceIndex {
-    pub fn new(_settings: &crate::settings::Settings) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-}
-
-pub async fn start(_state: &AppState) -> anyhow::Result<()> {
-    Ok(())
-}
-
-#[derive(Debug, clap::Args)]
-pub struct ImportPlacesArguments {}
-
-pub async fn import_places(
-    _state: &AppState,
-    _arguments: ImportPlacesArguments,
-) -> anyhow::Result<()> {
-    anyhow::bail!("import_places is not implemented")
+        .routes(routes!(search::search_places))
+        .routes(routes!(reverse::reverse_geocode))
 }

@@ -1,6 +1,6 @@
 //! A client of the Firebase Cloud Messaging HTTP v1 API.
 
-use anyhow::{Context, bail};
+use anyhow::{Context, anyhow, bail};
 use chrono::{DateTime, TimeDelta, Utc};
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use reqwest::StatusCode;
@@ -11,6 +11,7 @@ use url::Url;
 use super::bearer_token::{BearerToken, BearerTokenCache};
 use super::delivery::{Attempt, Outcome, is_transient};
 use super::{REQUEST_TIMEOUT, Settings};
+use crate::outbound::parse_secure_url;
 
 const SCOPE: &str = "https://www.googleapis.com/auth/firebase.messaging";
 const ASSERTION_LIFETIME: TimeDelta = TimeDelta::hours(1);
@@ -30,7 +31,7 @@ struct ServiceAccount {
     project_id: String,
     client_email: String,
     private_key: String,
-    token_uri: Url,
+    token_uri: String,
 }
 
 #[derive(Deserialize)]
@@ -56,7 +57,8 @@ impl FcmClient {
                 "/v1/projects/{}/messages:send",
                 account.project_id
             ))?,
-            token_url: account.token_uri,
+            token_url: parse_secure_url(&account.token_uri)
+                .map_err(|reason| anyhow!("token_uri in FCM_SERVICE_ACCOUNT_FILE: {reason}"))?,
             client_email: account.client_email,
             key: EncodingKey::from_rsa_pem(account.private_key.as_bytes())
                 .context("private_key in FCM_SERVICE_ACCOUNT_FILE is not an RSA key")?,

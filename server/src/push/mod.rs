@@ -20,6 +20,7 @@ pub use self::message::{PushMessage, PushSubject};
 
 use self::apns::ApnsClient;
 use self::fcm::FcmClient;
+use crate::outbound::parse_secure_url;
 use crate::state::AppState;
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
@@ -28,7 +29,7 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
 #[group(skip)]
 pub struct Settings {
     /// Address of the APNs environment for which the iOS app is signed. Enables iOS notifications.
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = parse_secure_url)]
     pub apns_url: Option<Url>,
 
     /// The `.p8` signing key of the Apple developer team.
@@ -46,7 +47,7 @@ pub struct Settings {
     pub apns_topic: Option<String>,
 
     /// Address of the FCM HTTP v1 API. Enables Android notifications.
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = parse_secure_url)]
     pub fcm_url: Option<Url>,
 
     /// The JSON key of a service account of the Firebase project.

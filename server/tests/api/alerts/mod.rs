@@ -1,1 +1,4 @@
-//! Tests of the `alerts` module.
+mod radius;
+mod scenario;
+mod settings;
+mod watches;

@@ -1,1 +1,4 @@
-//! Tests of the `places` module.
+pub mod fixtures;
+mod import;
+mod reverse;
+mod search;

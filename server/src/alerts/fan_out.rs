@@ -1,0 +1,82 @@
+//! The durable job that turns status changes into alerts.
+
+use chrono::{DateTime, TimeDelta, Utc};
+use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext};
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use sqlx::types::Json;
+use uuid::Uuid;
+
+use super::POSITION_LIFETIME;
+use super::radius::send_radius_alerts;
+use super::watches::send_watch_alerts;
+use crate::jobs;
+use crate::state::AppState;
+
+/// After a backlog, an older change is no reason to interrupt a driver who did not ask for it.
+const MAX_CHANGE_AGE: TimeDelta = TimeDelta::minutes(10);
+
+#[derive(Serialize, Deserialize)]
+pub struct FanOutAlerts {
+    point_ids: Vec<Uuid>,
+    changed_at: DateTime<Utc>,
+}
+
+/// Queues one job for a batch of points that became available, with the transaction of
+/// `connection`. Points that no driver is near or watches cause no job.
+pub async fn enqueue_fan_out(
+    connection: &mut PgConnection,
+    point_ids: &[Uuid],
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    if point_ids.is_empty() {
+        return Ok(());
+    }
+    let point_ids = sqlx::query_scalar!(
+        "SELECT charge_points.id FROM charge_points JOIN stations ON stations.id = station_id
+         WHERE charge_points.id = ANY($1) AND (
+             EXISTS (SELECT FROM station_watches WHERE station_watches.station_id = primary_id)
+             OR EXISTS (
+                 SELECT FROM alert_settings AS settings
+                 WHERE enabled AND position_updated_at > $2
+                     AND create_search_box(settings.lat, settings.lon, radius_km * 1000)
+                         && box(point(stations.lon, stations.lat))
+             )
+         )",
+        point_ids,
+        now - POSITION_LIFETIME,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    if point_ids.is_empty() {
+        return Ok(());
+    }
+
+    // Unchecked query: the job queue creates this function itself, outside the migrations.
+    sqlx::query("SELECT FROM graphile_worker.add_job($1, $2::json)")
+        .bind(FanOutAlerts::IDENTIFIER)
+        .bind(Json(FanOutAlerts {
+            point_ids,
+            changed_at: now,
+        }))
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+impl TaskHandler for FanOutAlerts {
+    const IDENTIFIER: &'static str = "fan_out_alerts";
+
+    async fn run(self, context: WorkerContext) -> impl IntoTaskHandlerResult {
+        fan_out_alerts(jobs::get_state(&context), &self).await
+    }
+}
+
+/// Safe to repeat: each alert commits with the record that prevents a second one.
+async fn fan_out_alerts(state: &AppState, job: &FanOutAlerts) -> anyhow::Result<()> {
+    send_watch_alerts(state, &job.point_ids).await?;
+    if state.clock.now() - job.changed_at < MAX_CHANGE_AGE {
+        send_radius_alerts(state, &job.point_ids).await?;
+    }
+    Ok(())
+}

@@ -1,0 +1,247 @@
+//! Imports cities from a GeoNames dump, such as `cities500.txt`.
+
+use std::fs::File;
+use std::io::{BufRead, BufReader};
+use std::ops::RangeInclusive;
+use std::path::PathBuf;
+
+use anyhow::{Context, bail};
+use encoding_rs_io::DecodeReaderBytesBuilder;
+use itertools::Itertools;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::IndexOutdated;
+use crate::notifications;
+use crate::state::AppState;
+
+const COLUMN_COUNT: usize = 19;
+const BATCH_SIZE: usize = 10_000;
+const MAX_PRINTED_REJECTIONS: usize = 20;
+/// Feature codes of historical, abandoned and destroyed places.
+const UNINHABITED_FEATURE_CODES: [&str; 3] = ["PPLH", "PPLQ", "PPLW"];
+
+#[derive(Debug, clap::Args)]
+pub struct ImportPlacesArguments {
+    /// A GeoNames dump: 19 tab-separated columns, UTF-8
+    file: PathBuf,
+}
+
+#[derive(Debug, PartialEq)]
+struct City {
+    id: Uuid,
+    name: String,
+    /// Separated by commas.
+    alternate_names: String,
+    country_code: String,
+    population: i32,
+    lat: f64,
+    lon: f64,
+}
+
+#[derive(Default)]
+struct Summary {
+    imported_count: usize,
+    skipped_count: usize,
+    rejections: Vec<String>,
+}
+
+/// Adds or updates the file's cities. It removes none, so several files can be combined.
+pub async fn import_places(
+    state: &AppState,
+    arguments: ImportPlacesArguments,
+) -> anyhow::Result<()> {
+    let file_name = arguments.file.display();
+    let file = File::open(&arguments.file).with_context(|| format!("cannot open {file_name}"))?;
+    let decoder = DecodeReaderBytesBuilder::new()
+        .encoding(Some(encoding_rs::UTF_8))
+        .bom_override(true)
+        .build(file);
+
+    let mut transaction = state.pool.begin().await?;
+    let mut summary = Summary::default();
+    let mut batch = Vec::new();
+    for (line_number, line) in (1_u64..).zip(BufReader::new(decoder).lines()) {
+        let line = line.with_context(|| format!("cannot read {file_name}"))?;
+        if line.trim().is_empty() {
+            continue;
+        }
+        match parse_city(&line) {
+            Ok(Some(city)) => batch.push(city),
+            Ok(None) => summary.skipped_count += 1,
+            Err(reason) => summary
+                .rejections
+                .push(format!("row {line_number}: {reason}")),
+        }
+        if batch.len() == BATCH_SIZE {
+            summary.imported_count +=
+                upsert_cities(&mut transaction, std::mem::take(&mut batch)).await?;
+        }
+    }
+    summary.imported_count += upsert_cities(&mut transaction, batch).await?;
+    if summary.imported_count == 0 {
+        let cause = summary
+            .rejections
+            .first()
+            .map_or("it has no populated place", String::as_str);
+        bail!("{file_name} is not a GeoNames file of cities: {cause}");
+    }
+    notifications::publish(&mut *transaction, &IndexOutdated::Places).await?;
+    transaction.commit().await?;
+
+    summary.print();
+    Ok(())
+}
+
+impl Summary {
+    fn print(&self) {
+        println!(
+            "Cities: {} imported, {} other features skipped, {} rejected",
+            self.imported_count,
+            self.skipped_count,
+            self.rejections.len()
+        );
+        for rejection in self.rejections.iter().take(MAX_PRINTED_REJECTIONS) {
+            println!("  {rejection}");
+        }
+    }
+}
+
+/// Returns `None` for a feature other than an inhabited place.
+fn parse_city(line: &str) -> Result<Option<City>, String> {
+    // GeoNames has no quoting, but a spreadsheet adds quotes when it saves the file.
+    let columns: Vec<_> = line
+        .split('\t')
+        .map(|column| column.trim().trim_matches('"'))
+        .collect();
+    if columns.len() < COLUMN_COUNT
+        || columns[COLUMN_COUNT..]
+            .iter()
+            .any(|extra| !extra.is_empty())
+    {
+        return Err(format!(
+            "expected {COLUMN_COUNT} tab-separated columns, found {}",
+            columns.len()
+        ));
+    }
+    if line.contains([char::REPLACEMENT_CHARACTER, '\0']) {
+        return Err("the text is not UTF-8".to_owned());
+    }
+    let geoname_id: u32 = parse_number("geonameid", columns[0], 1..=u32::MAX)?;
+    let (feature_class, feature_code) = (columns[6], columns[7]);
+    if feature_class != "P" || UNINHABITED_FEATURE_CODES.contains(&feature_code) {
+        return Ok(None);
+    }
+    if columns[1].is_empty() {
+        return Err("name is empty".to_owned());
+    }
+    let url = format!("https://sws.geonames.org/{geoname_id}/");
+    Ok(Some(City {
+        id: Uuid::new_v5(&Uuid::NAMESPACE_URL, url.as_bytes()),
+        name: columns[1].to_owned(),
+        alternate_names: columns[3].to_owned(),
+        country_code: columns[8].to_uppercase(),
+        population: match columns[14] {
+            "" => 0,
+            text => parse_number("population", text, 0..=i32::MAX)?,
+        },
+        lat: parse_number("latitude", &columns[4].replace(',', "."), -90.0..=90.0)?,
+        lon: parse_number("longitude", &columns[5].replace(',', "."), -180.0..=180.0)?,
+    }))
+}
+
+fn parse_number<T>(column_name: &str, text: &str, range: RangeInclusive<T>) -> Result<T, String>
+where
+    T: std::str::FromStr + PartialOrd + std::fmt::Display,
+{
+    let number = text.parse().ok().filter(|number| range.contains(number));
+    number.ok_or_else(|| {
+        format!(
+            "{column_name} {text:?} is not a number from {} to {}",
+            range.start(),
+            range.end()
+        )
+    })
+}
+
+async fn upsert_cities(connection: &mut PgConnection, cities: Vec<City>) -> sqlx::Result<usize> {
+    let (ids, names, alternate_names, country_codes, populations, lats, lons): (
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+    ) = cities
+        .into_iter()
+        .unique_by(|city| city.id)
+        .map(|city| {
+            (
+                city.id,
+                city.name,
+                city.alternate_names,
+                city.country_code,
+                city.population,
+                city.lat,
+                city.lon,
+            )
+        })
+        .multiunzip();
+    sqlx::query!(
+        "INSERT INTO places (id, kind, name, alternate_names, country_code, population, lat, lon)
+         SELECT id, 'city', name, string_to_array(alternate_names, ','), nullif(country_code, ''),
+             population, lat, lon
+         FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[], $5::integer[], $6::float8[], $7::float8[])
+             AS city (id, name, alternate_names, country_code, population, lat, lon)
+         ON CONFLICT (id) DO UPDATE SET name = excluded.name, alternate_names = excluded.alternate_names,
+             country_code = excluded.country_code, population = excluded.population,
+             lat = excluded.lat, lon = excluded.lon",
+        &ids,
+        &names,
+        &alternate_names,
+        &country_codes,
+        &populations,
+        &lats,
+        &lons,
+    )
+    .execute(connection)
+    .await?;
+    Ok(ids.len())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const ROW: &str = "1\tKöln\tKoeln\tCologne,Keulen\t50.93\t6.95\tP\tPPLA2\tDE\t\t07\t\t\t\t963395\t\t58\tEurope/Berlin\t2020-11-12";
+
+    #[test]
+    fn reads_row_as_saved_by_a_spreadsheet() {
+        let saved = ROW
+            .replace("Cologne,Keulen", "\"Cologne,Keulen\"")
+            .replace("50.93", "50,93");
+
+        assert_eq!(parse_city(&saved), Ok(parse_city(ROW).unwrap()));
+    }
+
+    #[test]
+    fn skips_abandoned_place() {
+        assert_eq!(parse_city(&ROW.replace("PPLA2", "PPLQ")), Ok(None));
+    }
+
+    #[test]
+    fn names_column_and_value_of_bad_number() {
+        let reason = parse_city(&ROW.replace("50.93", "NaN")).unwrap_err();
+
+        assert_eq!(reason, "latitude \"NaN\" is not a number from -90 to 90");
+    }
+
+    #[test]
+    fn rejects_truncated_row() {
+        assert_eq!(
+            parse_city(&ROW[..20]).unwrap_err(),
+            "expected 19 tab-separated columns, found 4"
+        );
+    }
+}

@@ -1,0 +1,180 @@
+use chrono::TimeDelta;
+use ohmward_server::stations::{PointStatus, StatusUpdate, update_statuses};
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::scenario::Scenario;
+use crate::stations::fixtures::InsertedStation;
+
+async fn insert_stations(scenario: &Scenario, count: u8) -> Vec<InsertedStation> {
+    let mut stations = Vec::new();
+    for index in 1..=count {
+        stations.push(
+            scenario
+                .insert_occupied_station(f64::from(index) * 0.5)
+                .await,
+        );
+    }
+    stations
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_one_notification_for_two_changes_within_an_hour(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.free_point(&station, 0).await;
+    scenario.server.advance_clock(TimeDelta::minutes(59));
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(
+        scenario.list_notified_station_ids().await,
+        [json!(station.id)]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn names_distance_station_and_plug(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.free_point(&station, 0).await;
+
+    let expected =
+        json!({ "title": "Free charger 3 km away", "body": "Lage Weide · CCS · 150 kW" });
+    assert_eq!(
+        scenario.push.list_notifications().await[0]["aps"]["alert"],
+        expected
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn alerts_again_after_an_hour(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.free_point(&station, 0).await;
+    scenario.server.advance_clock(TimeDelta::hours(1));
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_station_outside_radius(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(5.2).await;
+
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn queues_no_job_when_no_driver_is_near(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(30.0).await;
+
+    station
+        .set_status(&scenario.server, 0, PointStatus::Available)
+        .await;
+
+    let query =
+        "SELECT count(*) FROM graphile_worker.jobs WHERE task_identifier = 'fan_out_alerts'";
+    let job_count: i64 = sqlx::query_scalar(query)
+        .fetch_one(&scenario.server.state.pool)
+        .await
+        .unwrap();
+    assert_eq!(job_count, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn applies_connector_filter_to_the_freed_point(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    scenario.update_settings(true, &["CCS"]).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.free_point(&station, 1).await;
+    assert_eq!(scenario.count_notifications().await, 0);
+
+    scenario.free_point(&station, 0).await;
+    assert_eq!(scenario.count_notifications().await, 1);
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_nothing_when_alerts_are_off(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+    scenario.send_position().await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_position_older_than_two_hours(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario.server.advance_clock(TimeDelta::hours(2));
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_point_that_is_occupied_again_when_job_runs(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    station
+        .set_status(&scenario.server, 0, PointStatus::Available)
+        .await;
+    station
+        .set_status(&scenario.server, 0, PointStatus::Occupied)
+        .await;
+    scenario.server.run_jobs().await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_at_most_six_alerts_an_hour_from_concurrent_jobs(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+
+    for station in insert_stations(&scenario, 8).await {
+        station
+            .set_status(&scenario.server, 0, PointStatus::Available)
+            .await;
+    }
+    scenario.server.run_jobs().await;
+
+    assert_eq!(scenario.count_notifications().await, 6);
+}
+
+#[sqlx::test(migrations = false)]
+async fn drops_farthest_station_of_a_batch_over_the_limit(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let stations = insert_stations(&scenario, 7).await;
+    let now = scenario.server.state.clock.now();
+    let updates: Vec<_> = stations
+        .iter()
+        .flat_map(|station| &station.point_ids)
+        .map(|&point_id| StatusUpdate {
+            point_id,
+            status: PointStatus::Available,
+            updated_at: now,
+        })
+        .collect();
+
+    let mut connection = scenario.server.state.pool.acquire().await.unwrap();
+    update_statuses(&mut connection, &updates, now)
+        .await
+        .unwrap();
+    scenario.server.run_jobs().await;
+
+    let notified_ids = scenario.list_notified_station_ids().await;
+    assert_eq!(notified_ids.len(), 6);
+    assert!(!notified_ids.contains(&json!(stations[6].id)));
+}

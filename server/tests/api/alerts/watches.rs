@@ -1,0 +1,114 @@
+use chrono::TimeDelta;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::scenario::Scenario;
+use crate::stations::fixtures::InsertedStation;
+
+async fn watch_station(scenario: &Scenario, station: &InsertedStation, request: Value) {
+    scenario
+        .user
+        .put(&format!("/alerts/watches/{}", station.id), request)
+        .await
+        .expect_success();
+}
+
+/// Radius alerts are off, and the station is far away.
+async fn start_with_watch(pool: PgPool, request: Value) -> (Scenario, InsertedStation) {
+    let scenario = Scenario::start(pool).await;
+    let station = scenario.insert_occupied_station(50.0).await;
+    watch_station(&scenario, &station, request).await;
+    (scenario, station)
+}
+
+#[sqlx::test(migrations = false)]
+async fn alerts_once_and_ends(pool: PgPool) {
+    let (scenario, station) = start_with_watch(pool, json!({})).await;
+
+    scenario.free_point(&station, 0).await;
+    scenario.free_point(&station, 1).await;
+
+    assert_eq!(
+        scenario.list_notified_station_ids().await,
+        [json!(station.id)]
+    );
+    assert_eq!(
+        scenario.user.get("/alerts/watches").await.expect_success(),
+        json!([])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn expires_after_two_hours(pool: PgPool) {
+    let (scenario, station) = start_with_watch(pool, json!({})).await;
+
+    scenario.server.advance_clock(TimeDelta::hours(2));
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn continues_after_point_with_other_connector(pool: PgPool) {
+    let (scenario, station) = start_with_watch(pool, json!({ "connectorTypes": ["CCS"] })).await;
+
+    scenario.free_point(&station, 1).await;
+
+    let watches = scenario.user.get("/alerts/watches").await.expect_success();
+    assert_eq!(watches[0]["stationId"], json!(station.id));
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_nothing_after_cancellation(pool: PgPool) {
+    let (scenario, station) = start_with_watch(pool, json!({})).await;
+
+    scenario
+        .user
+        .delete(&format!("/alerts/watches/{}", station.id))
+        .await
+        .expect_success();
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn other_user_neither_sees_nor_cancels_watch(pool: PgPool) {
+    let (scenario, station) = start_with_watch(pool, json!({})).await;
+    let other_user = scenario.server.create_user().await;
+
+    assert_eq!(
+        other_user.get("/alerts/watches").await.expect_success(),
+        json!([])
+    );
+    other_user
+        .delete(&format!("/alerts/watches/{}", station.id))
+        .await
+        .expect_success();
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 1);
+}
+
+#[sqlx::test(migrations = false)]
+async fn watched_station_within_radius_alerts_once(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+    watch_station(&scenario, &station, json!({})).await;
+
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 1);
+}
+
+#[sqlx::test(migrations = false)]
+async fn alerts_although_station_had_radius_alert_this_hour(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = scenario.insert_occupied_station(3.0).await;
+    scenario.free_point(&station, 0).await;
+
+    watch_station(&scenario, &station, json!({})).await;
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 2);
+}

@@ -1,0 +1,191 @@
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+use crate::harness::TestServer;
+use crate::stations::fixtures::StationFixture;
+
+async fn start_with_munich(pool: PgPool) -> TestServer {
+    let server = TestServer::start(pool).await;
+    let row = create_city_row(1, "Munich,München,Monaco di Baviera", MUNICH, 1_260_000);
+    import_geonames(&server, row).await.unwrap();
+    server
+}
+
+async fn start_with_addresses(pool: PgPool) -> TestServer {
+    let server = TestServer::start(pool).await;
+    let mut map = create_map();
+    for (house_number, lon) in [
+        ("12", 13.401),
+        ("120", 13.402),
+        ("7 a", 13.403),
+        ("30", 13.404),
+    ] {
+        add_address(&mut map, house_number, lon);
+    }
+    import_map(&server, &map).await;
+    server
+}
+
+#[sqlx::test(migrations = false)]
+async fn returns_city_with_position_and_country(pool: PgPool) {
+    let server = start_with_munich(pool).await;
+
+    let expected = json!({
+        "kind": "city", "name": "Munich", "description": "Germany",
+        "lat": 48.137, "lon": 11.575, "stationId": null,
+    });
+    assert_eq!(wait_for_place(&server, "mun").await, expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_city_by_other_language_with_swapped_letters(pool: PgPool) {
+    let server = start_with_munich(pool).await;
+
+    assert_eq!(wait_for_place(&server, "Münhcen").await["name"], "Munich");
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_unknown_last_part_of_pasted_address(pool: PgPool) {
+    let server = start_with_munich(pool).await;
+
+    assert_eq!(
+        wait_for_place(&server, "München, Deutschland").await["name"],
+        "Munich"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn puts_nearer_of_two_equal_cities_first(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let rows = create_city_row(1, "Neustadt", BERLIN, 5000)
+        + &create_city_row(2, "Neustadt", MUNICH, 5000);
+    import_geonames(&server, rows).await.unwrap();
+
+    assert_eq!(
+        wait_for_place(&server, "neustadt&lat=53&lon=13").await["lat"],
+        BERLIN.0
+    );
+    assert_eq!(
+        wait_for_place(&server, "neustadt&lat=48&lon=11").await["lat"],
+        MUNICH.0
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_street(pool: PgPool) {
+    let server = start_with_addresses(pool).await;
+
+    let place = wait_for_place(&server, "mullerstr").await;
+
+    assert_eq!(
+        [&place["kind"], &place["name"], &place["description"]],
+        ["street", "Müllerstraße", "Berlin, Germany"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_full_address(pool: PgPool) {
+    let server = start_with_addresses(pool).await;
+
+    let place = wait_for_place(&server, "Müllerstraße 12, 13353 Berlin").await;
+
+    assert_eq!(
+        [&place["name"], &place["description"]],
+        ["Müllerstraße 12", "13353 Berlin, Germany"]
+    );
+    assert!((place["lon"].as_f64().unwrap() - 13.401).abs() < 1e-6);
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_house_number_with_or_without_suffix(pool: PgPool) {
+    let server = start_with_addresses(pool).await;
+
+    for query in ["Müllerstraße 7A", "7 a Müllerstraße", "Müllerstraße 7"] {
+        assert_eq!(
+            wait_for_place(&server, query).await["name"],
+            "Müllerstraße 7 a",
+            "{query}"
+        );
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn returns_street_for_unknown_house_number(pool: PgPool) {
+    let server = start_with_addresses(pool).await;
+
+    assert_eq!(
+        wait_for_place(&server, "Müllerstraße 3").await["kind"],
+        "street"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_postcode(pool: PgPool) {
+    let server = start_with_addresses(pool).await;
+
+    let place = wait_for_place(&server, "13353").await;
+
+    assert_eq!([&place["kind"], &place["name"]], ["postcode", "13353"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_station_by_operator_and_name(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let fixture = StationFixture::new(50.38, 8.09)
+        .with_name("Limburg Süd")
+        .with_operator("Voltway");
+    let station = fixture.insert(&server).await;
+
+    assert_eq!(
+        wait_for_place(&server, "voltway limburg").await["stationId"],
+        json!(station.id)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn omits_removed_station(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let station = StationFixture::new(50.38, 8.09)
+        .with_name("Limburg")
+        .insert(&server)
+        .await;
+    wait_for_place(&server, "limburg").await;
+
+    let mut connection = server.state.pool.acquire().await.unwrap();
+    ohmward_server::stations::remove_stations(&mut connection, &[station.id])
+        .await
+        .unwrap();
+
+    assert!(search_places(&server, "limburg").await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
+async fn returns_nothing_for_query_without_letters_or_digits(pool: PgPool) {
+    let server = start_with_munich(pool).await;
+    wait_for_place(&server, "munich").await;
+
+    for query in ["", "%20", "%25_'"] {
+        assert!(search_places(&server, query).await.is_empty(), "{query}");
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn names_invalid_parameter(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let long_query = format!("query={}", "a".repeat(201));
+
+    for (parameters, field) in [
+        ("", "query"),
+        (long_query.as_str(), "query"),
+        ("query=a&lat=52", "lon"),
+        ("query=a&lat=NaN&lon=5", "lat"),
+        ("query=a&lat=52&lon=181", "lon"),
+    ] {
+        server
+            .guest()
+            .get(&format!("/places?{parameters}"))
+            .await
+            .assert_invalid_field(field);
+    }
+}
