@@ -1,0 +1,113 @@
+use ohmward_routing::fixtures::OsmFixture;
+use ohmward_server::stations::ConnectorType::Type2;
+use ohmward_server::stations::PointStatus::Unknown;
+use ohmward_server::stations::SourceKind::{Directory, Partner, Register};
+use ohmward_server::stations::{SourceKind, finish_update, remove_stations};
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::{InsertedStation, StationFixture};
+use super::{collect_field, get_detail, list_pins};
+use crate::harness::{TestServer, wait_until};
+
+const METRES_PER_DEGREE: f64 = 111_195.0;
+
+/// Returns a station `north_m` north of a fixed position.
+fn create_station(kind: SourceKind, north_m: f64) -> StationFixture {
+    StationFixture::new(48.85 + north_m / METRES_PER_DEGREE, 2.35).with_source_kind(kind)
+}
+
+async fn is_merged_into(server: &TestServer, station: &InsertedStation, target: &InsertedStation) -> bool {
+    get_detail(server, station.id).await["id"] == json!(target.id)
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_live_source_wins_whichever_came_first(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let register = create_station(Register, 0.0).insert(&server).await;
+
+    let partner = create_station(Partner, 40.0).insert(&server).await;
+
+    assert!(is_merged_into(&server, &register, &partner).await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_merged_station_adds_only_the_points_with_new_ids(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let partner = create_station(Partner, 0.0).with_evse("FR*ABC*E1*A").insert(&server).await;
+
+    create_station(Register, 300.0).with_evse("FRABCE1A").with_evse("FR*ABC*E1*B").insert(&server).await;
+
+    let detail = get_detail(&server, partner.id).await;
+    assert_eq!(collect_field(detail["chargePoints"].as_array().unwrap(), "evseId"), json!(["FR*ABC*E1*A", "FR*ABC*E1*B"]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_same_operator_beyond_50_m_stays_separate(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let partner = create_station(Partner, 0.0).insert(&server).await;
+
+    let register = create_station(Register, 55.0).insert(&server).await;
+
+    assert!(!is_merged_into(&server, &register, &partner).await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_site_without_operator_joins_a_fuller_station_and_adds_no_points(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let register = create_station(Register, 0.0).insert(&server).await;
+
+    let site = create_station(Directory, 30.0).with(|station| station.operator = None).insert(&server).await;
+
+    let detail = get_detail(&server, site.id).await;
+    assert_eq!([&detail["id"], &detail["pointCount"]], [&json!(register.id), &json!(1)]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_devices_of_a_register_add_up_to_one_station(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let first = create_station(Register, 0.0).insert(&server).await;
+
+    create_station(Register, 10.0).with_point(Type2, 22.0, Unknown).insert(&server).await;
+
+    assert_eq!(get_detail(&server, first.id).await["pointCount"], 2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn service_areas_named_after_opposite_sides_stay_separate(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let partner = create_station(Partner, 0.0).with_name("Aire du Bois Sud").insert(&server).await;
+
+    let register = create_station(Register, 45.0).with_name("Aire du Bois Nord").insert(&server).await;
+
+    assert!(!is_merged_into(&server, &register, &partner).await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn stations_on_opposite_carriageways_stay_separate(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let (south, north) = (48.85, 48.85 + 45.0 / METRES_PER_DEGREE);
+    let mut osm = OsmFixture::new();
+    osm.add_way(&[(south, 2.25), (south, 2.45), (north, 2.45), (north, 2.25), (south, 2.25)], &[("highway", "trunk"), ("oneway", "yes")]);
+    let partner = create_station(Partner, 0.0).insert(&server).await;
+    let register = create_station(Register, 45.0).insert(&server).await;
+
+    finish_update(&server.state.pool, Some(&osm.build_graph()), &[register.id]).await.unwrap();
+
+    assert!(!is_merged_into(&server, &register, &partner).await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_merged_station_reappears_when_its_target_is_dropped(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let partner = create_station(Partner, 0.0).insert(&server).await;
+    let register = create_station(Register, 10.0).insert(&server).await;
+
+    remove_stations(&mut server.state.pool.acquire().await.unwrap(), &[partner.id]).await.unwrap();
+    finish_update(&server.state.pool, None, &[partner.id]).await.unwrap();
+
+    wait_until("only the register's station is on the map", async || {
+        collect_field(&list_pins(&server, json!({})).await, "id") == json!([register.id])
+    })
+    .await;
+}

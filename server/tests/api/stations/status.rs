@@ -1,0 +1,108 @@
+use chrono::TimeDelta;
+use ohmward_server::stations::PointStatus::{self, Available, Occupied, OutOfService};
+use ohmward_server::stations::{Source, StatusUpdate, mark_source_unknown, update_statuses};
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::fixtures::{InsertedStation, StationFixture};
+use super::{collect_field, get_detail, list_pins};
+use crate::harness::{TestServer, wait_until};
+
+fn create_update(server: &TestServer, station: &InsertedStation, status: PointStatus, offset: TimeDelta) -> StatusUpdate {
+    StatusUpdate { point_id: station.point_ids[0], status, updated_at: server.state.clock.now() + offset }
+}
+
+async fn apply_updates(server: &TestServer, updates: &[StatusUpdate]) {
+    let mut connection = server.state.pool.acquire().await.unwrap();
+    update_statuses(&mut connection, updates, server.state.clock.now()).await.unwrap();
+}
+
+async fn mark_own_platform_unknown(server: &TestServer) {
+    let mut connection = server.state.pool.acquire().await.unwrap();
+    mark_source_unknown(&mut connection, Source::own_platform().id).await.unwrap();
+}
+
+async fn wait_for_pin_statuses(server: &TestServer, expected: Value) {
+    wait_until("the pins have the statuses", async || collect_field(&list_pins(server, json!({})).await, "status") == expected).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_an_update_older_than_the_stored_status(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+    let newer = create_update(&server, &station, Occupied, TimeDelta::minutes(-1));
+    let older = create_update(&server, &station, OutOfService, TimeDelta::minutes(-2));
+
+    apply_updates(&server, &[newer, older]).await;
+
+    assert_eq!(get_detail(&server, station.id).await["status"], "occupied");
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_timestamp_in_the_future_does_not_block_later_updates(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+    apply_updates(&server, &[create_update(&server, &station, Occupied, TimeDelta::days(1))]).await;
+
+    apply_updates(&server, &[create_update(&server, &station, OutOfService, TimeDelta::zero())]).await;
+
+    assert_eq!(get_detail(&server, station.id).await["status"], "out_of_service");
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_an_unknown_point(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let update = StatusUpdate { point_id: Uuid::new_v4(), status: Available, updated_at: server.state.clock.now() };
+
+    assert!(!server.state.stations.report_status(update).await.unwrap());
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_lost_source_makes_its_points_unknown(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    StationFixture::new(52.09, 5.12).insert(&server).await;
+
+    mark_own_platform_unknown(&server).await;
+
+    wait_for_pin_statuses(&server, json!(["unknown"])).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_last_status_applies_again_after_a_lost_source_returns(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+    let update = create_update(&server, &station, Occupied, TimeDelta::hours(-1));
+    apply_updates(&server, &[update]).await;
+    mark_own_platform_unknown(&server).await;
+
+    apply_updates(&server, &[update]).await;
+
+    assert_eq!(get_detail(&server, station.id).await["status"], "occupied");
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_change_reaches_the_index_of_another_instance(pool: PgPool) {
+    let server = TestServer::start(pool.clone()).await;
+    let other_server = TestServer::start(pool).await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+
+    station.set_status(&server, 0, Occupied).await;
+
+    wait_for_pin_statuses(&other_server, json!(["occupied"])).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_index_is_rebuilt_after_a_lost_database_connection(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    StationFixture::new(52.09, 5.12).insert(&server).await;
+    let change_without_event = "UPDATE charge_points SET status = 'occupied'";
+    let terminate_listener = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND query LIKE 'LISTEN%'";
+
+    for statement in [change_without_event, terminate_listener] {
+        sqlx::query(statement).execute(&server.state.pool).await.unwrap();
+    }
+
+    wait_for_pin_statuses(&server, json!(["occupied"])).await;
+}
