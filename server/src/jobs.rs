@@ -69,7 +69,6 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
         billing::register_jobs,
         mail::register_jobs,
         push::register_jobs,
-        stations::register_jobs,
     ];
     let options = registrations
         .iter()

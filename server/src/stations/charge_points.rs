@@ -7,7 +7,8 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{ConnectorType, CurrentType, PointStatus, Price, SourceKind};
+use super::charge_time::estimate_done_at;
+use super::{CarReading, ConnectorType, CurrentType, PointStatus, Price, SourceKind};
 
 const MAX_READING_AGE: TimeDelta = TimeDelta::minutes(10);
 
@@ -116,6 +117,7 @@ pub(super) async fn load_charge_points(
                 is_startable,
             }
         });
+        let connectors: Vec<Connector> = connectors.collect();
         let point = &rows[0];
         ChargePoint {
             id: point.point_id,
@@ -126,8 +128,10 @@ pub(super) async fn load_charge_points(
             status_updated_at: point.status_updated_at,
             current_soc_pct: point.soc_pct,
             soc_read_at: point.read_at,
-            expected_done_at: None,
-            connectors: connectors.collect(),
+            expected_done_at: point.soc_pct.zip(point.read_at).and_then(|(soc_pct, read_at)| {
+                estimate_done_at(CarReading { soc_pct, power_kw: point.reading_power_kw, read_at }, &connectors)
+            }),
+            connectors,
         }
     });
     Ok(points.collect())

@@ -10,6 +10,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::charge_points::{ChargePoint, load_charge_points};
+use super::charge_time::{ExpectedCharge, estimate_charge};
 use super::summary::get_discounts;
 use super::{Availability, OpeningStatus, PointStatus, Schedule, SourceKind, format_address};
 use crate::accounts::OptionalUser;
@@ -77,17 +78,6 @@ pub struct StationDiscount {
     discount_pct: Decimal,
 }
 
-/// A charge at the fastest connector that fits the car.
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct ExpectedCharge {
-    minutes: u32,
-    from_soc_pct: u32,
-    to_soc_pct: u32,
-    /// False when the estimate is for a typical car, because the driver has saved none.
-    is_for_own_vehicle: bool,
-}
-
 /// Returns a station with its points. A signed-in driver also gets their own prices.
 #[utoipa::path(
     get,
@@ -133,7 +123,8 @@ pub async fn get_station(
         .map_or(Decimal::ZERO, |discount| discount.discount_pct);
     let charge_points = load_charge_points(&mut connection, station.id, discount_pct, now).await?;
     let availability: Availability = charge_points.iter().map(|point| point.status).collect();
-    let _ = query.from_soc_pct;
+    let user_id = user.map(|user| user.id);
+    let expected_charge = estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
 
     Ok(Json(StationDetail {
         id: station.id,
@@ -168,7 +159,7 @@ pub async fn get_station(
             plan_name: discount.plan_name,
             discount_pct,
         }),
-        expected_charge: None,
+        expected_charge,
         source_name: station.source_name,
         updated_at: station.updated_at,
         charge_points,

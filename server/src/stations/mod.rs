@@ -1,6 +1,7 @@
 //! Stations, charge points and connectors: storage, search and live status.
 
 mod charge_points;
+mod charge_time;
 mod detail;
 mod events;
 mod filters;
@@ -25,7 +26,6 @@ mod upsert;
 
 use std::sync::{PoisonError, RwLock, RwLockReadGuard, RwLockWriteGuard};
 
-use graphile_worker::WorkerOptions;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -101,10 +101,6 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(search::list_networks))
         .routes(routes!(detail::get_station))
         .routes(routes!(lookup::find_charge_point))
-}
-
-pub fn register_jobs(options: WorkerOptions) -> WorkerOptions {
-    options
 }
 
 /// Loads the index and starts the tasks that keep it and the clients current.

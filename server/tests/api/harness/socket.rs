@@ -12,6 +12,7 @@ const PING: &str = "2";
 const PONG: &str = "3";
 const CONNECT: &str = "40";
 const EVENT: &str = "42";
+const ACK: &str = "43";
 
 pub struct TestSocket {
     stream: WebSocketStream<MaybeTlsStream<TcpStream>>,
@@ -54,6 +55,19 @@ impl TestSocket {
             json!([event, payload])
         ))
         .await;
+    }
+
+    /// Emits an event and returns the first argument of its acknowledgement.
+    pub async fn emit_with_ack(&mut self, event: &str, payload: Value) -> Value {
+        let arguments = json!([event, payload]);
+        self.send_packet(format!("{EVENT}{},1{arguments}", self.namespace))
+            .await;
+        let prefix = format!("{ACK}{},1", self.namespace);
+        loop {
+            if let Some(json) = self.receive_packet().await.strip_prefix(&prefix) {
+                return serde_json::from_str::<Value>(json).unwrap()[0].take();
+            }
+        }
     }
 
     /// Returns the payload of the next event named `event`, and skips all others.
