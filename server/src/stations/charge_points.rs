@@ -59,7 +59,7 @@ pub struct Connector {
     #[schema(required)]
     own_price_per_min: Option<Decimal>,
     /// False means that the driver pays at the station.
-    is_startable: bool,
+    pub is_startable: bool,
 }
 
 /// Returns the visible points of a station in the order of their labels.
@@ -128,9 +128,19 @@ pub(super) async fn load_charge_points(
             status_updated_at: point.status_updated_at,
             current_soc_pct: point.soc_pct,
             soc_read_at: point.read_at,
-            expected_done_at: point.soc_pct.zip(point.read_at).and_then(|(soc_pct, read_at)| {
-                estimate_done_at(CarReading { soc_pct, power_kw: point.reading_power_kw, read_at }, &connectors)
-            }),
+            expected_done_at: point
+                .soc_pct
+                .zip(point.read_at)
+                .and_then(|(soc_pct, read_at)| {
+                    estimate_done_at(
+                        CarReading {
+                            soc_pct,
+                            power_kw: point.reading_power_kw,
+                            read_at,
+                        },
+                        &connectors,
+                    )
+                }),
             connectors,
         }
     });

@@ -48,12 +48,21 @@ pub(super) async fn estimate_charge(
         .filter(|point| point.status != PointStatus::OutOfService)
         .flat_map(|point| &point.connectors)
         .filter(|connector| {
-            connector_types.as_ref().is_none_or(|types| connector.connector_type.is_some_and(|value| types.contains(&value)))
+            connector_types.as_ref().is_none_or(|types| {
+                connector
+                    .connector_type
+                    .is_some_and(|value| types.contains(&value))
+            })
         })
         .filter_map(|connector| Some((connector.current_type?, connector.power_kw?)))
         .unique_by(|&(current_type, power_kw)| (current_type, power_kw.to_bits()))
         .map(|(current_type, power_kw)| {
-            profile.estimate_charge_minutes(current_type, power_kw, from_soc_pct.into(), TO_SOC_PCT.into())
+            profile.estimate_charge_minutes(
+                current_type,
+                power_kw,
+                from_soc_pct.into(),
+                TO_SOC_PCT.into(),
+            )
         })
         .reduce(f64::min);
     Ok(minutes.map(|minutes| ExpectedCharge {
@@ -74,18 +83,35 @@ async fn load_default_vehicle(
     )
     .fetch_optional(&mut *connection)
     .await?;
-    Ok(get_default_charging_profile(connection, user_id).await?.zip(connector_types))
+    Ok(get_default_charging_profile(connection, user_id)
+        .await?
+        .zip(connector_types))
 }
 
 /// Estimates when the car at a DC point reaches 80%. The car is unknown, so it counts as a typical
 /// one that never draws more than it does now.
-pub(super) fn estimate_done_at(reading: CarReading, connectors: &[Connector]) -> Option<DateTime<Utc>> {
-    let connector = connectors.iter().find(|connector| connector.current_type == Some(CurrentType::Dc))?;
-    let power_kw = reading.power_kw.filter(|power_kw| *power_kw >= MIN_CHARGING_POWER_KW).or(connector.power_kw)?;
+pub(super) fn estimate_done_at(
+    reading: CarReading,
+    connectors: &[Connector],
+) -> Option<DateTime<Utc>> {
+    let connector = connectors
+        .iter()
+        .find(|connector| connector.current_type == Some(CurrentType::Dc))?;
+    let power_kw = reading
+        .power_kw
+        .filter(|power_kw| *power_kw >= MIN_CHARGING_POWER_KW)
+        .or(connector.power_kw)?;
     let to_soc_pct = f64::from(TO_SOC_PCT);
     if reading.soc_pct >= to_soc_pct {
         return None;
     }
-    let minutes = ChargingProfile::typical().estimate_charge_minutes(CurrentType::Dc, power_kw, reading.soc_pct, to_soc_pct);
-    reading.read_at.checked_add_signed(TimeDelta::try_seconds((minutes * 60.0).round() as i64)?)
+    let minutes = ChargingProfile::typical().estimate_charge_minutes(
+        CurrentType::Dc,
+        power_kw,
+        reading.soc_pct,
+        to_soc_pct,
+    );
+    reading
+        .read_at
+        .checked_add_signed(TimeDelta::try_seconds((minutes * 60.0).round() as i64)?)
 }

@@ -11,12 +11,12 @@ use uuid::Uuid;
 
 use super::charge_points::{ChargePoint, load_charge_points};
 use super::charge_time::{ExpectedCharge, estimate_charge};
-use super::summary::get_discounts;
 use super::{Availability, OpeningStatus, PointStatus, Schedule, SourceKind, format_address};
 use crate::accounts::OptionalUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path, Query};
 use crate::state::AppState;
+use crate::subscriptions::get_discounts;
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -123,8 +123,13 @@ pub async fn get_station(
         .map_or(Decimal::ZERO, |discount| discount.discount_pct);
     let charge_points = load_charge_points(&mut connection, station.id, discount_pct, now).await?;
     let availability: Availability = charge_points.iter().map(|point| point.status).collect();
+    let is_startable = charge_points
+        .iter()
+        .flat_map(|point| &point.connectors)
+        .any(|connector| connector.is_startable);
     let user_id = user.map(|user| user.id);
-    let expected_charge = estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
+    let expected_charge =
+        estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
 
     Ok(Json(StationDetail {
         id: station.id,
@@ -155,10 +160,12 @@ pub async fn get_station(
         available_count: availability.available_count,
         point_count: availability.point_count,
         start_success_pct: None,
-        discount: discount.map(|discount| StationDiscount {
-            plan_name: discount.plan_name,
-            discount_pct,
-        }),
+        discount: discount
+            .filter(|_| is_startable)
+            .map(|discount| StationDiscount {
+                plan_name: discount.plan_name,
+                discount_pct,
+            }),
         expected_charge,
         source_name: station.source_name,
         updated_at: station.updated_at,

@@ -11,13 +11,13 @@ use uuid::Uuid;
 
 use super::index::viewport::StationCluster;
 use super::networks::normalize_network_name;
-use super::summary::{Discounts, get_discounts};
 use super::{BoundingBox, StationFilters, StationPin, StationSummary};
 use crate::accounts::OptionalUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::geography::{Coordinates, check_finite};
 use crate::state::AppState;
+use crate::subscriptions::{Discounts, get_discounts};
 
 const DEFAULT_RADIUS_KM: f64 = 10.0;
 const DEFAULT_LIMIT: u32 = 50;

@@ -8,19 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{Availability, ConnectorType, IndexedStation, PointStatus, StationFilters};
-
-pub struct Discount {
-    pub plan_name: String,
-    pub discount_pct: Decimal,
-}
-pub type Discounts = std::collections::HashMap<Uuid, Discount>;
-pub async fn get_discounts(
-    _: impl sqlx::PgExecutor<'_>,
-    _: Uuid,
-    _: DateTime<Utc>,
-) -> sqlx::Result<Discounts> {
-    Ok(Discounts::new())
-}
+use crate::subscriptions::Discounts;
 
 /// The status, power and counts cover only the points that match the filters.
 #[derive(Clone, Debug, Serialize, ToSchema)]

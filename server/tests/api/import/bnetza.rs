@@ -17,41 +17,60 @@ const FILE: &str = "Ladesäulenregister Bundesnetzagentur;;;\r\n\
 
 async fn import_sample(pool: PgPool) -> Value {
     let server = TestServer::start(pool).await;
-    import(&server, Bnetza, format!("\u{feff}{FILE}")).await.unwrap();
+    import(&server, Bnetza, format!("\u{feff}{FILE}"))
+        .await
+        .unwrap();
     list_details(&server).await.remove(0)
 }
 
 #[sqlx::test(migrations = false)]
 async fn reads_utf8_with_a_byte_order_mark(pool: PgPool) {
-    assert_eq!(import_sample(pool).await["address"], "Mühlstraße 5, 01067 Dresden");
+    assert_eq!(
+        import_sample(pool).await["address"],
+        "Mühlstraße 5, 01067 Dresden"
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn reads_windows_1252(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    import(&server, Bnetza, WINDOWS_1252.encode(FILE).0).await.unwrap();
+    import(&server, Bnetza, WINDOWS_1252.encode(FILE).0)
+        .await
+        .unwrap();
 
-    assert_eq!(list_details(&server).await[0]["address"], "Mühlstraße 5, 01067 Dresden");
+    assert_eq!(
+        list_details(&server).await[0]["address"],
+        "Mühlstraße 5, 01067 Dresden"
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn reads_the_plug_lists_of_each_point(pool: PgPool) {
     let connectors = list_connector_fields(&import_sample(pool).await, &["type", "powerKw"]);
 
-    assert_eq!(connectors, json!([["CCS", 62.5], ["Type2", 22.0], ["Schuko", 3.7]]));
+    assert_eq!(
+        connectors,
+        json!([["CCS", 62.5], ["Type2", 22.0], ["Schuko", 3.7]])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn keeps_only_real_evse_ids(pool: PgPool) {
     let detail = import_sample(pool).await;
 
-    assert_eq!(collect_field(detail["chargePoints"].as_array().unwrap(), "evseId"), json!([null, "DE*STR*E1*1"]));
+    assert_eq!(
+        collect_field(detail["chargePoints"].as_array().unwrap(), "evseId"),
+        json!([null, "DE*STR*E1*1"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn converts_the_opening_hours(pool: PgPool) {
-    assert_eq!(import_sample(pool).await["openingHours"], "Mo-Tu 08:00-20:00");
+    assert_eq!(
+        import_sample(pool).await["openingHours"],
+        "Mo-Tu 08:00-20:00"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -63,10 +82,20 @@ async fn the_status_is_unknown(pool: PgPool) {
 async fn reads_an_older_edition_without_device_ids(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let row = "Strom GmbH;Weg;51,05;13,73;DC Kupplung Combo, DC CHAdeMO;50\n";
-    let file = format!("\u{feff}Betreiber;Straße;Breitengrad;Längengrad;Steckertypen1;P1 [kW]\n{row}{row}");
+    let file = format!(
+        "\u{feff}Betreiber;Straße;Breitengrad;Längengrad;Steckertypen1;P1 [kW]\n{row}{row}"
+    );
 
     import(&server, Bnetza, file).await.unwrap();
 
     let connectors = list_connector_fields(&list_details(&server).await[0], &["type", "powerKw"]);
-    assert_eq!(connectors, json!([["CCS", 50.0], ["CHAdeMO", 50.0], ["CCS", 50.0], ["CHAdeMO", 50.0]]));
+    assert_eq!(
+        connectors,
+        json!([
+            ["CCS", 50.0],
+            ["CHAdeMO", 50.0],
+            ["CCS", 50.0],
+            ["CHAdeMO", 50.0]
+        ])
+    );
 }

@@ -12,7 +12,12 @@ use crate::harness::TestServer;
 use crate::stations::collect_field;
 
 fn create_csv(row_count: u32) -> String {
-    let rows = (0..row_count).map(|id| format!("{id},Site {id},,IT,{},12.5,1,22\n", 42.0 + f64::from(id) / 1000.0));
+    let rows = (0..row_count).map(|id| {
+        format!(
+            "{id},Site {id},,IT,{},12.5,1,22\n",
+            42.0 + f64::from(id) / 1000.0
+        )
+    });
     format!("{HEADER}\n{}", rows.collect::<String>())
 }
 
@@ -21,10 +26,15 @@ async fn assert_refused(server: &TestServer, format: StationFormat, content: &st
     let details = list_details(server).await;
     let file = write_file(content);
 
-    let error = import_station_file(&server.state, create_arguments(format, &file)).await.unwrap_err();
+    let error = import_station_file(&server.state, create_arguments(format, &file))
+        .await
+        .unwrap_err();
 
     let message = format!("{error:#}");
-    assert!(message.contains(file.path().to_str().unwrap()) && message.contains(reason), "{message}");
+    assert!(
+        message.contains(file.path().to_str().unwrap()) && message.contains(reason),
+        "{message}"
+    );
     assert_eq!(list_details(server).await, details);
 }
 
@@ -35,7 +45,15 @@ async fn a_second_import_changes_nothing(pool: PgPool) {
 
     let report = import(&server, OcmCsv, create_csv(2)).await.unwrap();
 
-    assert_eq!([report.added_count, report.updated_count, report.removed_count, report.unchanged_count], [0, 0, 0, 2]);
+    assert_eq!(
+        [
+            report.added_count,
+            report.updated_count,
+            report.removed_count,
+            report.unchanged_count
+        ],
+        [0, 0, 0, 2]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -44,9 +62,14 @@ async fn an_updated_station_keeps_its_id(pool: PgPool) {
     import(&server, OcmCsv, create_csv(1)).await.unwrap();
     let id = list_details(&server).await[0]["id"].clone();
 
-    let report = import(&server, OcmCsv, create_csv(1).replace(",22", ",50")).await.unwrap();
+    let report = import(&server, OcmCsv, create_csv(1).replace(",22", ",50"))
+        .await
+        .unwrap();
 
-    assert_eq!((report.updated_count, &list_details(&server).await[0]["id"]), (1, &id));
+    assert_eq!(
+        (report.updated_count, &list_details(&server).await[0]["id"]),
+        (1, &id)
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -56,7 +79,10 @@ async fn a_station_that_the_file_no_longer_has_disappears(pool: PgPool) {
 
     import(&server, OcmCsv, create_csv(1)).await.unwrap();
 
-    assert_eq!(collect_field(&list_details(&server).await, "name"), json!(["Site 0"]));
+    assert_eq!(
+        collect_field(&list_details(&server).await, "name"),
+        json!(["Site 0"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -66,7 +92,13 @@ async fn reads_other_delimiters_title_rows_and_column_orders(pool: PgPool) {
 
     let report = import(&server, OcmCsv, file).await.unwrap();
 
-    assert_eq!((report.rejections.len(), &list_details(&server).await[0]["lat"]), (0, &json!(41.9)));
+    assert_eq!(
+        (
+            report.rejections.len(),
+            &list_details(&server).await[0]["lat"]
+        ),
+        (0, &json!(41.9))
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -75,13 +107,21 @@ async fn refuses_a_csv_file_cut_within_a_row(pool: PgPool) {
     let file = create_csv(3);
     import(&server, OcmCsv, &file).await.unwrap();
 
-    assert_refused(&server, OcmCsv, &file[..file.find("Site 1").unwrap()], "truncated").await;
+    assert_refused(
+        &server,
+        OcmCsv,
+        &file[..file.find("Site 1").unwrap()],
+        "truncated",
+    )
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn refuses_a_truncated_json_file(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    import(&server, Ocpi, json!([create_location("A")]).to_string()).await.unwrap();
+    import(&server, Ocpi, json!([create_location("A")]).to_string())
+        .await
+        .unwrap();
     let file = json!([create_location("B"), create_location("C")]).to_string();
 
     assert_refused(&server, Ocpi, &file[..file.len() - 20], "truncated").await;
@@ -92,7 +132,13 @@ async fn refuses_a_file_of_another_format(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
     assert_refused(&server, Irve, &create_csv(1), "id_pdc_itinerance").await;
-    assert_refused(&server, Ocpi, &create_csv(1), "not an uncompressed OCPI JSON file").await;
+    assert_refused(
+        &server,
+        Ocpi,
+        &create_csv(1),
+        "not an uncompressed OCPI JSON file",
+    )
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -108,7 +154,13 @@ async fn refuses_a_file_that_drops_much_of_its_source(pool: PgPool) {
     let server = TestServer::start(pool).await;
     import(&server, OcmCsv, create_csv(110)).await.unwrap();
 
-    assert_refused(&server, OcmCsv, &create_csv(5), "105 of the source's 110 stations").await;
+    assert_refused(
+        &server,
+        OcmCsv,
+        &create_csv(5),
+        "105 of the source's 110 stations",
+    )
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -117,7 +169,10 @@ async fn a_mass_removal_can_be_confirmed(pool: PgPool) {
     import(&server, OcmCsv, create_csv(110)).await.unwrap();
     let file = write_file(create_csv(5));
 
-    let arguments = ImportStationsArguments { allow_mass_removal: true, ..create_arguments(OcmCsv, &file) };
+    let arguments = ImportStationsArguments {
+        allow_mass_removal: true,
+        ..create_arguments(OcmCsv, &file)
+    };
     let report = import_station_file(&server.state, arguments).await.unwrap();
 
     assert_eq!(report.removed_count, 105);

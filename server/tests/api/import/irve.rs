@@ -20,7 +20,9 @@ async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator(pool:
     let mut location = create_location("Feed");
     location["coordinates"] = json!({ "latitude": "48.85", "longitude": "2.35" });
     location["evses"][0]["evse_id"] = json!("FR*ABC*E1*A");
-    import(&server, Ocpi, json!([location]).to_string()).await.unwrap();
+    import(&server, Ocpi, json!([location]).to_string())
+        .await
+        .unwrap();
     let file = create_file(&[
         r#"Abc,FRABCP1,fr abc e1 a,"[2.35, 48.85036]",22,true,false,false,,"#,
         r#"Other,FRXYZP1,FRXYZE1,"[2.35, 48.85018]",22,true,false,false,,"#,
@@ -29,7 +31,13 @@ async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator(pool:
     import(&server, Irve, &file).await.unwrap();
 
     let details = list_details(&server).await;
-    assert_eq!([collect_field(&details, "name"), collect_field(&details, "pointCount")], [json!(["Feed", "Other"]), json!([1, 1])]);
+    assert_eq!(
+        [
+            collect_field(&details, "name"),
+            collect_field(&details, "pointCount")
+        ],
+        [json!(["Feed", "Other"]), json!([1, 1])]
+    );
     import(&server, Irve, &file).await.unwrap();
     assert_eq!(list_details(&server).await, details);
 }
@@ -38,7 +46,13 @@ async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator(pool:
 async fn corrects_and_reports_swapped_coordinates(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    let report = import(&server, Irve, create_file(&[r#"Abc,FRABCP1,FRABCE1,"[48.85, 2.35]",22,true,false,false,,"#])).await.unwrap();
+    let report = import(
+        &server,
+        Irve,
+        create_file(&[r#"Abc,FRABCP1,FRABCE1,"[48.85, 2.35]",22,true,false,false,,"#]),
+    )
+    .await
+    .unwrap();
 
     assert_eq!(report.corrections[0].row_number, 2);
     assert_eq!(list_details(&server).await[0]["lat"], 48.85);
@@ -54,7 +68,10 @@ async fn rejects_a_position_of_zero_with_its_row_number(pool: PgPool) {
 
     let report = import(&server, Irve, file).await.unwrap();
 
-    assert_eq!((report.added_count, report.rejections[0].row_number), (1, 3));
+    assert_eq!(
+        (report.added_count, report.rejections[0].row_number),
+        (1, 3)
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -78,10 +95,19 @@ async fn reads_power_with_a_decimal_comma_in_watts_or_missing(pool: PgPool) {
 async fn does_not_give_the_dc_power_of_a_point_to_its_ac_plugs(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    import(&server, Irve, create_file(&[r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",150,TRUE,1,Oui,,"#])).await.unwrap();
+    import(
+        &server,
+        Irve,
+        create_file(&[r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",150,TRUE,1,Oui,,"#]),
+    )
+    .await
+    .unwrap();
 
     let connectors = list_connector_fields(&list_details(&server).await[0], &["type", "powerKw"]);
-    assert_eq!(connectors, json!([["CCS", 150.0], ["Schuko", 3.7], ["Type2", null]]));
+    assert_eq!(
+        connectors,
+        json!([["CCS", 150.0], ["Schuko", 3.7], ["Type2", null]])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -95,7 +121,10 @@ async fn keeps_the_latest_row_of_a_repeated_point(pool: PgPool) {
 
     import(&server, Irve, file).await.unwrap();
 
-    assert_eq!(list_connector_fields(&list_details(&server).await[0], &["powerKw"]), json!([[22.0]]));
+    assert_eq!(
+        list_connector_fields(&list_details(&server).await[0], &["powerKw"]),
+        json!([[22.0]])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -109,5 +138,8 @@ async fn groups_points_without_roaming_ids_by_position(pool: PgPool) {
 
     import(&server, Irve, file).await.unwrap();
 
-    assert_eq!(collect_field(&list_details(&server).await, "pointCount"), json!([2, 1]));
+    assert_eq!(
+        collect_field(&list_details(&server).await, "pointCount"),
+        json!([2, 1])
+    );
 }

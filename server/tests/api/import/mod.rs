@@ -4,7 +4,9 @@ mod irve;
 mod ocm;
 mod ocpi;
 
-use ohmward_server::import::{ImportReport, ImportStationsArguments, StationFormat, import_station_file};
+use ohmward_server::import::{
+    ImportReport, ImportStationsArguments, StationFormat, import_station_file,
+};
 use serde_json::Value;
 use tempfile::NamedTempFile;
 use uuid::Uuid;
@@ -29,8 +31,16 @@ fn create_arguments(format: StationFormat, file: &NamedTempFile) -> ImportStatio
     }
 }
 
-async fn import(server: &TestServer, format: StationFormat, content: impl AsRef<[u8]>) -> anyhow::Result<ImportReport> {
-    import_station_file(&server.state, create_arguments(format, &write_file(content))).await
+async fn import(
+    server: &TestServer,
+    format: StationFormat,
+    content: impl AsRef<[u8]>,
+) -> anyhow::Result<ImportReport> {
+    import_station_file(
+        &server.state,
+        create_arguments(format, &write_file(content)),
+    )
+    .await
 }
 
 /// Returns the detail of every visible station, ordered by name.
@@ -46,6 +56,17 @@ async fn list_details(server: &TestServer) -> Vec<Value> {
 
 /// Returns the given fields of each connector of each point.
 fn list_connector_fields(detail: &Value, fields: &[&str]) -> Value {
-    let connectors = detail["chargePoints"].as_array().unwrap().iter().flat_map(|point| point["connectors"].as_array().unwrap());
-    connectors.map(|connector| fields.iter().map(|field| connector[field].clone()).collect::<Value>()).collect()
+    let connectors = detail["chargePoints"]
+        .as_array()
+        .unwrap()
+        .iter()
+        .flat_map(|point| point["connectors"].as_array().unwrap());
+    connectors
+        .map(|connector| {
+            fields
+                .iter()
+                .map(|field| connector[field].clone())
+                .collect::<Value>()
+        })
+        .collect()
 }

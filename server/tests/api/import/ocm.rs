@@ -11,17 +11,35 @@ pub const HEADER: &str = "id,name,city,country_code,latitude,longitude,ports,pow
 async fn creates_a_point_of_unknown_plug_type_for_each_port(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    import(&server, OcmCsv, format!("{HEADER}\n1,Piazza,Roma,IT,41.9,12.5,2,150.0\n")).await.unwrap();
+    import(
+        &server,
+        OcmCsv,
+        format!("{HEADER}\n1,Piazza,Roma,IT,41.9,12.5,2,150.0\n"),
+    )
+    .await
+    .unwrap();
 
-    let connectors = list_connector_fields(&list_details(&server).await[0], &["type", "currentType", "powerKw"]);
-    assert_eq!(connectors, json!([[null, "DC", 150.0], [null, "DC", 150.0]]));
+    let connectors = list_connector_fields(
+        &list_details(&server).await[0],
+        &["type", "currentType", "powerKw"],
+    );
+    assert_eq!(
+        connectors,
+        json!([[null, "DC", 150.0], [null, "DC", 150.0]])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn omits_the_placeholder_city(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    import(&server, OcmCsv, format!("{HEADER}\n1,Piazza,Unknown City,IT,41.9,12.5,1,\n")).await.unwrap();
+    import(
+        &server,
+        OcmCsv,
+        format!("{HEADER}\n1,Piazza,Unknown City,IT,41.9,12.5,1,\n"),
+    )
+    .await
+    .unwrap();
 
     assert_eq!(list_details(&server).await[0]["address"], "");
 }
@@ -29,9 +47,18 @@ async fn omits_the_placeholder_city(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn rejects_an_implausible_port_count(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let file = format!("{HEADER}\n1,A,,IT,41.9,12.5,1,22\n2,B,,IT,42.9,12.5,-4,22\n3,C,,IT,43.9,12.5,1e9,22\n");
+    let file = format!(
+        "{HEADER}\n1,A,,IT,41.9,12.5,1,22\n2,B,,IT,42.9,12.5,-4,22\n3,C,,IT,43.9,12.5,1e9,22\n"
+    );
 
     let report = import(&server, OcmCsv, file).await.unwrap();
 
-    assert_eq!(report.rejections.iter().map(|note| note.row_number).collect::<Vec<_>>(), [3, 4]);
+    assert_eq!(
+        report
+            .rejections
+            .iter()
+            .map(|note| note.row_number)
+            .collect::<Vec<_>>(),
+        [3, 4]
+    );
 }

@@ -25,7 +25,9 @@ pub fn create_location(id: &str) -> Value {
 }
 
 async fn import_locations(server: &TestServer, locations: &[Value]) -> Vec<Value> {
-    import(server, Ocpi, json!(locations).to_string()).await.unwrap();
+    import(server, Ocpi, json!(locations).to_string())
+        .await
+        .unwrap();
     list_details(server).await
 }
 
@@ -34,8 +36,14 @@ async fn import_price(server: &TestServer, currency: &str, price: f64) -> Value 
         "country_code": "NL", "party_id": "AAA", "id": "T1", "currency": currency,
         "elements": [{ "price_components": [{ "type": "ENERGY", "price": price, "step_size": 1 }] }],
     }]);
-    let (locations, tariffs) = (write_file(json!([create_location("A")]).to_string()), write_file(tariffs.to_string()));
-    let arguments = ImportStationsArguments { tariffs: Some(tariffs.path().to_owned()), ..create_arguments(Ocpi, &locations) };
+    let (locations, tariffs) = (
+        write_file(json!([create_location("A")]).to_string()),
+        write_file(tariffs.to_string()),
+    );
+    let arguments = ImportStationsArguments {
+        tariffs: Some(tariffs.path().to_owned()),
+        ..create_arguments(Ocpi, &locations)
+    };
     import_station_file(&server.state, arguments).await.unwrap();
     list_connector_fields(&list_details(server).await[0], &["pricePerKwh"])
 }
@@ -45,10 +53,21 @@ async fn an_imported_location_appears_on_the_map_of_a_running_server(pool: PgPoo
     let server = TestServer::start(pool).await;
     let file = write_file(json!([create_location("A")]).to_string());
 
-    let arguments = ["import", "stations", "--format", "ocpi", "--source", "nl", file.path().to_str().unwrap()];
+    let arguments = [
+        "import",
+        "stations",
+        "--format",
+        "ocpi",
+        "--source",
+        "nl",
+        file.path().to_str().unwrap(),
+    ];
     server.run_command(&arguments).await.unwrap();
 
-    wait_until("the pin appears", async || collect_field(&list_pins(&server, json!({})).await, "name") == json!(["A"])).await;
+    wait_until("the pin appears", async || {
+        collect_field(&list_pins(&server, json!({})).await, "name") == json!(["A"])
+    })
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -64,7 +83,10 @@ async fn takes_power_from_watts_or_from_voltage_and_current(pool: PgPool) {
 
     let details = import_locations(&server, &[location]).await;
 
-    assert_eq!(list_connector_fields(&details[0], &["powerKw"]), json!([[150.0], [22.0], [11.0], [null]]));
+    assert_eq!(
+        list_connector_fields(&details[0], &["powerKw"]),
+        json!([[150.0], [22.0], [11.0], [null]])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -76,7 +98,10 @@ async fn hides_a_removed_evse(pool: PgPool) {
 
     let details = import_locations(&server, &[location]).await;
 
-    assert_eq!(collect_field(details[0]["chargePoints"].as_array().unwrap(), "evseId"), json!(["NL*AAA*E2"]));
+    assert_eq!(
+        collect_field(details[0]["chargePoints"].as_array().unwrap(), "evseId"),
+        json!(["NL*AAA*E2"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -96,7 +121,10 @@ async fn hides_a_point_that_the_source_has_dropped(pool: PgPool) {
     location["evses"] = json!([create_evse("1"), create_evse("2")]);
     import_locations(&server, &[location]).await;
 
-    assert_eq!(import_locations(&server, &[create_location("A")]).await[0]["pointCount"], 1);
+    assert_eq!(
+        import_locations(&server, &[create_location("A")]).await[0]["pointCount"],
+        1
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -107,7 +135,10 @@ async fn a_later_edition_updates_the_status(pool: PgPool) {
     location["evses"][0]["status"] = json!("FAULTED");
     location["evses"][0]["last_updated"] = json!("2026-09-02T10:00:00");
 
-    assert_eq!(import_locations(&server, &[location]).await[0]["status"], "out_of_service");
+    assert_eq!(
+        import_locations(&server, &[location]).await[0]["status"],
+        "out_of_service"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -116,7 +147,12 @@ async fn equal_ids_of_two_parties_are_two_stations(pool: PgPool) {
     let mut other_location = create_location("A");
     other_location["party_id"] = json!("BBB");
 
-    assert_eq!(import_locations(&server, &[create_location("A"), other_location]).await.len(), 2);
+    assert_eq!(
+        import_locations(&server, &[create_location("A"), other_location])
+            .await
+            .len(),
+        2
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -143,10 +179,19 @@ async fn reads_an_envelope_with_numeric_coordinates_and_a_text_operator(pool: Pg
         "parking_type": "EX_OTHER", "evses": [create_evse("1")],
     });
 
-    import(&server, Ocpi, json!({ "data": [location], "timestamp": "2026-12-21" }).to_string()).await.unwrap();
+    import(
+        &server,
+        Ocpi,
+        json!({ "data": [location], "timestamp": "2026-12-21" }).to_string(),
+    )
+    .await
+    .unwrap();
 
     let detail = &list_details(&server).await[0];
-    assert_eq!([&detail["operator"], &detail["timeZone"]], ["Carga SL", "Atlantic/Canary"]);
+    assert_eq!(
+        [&detail["operator"], &detail["timeZone"]],
+        ["Carga SL", "Atlantic/Canary"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -155,8 +200,19 @@ async fn reports_a_bad_location_by_number_and_field_and_loads_the_rest(pool: PgP
     let mut bad_location = create_location("B");
     bad_location["evses"][0]["uid"] = json!(true);
 
-    let report = import(&server, Ocpi, json!([create_location("A"), bad_location]).to_string()).await.unwrap();
+    let report = import(
+        &server,
+        Ocpi,
+        json!([create_location("A"), bad_location]).to_string(),
+    )
+    .await
+    .unwrap();
 
     assert_eq!(report.added_count, 1);
-    assert!(report.to_string().contains("rejected row 2: evses[0].uid: expected a string or a number\n"), "{report}");
+    assert!(
+        report
+            .to_string()
+            .contains("rejected row 2: evses[0].uid: expected a string or a number\n"),
+        "{report}"
+    );
 }

@@ -13,11 +13,21 @@ fn create_occupied_station() -> StationFixture {
     StationFixture::new(52.09, 5.12).with_point(Ccs, 150.0, Occupied)
 }
 
-async fn insert_with_reading(server: &TestServer, fixture: StationFixture, soc_pct: f64) -> InsertedStation {
+async fn insert_with_reading(
+    server: &TestServer,
+    fixture: StationFixture,
+    soc_pct: f64,
+) -> InsertedStation {
     let station = fixture.insert(server).await;
-    let reading = CarReading { soc_pct, power_kw: None, read_at: server.state.clock.now() };
+    let reading = CarReading {
+        soc_pct,
+        power_kw: None,
+        read_at: server.state.clock.now(),
+    };
     let mut connection = server.state.pool.acquire().await.unwrap();
-    record_car_reading(&mut connection, station.point_ids[0], reading).await.unwrap();
+    record_car_reading(&mut connection, station.point_ids[0], reading)
+        .await
+        .unwrap();
     station
 }
 
@@ -43,16 +53,31 @@ async fn omits_a_reading_that_is_10_minutes_old(pool: PgPool) {
     server.advance_clock(TimeDelta::minutes(10));
 
     let point = get_point(&server, &station).await;
-    assert_eq!([&point["currentSocPct"], &point["socReadAt"], &point["expectedDoneAt"]], [&Value::Null; 3]);
+    assert_eq!(
+        [
+            &point["currentSocPct"],
+            &point["socReadAt"],
+            &point["expectedDoneAt"]
+        ],
+        [&Value::Null; 3]
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn omits_a_reading_of_another_platform(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    let station = insert_with_reading(&server, create_occupied_station().with_source_kind(SourceKind::Partner), 74.0).await;
+    let station = insert_with_reading(
+        &server,
+        create_occupied_station().with_source_kind(SourceKind::Partner),
+        74.0,
+    )
+    .await;
 
-    assert_eq!(get_point(&server, &station).await["currentSocPct"], Value::Null);
+    assert_eq!(
+        get_point(&server, &station).await["currentSocPct"],
+        Value::Null
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -61,7 +86,10 @@ async fn ignores_a_state_of_charge_above_100(pool: PgPool) {
 
     let station = insert_with_reading(&server, create_occupied_station(), 255.0).await;
 
-    assert_eq!(get_point(&server, &station).await["currentSocPct"], Value::Null);
+    assert_eq!(
+        get_point(&server, &station).await["currentSocPct"],
+        Value::Null
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -72,7 +100,10 @@ async fn does_not_show_the_reading_of_the_previous_car(pool: PgPool) {
     station.set_status(&server, 0, Available).await;
     station.set_status(&server, 0, Occupied).await;
 
-    assert_eq!(get_point(&server, &station).await["currentSocPct"], Value::Null);
+    assert_eq!(
+        get_point(&server, &station).await["currentSocPct"],
+        Value::Null
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -84,8 +115,17 @@ async fn estimates_when_a_car_on_a_dc_point_reaches_80_percent(pool: PgPool) {
     let point = get_point(&server, &station).await;
 
     // 20% of the typical 65 kWh battery at 26 kW.
-    let get_time = |field: &str| point[field].as_str().unwrap().parse::<DateTime<Utc>>().unwrap();
-    assert_eq!((get_time("expectedDoneAt") - get_time("socReadAt")).num_minutes(), 30);
+    let get_time = |field: &str| {
+        point[field]
+            .as_str()
+            .unwrap()
+            .parse::<DateTime<Utc>>()
+            .unwrap()
+    };
+    assert_eq!(
+        (get_time("expectedDoneAt") - get_time("socReadAt")).num_minutes(),
+        30
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -95,5 +135,8 @@ async fn gives_no_estimate_on_an_ac_point(pool: PgPool) {
 
     let station = insert_with_reading(&server, fixture, 60.0).await;
 
-    assert_eq!(get_point(&server, &station).await["expectedDoneAt"], Value::Null);
+    assert_eq!(
+        get_point(&server, &station).await["expectedDoneAt"],
+        Value::Null
+    );
 }

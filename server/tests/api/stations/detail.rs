@@ -16,12 +16,17 @@ async fn get_first_connector(server: &TestServer, fixture: StationFixture) -> Va
 #[sqlx::test(migrations = false)]
 async fn returns_points_with_their_connectors(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let fixture = StationFixture::new(52.09, 5.12).with_evse("NL*OHM*E1").with_price(dec!(0.2841), dec!(0.02));
+    let fixture = StationFixture::new(52.09, 5.12)
+        .with_evse("NL*OHM*E1")
+        .with_price(dec!(0.2841), dec!(0.02));
     let station = fixture.insert(&server).await;
 
     let point = &get_detail(&server, station.id).await["chargePoints"][0];
 
-    assert_eq!([&point["evseId"], &point["status"]], ["NL*OHM*E1", "available"]);
+    assert_eq!(
+        [&point["evseId"], &point["status"]],
+        ["NL*OHM*E1", "available"]
+    );
     assert_eq!(
         point["connectors"],
         json!([{
@@ -37,7 +42,11 @@ async fn returns_points_with_their_connectors(pool: PgPool) {
 async fn a_register_station_is_not_startable(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    let connector = get_first_connector(&server, StationFixture::new(52.09, 5.12).with_source_kind(SourceKind::Register)).await;
+    let connector = get_first_connector(
+        &server,
+        StationFixture::new(52.09, 5.12).with_source_kind(SourceKind::Register),
+    )
+    .await;
 
     assert_eq!(connector["isStartable"], false);
 }
@@ -46,32 +55,50 @@ async fn a_register_station_is_not_startable(pool: PgPool) {
 async fn a_connector_without_a_price_is_not_startable(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    let connector = get_first_connector(&server, StationFixture::new(52.09, 5.12).without_price()).await;
+    let connector =
+        get_first_connector(&server, StationFixture::new(52.09, 5.12).without_price()).await;
 
-    assert_eq!([&connector["pricePerKwh"], &connector["isStartable"]], [&json!(null), &json!(false)]);
+    assert_eq!(
+        [&connector["pricePerKwh"], &connector["isStartable"]],
+        [&json!(null), &json!(false)]
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn evaluates_opening_hours_in_the_time_zone_of_the_station(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let lisbon_station = StationFixture::new(38.72, -9.14).with_opening_hours("08:00-22:00").insert(&server).await;
+    let lisbon_station = StationFixture::new(38.72, -9.14)
+        .with_opening_hours("08:00-22:00")
+        .insert(&server)
+        .await;
     server.set_clock("2027-01-15T21:30:00Z".parse().unwrap());
 
     let opening = &get_detail(&server, lisbon_station.id).await["opening"];
 
-    assert_eq!([&opening["state"], &opening["nextChangeLocalTime"]], ["open", "22:00"]);
+    assert_eq!(
+        [&opening["state"], &opening["nextChangeLocalTime"]],
+        ["open", "22:00"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn an_unknown_id_is_not_found(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    server.guest().get(&format!("/stations/{}", Uuid::new_v4())).await.assert_error(404, "station_not_found");
+    server
+        .guest()
+        .get(&format!("/stations/{}", Uuid::new_v4()))
+        .await
+        .assert_error(404, "station_not_found");
 }
 
 #[sqlx::test(migrations = false)]
 async fn a_malformed_id_is_refused(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    server.guest().get("/stations/42").await.assert_invalid_field("id");
+    server
+        .guest()
+        .get("/stations/42")
+        .await
+        .assert_invalid_field("id");
 }

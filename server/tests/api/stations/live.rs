@@ -10,8 +10,13 @@ use crate::harness::{TestServer, TestSocket};
 const UTRECHT: &str = "5.0,52.0,5.2,52.2";
 
 async fn watch(server: &TestServer, request: Value) -> TestSocket {
-    let mut socket = TestSocket::connect(server, "/stations", json!({})).await.unwrap();
-    assert_eq!(socket.emit_with_ack("watch", request).await, json!({ "error": null }));
+    let mut socket = TestSocket::connect(server, "/stations", json!({}))
+        .await
+        .unwrap();
+    assert_eq!(
+        socket.emit_with_ack("watch", request).await,
+        json!({ "error": null })
+    );
     socket
 }
 
@@ -27,29 +32,46 @@ async fn sends_changed_pins_of_the_watched_area_only(pool: PgPool) {
 
     let changes = socket.receive_event("changes").await;
     let pins = changes["pins"].as_array().unwrap();
-    assert_eq!([collect_field(pins, "id"), collect_field(pins, "status")], [json!([inside.id]), json!(["occupied"])]);
+    assert_eq!(
+        [collect_field(pins, "id"), collect_field(pins, "status")],
+        [json!([inside.id]), json!(["occupied"])]
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn removes_a_pin_that_no_longer_matches_the_filters(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
-    let mut socket = watch(&server, json!({ "bbox": UTRECHT, "filters": { "availableOnly": true } })).await;
+    let mut socket = watch(
+        &server,
+        json!({ "bbox": UTRECHT, "filters": { "availableOnly": true } }),
+    )
+    .await;
 
     station.set_status(&server, 0, Occupied).await;
 
-    assert_eq!(socket.receive_event("changes").await["removedPinIds"], json!([station.id]));
+    assert_eq!(
+        socket.receive_event("changes").await["removedPinIds"],
+        json!([station.id])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn sends_changes_of_a_watched_station_outside_the_area(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let station = StationFixture::new(53.2, 6.5).insert(&server).await;
-    let mut socket = watch(&server, json!({ "bbox": UTRECHT, "stationIds": [station.id] })).await;
+    let mut socket = watch(
+        &server,
+        json!({ "bbox": UTRECHT, "stationIds": [station.id] }),
+    )
+    .await;
 
     station.set_status(&server, 0, Occupied).await;
 
-    assert_eq!(socket.receive_event("changes").await["stations"][0]["status"], "occupied");
+    assert_eq!(
+        socket.receive_event("changes").await["stations"][0]["status"],
+        "occupied"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -59,14 +81,31 @@ async fn loses_nothing_of_a_burst_larger_than_the_socket_buffer(pool: PgPool) {
     let mut socket = watch(&server, json!({ "bbox": UTRECHT })).await;
     let now = server.state.clock.now();
     let statuses = [Occupied, Available].repeat(100);
-    let updates: Vec<StatusUpdate> =
-        statuses.iter().map(|&status| StatusUpdate { point_id: station.point_ids[0], status, updated_at: now }).collect();
+    let updates: Vec<StatusUpdate> = statuses
+        .iter()
+        .map(|&status| StatusUpdate {
+            point_id: station.point_ids[0],
+            status,
+            updated_at: now,
+        })
+        .collect();
 
-    update_statuses(&mut server.state.pool.acquire().await.unwrap(), &updates, now).await.unwrap();
+    update_statuses(
+        &mut server.state.pool.acquire().await.unwrap(),
+        &updates,
+        now,
+    )
+    .await
+    .unwrap();
 
     let mut received = Vec::new();
     while received.len() < statuses.len() {
-        received.extend(socket.receive_event("changes").await["points"].as_array().unwrap().clone());
+        received.extend(
+            socket.receive_event("changes").await["points"]
+                .as_array()
+                .unwrap()
+                .clone(),
+        );
     }
     assert_eq!(collect_field(&received, "status"), json!(statuses));
 }
@@ -84,9 +123,16 @@ async fn asks_for_a_refetch_when_a_station_is_added_to_the_area(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn answers_an_invalid_watch_with_the_field(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let mut socket = TestSocket::connect(&server, "/stations", json!({})).await.unwrap();
+    let mut socket = TestSocket::connect(&server, "/stations", json!({}))
+        .await
+        .unwrap();
 
-    let reply = socket.emit_with_ack("watch", json!({ "bbox": "1,2" })).await;
+    let reply = socket
+        .emit_with_ack("watch", json!({ "bbox": "1,2" }))
+        .await;
 
-    assert!(reply["error"].as_str().unwrap().starts_with("bbox:"), "{reply}");
+    assert!(
+        reply["error"].as_str().unwrap().starts_with("bbox:"),
+        "{reply}"
+    );
 }

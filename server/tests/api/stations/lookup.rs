@@ -12,7 +12,11 @@ async fn look_up(server: &TestServer, code: &str) -> TestResponse {
 #[sqlx::test(migrations = false)]
 async fn finds_a_point_by_typed_id_or_qr_text(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let station = StationFixture::new(52.09, 5.12).with_evse("NL*OHM*E100*1").with_evse("NL*OHM*E100*2").insert(&server).await;
+    let station = StationFixture::new(52.09, 5.12)
+        .with_evse("NL*OHM*E100*1")
+        .with_evse("NL*OHM*E100*2")
+        .insert(&server)
+        .await;
     let codes = [
         "nl ohm e100 2",
         "https://pay.example/NL%2AOHM%2AE100%2A2?lang=en",
@@ -23,7 +27,11 @@ async fn finds_a_point_by_typed_id_or_qr_text(pool: PgPool) {
     for code in codes {
         let body = look_up(&server, code).await.expect_success();
 
-        assert_eq!(body, json!({ "stationId": station.id, "chargePointId": station.point_ids[1] }), "{code}");
+        assert_eq!(
+            body,
+            json!({ "stationId": station.id, "chargePointId": station.point_ids[1] }),
+            "{code}"
+        );
     }
 }
 
@@ -31,15 +39,22 @@ async fn finds_a_point_by_typed_id_or_qr_text(pool: PgPool) {
 async fn an_unknown_code_is_not_found(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    look_up(&server, "https://example.com/menu").await.assert_error(404, "charge_point_not_found");
+    look_up(&server, "https://example.com/menu")
+        .await
+        .assert_error(404, "charge_point_not_found");
 }
 
 #[sqlx::test(migrations = false)]
 async fn does_not_guess_between_two_stations_with_one_id(pool: PgPool) {
     let server = TestServer::start(pool).await;
     for lat in [52.0, 53.0] {
-        StationFixture::new(lat, 6.0).with_evse("NL*OHM*E100*1").insert(&server).await;
+        StationFixture::new(lat, 6.0)
+            .with_evse("NL*OHM*E100*1")
+            .insert(&server)
+            .await;
     }
 
-    look_up(&server, "NL*OHM*E100*1").await.assert_error(409, "evse_id_ambiguous");
+    look_up(&server, "NL*OHM*E100*1")
+        .await
+        .assert_error(409, "evse_id_ambiguous");
 }

@@ -17,7 +17,11 @@ fn create_station(kind: SourceKind, north_m: f64) -> StationFixture {
     StationFixture::new(48.85 + north_m / METRES_PER_DEGREE, 2.35).with_source_kind(kind)
 }
 
-async fn is_merged_into(server: &TestServer, station: &InsertedStation, target: &InsertedStation) -> bool {
+async fn is_merged_into(
+    server: &TestServer,
+    station: &InsertedStation,
+    target: &InsertedStation,
+) -> bool {
     get_detail(server, station.id).await["id"] == json!(target.id)
 }
 
@@ -34,12 +38,22 @@ async fn the_live_source_wins_whichever_came_first(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn a_merged_station_adds_only_the_points_with_new_ids(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let partner = create_station(Partner, 0.0).with_evse("FR*ABC*E1*A").insert(&server).await;
+    let partner = create_station(Partner, 0.0)
+        .with_evse("FR*ABC*E1*A")
+        .insert(&server)
+        .await;
 
-    create_station(Register, 300.0).with_evse("FRABCE1A").with_evse("FR*ABC*E1*B").insert(&server).await;
+    create_station(Register, 300.0)
+        .with_evse("FRABCE1A")
+        .with_evse("FR*ABC*E1*B")
+        .insert(&server)
+        .await;
 
     let detail = get_detail(&server, partner.id).await;
-    assert_eq!(collect_field(detail["chargePoints"].as_array().unwrap(), "evseId"), json!(["FR*ABC*E1*A", "FR*ABC*E1*B"]));
+    assert_eq!(
+        collect_field(detail["chargePoints"].as_array().unwrap(), "evseId"),
+        json!(["FR*ABC*E1*A", "FR*ABC*E1*B"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -57,10 +71,16 @@ async fn a_site_without_operator_joins_a_fuller_station_and_adds_no_points(pool:
     let server = TestServer::start(pool).await;
     let register = create_station(Register, 0.0).insert(&server).await;
 
-    let site = create_station(Directory, 30.0).with(|station| station.operator = None).insert(&server).await;
+    let site = create_station(Directory, 30.0)
+        .with(|station| station.operator = None)
+        .insert(&server)
+        .await;
 
     let detail = get_detail(&server, site.id).await;
-    assert_eq!([&detail["id"], &detail["pointCount"]], [&json!(register.id), &json!(1)]);
+    assert_eq!(
+        [&detail["id"], &detail["pointCount"]],
+        [&json!(register.id), &json!(1)]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -68,7 +88,10 @@ async fn the_devices_of_a_register_add_up_to_one_station(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let first = create_station(Register, 0.0).insert(&server).await;
 
-    create_station(Register, 10.0).with_point(Type2, 22.0, Unknown).insert(&server).await;
+    create_station(Register, 10.0)
+        .with_point(Type2, 22.0, Unknown)
+        .insert(&server)
+        .await;
 
     assert_eq!(get_detail(&server, first.id).await["pointCount"], 2);
 }
@@ -76,9 +99,15 @@ async fn the_devices_of_a_register_add_up_to_one_station(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn service_areas_named_after_opposite_sides_stay_separate(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let partner = create_station(Partner, 0.0).with_name("Aire du Bois Sud").insert(&server).await;
+    let partner = create_station(Partner, 0.0)
+        .with_name("Aire du Bois Sud")
+        .insert(&server)
+        .await;
 
-    let register = create_station(Register, 45.0).with_name("Aire du Bois Nord").insert(&server).await;
+    let register = create_station(Register, 45.0)
+        .with_name("Aire du Bois Nord")
+        .insert(&server)
+        .await;
 
     assert!(!is_merged_into(&server, &register, &partner).await);
 }
@@ -88,11 +117,22 @@ async fn stations_on_opposite_carriageways_stay_separate(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let (south, north) = (48.85, 48.85 + 45.0 / METRES_PER_DEGREE);
     let mut osm = OsmFixture::new();
-    osm.add_way(&[(south, 2.25), (south, 2.45), (north, 2.45), (north, 2.25), (south, 2.25)], &[("highway", "trunk"), ("oneway", "yes")]);
+    osm.add_way(
+        &[
+            (south, 2.25),
+            (south, 2.45),
+            (north, 2.45),
+            (north, 2.25),
+            (south, 2.25),
+        ],
+        &[("highway", "trunk"), ("oneway", "yes")],
+    );
     let partner = create_station(Partner, 0.0).insert(&server).await;
     let register = create_station(Register, 45.0).insert(&server).await;
 
-    finish_update(&server.state.pool, Some(&osm.build_graph()), &[register.id]).await.unwrap();
+    finish_update(&server.state.pool, Some(&osm.build_graph()), &[register.id])
+        .await
+        .unwrap();
 
     assert!(!is_merged_into(&server, &register, &partner).await);
 }
@@ -103,8 +143,15 @@ async fn a_merged_station_reappears_when_its_target_is_dropped(pool: PgPool) {
     let partner = create_station(Partner, 0.0).insert(&server).await;
     let register = create_station(Register, 10.0).insert(&server).await;
 
-    remove_stations(&mut server.state.pool.acquire().await.unwrap(), &[partner.id]).await.unwrap();
-    finish_update(&server.state.pool, None, &[partner.id]).await.unwrap();
+    remove_stations(
+        &mut server.state.pool.acquire().await.unwrap(),
+        &[partner.id],
+    )
+    .await
+    .unwrap();
+    finish_update(&server.state.pool, None, &[partner.id])
+        .await
+        .unwrap();
 
     wait_until("only the register's station is on the map", async || {
         collect_field(&list_pins(&server, json!({})).await, "id") == json!([register.id])

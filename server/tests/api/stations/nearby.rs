@@ -13,9 +13,16 @@ async fn lists_the_nearest_first_with_their_distance(pool: PgPool) {
     StationFixture::new(52.02, 5.0).insert(&server).await;
     StationFixture::new(51.99, 5.0).insert(&server).await;
 
-    let body = server.guest().get("/stations/nearby?lat=52&lon=5").await.expect_success();
+    let body = server
+        .guest()
+        .get("/stations/nearby?lat=52&lon=5")
+        .await
+        .expect_success();
 
-    assert_eq!(collect_field(body["stations"].as_array().unwrap(), "distanceKm"), json!([1.112, 2.224]));
+    assert_eq!(
+        collect_field(body["stations"].as_array().unwrap(), "distanceKm"),
+        json!([1.112, 2.224])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -25,38 +32,79 @@ async fn the_total_count_ignores_the_limit_but_not_the_radius(pool: PgPool) {
         StationFixture::new(lat, 5.0).insert(&server).await;
     }
 
-    let body = server.guest().get("/stations/nearby?lat=52&lon=5&radiusKm=5&limit=1").await.expect_success();
+    let body = server
+        .guest()
+        .get("/stations/nearby?lat=52&lon=5&radiusKm=5&limit=1")
+        .await
+        .expect_success();
 
-    assert_eq!((body["stations"].as_array().unwrap().len(), &body["totalCount"]), (1, &json!(2)));
+    assert_eq!(
+        (
+            body["stations"].as_array().unwrap().len(),
+            &body["totalCount"]
+        ),
+        (1, &json!(2))
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn applies_the_filters(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    StationFixture::new(52.01, 5.0).with_point(Type2, 11.0, Available).insert(&server).await;
+    StationFixture::new(52.01, 5.0)
+        .with_point(Type2, 11.0, Available)
+        .insert(&server)
+        .await;
     let fast_station = StationFixture::new(52.02, 5.0).insert(&server).await;
 
-    let parameters = [("lat", "52"), ("lon", "5"), ("filters", r#"{"minPowerKw":50}"#)];
-    let body = get_with_query(&server, "/stations/nearby", &parameters).await.expect_success();
+    let parameters = [
+        ("lat", "52"),
+        ("lon", "5"),
+        ("filters", r#"{"minPowerKw":50}"#),
+    ];
+    let body = get_with_query(&server, "/stations/nearby", &parameters)
+        .await
+        .expect_success();
 
-    assert_eq!(collect_field(body["stations"].as_array().unwrap(), "id"), json!([fast_station.id]));
+    assert_eq!(
+        collect_field(body["stations"].as_array().unwrap(), "id"),
+        json!([fast_station.id])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn a_position_that_is_not_a_number_is_refused(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    server.guest().get("/stations/nearby?lat=NaN&lon=5").await.assert_invalid_field("lat");
+    server
+        .guest()
+        .get("/stations/nearby?lat=NaN&lon=5")
+        .await
+        .assert_invalid_field("lat");
 }
 
 #[sqlx::test(migrations = false)]
 async fn lists_the_networks_that_match_the_query_largest_first(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    for (lat, operator) in [(52.0, "Énergie Sud"), (52.1, "Nord Energie"), (52.2, "Nord Energie"), (52.3, "Voltera")] {
-        StationFixture::new(lat, 5.0).with_operator(operator).insert(&server).await;
+    for (lat, operator) in [
+        (52.0, "Énergie Sud"),
+        (52.1, "Nord Energie"),
+        (52.2, "Nord Energie"),
+        (52.3, "Voltera"),
+    ] {
+        StationFixture::new(lat, 5.0)
+            .with_operator(operator)
+            .insert(&server)
+            .await;
     }
 
-    let body = server.guest().get("/networks?query=energie").await.expect_success();
+    let body = server
+        .guest()
+        .get("/networks?query=energie")
+        .await
+        .expect_success();
 
-    assert_eq!(collect_field(body.as_array().unwrap(), "name"), json!(["Nord Energie", "Énergie Sud"]));
+    assert_eq!(
+        collect_field(body.as_array().unwrap(), "name"),
+        json!(["Nord Energie", "Énergie Sud"])
+    );
 }

@@ -9,16 +9,36 @@ use crate::harness::{TestServer, wait_until};
 
 async fn insert_station(server: &TestServer) -> InsertedStation {
     let fixture = StationFixture::new(52.09, 5.12).with_operator("Voltera B.V.");
-    fixture.with_point(Ccs, 150.0, Available).with_point(Type2, 22.0, Available).insert(server).await
+    fixture
+        .with_point(Ccs, 150.0, Available)
+        .with_point(Type2, 22.0, Available)
+        .insert(server)
+        .await
 }
 
 async fn set_dc_price(server: &TestServer, network: &str, per_kwh: &str) -> anyhow::Result<()> {
-    server.run_command(&["price-lists", "set", "--network", network, "--current-type", "DC", "--per-kwh", per_kwh]).await
+    server
+        .run_command(&[
+            "price-lists",
+            "set",
+            "--network",
+            network,
+            "--current-type",
+            "DC",
+            "--per-kwh",
+            per_kwh,
+        ])
+        .await
 }
 
 async fn list_prices(server: &TestServer, station: &InsertedStation) -> Value {
     let detail = get_detail(server, station.id).await;
-    detail["chargePoints"].as_array().unwrap().iter().map(|point| point["connectors"][0]["pricePerKwh"].clone()).collect()
+    detail["chargePoints"]
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(|point| point["connectors"][0]["pricePerKwh"].clone())
+        .collect()
 }
 
 #[sqlx::test(migrations = false)]
@@ -39,7 +59,12 @@ async fn a_new_price_reaches_the_nearby_list(pool: PgPool) {
     set_dc_price(&server, "Voltera", "0.69").await.unwrap();
 
     wait_until("the list has the price", async || {
-        server.guest().get("/stations/nearby?lat=52.09&lon=5.12").await.body["stations"][0]["pricePerKwh"] == 0.69
+        server
+            .guest()
+            .get("/stations/nearby?lat=52.09&lon=5.12")
+            .await
+            .body["stations"][0]["pricePerKwh"]
+            == 0.69
     })
     .await;
 }
@@ -50,7 +75,17 @@ async fn removing_a_price_restores_the_tariff(pool: PgPool) {
     let station = insert_station(&server).await;
     set_dc_price(&server, "Voltera", "0.69").await.unwrap();
 
-    server.run_command(&["price-lists", "remove", "--network", "Voltera", "--current-type", "dc"]).await.unwrap();
+    server
+        .run_command(&[
+            "price-lists",
+            "remove",
+            "--network",
+            "Voltera",
+            "--current-type",
+            "dc",
+        ])
+        .await
+        .unwrap();
 
     assert_eq!(list_prices(&server, &station).await, json!([0.5, 0.5]));
 }

@@ -9,22 +9,38 @@ use super::fixtures::{InsertedStation, StationFixture};
 use super::{collect_field, get_detail, list_pins};
 use crate::harness::{TestServer, wait_until};
 
-fn create_update(server: &TestServer, station: &InsertedStation, status: PointStatus, offset: TimeDelta) -> StatusUpdate {
-    StatusUpdate { point_id: station.point_ids[0], status, updated_at: server.state.clock.now() + offset }
+fn create_update(
+    server: &TestServer,
+    station: &InsertedStation,
+    status: PointStatus,
+    offset: TimeDelta,
+) -> StatusUpdate {
+    StatusUpdate {
+        point_id: station.point_ids[0],
+        status,
+        updated_at: server.state.clock.now() + offset,
+    }
 }
 
 async fn apply_updates(server: &TestServer, updates: &[StatusUpdate]) {
     let mut connection = server.state.pool.acquire().await.unwrap();
-    update_statuses(&mut connection, updates, server.state.clock.now()).await.unwrap();
+    update_statuses(&mut connection, updates, server.state.clock.now())
+        .await
+        .unwrap();
 }
 
 async fn mark_own_platform_unknown(server: &TestServer) {
     let mut connection = server.state.pool.acquire().await.unwrap();
-    mark_source_unknown(&mut connection, Source::own_platform().id).await.unwrap();
+    mark_source_unknown(&mut connection, Source::own_platform().id)
+        .await
+        .unwrap();
 }
 
 async fn wait_for_pin_statuses(server: &TestServer, expected: Value) {
-    wait_until("the pins have the statuses", async || collect_field(&list_pins(server, json!({})).await, "status") == expected).await;
+    wait_until("the pins have the statuses", async || {
+        collect_field(&list_pins(server, json!({})).await, "status") == expected
+    })
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -43,17 +59,42 @@ async fn ignores_an_update_older_than_the_stored_status(pool: PgPool) {
 async fn a_timestamp_in_the_future_does_not_block_later_updates(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
-    apply_updates(&server, &[create_update(&server, &station, Occupied, TimeDelta::days(1))]).await;
+    apply_updates(
+        &server,
+        &[create_update(
+            &server,
+            &station,
+            Occupied,
+            TimeDelta::days(1),
+        )],
+    )
+    .await;
 
-    apply_updates(&server, &[create_update(&server, &station, OutOfService, TimeDelta::zero())]).await;
+    apply_updates(
+        &server,
+        &[create_update(
+            &server,
+            &station,
+            OutOfService,
+            TimeDelta::zero(),
+        )],
+    )
+    .await;
 
-    assert_eq!(get_detail(&server, station.id).await["status"], "out_of_service");
+    assert_eq!(
+        get_detail(&server, station.id).await["status"],
+        "out_of_service"
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn reports_an_unknown_point(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    let update = StatusUpdate { point_id: Uuid::new_v4(), status: Available, updated_at: server.state.clock.now() };
+    let update = StatusUpdate {
+        point_id: Uuid::new_v4(),
+        status: Available,
+        updated_at: server.state.clock.now(),
+    };
 
     assert!(!server.state.stations.report_status(update).await.unwrap());
 }
@@ -101,7 +142,10 @@ async fn the_index_is_rebuilt_after_a_lost_database_connection(pool: PgPool) {
          WHERE datname = current_database() AND query LIKE 'LISTEN%'";
 
     for statement in [change_without_event, terminate_listener] {
-        sqlx::query(statement).execute(&server.state.pool).await.unwrap();
+        sqlx::query(statement)
+            .execute(&server.state.pool)
+            .await
+            .unwrap();
     }
 
     wait_for_pin_statuses(&server, json!(["occupied"])).await;

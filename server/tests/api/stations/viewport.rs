@@ -11,12 +11,25 @@ use crate::harness::{TestServer, wait_until};
 #[sqlx::test(migrations = false)]
 async fn returns_only_the_stations_inside_the_bbox(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    StationFixture::new(52.09, 5.12).with_name("Inside").insert(&server).await;
-    StationFixture::new(52.11, 5.12).with_name("Outside").insert(&server).await;
+    StationFixture::new(52.09, 5.12)
+        .with_name("Inside")
+        .insert(&server)
+        .await;
+    StationFixture::new(52.11, 5.12)
+        .with_name("Outside")
+        .insert(&server)
+        .await;
 
-    let body = server.guest().get("/stations?bbox=5.1,52.0,5.2,52.1").await.expect_success();
+    let body = server
+        .guest()
+        .get("/stations?bbox=5.1,52.0,5.2,52.1")
+        .await
+        .expect_success();
 
-    assert_eq!(collect_field(body["stations"].as_array().unwrap(), "name"), json!(["Inside"]));
+    assert_eq!(
+        collect_field(body["stations"].as_array().unwrap(), "name"),
+        json!(["Inside"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -29,7 +42,11 @@ async fn a_pin_counts_only_matching_points_and_minimum_power_is_inclusive(pool: 
         .insert(&server)
         .await;
 
-    let pins = list_pins(&server, json!({ "connectorTypes": ["CCS"], "minPowerKw": 150 })).await;
+    let pins = list_pins(
+        &server,
+        json!({ "connectorTypes": ["CCS"], "minPowerKw": 150 }),
+    )
+    .await;
 
     assert_eq!([&pins[0]["availableCount"], &pins[0]["pointCount"]], [1, 2]);
 }
@@ -37,7 +54,11 @@ async fn a_pin_counts_only_matching_points_and_minimum_power_is_inclusive(pool: 
 #[sqlx::test(migrations = false)]
 async fn a_pin_shows_the_highest_matching_power(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    StationFixture::new(52.09, 5.12).with_point(Ccs, 150.0, Available).with_point(Type2, 22.0, Available).insert(&server).await;
+    StationFixture::new(52.09, 5.12)
+        .with_point(Ccs, 150.0, Available)
+        .with_point(Type2, 22.0, Available)
+        .insert(&server)
+        .await;
 
     let pins = list_pins(&server, json!({ "connectorTypes": ["Type2"] })).await;
 
@@ -47,9 +68,17 @@ async fn a_pin_shows_the_highest_matching_power(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn all_connector_filters_must_hold_for_one_connector(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    StationFixture::new(52.09, 5.12).with_point(Ccs, 150.0, Occupied).with_point(Ccs, 50.0, Available).insert(&server).await;
+    StationFixture::new(52.09, 5.12)
+        .with_point(Ccs, 150.0, Occupied)
+        .with_point(Ccs, 50.0, Available)
+        .insert(&server)
+        .await;
 
-    let pins = list_pins(&server, json!({ "connectorTypes": ["CCS"], "minPowerKw": 150, "availableOnly": true })).await;
+    let pins = list_pins(
+        &server,
+        json!({ "connectorTypes": ["CCS"], "minPowerKw": 150, "availableOnly": true }),
+    )
+    .await;
 
     assert!(pins.is_empty());
 }
@@ -58,7 +87,10 @@ async fn all_connector_filters_must_hold_for_one_connector(pool: PgPool) {
 async fn highway_only_keeps_highway_stations(pool: PgPool) {
     let server = TestServer::start(pool).await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
-    StationFixture::new(52.19, 5.12).with(|station| station.on_highway = true).insert(&server).await;
+    StationFixture::new(52.19, 5.12)
+        .with(|station| station.on_highway = true)
+        .insert(&server)
+        .await;
 
     let pins = list_pins(&server, json!({ "highwayOnly": true })).await;
 
@@ -70,7 +102,10 @@ async fn hospitality_only_keeps_stations_at_a_hotel(pool: PgPool) {
     let server = TestServer::start(pool).await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
     let hotel = StationFixture::new(52.19, 5.12).with_name("Hotel Lindenhof");
-    hotel.with(|station| station.facilities = vec!["HOTEL".to_owned()]).insert(&server).await;
+    hotel
+        .with(|station| station.facilities = vec!["HOTEL".to_owned()])
+        .insert(&server)
+        .await;
 
     let pins = list_pins(&server, json!({ "hospitalityOnly": true })).await;
 
@@ -80,8 +115,14 @@ async fn hospitality_only_keeps_stations_at_a_hotel(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn network_ids_keep_the_stations_of_those_networks(pool: PgPool) {
     let server = TestServer::start(pool).await;
-    StationFixture::new(52.09, 5.12).with_operator("Ampera").insert(&server).await;
-    let station = StationFixture::new(52.19, 5.12).with_operator("Voltera").insert(&server).await;
+    StationFixture::new(52.09, 5.12)
+        .with_operator("Ampera")
+        .insert(&server)
+        .await;
+    let station = StationFixture::new(52.19, 5.12)
+        .with_operator("Voltera")
+        .insert(&server)
+        .await;
 
     let pins = list_pins(&server, json!({ "networkIds": [station.network_id] })).await;
 
@@ -96,14 +137,31 @@ async fn a_continent_is_covered_by_at_most_300_markers(pool: PgPool) {
         .map(|fixture| fixture.with_point(Ccs, 50.0, Available).station)
         .collect();
     let mut connection = server.state.pool.acquire().await.unwrap();
-    upsert_stations(&mut connection, &Source::own_platform(), &stations, server.state.clock.now()).await.unwrap();
+    upsert_stations(
+        &mut connection,
+        &Source::own_platform(),
+        &stations,
+        server.state.clock.now(),
+    )
+    .await
+    .unwrap();
 
     let mut marker_count = 0;
     wait_until("the markers cover all stations", async || {
-        let body = get_with_query(&server, "/stations", &[("bbox", EUROPE)]).await.expect_success();
-        let (pins, clusters) = (body["stations"].as_array().unwrap(), body["clusters"].as_array().unwrap());
+        let body = get_with_query(&server, "/stations", &[("bbox", EUROPE)])
+            .await
+            .expect_success();
+        let (pins, clusters) = (
+            body["stations"].as_array().unwrap(),
+            body["clusters"].as_array().unwrap(),
+        );
         marker_count = pins.len() + clusters.len();
-        pins.len() as u64 + clusters.iter().map(|cluster| cluster["stationCount"].as_u64().unwrap()).sum::<u64>() == 900
+        pins.len() as u64
+            + clusters
+                .iter()
+                .map(|cluster| cluster["stationCount"].as_u64().unwrap())
+                .sum::<u64>()
+            == 900
     })
     .await;
 
@@ -114,8 +172,19 @@ async fn a_continent_is_covered_by_at_most_300_markers(pool: PgPool) {
 async fn an_invalid_bbox_is_refused(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    for bbox in ["", "1,2,3", "a,b,c,d", "NaN,0,1,1", "5,53,6,52", "6,52,5,53", "0,0,181,1", "1,2,3,4,5"] {
-        get_with_query(&server, "/stations", &[("bbox", bbox)]).await.assert_invalid_field("bbox");
+    for bbox in [
+        "",
+        "1,2,3",
+        "a,b,c,d",
+        "NaN,0,1,1",
+        "5,53,6,52",
+        "6,52,5,53",
+        "0,0,181,1",
+        "1,2,3,4,5",
+    ] {
+        get_with_query(&server, "/stations", &[("bbox", bbox)])
+            .await
+            .assert_invalid_field("bbox");
     }
 }
 
@@ -130,6 +199,12 @@ async fn an_invalid_filter_is_refused_by_name(pool: PgPool) {
     ];
 
     for (filters, field) in cases {
-        get_with_query(&server, "/stations", &[("bbox", EUROPE), ("filters", filters)]).await.assert_invalid_field(field);
+        get_with_query(
+            &server,
+            "/stations",
+            &[("bbox", EUROPE), ("filters", filters)],
+        )
+        .await
+        .assert_invalid_field(field);
     }
 }
