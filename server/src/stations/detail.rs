@@ -15,8 +15,11 @@ use super::{Availability, OpeningStatus, PointStatus, Schedule, SourceKind, form
 use crate::accounts::OptionalUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path, Query};
+use crate::sessions::count_recent_starts;
 use crate::state::AppState;
 use crate::subscriptions::get_discounts;
+
+const MIN_START_ATTEMPT_COUNT: i64 = 5;
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -127,6 +130,8 @@ pub async fn get_station(
         .iter()
         .flat_map(|point| &point.connectors)
         .any(|connector| connector.is_startable);
+    let (attempt_count, confirmed_count) =
+        count_recent_starts(&mut *connection, station.id).await?;
     let user_id = user.map(|user| user.id);
     let expected_charge =
         estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
@@ -159,7 +164,7 @@ pub async fn get_station(
         status: availability.status,
         available_count: availability.available_count,
         point_count: availability.point_count,
-        start_success_pct: None,
+        start_success_pct: get_start_success_pct(attempt_count, confirmed_count),
         discount: discount
             .filter(|_| is_startable)
             .map(|discount| StationDiscount {
@@ -171,6 +176,11 @@ pub async fn get_station(
         updated_at: station.updated_at,
         charge_points,
     }))
+}
+
+fn get_start_success_pct(attempt_count: i64, confirmed_count: i64) -> Option<u32> {
+    (attempt_count >= MIN_START_ATTEMPT_COUNT)
+        .then(|| (confirmed_count as f64 * 100.0 / attempt_count as f64).round() as u32)
 }
 
 /// Returns the id of the visible station that `id` is or was merged into, or a 404.
