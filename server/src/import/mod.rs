@@ -25,6 +25,7 @@ use tokio::sync::mpsc;
 
 pub use self::report::{ImportReport, RowNote};
 use self::sink::{ReadOutcome, StationSink};
+use crate::roads::load_graph;
 use crate::state::AppState;
 use crate::stations::{
     Source, SourceKind, SourceStation, UpsertOutcome, merge_stations, publish_station_changes,
@@ -93,6 +94,7 @@ pub async fn import_station_file(
     );
     let now = state.clock.now();
     let source = Source::for_file(arguments.source.trim(), arguments.format.get_source_kind());
+    let graph = load_graph(&state.settings.storage_directory)?;
     let mut transaction = state.pool.begin().await?;
     lock_source(&mut transaction, &source).await?;
 
@@ -120,7 +122,7 @@ pub async fn import_station_file(
     ]
     .concat();
     update_statistics(&mut transaction, changed_ids.len()).await?;
-    let merge_changes = merge_stations(&mut transaction, None, &changed_ids).await?;
+    let merge_changes = merge_stations(&mut transaction, graph.as_ref(), &changed_ids).await?;
     changed_ids.extend(merge_changes);
     publish_station_changes(&mut transaction, &changed_ids).await?;
     let merged_count = count_merged_stations(&mut transaction, &source).await?;
