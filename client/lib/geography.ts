@@ -48,9 +48,13 @@ export function getWidthKm(bounds: Bounds): number {
   );
 }
 
-/** Returns the square with sides of `widthKm` that is centred on `center`. */
-export function getBoundsAround(center: Coordinates, widthKm: number): Bounds {
-  const latRadius = widthKm / 2 / KM_PER_LATITUDE_DEGREE;
+/** Returns the rectangle of `widthKm` by `heightKm` that is centred on `center`. */
+export function getBoundsAround(
+  center: Coordinates,
+  widthKm: number,
+  heightKm = widthKm,
+): Bounds {
+  const latRadius = heightKm / 2 / KM_PER_LATITUDE_DEGREE;
   const lonRadius = widthKm / 2 / getKmPerLongitudeDegree(center.lat);
   return {
     west: center.lon - lonRadius,
@@ -86,6 +90,16 @@ export function expandBounds(bounds: Bounds, ratio: number): Bounds {
     south: Math.max(bounds.south - latMargin, -MAX_LATITUDE),
     east: Math.min(bounds.east + lonMargin, MAX_LONGITUDE),
     north: Math.min(bounds.north + latMargin, MAX_LATITUDE),
+  };
+}
+
+/** Moves the rectangle north by `ratio` of its height. */
+export function shiftBounds(bounds: Bounds, ratio: number): Bounds {
+  const latOffset = (bounds.north - bounds.south) * ratio;
+  return {
+    ...bounds,
+    south: bounds.south + latOffset,
+    north: bounds.north + latOffset,
   };
 }
 

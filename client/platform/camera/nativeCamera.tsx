@@ -28,6 +28,7 @@ function QrScanner({ onScan }: QrScannerProps): ReactElement {
 function getPhoto(result: ImagePicker.ImagePickerResult): Photo | null {
   const asset = result.assets?.[0];
   if (!asset) return null;
+  // React Native uploads a file from this descriptor, which the DOM types do not declare.
   const file = {
     uri: asset.uri,
     name: "photo",
@@ -35,7 +36,8 @@ function getPhoto(result: ImagePicker.ImagePickerResult): Photo | null {
   };
   return {
     uri: asset.uri,
-    appendToForm: (form, fieldName) => form.append(fieldName, file),
+    appendToForm: (form, fieldName) =>
+      form.append(fieldName, file as unknown as Blob),
   };
 }
 

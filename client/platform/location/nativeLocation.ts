@@ -26,7 +26,7 @@ function getCoordinates({ coords }: Location.LocationObject): Coordinates {
 }
 
 /**
- * Registers the receiver of background positions. Call it at module scope of the entry point,
+ * Registers the receiver of background positions. Call it at module scope,
  * because the system runs the task without mounting any component.
  */
 export function defineBackgroundPositionTask(

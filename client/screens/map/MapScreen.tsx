@@ -1,0 +1,297 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  type LayoutRectangle,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Place } from "@/api/generated";
+import { Banner } from "@/components/Banner";
+import { IconButton } from "@/components/IconButton";
+import { PlaceSearch } from "@/components/map/PlaceSearch";
+import { OutdatedBanner } from "@/components/station/OutdatedBanner";
+import { sizes, spacing } from "@/constants/theme";
+import { usePlatform } from "@/context/RuntimeContext";
+import { useDevicePosition } from "@/hooks/useDevicePosition";
+import { useMapStations } from "@/hooks/useMapStations";
+import { usePermission } from "@/hooks/usePermission";
+import { useRecentPlaces } from "@/hooks/useRecentPlaces";
+import { useStationPin } from "@/hooks/useStationDetail";
+import {
+  type FilterControl,
+  useStationFilters,
+} from "@/hooks/useStationFilters";
+import { containsPoint, getCenter } from "@/lib/geography";
+import { reportError } from "@/lib/reportError";
+import {
+  countActiveFilters,
+  EMPTY_FILTER_SELECTION,
+} from "@/lib/stationFilters";
+import type { TabScreenProps } from "@/navigation/types";
+import { FilterChips } from "@/screens/map/FilterChips";
+import { FilterSheet } from "@/screens/map/FilterSheet";
+import { MapSearchBar } from "@/screens/map/MapSearchBar";
+import { NearbySheet } from "@/screens/map/NearbySheet";
+import { useMapCamera } from "@/screens/map/useMapCamera";
+import { useMapMarkers } from "@/screens/map/useMapMarkers";
+import {
+  STATION_SHEET_TOP_GAP,
+  StationSheet,
+} from "@/screens/station/StationSheet";
+
+const CONTROLS_HEIGHT = 110;
+const SMALL_SCREEN_HEIGHT = 700;
+/** The nearby sheet's collapsed heights, which show one and two rows. */
+const COLLAPSED_SHEET_HEIGHT = { small: 140, regular: 200 };
+
+interface MapContentProps extends TabScreenProps<"Map"> {
+  filterControl: FilterControl;
+  lastPlace: Place | undefined;
+}
+
+function MapContent({
+  navigation,
+  route,
+  filterControl,
+  lastPlace,
+}: MapContentProps) {
+  const { t } = useTranslation("map");
+  const { MapView, links } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [size, setSize] =
+    useState<Pick<LayoutRectangle, "width" | "height">>(window);
+  const [overlay, setOverlay] = useState<"search" | "filters">();
+  const [searchedPlace, setSearchedPlace] = useState<Place>();
+  const { position, isUnavailable } = useDevicePosition();
+  const { mapRef, viewport, ...camera } = useMapCamera(position, lastPlace);
+
+  const isOriginDevice =
+    !searchedPlace &&
+    position !== undefined &&
+    containsPoint(viewport, position);
+  const origin = isOriginDevice ? position : getCenter(viewport);
+  const stations = useMapStations({
+    viewport,
+    origin,
+    filters: filterControl.filters,
+  });
+  const stationId = route.params?.stationId;
+  const selectedStation = useStationPin(stationId, stations.pins);
+  const markers = useMapMarkers({
+    stations,
+    selectedStation,
+    position,
+    searchedPlace,
+  });
+  const activeFilterCount = countActiveFilters(filterControl.selection);
+
+  const sheetHeight =
+    COLLAPSED_SHEET_HEIGHT[
+      window.height < SMALL_SCREEN_HEIGHT ? "small" : "regular"
+    ];
+  const padding = {
+    top: insets.top + CONTROLS_HEIGHT,
+    right: 0,
+    bottom: sheetHeight,
+    left: 0,
+  };
+  const viewportHeight = size.height - padding.top - padding.bottom;
+
+  const showSelectedStation = useEffectEvent(() => {
+    if (!selectedStation) return;
+    const pinY = insets.top + STATION_SHEET_TOP_GAP - spacing.md;
+    camera.showStation(
+      selectedStation,
+      (pinY - padding.top) / viewportHeight,
+      viewportHeight / size.width,
+    );
+  });
+  // The map grows when the station sheet replaces the tab bar.
+  useEffect(() => showSelectedStation(), [selectedStation?.id, size.height]);
+
+  function selectStation(nextStationId: string) {
+    navigation.setParams({
+      stationId: nextStationId,
+      chargePointId: undefined,
+    });
+  }
+
+  function closeStation() {
+    navigation.setParams({ stationId: undefined });
+    if (selectedStation)
+      camera.showStation(selectedStation, 0.5, viewportHeight / size.width);
+  }
+
+  function handleMarkerPress(markerId: string) {
+    const cluster = stations.clusters.find(({ id }) => id === markerId);
+    if (cluster) camera.showCluster(cluster);
+    else if (stations.pins.some(({ id }) => id === markerId))
+      selectStation(markerId);
+  }
+
+  function handlePlaceSelect(place: Place) {
+    camera.showPlace(place);
+    setSearchedPlace(place.stationId ? undefined : place);
+    if (place.stationId) selectStation(place.stationId);
+  }
+
+  function handleRecentre() {
+    setSearchedPlace(undefined);
+    if (position) camera.showNeighbourhood(position);
+  }
+
+  return (
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setSize(layout)
+      }
+    >
+      <MapView
+        ref={mapRef}
+        initialBounds={camera.initialBounds}
+        padding={padding}
+        markers={markers}
+        onViewportChange={camera.setViewport}
+        onMarkerPress={handleMarkerPress}
+        onPress={stationId ? closeStation : undefined}
+        onPan={camera.markMoved}
+      />
+      <View
+        pointerEvents="box-none"
+        style={[styles.overlay, stationId !== undefined && styles.hidden]}
+      >
+        <View
+          pointerEvents="box-none"
+          style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}
+        >
+          <MapSearchBar
+            placeName={searchedPlace?.name}
+            activeFilterCount={activeFilterCount}
+            onSearchPress={() => setOverlay("search")}
+            onClearPress={() => setSearchedPlace(undefined)}
+            onFiltersPress={
+              stations.isUnreachable ? undefined : () => setOverlay("filters")
+            }
+          />
+          {!stations.isUnreachable && (
+            <FilterChips
+              control={filterControl}
+              onOpenSheet={() => setOverlay("filters")}
+            />
+          )}
+          <View pointerEvents="box-none" style={styles.banners}>
+            {stations.isUnreachable && (
+              <OutdatedBanner onRetry={stations.refetch} />
+            )}
+            {isUnavailable && (
+              <Banner
+                icon="map-pin"
+                tone="info"
+                title={t("banners.locationOff")}
+                message={t("banners.locationOffMessage")}
+                actionLabel={t("banners.settings")}
+                onAction={() => links.openSettings().catch(reportError)}
+              />
+            )}
+          </View>
+        </View>
+        <View
+          pointerEvents="box-none"
+          style={[styles.buttons, { bottom: sheetHeight + spacing.md }]}
+        >
+          <IconButton
+            icon="maximize"
+            label={t("scan.open")}
+            onPress={() => navigation.navigate("ScanCode")}
+          />
+          {position && (
+            <IconButton
+              icon="crosshair"
+              label={t("recentre")}
+              onPress={handleRecentre}
+            />
+          )}
+        </View>
+        <NearbySheet
+          stations={stations}
+          origin={origin}
+          isOriginDevice={isOriginDevice}
+          collapsedHeight={sheetHeight}
+          topInset={padding.top + spacing.sm}
+          onClearFilters={
+            activeFilterCount > 0
+              ? () => filterControl.updateSelection(EMPTY_FILTER_SELECTION)
+              : undefined
+          }
+          onStationPress={selectStation}
+        />
+      </View>
+      {stationId !== undefined && (
+        <StationSheet
+          stationId={stationId}
+          chargePointId={route.params?.chargePointId}
+          onClose={closeStation}
+        />
+      )}
+      <FilterSheet
+        visible={overlay === "filters"}
+        control={filterControl}
+        onClose={() => setOverlay(undefined)}
+      />
+      <PlaceSearch
+        visible={overlay === "search"}
+        label={t("search.placeholder")}
+        position={position}
+        onSelect={handlePlaceSelect}
+        onClose={() => setOverlay(undefined)}
+      />
+    </View>
+  );
+}
+
+export default function MapScreen(props: TabScreenProps<"Map">) {
+  const filterControl = useStationFilters();
+  const recent = useRecentPlaces();
+  const permission = usePermission("location");
+
+  const requestPermission = useEffectEvent(() =>
+    permission.request().catch(reportError),
+  );
+  useEffect(() => {
+    if (permission.state === "undetermined") void requestPermission();
+  }, [permission.state]);
+
+  // The first viewport depends on both stored values.
+  if (!filterControl.isLoaded || !recent.isLoaded) return null;
+
+  return (
+    <MapContent
+      {...props}
+      filterControl={filterControl}
+      lastPlace={recent.places[0]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { position: "absolute", inset: 0 },
+  hidden: { display: "none" },
+  controls: {
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+    gap: spacing.xs,
+  },
+  banners: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  buttons: { position: "absolute", right: spacing.lg, gap: spacing.sm },
+});

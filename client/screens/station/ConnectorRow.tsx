@@ -1,0 +1,109 @@
+import { useTranslation } from "react-i18next";
+
+import type { ChargePoint, Connector } from "@/api/generated";
+import { ActionButton } from "@/components/ActionButton";
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/ListRow";
+import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
+import { useFormatter } from "@/hooks/useFormatter";
+import { getBatteryReading, getOldStatusTime } from "@/lib/chargePoints";
+import { joinDetails } from "@/lib/joinDetails";
+
+const DONE_SOC_PCT = 80;
+
+interface ConnectorRowProps {
+  point: ChargePoint;
+  pointLabel: string;
+  connector: Connector;
+  /** Epoch milliseconds. */
+  now: number;
+  isScanned: boolean;
+  isOutdated: boolean;
+  onCharge: () => void;
+}
+
+function useDescription({
+  point,
+  connector,
+  now,
+  isScanned,
+}: ConnectorRowProps): string {
+  const { t } = useTranslation(["station", "common"]);
+  const { formatAge, formatDuration, formatPercent, formatUnitPrice } =
+    useFormatter();
+  const { ownPricePerKwh, ownPricePerMin, isStartable } = connector;
+  const reading = getBatteryReading(point, now);
+  const oldStatusTime = getOldStatusTime(point, now);
+  const price = joinDetails([
+    ownPricePerKwh !== null &&
+      t("common:units.perKwh", { price: formatUnitPrice(ownPricePerKwh) }),
+    ownPricePerMin !== null &&
+      t("common:units.perMinute", { price: formatUnitPrice(ownPricePerMin) }),
+  ]);
+
+  return [
+    isScanned && t("points.scanned"),
+    price ?? t("points.priceUnknown"),
+    !isStartable && t("points.payAtStation"),
+    reading &&
+      t("points.battery", {
+        percent: formatPercent(reading.socPct),
+        age: formatAge(reading.readAt, now),
+      }),
+    reading?.doneAt &&
+      t("points.doneIn", {
+        percent: formatPercent(DONE_SOC_PCT),
+        duration: formatDuration(
+          Math.ceil((Date.parse(reading.doneAt) - now) / 60_000),
+        ),
+      }),
+    oldStatusTime &&
+      t(point.status === "unknown" ? "points.lastSeen" : "points.statusAge", {
+        age: formatAge(oldStatusTime, now),
+      }),
+  ]
+    .filter(Boolean)
+    .join("\n");
+}
+
+export function ConnectorRow(props: ConnectorRowProps) {
+  const { point, pointLabel, connector, now, isScanned, isOutdated, onCharge } =
+    props;
+  const { t } = useTranslation("station");
+  const { formatPower } = useFormatter();
+  const description = useDescription(props);
+  const { status } = point;
+  const { icon, tone } = STATUS_APPEARANCE[status];
+  const power =
+    connector.powerKw === null ? "" : ` ${formatPower(connector.powerKw)}`;
+  const title = `${pointLabel} · ${t(`connectorTypes.${connector.type ?? "unknown"}`)}${power}`;
+  // A point turns occupied as soon as the driver plugs in, so an occupied one can be started too.
+  const isStartable = connector.isStartable && status !== "out_of_service";
+  const hasButton = isStartable && (status !== "occupied" || isScanned);
+
+  return (
+    <ListRow
+      icon={getBatteryReading(point, now) ? "battery-charging" : icon}
+      tone={isOutdated ? "neutral" : tone}
+      title={title}
+      subtitle={description}
+      trailing={
+        hasButton ? (
+          <ActionButton
+            label={t("points.charge")}
+            accessibilityLabel={t("points.chargeAt", { name: title })}
+            size="compact"
+            disabled={isOutdated}
+            onPress={onCharge}
+          />
+        ) : (
+          <Badge
+            label={t(`status.${status}`)}
+            tone={isOutdated ? "neutral" : tone}
+          />
+        )
+      }
+      onPress={isStartable && !hasButton && !isOutdated ? onCharge : undefined}
+    />
+  );
+}

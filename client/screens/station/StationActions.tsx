@@ -1,0 +1,66 @@
+import { decode } from "@mapbox/polyline";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { createDirections, type StationDetail } from "@/api/generated";
+import { ActionButton } from "@/components/ActionButton";
+import { OpenInButton } from "@/components/map/OpenInButton";
+import { spacing } from "@/constants/theme";
+import { useDevicePosition } from "@/hooks/useDevicePosition";
+import { useShareRoute } from "@/hooks/useShareRoute";
+import type { Coordinates } from "@/lib/geography";
+import { reportError } from "@/lib/reportError";
+
+/** Returns the road from `origin` to `destination`, or no points if the server has none. */
+async function loadTrack(
+  origin: Coordinates,
+  destination: Coordinates,
+): Promise<Coordinates[]> {
+  const { data, error } = await createDirections({
+    body: { origin, destination },
+  });
+  if (!data) reportError(`POST /directions failed with code ${error?.code}`);
+  return decode(data?.polyline ?? "").map(([lat, lon]) => ({ lat, lon }));
+}
+
+export function StationActions({ station }: { station: StationDetail }) {
+  const { t } = useTranslation("station");
+  const { position } = useDevicePosition();
+  const shareRoute = useShareRoute();
+  const { name, lat, lon } = station;
+  const destination = { name, lat, lon };
+  // Without a track the file still holds the station, to which the receiving app finds the way.
+  const share = useMutation({
+    mutationFn: async () => {
+      const track = position ? await loadTrack(position, { lat, lon }) : [];
+      await shareRoute({ name, waypoints: [destination], track });
+    },
+  });
+
+  return (
+    <View style={styles.row}>
+      <OpenInButton
+        itinerary={{ stops: [], destination }}
+        label={t("navigate")}
+        icon="navigation"
+        size="compact"
+        style={styles.button}
+      />
+      <ActionButton
+        label={t("shareRoute")}
+        icon="share"
+        variant="secondary"
+        size="compact"
+        isLoading={share.isPending}
+        onPress={share.mutate}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: "45%" },
+});
