@@ -1,4 +1,7 @@
 mod cards;
+mod discounts;
 mod fees;
 pub mod fixtures;
+mod receipts;
+mod settlement;
 mod webhooks;

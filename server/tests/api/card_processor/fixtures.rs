@@ -181,7 +181,10 @@ impl Ledger {
         let outcome = match self.faults.pop_front() {
             None => self.run_request(request),
             Some(Fault::ErrorBefore) => Err((500, "HE_00")),
-            Some(Fault::ErrorAfter) => self.run_request(request).and(Err((500, "HE_00"))),
+            Some(Fault::ErrorAfter) => {
+                self.run_request(request).ok();
+                Err((500, "HE_00"))
+            }
         };
         match outcome {
             Ok(body) => ResponseTemplate::new(200).set_body_json(body),

@@ -1,1 +1,7 @@
-//! Tests of the `sessions` module.
+mod concurrency;
+pub mod fixtures;
+mod history;
+mod lifecycle;
+mod live;
+mod start;
+mod tokens;

@@ -1,0 +1,247 @@
+use chrono::TimeDelta;
+use ohmward_server::sessions::StationEvent;
+use rust_decimal::dec;
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::{reconcile_bills, send_webhook};
+use crate::card_processor::fixtures::{Fault, WEBHOOK_KEY};
+use crate::sessions::fixtures::{ChargingFixture, create_station};
+
+/// Leaves €10 outstanding.
+async fn start_with_balance(pool: PgPool) -> ChargingFixture {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    fixture.processor.decline_payments();
+    session.end(60, dec!(120)).await;
+    fixture
+}
+
+#[sqlx::test(migrations = false)]
+async fn charges_the_cost_above_the_hold_separately(pool: PgPool) {
+    let fixture =
+        ChargingFixture::start_with_station(pool, create_station().with_price(dec!(0.79), dec!(0)))
+            .await;
+
+    let session = fixture.complete_session(dec!(70)).await.get().await;
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["succeeded 5000/5000", "succeeded 530/530"]
+    );
+    assert_eq!(
+        [
+            &session["receipt"]["totalEur"],
+            &session["payment"]["paidEur"]
+        ],
+        [55.3, 55.3]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_declined_remainder_becomes_the_balance(pool: PgPool) {
+    let fixture = start_with_balance(pool).await;
+
+    let wallet = fixture.user.get("/wallet").await.expect_success();
+
+    assert_eq!(wallet["balance"]["outstandingEur"], 10.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn no_session_starts_until_the_balance_is_paid(pool: PgPool) {
+    let fixture = start_with_balance(pool).await;
+    fixture.processor.approve_payments();
+
+    fixture
+        .request_start(json!({}))
+        .await
+        .assert_error(402, "balance_outstanding");
+    fixture
+        .user
+        .post("/balance/payments", json!({}))
+        .await
+        .expect_success();
+    fixture.request_start(json!({})).await.expect_success();
+}
+
+#[sqlx::test(migrations = false)]
+async fn paying_the_balance_with_a_declining_card_answers_402(pool: PgPool) {
+    let fixture = start_with_balance(pool).await;
+
+    let response = fixture.user.post("/balance/payments", json!({})).await;
+
+    response.assert_error(402, "payment_refused");
+}
+
+#[sqlx::test(migrations = false)]
+async fn simultaneous_payments_of_the_balance_charge_once(pool: PgPool) {
+    let fixture = start_with_balance(pool).await;
+    fixture.processor.approve_payments();
+
+    futures::future::join_all((0..5).map(|_| fixture.user.post("/balance/payments", json!({}))))
+        .await;
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        [
+            "succeeded 5000/5000",
+            "failed 0/1000",
+            "succeeded 1000/1000"
+        ]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn repeats_a_capture_that_the_processor_did_not_carry_out(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    fixture.processor.inject_faults(Fault::ErrorBefore, 1);
+    session.end(60, dec!(20)).await;
+
+    reconcile_bills(&fixture.server).await;
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["partially_captured 1000/5000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_webhook_resolves_a_capture_whose_answer_was_lost(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    fixture.processor.inject_faults(Fault::ErrorAfter, 1);
+    session.end(60, dec!(20)).await;
+    let unresolved = session.get().await;
+
+    send_webhook(
+        &fixture.server,
+        WEBHOOK_KEY,
+        unresolved["preauthId"].as_str().unwrap(),
+    )
+    .await;
+    fixture.server.run_jobs().await;
+
+    assert_eq!(
+        [
+            &unresolved["payment"]["status"],
+            &session.get().await["payment"]["status"]
+        ],
+        ["processing", "paid"]
+    );
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["partially_captured 1000/5000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn charges_separately_when_the_hold_has_expired(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    fixture.processor.set_status(
+        session.get().await["preauthId"].as_str().unwrap(),
+        "expired",
+    );
+
+    session.end(60, dec!(20)).await;
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["expired 0/5000", "succeeded 1000/1000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn late_final_values_add_a_payment(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    session.report_reading(10, dec!(16), None).await;
+    session.stop().await;
+    fixture.advance_clock(TimeDelta::minutes(15)).await;
+
+    session.end(12, dec!(19)).await;
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["partially_captured 800/5000", "succeeded 150/150"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_lower_charge_record_refunds_the_difference_once(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+    fixture.processor.inject_faults(Fault::ErrorAfter, 1);
+
+    session
+        .report(StationEvent::ChargeRecord(
+            session.create_final_values(60, dec!(18)),
+        ))
+        .await;
+    fixture.server.run_jobs().await;
+    reconcile_bills(&fixture.server).await;
+
+    assert_eq!(fixture.processor.list_refunded_cents(), [100]);
+    assert_eq!(session.get().await["payment"]["paidEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn an_operator_refund_is_spread_over_both_payments(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(120)).await;
+
+    fixture
+        .server
+        .run_command(&[
+            "sessions",
+            "refund",
+            &session.id.to_string(),
+            "--amount",
+            "12,50",
+        ])
+        .await
+        .unwrap();
+    fixture.server.run_jobs().await;
+
+    assert_eq!(fixture.processor.list_refunded_cents(), [1000, 250]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn an_operator_cannot_refund_more_than_the_total(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+
+    let result = fixture
+        .server
+        .run_command(&[
+            "sessions",
+            "refund",
+            &session.id.to_string(),
+            "--amount",
+            "10.01",
+        ])
+        .await;
+
+    assert!(
+        result
+            .unwrap_err()
+            .to_string()
+            .contains("exceeds the remaining total")
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn an_operator_clears_a_flag_by_receipt_number(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(900)).await;
+    let number = session.get().await["receipt"]["number"].clone();
+
+    fixture
+        .server
+        .run_command(&["sessions", "clear-flag", number.as_str().unwrap()])
+        .await
+        .unwrap();
+
+    assert_eq!(session.get_flag_reason().await, None);
+}

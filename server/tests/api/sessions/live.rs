@@ -1,0 +1,79 @@
+use rust_decimal::dec;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::fixtures::ChargingFixture;
+use crate::harness::{TestServer, TestSocket, TestUser};
+
+async fn connect_socket(server: &TestServer, user: &TestUser) -> TestSocket {
+    TestSocket::connect(server, "/sessions", json!({ "token": user.token }))
+        .await
+        .unwrap()
+}
+
+async fn receive_session_where(
+    socket: &mut TestSocket,
+    predicate: impl Fn(&Value) -> bool,
+) -> Value {
+    loop {
+        let session = socket.receive_event("session").await;
+        if predicate(&session) {
+            return session;
+        }
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn refuses_an_invalid_token(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+
+    let result = TestSocket::connect(&server, "/sessions", json!({ "token": "invalid" })).await;
+
+    assert!(result.is_err_and(|packet| packet.contains("unauthenticated")));
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_meter_values_to_a_socket_on_another_instance(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool.clone()).await;
+    let other_server = TestServer::start(pool).await;
+    let mut socket = connect_socket(&other_server, &fixture.user).await;
+
+    fixture
+        .start_charging()
+        .await
+        .report_reading(10, dec!(16), None)
+        .await;
+
+    let session = receive_session_where(&mut socket, |session| session["kwh"] != 0.0).await;
+    assert_eq!(session["costEur"], 8.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_the_outcome_of_the_capture(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let mut socket = connect_socket(&fixture.server, &fixture.user).await;
+
+    fixture.complete_session(dec!(20)).await;
+
+    let session = receive_session_where(&mut socket, |session| {
+        session["payment"]["status"] == "paid"
+    })
+    .await;
+    assert_eq!(session["payment"]["releasedEur"], 40.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn does_not_send_the_sessions_of_other_users(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let other_user = fixture.create_user_with_card().await;
+    let mut socket = connect_socket(&fixture.server, &other_user).await;
+
+    fixture.complete_session(dec!(20)).await;
+    let body = json!({ "connectorId": fixture.station.connector_ids[0] });
+    let own_session = other_user.post("/sessions", body).await.expect_success();
+
+    assert_eq!(
+        socket.receive_event("session").await["id"],
+        own_session["id"]
+    );
+}
