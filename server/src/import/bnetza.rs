@@ -122,26 +122,29 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
             .into_iter()
             .flatten()
             .join(" ");
-        sink.add_station(SourceStation {
-            reference,
-            is_published: true,
-            operator: row
-                .get_text(&columns.display_name)
-                .or_else(|| row.get_text(&columns.operator)),
-            // Spreadsheets drop the leading zero.
-            postal_code: row
-                .get_text(&columns.postal_code)
-                .map(|code| format!("{code:0>5}")),
-            city: row.get_text(&columns.city),
-            country_code: position.country_code.to_owned(),
-            lat: position.lat,
-            lon: position.lon,
-            opening_hours: read_hours(row, &columns),
-            name: row.get_text(&columns.site_name),
-            address,
-            points,
-            ..SourceStation::default()
-        })
+        sink.add_station(
+            row.number,
+            SourceStation {
+                reference,
+                is_published: true,
+                operator: row
+                    .get_text(&columns.display_name)
+                    .or_else(|| row.get_text(&columns.operator)),
+                // Spreadsheets drop the leading zero.
+                postal_code: row
+                    .get_text(&columns.postal_code)
+                    .map(|code| format!("{code:0>5}")),
+                city: row.get_text(&columns.city),
+                country_code: position.country_code.to_owned(),
+                lat: position.lat,
+                lon: position.lon,
+                opening_hours: read_hours(row, &columns),
+                name: row.get_text(&columns.site_name),
+                address,
+                points,
+                ..SourceStation::default()
+            },
+        )
     })
 }
 

@@ -1,5 +1,7 @@
 //! Converts the opening hours of sources to OpenStreetMap syntax.
 
+use std::cell::RefCell;
+use std::collections::HashMap;
 use std::sync::LazyLock;
 
 use itertools::Itertools;
@@ -10,9 +12,15 @@ use crate::stations::ALWAYS_OPEN;
 
 const WEEKDAYS: [&str; 7] = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const MAX_HOURS_BYTES: usize = 2_000;
+const MAX_CACHE_ENTRIES: usize = 2_000;
 
 static END_OF_DAY: LazyLock<Regex> =
     LazyLock::new(|| Regex::new(r"-\s*(23:5[5-9]|00:00)").expect("valid pattern"));
+
+thread_local! {
+    /// Parsing is slow, and a source repeats a few hundred expressions across all of its stations.
+    static CACHE: RefCell<HashMap<String, Option<String>>> = RefCell::default();
+}
 
 /// Returns the shortest form of `text`, or `None` if it cannot be parsed.
 pub fn normalize_hours(text: &str) -> Option<String> {
@@ -23,6 +31,18 @@ pub fn normalize_hours(text: &str) -> Option<String> {
     if text.is_empty() || text.len() > MAX_HOURS_BYTES {
         return None;
     }
+    CACHE.with_borrow_mut(|cache| {
+        if cache.len() >= MAX_CACHE_ENTRIES {
+            cache.clear();
+        }
+        cache
+            .entry(text.to_owned())
+            .or_insert_with(|| parse_and_format(text))
+            .clone()
+    })
+}
+
+fn parse_and_format(text: &str) -> Option<String> {
     let text = END_OF_DAY
         .replace_all(text, "-24:00")
         .split_whitespace()

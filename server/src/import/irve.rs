@@ -101,7 +101,7 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
         .into_values()
         .filter(|(_, station)| !station.points.is_empty())
     {
-        if let Err(reason) = sink.add_station(station) {
+        if let Err(reason) = sink.add_station(row_number, station) {
             sink.reject_row(row_number, reason);
         }
     }

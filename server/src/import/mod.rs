@@ -31,6 +31,7 @@ use crate::stations::{
     Source, SourceKind, SourceStation, UpsertOutcome, merge_stations, publish_station_changes,
     retain_stations, write_stations,
 };
+use crate::venues::update_station_surroundings;
 
 /// A file cut at the end of a row looks complete, except that much of its source disappears.
 const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
@@ -102,44 +103,36 @@ pub async fn import_station_file(
     let sink = StationSink::new(source.id, sender);
     let reader_arguments = arguments.clone();
     let reader = tokio::task::spawn_blocking(move || read_files(&reader_arguments, sink, now));
-    let mut written = write_batches(&mut transaction, &source, batches, now).await?;
+    let written = write_batches(&mut transaction, &source, batches, now).await?;
     let (read, tariff_rejections) = reader.await??;
 
-    let station_ids = read.station_ids.iter().copied().collect_vec();
-    let listed_count = station_ids.len() - read.unpublished_count;
+    let station_ids = read.stations.keys().copied().collect_vec();
     let dropped_ids = retain_stations(&mut transaction, source.id, &station_ids).await?;
+    let mut report = ImportReport::new(read, &written, dropped_ids.len(), tariff_rejections);
     if !arguments.allow_mass_removal {
-        let previous_count = listed_count - written.added_ids.len() + dropped_ids.len();
+        let previous_count = report.updated_count + report.unchanged_count + report.removed_count;
         check_removal_count(dropped_ids.len(), previous_count)
             .with_context(|| format!("cannot import {}", arguments.file.display()))?;
     }
-    written.removed_ids.extend(dropped_ids);
 
     let mut changed_ids = [
-        &written.added_ids[..],
-        &written.updated_ids,
-        &written.removed_ids,
+        written.added_ids,
+        written.updated_ids,
+        written.removed_ids,
+        dropped_ids,
     ]
     .concat();
     update_statistics(&mut transaction, changed_ids.len()).await?;
     let merge_changes = merge_stations(&mut transaction, graph.as_ref(), &changed_ids).await?;
     changed_ids.extend(merge_changes);
     publish_station_changes(&mut transaction, &changed_ids).await?;
-    let merged_count = count_merged_stations(&mut transaction, &source).await?;
+    report.merged_count = count_merged_stations(&mut transaction, &source).await?;
     transaction.commit().await?;
 
-    Ok(ImportReport {
-        point_count: read.point_count,
-        added_count: written.added_ids.len(),
-        updated_count: written.updated_ids.len(),
-        unchanged_count: listed_count - written.added_ids.len() - written.updated_ids.len(),
-        removed_count: written.removed_ids.len(),
-        merged_count,
-        skipped_count: read.unpublished_count,
-        corrections: read.corrections,
-        rejections: read.rejections,
-        tariff_rejections,
-    })
+    update_station_surroundings(&state.pool, graph.as_ref(), Some(&station_ids))
+        .await
+        .context("the stations were imported, but not their surroundings: run the import again")?;
+    Ok(report)
 }
 
 /// Makes imports of one source run one after the other, and refuses a source of another format.
@@ -177,7 +170,7 @@ fn read_files(
             StationFormat::OcmCsv => ocm::read_stations(input, &mut sink),
         }?;
         let outcome = sink.finish();
-        match (outcome.station_ids.is_empty(), outcome.rejections.first()) {
+        match (outcome.stations.is_empty(), outcome.rejections.first()) {
             (true, Some(note)) => bail!(
                 "it has no valid station; row {}: {}",
                 note.row_number,

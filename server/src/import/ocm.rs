@@ -50,17 +50,20 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
             connectors: vec![connector.clone()],
             ..SourcePoint::default()
         });
-        sink.add_station(SourceStation {
-            reference,
-            is_published: true,
-            name: row.get_text(&name),
-            city: row.get_text(&city).filter(|city| city != "Unknown City"),
-            country_code: position.country_code.to_owned(),
-            lat: position.lat,
-            lon: position.lon,
-            points: points.collect(),
-            ..SourceStation::default()
-        })
+        sink.add_station(
+            row.number,
+            SourceStation {
+                reference,
+                is_published: true,
+                name: row.get_text(&name),
+                city: row.get_text(&city).filter(|city| city != "Unknown City"),
+                country_code: position.country_code.to_owned(),
+                lat: position.lat,
+                lon: position.lon,
+                points: points.collect(),
+                ..SourceStation::default()
+            },
+        )
     })
 }
 

@@ -1,4 +1,8 @@
+use std::collections::HashSet;
 use std::fmt;
+
+use super::sink::ReadOutcome;
+use crate::stations::UpsertOutcome;
 
 #[derive(Debug, PartialEq)]
 pub struct RowNote {
@@ -8,7 +12,7 @@ pub struct RowNote {
 }
 
 /// The outcome of a station import. The counts are of the source's stations, except `point_count`.
-#[derive(Debug)]
+#[derive(Debug, Default)]
 pub struct ImportReport {
     pub point_count: usize,
     pub added_count: usize,
@@ -22,6 +26,44 @@ pub struct ImportReport {
     pub corrections: Vec<RowNote>,
     pub rejections: Vec<RowNote>,
     pub tariff_rejections: Vec<RowNote>,
+}
+
+impl ImportReport {
+    /// A station whose id is repeated may have been written twice, and is counted once.
+    pub(super) fn new(
+        read: ReadOutcome,
+        written: &UpsertOutcome,
+        dropped_count: usize,
+        tariff_rejections: Vec<RowNote>,
+    ) -> Self {
+        let added_ids: HashSet<_> = written.added_ids.iter().collect();
+        let updated_ids: HashSet<_> = written.updated_ids.iter().collect();
+        let removed_ids: HashSet<_> = written.removed_ids.iter().collect();
+        let mut report = Self {
+            removed_count: dropped_count,
+            corrections: read.corrections,
+            rejections: read.rejections,
+            tariff_rejections,
+            ..Self::default()
+        };
+        for (id, row) in &read.stations {
+            report.point_count += row.point_count;
+            let count = match row.point_count {
+                0 if removed_ids.contains(id)
+                    && !added_ids.contains(id)
+                    && !updated_ids.contains(id) =>
+                {
+                    &mut report.removed_count
+                }
+                0 => &mut report.skipped_count,
+                _ if added_ids.contains(id) => &mut report.added_count,
+                _ if updated_ids.contains(id) => &mut report.updated_count,
+                _ => &mut report.unchanged_count,
+            };
+            *count += 1;
+        }
+        report
+    }
 }
 
 impl fmt::Display for ImportReport {

@@ -1,7 +1,8 @@
 //! Collects the stations that a format reader produces, and passes them on in batches.
 
-use std::collections::HashSet;
+use std::collections::HashMap;
 
+use chrono::{DateTime, Utc};
 use tokio::sync::mpsc;
 use uuid::Uuid;
 
@@ -13,11 +14,17 @@ const BATCH_POINT_COUNT: usize = 10_000;
 /// What a reader found besides the stations themselves.
 #[derive(Default)]
 pub struct ReadOutcome {
-    pub station_ids: HashSet<Uuid>,
-    pub point_count: usize,
-    pub unpublished_count: usize,
+    pub stations: HashMap<Uuid, StationRow>,
     pub corrections: Vec<RowNote>,
     pub rejections: Vec<RowNote>,
+}
+
+/// The row that describes a station.
+pub struct StationRow {
+    number: u64,
+    revised_at: Option<DateTime<Utc>>,
+    /// 0 for a station that is not listed.
+    pub point_count: usize,
 }
 
 pub struct StationSink {
@@ -44,27 +51,31 @@ impl StationSink {
         !self.sender.is_closed()
     }
 
-    /// Refuses a second station with the same id.
-    pub fn add_station(&mut self, station: SourceStation) -> Result<(), String> {
-        if !self
-            .outcome
-            .station_ids
-            .insert(station.derive_id(self.source_id))
-        {
-            return Err(format!(
-                "id repeats an earlier row: {:?}",
-                station.reference
-            ));
+    /// Of two stations with one id, keeps the one revised later, or else the first.
+    pub fn add_station(&mut self, row_number: u64, station: SourceStation) -> Result<(), String> {
+        let id = station.derive_id(self.source_id);
+        if let Some(earlier) = self.outcome.stations.get(&id) {
+            let reason = |kept_row_number| {
+                format!("id repeats row {kept_row_number}: {:?}", station.reference)
+            };
+            if earlier.revised_at >= station.revised_at {
+                return Err(reason(earlier.number));
+            }
+            self.reject_row(earlier.number, reason(row_number));
         }
-        if station.is_listed() {
-            self.outcome.point_count += station
-                .points
-                .iter()
-                .filter(|point| point.is_visible())
-                .count();
-        } else {
-            self.outcome.unpublished_count += 1;
-        }
+        let point_count = station
+            .points
+            .iter()
+            .filter(|point| station.is_published && point.is_visible())
+            .count();
+        self.outcome.stations.insert(
+            id,
+            StationRow {
+                number: row_number,
+                revised_at: station.revised_at,
+                point_count,
+            },
+        );
         self.batch_point_count += station.points.len().max(1);
         self.batch.push(station);
         if self.batch_point_count >= BATCH_POINT_COUNT {

@@ -71,7 +71,7 @@ pub(super) async fn load_charge_points(
 ) -> sqlx::Result<Vec<ChargePoint>> {
     let rows = sqlx::query!(
         r#"SELECT
-               point.id AS point_id, point.evse_id, point.label, point.status AS "status: PointStatus",
+               point.id AS "point_id!", point.evse_id, point.label, point.status AS "status!: PointStatus",
                point.status_updated_at, connector.id AS "id!", connector.source_kind AS "source_kind!: SourceKind",
                connector.connector_type AS "connector_type: ConnectorType",
                connector.current_type AS "current_type: CurrentType",

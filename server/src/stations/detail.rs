@@ -99,15 +99,17 @@ pub async fn get_station(
     let mut connection = state.pool.acquire().await?;
     let station = sqlx::query!(
         r#"SELECT
-               station.id, station.name, station.operator, station.network_id, station.lat, station.lon,
-               station.address, station.postal_code, station.city, station.country_code, station.time_zone,
-               station.opening_hours, station.updated_at, source.name AS source_name,
-               source.kind AS "source_kind: SourceKind",
-               station.on_highway AS "on_highway!",
-               NULL::text AS "road_number?", NULL::uuid AS "venue_id?"
+               station.id AS "id!", station.name AS "name!", station.operator, station.network_id,
+               station.lat AS "lat!", station.lon AS "lon!", station.address AS "address!", station.postal_code,
+               station.city, station.country_code AS "country_code!", station.time_zone AS "time_zone!",
+               station.opening_hours, station.updated_at AS "updated_at!", source.name AS "source_name!",
+               source.kind AS "source_kind!: SourceKind",
+               station.on_highway OR surroundings.on_highway IS TRUE AS "on_highway!",
+               surroundings.road_number AS "road_number?", surroundings.venue_id AS "venue_id?"
            FROM stations AS requested
            JOIN stations AS station ON station.id = requested.primary_id
            JOIN station_sources AS source ON source.id = station.source_id
+           LEFT JOIN station_surroundings AS surroundings ON surroundings.station_id = station.id
            WHERE requested.id = $1 AND station.is_listed"#,
         id,
     )

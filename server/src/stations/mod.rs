@@ -44,8 +44,8 @@ pub use self::source::{
     derive_point_id, derive_station_id, normalize_evse_id,
 };
 pub use self::status::{
-    CarReading, StatusUpdate, list_point_statuses, mark_source_unknown, mark_station_unknown,
-    record_car_reading, update_statuses,
+    CarReading, StatusUpdate, list_point_statuses, mark_source_unknown, record_car_reading,
+    update_statuses,
 };
 pub use self::summary::{StationPin, StationSummary};
 pub use self::territory::{

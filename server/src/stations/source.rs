@@ -77,6 +77,8 @@ pub struct SourceStation {
     /// OCPI `Facility` values.
     pub facilities: Vec<String>,
     pub host_name: Option<String>,
+    /// When the source last changed the record. A record older than the stored one is ignored.
+    pub revised_at: Option<DateTime<Utc>>,
     pub points: Vec<SourcePoint>,
 }
 
@@ -87,6 +89,10 @@ impl SourceStation {
 
     pub fn is_listed(&self) -> bool {
         self.is_published && self.points.iter().any(SourcePoint::is_visible)
+    }
+
+    pub(super) fn get_update_time(&self, now: DateTime<Utc>) -> DateTime<Utc> {
+        self.revised_at.map_or(now, |time| time.min(now))
     }
 
     pub(super) fn get_display_name(&self) -> &str {

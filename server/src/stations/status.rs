@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use super::PointStatus;
 use super::events::{PointStatusChange, StationEvent, publish_status_changes};
+use crate::alerts::enqueue_fan_out;
 use crate::notifications::publish;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -61,7 +62,8 @@ pub(super) async fn apply_status_updates(
                    DELETE FROM car_readings USING locked WHERE charge_point_id = locked.id AND locked.status <> 'occupied'
                )
                SELECT
-                   point.id, stations.primary_id, input.status AS "status!: PointStatus", input.updated_at,
+                   point.id AS "id!", stations.primary_id AS "primary_id!",
+                   input.status AS "status!: PointStatus", input.updated_at,
                    coalesce(locked.has_changed AND NOT point.is_duplicate, false) AS "is_visible_change!"
                FROM input
                JOIN charge_points AS point USING (id)
@@ -85,7 +87,16 @@ pub(super) async fn apply_status_updates(
             }
         }));
     }
-    let _ = is_live;
+    if is_live {
+        let freed = changes
+            .iter()
+            .filter(|change| change.status == PointStatus::Available);
+        let point_ids = freed
+            .map(|change| change.charge_point_id)
+            .unique()
+            .collect_vec();
+        enqueue_fan_out(connection, &point_ids, now).await?;
+    }
     publish_status_changes(connection, &changes).await?;
     Ok(listed_ids)
 }
@@ -125,36 +136,14 @@ pub async fn mark_source_unknown(
     connection: &mut PgConnection,
     source_id: Uuid,
 ) -> sqlx::Result<()> {
-    let station_ids =
-        sqlx::query_scalar!("SELECT id FROM stations WHERE source_id = $1", source_id)
-            .fetch_all(&mut *connection)
-            .await?;
-    mark_points_unknown(connection, &station_ids, None).await
-}
-
-pub async fn mark_station_unknown(
-    connection: &mut PgConnection,
-    station_id: Uuid,
-    last_seen_at: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    mark_points_unknown(connection, &[station_id], Some(last_seen_at)).await
-}
-
-async fn mark_points_unknown(
-    connection: &mut PgConnection,
-    station_ids: &[Uuid],
-    last_seen_at: Option<DateTime<Utc>>,
-) -> sqlx::Result<()> {
     let changes = sqlx::query_as!(
         PointStatusChange,
-        r#"UPDATE charge_points AS point
-           SET status = 'unknown', status_updated_at = coalesce($2, point.status_updated_at)
+        r#"UPDATE charge_points AS point SET status = 'unknown'
            FROM stations
-           WHERE stations.id = point.station_id AND point.station_id = ANY($1) AND point.status <> 'unknown'
+           WHERE stations.id = point.station_id AND stations.source_id = $1 AND point.status <> 'unknown'
            RETURNING stations.primary_id AS station_id, point.id AS charge_point_id,
                point.status AS "status: PointStatus", point.status_updated_at"#,
-        station_ids,
-        last_seen_at,
+        source_id,
     )
     .fetch_all(&mut *connection)
     .await?;

@@ -97,6 +97,10 @@ impl Location {
             .map(Scalar::as_str)
     }
 
+    pub(super) fn parse_last_updated(&self) -> Option<DateTime<Utc>> {
+        self.last_updated.as_deref().and_then(parse_timestamp)
+    }
+
     pub(super) fn parse_coordinates(&self) -> Result<(f64, f64), String> {
         Ok((
             parse_number("coordinates.latitude", self.coordinates.latitude.as_str())?,
@@ -114,6 +118,7 @@ pub fn map_location(
 ) -> Result<SourceStation, String> {
     let party = location.party();
     let (lat, lon) = location.parse_coordinates()?;
+    let updated_at = location.parse_last_updated();
     let reference = location.id.into_id("id")?;
     if location.publish == Some(false) {
         // Such a location is often a private home, so nothing else of it is kept.
@@ -124,7 +129,6 @@ pub fn map_location(
         });
     }
     let position = verify_position(lat, lon, location.country.as_deref().unwrap_or_default())?;
-    let updated_at = location.last_updated.as_deref().and_then(parse_timestamp);
     let find_price = |ids: &[Scalar]| tariffs.find_price(&party, ids, position.country_code, now);
     let points = location
         .evses
@@ -160,6 +164,7 @@ pub fn map_location(
             .filter(|name| is_enum_value(name))
             .collect(),
         host_name: location.owner.and_then(|owner| owner.get_name()),
+        revised_at: None,
         points,
     })
 }

@@ -17,6 +17,7 @@ pub use self::scalar::parse_timestamp;
 pub use self::tariff::{Tariff, TariffCatalog};
 use super::RowNote;
 use super::sink::StationSink;
+use crate::stations::SourceStation;
 
 /// Returns the valid tariffs and the reasons for the others.
 pub(super) fn read_tariffs(input: impl Read) -> anyhow::Result<(TariffCatalog, Vec<RowNote>)> {
@@ -47,11 +48,15 @@ pub(super) fn read_locations(
     read_array(input, |row_number, json| {
         let result = Location::parse(json).and_then(|location| {
             let (stated_lat, _) = location.parse_coordinates()?;
-            let station = map_location(location, tariffs, None, now)?;
+            let revised_at = location.parse_last_updated();
+            let station = SourceStation {
+                revised_at,
+                ..map_location(location, tariffs, None, now)?
+            };
             if station.is_published && station.lat != stated_lat {
                 sink.report_swap(row_number, station.lat, station.lon);
             }
-            sink.add_station(station)
+            sink.add_station(row_number, station)
         });
         if let Err(reason) = result {
             sink.reject_row(row_number, reason);

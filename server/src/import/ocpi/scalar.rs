@@ -1,6 +1,6 @@
 //! OCPI values as feeds really send them.
 
-use chrono::{DateTime, Datelike, NaiveDateTime, Utc};
+use chrono::{DateTime, Datelike, NaiveDateTime, SubsecRound, Utc};
 use rust_decimal::Decimal;
 use serde::de::{DeserializeOwned, Error};
 use serde::{Deserialize, Deserializer};
@@ -66,6 +66,7 @@ pub fn parse_timestamp(text: &str) -> Option<DateTime<Utc>> {
         .parse::<DateTime<Utc>>()
         .or_else(|_| text.parse::<NaiveDateTime>().map(|time| time.and_utc()));
     time.ok()
+        .map(|time| time.trunc_subsecs(3))
         .filter(|time| (2000..=9999).contains(&time.year()))
 }
 

@@ -87,11 +87,11 @@ async fn load_station_rows(
 ) -> sqlx::Result<StationUpdate> {
     let mut rows = sqlx::query!(
         r#"SELECT
-               id, merged_into_id, is_listed, name, operator, network_id, lat, lon, opening_hours, time_zone,
-               country_code,
-               stations.on_highway AS "on_highway!",
-               false AS "is_hospitality!"
-           FROM stations
+               id AS "id!", merged_into_id, is_listed AS "is_listed!", name AS "name!", operator, network_id,
+               lat AS "lat!", lon AS "lon!", opening_hours, time_zone AS "time_zone!", country_code AS "country_code!",
+               stations.on_highway OR surroundings.on_highway IS TRUE AS "on_highway!",
+               surroundings.is_hospitality IS TRUE AS "is_hospitality!"
+           FROM stations LEFT JOIN station_surroundings AS surroundings ON surroundings.station_id = id
            WHERE $1::uuid[] IS NULL OR id = ANY($1)"#,
         station_ids,
     )

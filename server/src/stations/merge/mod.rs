@@ -16,6 +16,7 @@ use self::divided_road::is_across_divided_road;
 use self::rules::{MAX_EVSE_DISTANCE_M, Record, decide_merges};
 use super::{BoundingBox, SourceKind, publish_station_changes};
 use crate::geography::Coordinates;
+use crate::venues::update_station_surroundings;
 
 /// The key of the advisory lock that makes merges run one at a time.
 const MERGE_LOCK_KEY: i64 = 0x5354_4154_494f_4e53;
@@ -38,7 +39,7 @@ pub async fn finish_update(
     let changed_ids = merge_stations(&mut transaction, graph, station_ids).await?;
     publish_station_changes(&mut transaction, &changed_ids).await?;
     transaction.commit().await?;
-    Ok(())
+    update_station_surroundings(pool, graph, Some(station_ids)).await
 }
 
 /// Updates the merges in the area of `station_ids`, and returns the ids of the stations that changed.
@@ -146,6 +147,18 @@ async fn load_records(
         });
     }
     drop(station_rows);
+
+    let has_one_source = records.iter().map(|record| record.source_id).all_equal();
+    let has_merges = states.iter().any(|state| state.merged_into_id.is_some());
+    if has_one_source
+        && !has_merges
+        && records
+            .iter()
+            .all(|record| record.source_kind != SourceKind::Register)
+    {
+        // Nothing can be merged, so the points need not be read.
+        return Ok(Default::default());
+    }
 
     let indexes: HashMap<Uuid, usize> = records
         .iter()

@@ -216,3 +216,21 @@ async fn reports_a_bad_location_by_number_and_field_and_loads_the_rest(pool: PgP
         "{report}"
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn keeps_the_later_revision_of_a_repeated_id(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let revisions =
+        [("a", "2026-08-30T00:00:00Z"), ("A", "2026-08-31T00:00:00Z")].map(|(id, time)| {
+            let mut location = create_location(id);
+            location["last_updated"] = json!(time);
+            location
+        });
+
+    for revisions in [&revisions[..], &revisions[..1]] {
+        assert_eq!(
+            collect_field(&import_locations(&server, revisions).await, "name"),
+            json!(["A"])
+        );
+    }
+}

@@ -98,6 +98,21 @@ async fn highway_only_keeps_highway_stations(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn hospitality_only_keeps_stations_at_a_hotel(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    StationFixture::new(52.09, 5.12).insert(&server).await;
+    let hotel = StationFixture::new(52.19, 5.12).with_name("Hotel Lindenhof");
+    hotel
+        .with(|station| station.facilities = vec!["HOTEL".to_owned()])
+        .insert(&server)
+        .await;
+
+    let pins = list_pins(&server, json!({ "hospitalityOnly": true })).await;
+
+    assert_eq!(collect_field(&pins, "name"), json!(["Hotel Lindenhof"]));
+}
+
+#[sqlx::test(migrations = false)]
 async fn network_ids_keep_the_stations_of_those_networks(pool: PgPool) {
     let server = TestServer::start(pool).await;
     StationFixture::new(52.09, 5.12)

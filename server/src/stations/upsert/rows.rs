@@ -1,195 +1,23 @@
-//! Writes the records of a source. Rows that are unchanged are not rewritten.
-
-use std::collections::{BTreeMap, HashMap, HashSet};
+//! The statements that insert or update the rows of stations, points and connectors.
 
 use chrono::{DateTime, Utc};
-use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::events::publish_station_changes;
-use super::networks::insert_networks;
-use super::source::normalize_evse_id;
-use super::status::{StatusUpdate, apply_status_updates};
-use super::{
-    Source, SourceConnector, SourceKind, SourcePoint, SourceStation, derive_connector_id,
-    derive_point_id, find_time_zone,
+use crate::stations::networks::insert_networks;
+use crate::stations::{
+    SourceConnector, SourcePoint, SourceStation, find_time_zone, normalize_evse_id,
 };
 
-/// The ids of the stations that an upsert changed, not counting changes of status.
-#[derive(Debug, Default)]
-pub struct UpsertOutcome {
-    pub added_ids: Vec<Uuid>,
-    pub updated_ids: Vec<Uuid>,
-    pub removed_ids: Vec<Uuid>,
-}
-
 /// A record with its derived id and the id of its parent row.
-struct Row<'a, T> {
-    id: Uuid,
-    parent_id: Uuid,
-    record: &'a T,
-}
-
-/// Adds or replaces `stations`, leaves the source's other stations alone, and notifies all instances.
-pub async fn upsert_stations(
-    connection: &mut PgConnection,
-    source: &Source,
-    stations: &[SourceStation],
-    now: DateTime<Utc>,
-) -> sqlx::Result<UpsertOutcome> {
-    let outcome = write_stations(connection, source, stations, now).await?;
-    let changed_ids = [
-        &outcome.added_ids[..],
-        &outcome.updated_ids,
-        &outcome.removed_ids,
-    ]
-    .concat();
-    publish_station_changes(connection, &changed_ids).await?;
-    Ok(outcome)
-}
-
-/// Like [`upsert_stations`], for a caller that publishes the changes of many batches at once.
-pub async fn write_stations(
-    connection: &mut PgConnection,
-    source: &Source,
-    stations: &[SourceStation],
-    now: DateTime<Utc>,
-) -> sqlx::Result<UpsertOutcome> {
-    insert_source(connection, source).await?;
-    let stations_by_id: BTreeMap<Uuid, &SourceStation> = stations
-        .iter()
-        .map(|station| (station.derive_id(source.id), station))
-        .collect();
-    let (stations, unlisted): (Vec<_>, Vec<_>) = stations_by_id
-        .into_iter()
-        .map(|(id, record)| Row {
-            id,
-            parent_id: source.id,
-            record,
-        })
-        .partition(|row| row.record.is_listed());
-    let points = list_children(
-        &stations,
-        |station| &station.points,
-        |id, point| derive_point_id(id, &point.reference),
-    );
-    let connectors = list_children(
-        &points,
-        |point| &point.connectors,
-        |id, connector| derive_connector_id(id, &connector.reference),
-    );
-
-    let existing_ids: HashSet<Uuid> = sqlx::query_scalar!(
-        "SELECT id FROM stations WHERE id = ANY($1)",
-        &collect_ids(&stations)
-    )
-    .fetch_all(&mut *connection)
-    .await?
-    .into_iter()
-    .collect();
-
-    let mut changed_ids = write_station_rows(connection, source.id, &stations, now).await?;
-    changed_ids.extend(write_point_rows(connection, &points, now).await?);
-    let changed_point_ids = write_connector_rows(connection, &connectors).await?;
-    let station_ids_by_point: HashMap<Uuid, Uuid> =
-        points.iter().map(|row| (row.id, row.parent_id)).collect();
-    changed_ids.extend(
-        changed_point_ids
-            .iter()
-            .map(|point_id| station_ids_by_point[point_id]),
-    );
-
-    if !existing_ids.is_empty() {
-        let station_ids = existing_ids.iter().copied().collect_vec();
-        changed_ids
-            .extend(remove_dropped_children(connection, &station_ids, &points, &connectors).await?);
-        let updates = points
-            .iter()
-            .filter(|row| existing_ids.contains(&row.parent_id))
-            .filter_map(|row| {
-                Some(StatusUpdate {
-                    point_id: row.id,
-                    status: row.record.status,
-                    updated_at: row.record.status_updated_at?,
-                })
-            })
-            .collect_vec();
-        let is_live = matches!(source.kind, SourceKind::OwnPlatform | SourceKind::Partner);
-        apply_status_updates(connection, &updates, is_live, now).await?;
-    }
-
-    let (updated_ids, added_ids): (Vec<_>, Vec<_>) = changed_ids
-        .into_iter()
-        .unique()
-        .partition(|id| existing_ids.contains(id));
-    sqlx::query!(
-        "UPDATE stations SET updated_at = $2 WHERE id = ANY($1) AND updated_at <> $2",
-        &updated_ids,
-        now
-    )
-    .execute(&mut *connection)
-    .await?;
-    let removed_ids = unlist_stations(connection, &collect_ids(&unlisted)).await?;
-    Ok(UpsertOutcome {
-        added_ids,
-        updated_ids,
-        removed_ids,
-    })
-}
-
-/// Hides the stations and returns the ids of those that were listed.
-pub async fn remove_stations(
-    connection: &mut PgConnection,
-    station_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
-    let removed_ids = unlist_stations(connection, station_ids).await?;
-    publish_station_changes(connection, &removed_ids).await?;
-    Ok(removed_ids)
-}
-
-/// Hides every station of the source except `station_ids`, and returns the ids of those it hid.
-pub async fn retain_stations(
-    connection: &mut PgConnection,
-    source_id: Uuid,
-    station_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
-    let dropped_ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM stations WHERE source_id = $1 AND is_listed EXCEPT SELECT unnest($2::uuid[])"#,
-        source_id,
-        station_ids,
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    remove_stations(connection, &dropped_ids).await
-}
-
-async fn unlist_stations(
-    connection: &mut PgConnection,
-    station_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "UPDATE stations SET is_listed = false WHERE id = ANY($1) AND is_listed RETURNING id",
-        station_ids,
-    )
-    .fetch_all(connection)
-    .await
-}
-
-async fn insert_source(connection: &mut PgConnection, source: &Source) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO station_sources (id, name, kind) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
-        source.id,
-        source.name,
-        source.kind as _,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+pub struct Row<'a, T> {
+    pub id: Uuid,
+    pub parent_id: Uuid,
+    pub record: &'a T,
 }
 
 /// Lists the children of `parents`. Of two children with the same id, the first is kept.
-fn list_children<'a, P, C>(
+pub fn list_children<'a, P, C>(
     parents: &[Row<'a, P>],
     get_children: impl Fn(&'a P) -> &'a Vec<C>,
     derive_id: impl Fn(Uuid, &C) -> Uuid,
@@ -209,7 +37,7 @@ fn list_children<'a, P, C>(
     rows
 }
 
-fn collect_ids<T>(rows: &[Row<T>]) -> Vec<Uuid> {
+pub fn collect_ids<T>(rows: &[Row<T>]) -> Vec<Uuid> {
     rows.iter().map(|row| row.id).collect()
 }
 
@@ -222,7 +50,7 @@ fn collect_column<'a, T, V>(rows: &[Row<'a, T>], get_value: impl Fn(&'a T) -> V)
 }
 
 /// Returns the ids of the stations that were inserted or changed.
-async fn write_station_rows(
+pub async fn write_station_rows(
     connection: &mut PgConnection,
     source_id: Uuid,
     rows: &[Row<'_, SourceStation>],
@@ -237,14 +65,14 @@ async fn write_station_rows(
          )
          SELECT
              id, party, reference, name, operator, network_id, address, postal_code, city, country_code,
-             time_zone, lat, lon, opening_hours, on_highway, host_name, string_to_array(facilities, ','), $18, $19
+             time_zone, lat, lon, opening_hours, on_highway, host_name, string_to_array(facilities, ','), $19, time
          FROM unnest(
              $1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[], $6::uuid[], $7::text[], $8::text[],
              $9::text[], $10::text[], $11::text[], $12::float8[], $13::float8[], $14::text[], $15::bool[],
-             $16::text[], $17::text[]
+             $16::text[], $17::text[], $18::timestamptz[]
          ) AS input (
              id, party, reference, name, operator, network_id, address, postal_code, city, country_code,
-             time_zone, lat, lon, opening_hours, on_highway, host_name, facilities
+             time_zone, lat, lon, opening_hours, on_highway, host_name, facilities, time
          )
          ON CONFLICT (id) DO UPDATE SET
              party = excluded.party, reference = excluded.reference, name = excluded.name,
@@ -281,8 +109,8 @@ async fn write_station_rows(
         &collect_column(rows, |station| station.on_highway),
         collect_column(rows, |station| station.host_name.as_deref()) as _,
         &collect_column(rows, |station| station.facilities.join(",")),
+        &collect_column(rows, |station| station.get_update_time(now)),
         source_id,
-        now,
     )
     .fetch_all(connection)
     .await
@@ -290,7 +118,7 @@ async fn write_station_rows(
 
 /// Returns the station ids of the points that were inserted or changed. A status that has a
 /// timestamp is left to `apply_status_updates`.
-async fn write_point_rows(
+pub async fn write_point_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourcePoint>],
     now: DateTime<Utc>,
@@ -327,7 +155,7 @@ async fn write_point_rows(
 }
 
 /// Returns the point ids of the connectors that were inserted or changed.
-async fn write_connector_rows(
+pub async fn write_connector_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourceConnector>],
 ) -> sqlx::Result<Vec<Uuid>> {
@@ -356,44 +184,4 @@ async fn write_connector_rows(
     )
     .fetch_all(connection)
     .await
-}
-
-/// Unlists the points and deletes the connectors of `station_ids` that the source no longer has.
-/// Returns the ids of the affected stations.
-async fn remove_dropped_children(
-    connection: &mut PgConnection,
-    station_ids: &[Uuid],
-    points: &[Row<'_, SourcePoint>],
-    connectors: &[Row<'_, SourceConnector>],
-) -> sqlx::Result<Vec<Uuid>> {
-    let stored = sqlx::query!(
-        "SELECT charge_points.station_id, connectors.charge_point_id, connectors.id
-         FROM charge_points JOIN connectors ON connectors.charge_point_id = charge_points.id
-         WHERE charge_points.station_id = ANY($1)",
-        station_ids,
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    let point_ids: HashSet<Uuid> = points.iter().map(|row| row.id).collect();
-    let connector_ids: HashSet<Uuid> = connectors.iter().map(|row| row.id).collect();
-    let dropped = stored
-        .iter()
-        .filter(|row| !connector_ids.contains(&row.id))
-        .collect_vec();
-    if dropped.is_empty() {
-        return Ok(Vec::new());
-    }
-    sqlx::query!(
-        "WITH unlisted AS (UPDATE charge_points SET is_listed = false WHERE id = ANY($1))
-         DELETE FROM connectors WHERE id = ANY($2)",
-        &dropped
-            .iter()
-            .map(|row| row.charge_point_id)
-            .filter(|id| !point_ids.contains(id))
-            .collect_vec(),
-        &dropped.iter().map(|row| row.id).collect_vec(),
-    )
-    .execute(connection)
-    .await?;
-    Ok(dropped.iter().map(|row| row.station_id).collect())
 }
