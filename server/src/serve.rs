@@ -10,7 +10,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use crate::state::AppState;
 use crate::{
     accounts, alerts, billing, jobs, notifications, ocpi, ocpp, places, roads, router, sessions,
-    stations, trips,
+    stations,
 };
 
 pub async fn run_server(state: AppState) -> anyhow::Result<()> {
@@ -44,8 +44,7 @@ pub async fn start_services(state: &AppState) -> anyhow::Result<()> {
     billing::start(state).await?;
     ocpi::start(state).await?;
     ocpp::start(state).await?;
-    sessions::start(state).await?;
-    trips::start(state).await
+    sessions::start(state).await
 }
 
 /// Serves until `state.shutdown` is cancelled and the open requests have finished.

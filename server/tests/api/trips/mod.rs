@@ -1,1 +1,6 @@
-//! Tests of the `trips` module.
+mod failures;
+mod fixtures;
+mod planning;
+mod roads;
+mod saved_routes;
+mod stops;

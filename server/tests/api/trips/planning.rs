@@ -1,0 +1,237 @@
+use ohmward_server::stations::{ConnectorType, PointStatus, SourceKind};
+use rust_decimal::dec;
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+use crate::stations::fixtures::StationFixture;
+use crate::vehicles::fixtures::{create_model_record, create_vehicle, import_models};
+
+#[sqlx::test(migrations = false)]
+async fn a_trip_within_range_has_no_stop(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(100.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 200.0, json!({})).await;
+
+    assert_eq!(plan["stops"], json!([]));
+    assert_near(&plan["arrivalSocPct"], 20.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn follows_the_energy_formula_and_charges_to_80_percent(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(210.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+
+    assert_near(&plan["distanceKm"], 400.0);
+    assert_near(&plan["stops"][0]["distanceFromStartKm"], 210.0);
+    assert_near(&plan["stops"][0]["arrivalSocPct"], 17.0);
+    assert_eq!(plan["stops"][0]["chargeToPct"], 80.0);
+    assert_near(&plan["arrivalSocPct"], 23.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn plans_with_a_saved_vehicle(pool: PgPool) {
+    let server = start_server(pool).await;
+    let user = server.create_user().await;
+    let request = create_request(
+        100.0,
+        json!({ "vehicle": null, "vehicleId": create_vehicle(&user).await }),
+    );
+
+    let plan = user.post("/routes", request).await.expect_success();
+
+    assert_near(&plan["arrivalSocPct"], 50.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_catalogue_car_charges_along_its_own_curve(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 350.0).insert(&server).await;
+    let record = create_model_record("Kia", "Soul");
+    let mut request = create_request(400.0, json!({}));
+    request["vehicle"]["modelId"] = record["id"].clone();
+    import_models(&server, &[record]).await;
+
+    let plan = server
+        .guest()
+        .post("/routes", request)
+        .await
+        .expect_success();
+
+    assert_near(&plan["stops"][0]["chargeMin"], 54.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_objective_decides_between_a_fast_and_a_cheap_station(pool: PgPool) {
+    let server = start_server(pool).await;
+    let fast = create_station(200.0, 150.0).insert(&server).await;
+    let cheap = create_station(201.0, 50.0)
+        .with_price(dec!(0.3), dec!(0))
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [fast.id]
+    );
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({ "objective": "cheapest" })).await),
+        [cheap.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_the_totals_of_every_objective(pool: PgPool) {
+    let server = start_server(pool).await;
+    for (north_km, power_kw) in [(150.0, 150.0), (200.0, 50.0), (320.0, 150.0)] {
+        create_station(north_km, power_kw).insert(&server).await;
+    }
+
+    let objectives = &plan_trip(&server, 490.0, json!({})).await["objectives"];
+
+    assert_eq!(
+        (&objectives[0]["objective"], &objectives[0]["stopCount"]),
+        (&json!("fastest"), &json!(2))
+    );
+    assert_eq!(
+        (&objectives[2]["objective"], &objectives[2]["stopCount"]),
+        (&json!("fewest_stops"), &json!(1))
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn an_unknown_price_counts_as_the_median_and_is_marked(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 150.0)
+        .without_price()
+        .insert(&server)
+        .await;
+    create_station(690.0, 150.0)
+        .with_price(dec!(0.6), dec!(0))
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+
+    assert_near(&plan["costEur"], 36.0 * 0.6);
+    assert_eq!(plan["isCostEstimated"], true);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_cost_is_null_when_no_price_is_known(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 150.0)
+        .without_price()
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        plan_trip(&server, 400.0, json!({})).await["costEur"],
+        json!(null)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_cost_includes_the_subscription_discount(pool: PgPool) {
+    let server = start_server(pool).await;
+    let user = server.create_user().await;
+    let station = create_station(200.0, 150.0).insert(&server).await;
+    let subscribe = "WITH plan AS (
+            INSERT INTO subscription_plans (network_id, name, discount_pct, monthly_eur)
+            VALUES ($2, 'Plus', 20, 5) RETURNING id)
+        INSERT INTO subscriptions (user_id, plan_id, network_id, discount_pct, monthly_eur, started_on, paid_month_count)
+        SELECT $1, id, $2, 20, 5, current_date, 1 FROM plan";
+    sqlx::query(subscribe)
+        .bind(user.id)
+        .bind(station.network_id)
+        .execute(&server.state.pool)
+        .await
+        .unwrap();
+
+    let plan = user
+        .post("/routes", create_request(400.0, json!({})))
+        .await
+        .expect_success();
+
+    assert_near(&plan["costEur"], 36.0 * 0.4);
+}
+
+#[sqlx::test(migrations = false)]
+async fn shorter_stops_charge_only_what_the_next_leg_needs(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 300.0, json!({ "shorterStops": true })).await;
+
+    assert_near(&plan["stops"][0]["chargeToPct"], 40.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn extra_consumption_shortens_the_range(pool: PgPool) {
+    let server = start_server(pool).await;
+
+    let plan = plan_trip(&server, 100.0, json!({ "extraConsumptionPct": 50 })).await;
+
+    assert_near(&plan["arrivalSocPct"], 35.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn startable_only_skips_a_station_from_a_register(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 150.0)
+        .with_source_kind(SourceKind::Register)
+        .insert(&server)
+        .await;
+    let startable = create_station(205.0, 50.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 400.0, json!({ "startableOnly": true })).await;
+
+    assert_eq!(list_stop_ids(&plan), [startable.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn an_ac_station_bridges_a_gap_with_no_more_than_the_needed_charge(pool: PgPool) {
+    let server = start_server(pool).await;
+    let (lat, lon) = get_position(200.0, 0.0);
+    StationFixture::new(lat, lon)
+        .with_point(ConnectorType::Type2, 22.0, PointStatus::Available)
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 300.0, json!({})).await;
+
+    assert_near(&plan["stops"][0]["chargeToPct"], 40.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_the_arrival_at_a_waypoint(pool: PgPool) {
+    let server = start_server(pool).await;
+
+    let plan = plan_trip(
+        &server,
+        50.0,
+        json!({ "waypoints": [create_place(100.0, 0.0)] }),
+    )
+    .await;
+
+    assert_near(&plan["distanceKm"], 150.0);
+    assert_near(&plan["waypoints"][0]["arrivalSocPct"], 50.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_round_trip_can_stop_twice_at_one_station(pool: PgPool) {
+    let server = start_server(pool).await;
+    let station = create_station(200.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(
+        &server,
+        0.0,
+        json!({ "waypoints": [create_place(300.0, 0.0)] }),
+    )
+    .await;
+
+    assert_eq!(list_stop_ids(&plan), [station.id, station.id]);
+}

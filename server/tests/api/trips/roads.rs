@@ -1,0 +1,165 @@
+use ohmward_routing::fixtures::OsmFixture;
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+
+const ONE_WAY_TAGS: &[(&str, &str)] = &[("highway", "motorway")];
+const SERVICE_TAGS: &[(&str, &str)] = &[("highway", "service")];
+
+/// Two carriageways 80 m apart, with crossings at both ends and at km 195 and km 204.
+fn create_divided_motorway() -> OsmFixture {
+    let mut osm = OsmFixture::new();
+    let crossings_km = [0.0, 195.0, 204.0, 400.0];
+    let northbound = crossings_km.map(|north_km| (north_km, 0.0));
+    let mut southbound = crossings_km.map(|north_km| (north_km, -0.08));
+    southbound.reverse();
+    add_road(&mut osm, &northbound, ONE_WAY_TAGS);
+    add_road(&mut osm, &southbound, ONE_WAY_TAGS);
+    for north_km in crossings_km {
+        add_road(
+            &mut osm,
+            &[(north_km, 0.0), (north_km, -0.08)],
+            &[("highway", "motorway_link"), ("oneway", "no")],
+        );
+    }
+    osm
+}
+
+#[sqlx::test(migrations = false)]
+async fn prefers_a_station_ahead_to_one_across_the_motorway(pool: PgPool) {
+    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+    create_station_beside(200.0, -0.08, 150.0)
+        .insert(&server)
+        .await;
+    let ahead = create_station(212.0, 150.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 399.0, json!({})).await),
+        [ahead.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_station_across_the_motorway_costs_its_real_detour(pool: PgPool) {
+    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+    create_station_beside(200.0, -0.08, 150.0)
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 399.0, json!({})).await;
+
+    assert_near(&plan["stops"][0]["detourKm"], 18.2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn counts_the_energy_of_the_service_road_to_a_station_beside_the_motorway(pool: PgPool) {
+    let mut osm = create_motorway();
+    add_road(
+        &mut osm,
+        &[(210.0, 0.0), (210.0, 0.04), (199.9, 0.04)],
+        SERVICE_TAGS,
+    );
+    let server = start_server_with_roads(pool, osm).await;
+    create_station_beside(200.0, 0.04, 150.0)
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+
+    assert_near(&plan["stops"][0]["distanceFromStartKm"], 220.0);
+    assert_near(&plan["stops"][0]["arrivalSocPct"], 14.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_way_to_a_station_off_the_known_roads_counts_140_percent_of_its_straight_distance(
+    pool: PgPool,
+) {
+    let server = start_server(pool).await;
+    create_station_beside(200.0, 5.0, 150.0)
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+
+    assert_near(&plan["legs"][0]["destinationAccess"]["distanceKm"], 7.0);
+    assert_near(&plan["distanceKm"], 414.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn leaves_the_direct_route_when_it_has_no_charger(pool: PgPool) {
+    let mut osm = create_motorway();
+    add_road(
+        &mut osm,
+        &[(10.0, 0.0), (200.0, 70.0), (390.0, 0.0)],
+        MOTORWAY_TAGS,
+    );
+    let server = start_server_with_roads(pool, osm).await;
+    let station = create_station_beside(200.0, 70.0, 150.0)
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [station.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn drives_back_to_a_station_when_none_ahead_is_in_reach(pool: PgPool) {
+    let server = start_server(pool).await;
+    let behind = create_station(5.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(
+        &server,
+        200.0,
+        json!({ "origin": create_place(10.0, 0.0), "startSocPct": 13 }),
+    )
+    .await;
+
+    assert_eq!(list_stop_ids(&plan), [behind.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_ferry_uses_no_energy(pool: PgPool) {
+    let mut osm = OsmFixture::new();
+    add_road(&mut osm, &[(0.0, 0.0), (50.0, 0.0)], MOTORWAY_TAGS);
+    add_road(
+        &mut osm,
+        &[(50.0, 0.0), (350.0, 0.0)],
+        &[("route", "ferry"), ("motorcar", "yes")],
+    );
+    add_road(&mut osm, &[(350.0, 0.0), (400.0, 0.0)], MOTORWAY_TAGS);
+    let server = start_server_with_roads(pool, osm).await;
+
+    assert_near(
+        &plan_trip(&server, 400.0, json!({})).await["arrivalSocPct"],
+        50.0,
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn avoids_a_toll_road_on_request(pool: PgPool) {
+    let mut osm = OsmFixture::new();
+    add_road(&mut osm, &[(0.0, 0.0), (10.0, 0.0)], MOTORWAY_TAGS);
+    add_road(
+        &mut osm,
+        &[(10.0, 0.0), (90.0, 0.0)],
+        &[MOTORWAY_TAGS, &[("toll", "yes")]].concat(),
+    );
+    add_road(
+        &mut osm,
+        &[(10.0, 0.0), (50.0, 30.0), (90.0, 0.0), (100.0, 0.0)],
+        MOTORWAY_TAGS,
+    );
+    let server = start_server_with_roads(pool, osm).await;
+
+    assert_eq!(
+        plan_trip(&server, 100.0, json!({})).await["legs"][0]["hasToll"],
+        true
+    );
+    assert_eq!(
+        plan_trip(&server, 100.0, json!({ "avoidTolls": true })).await["legs"][0]["hasToll"],
+        false
+    );
+}

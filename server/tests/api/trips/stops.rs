@@ -1,0 +1,193 @@
+use ohmward_server::stations::{ConnectorType, PointStatus};
+use serde_json::json;
+use sqlx::PgPool;
+
+use super::fixtures::*;
+use crate::stations::fixtures::StationFixture;
+
+fn create_single_point(
+    north_km: f64,
+    connector_type: ConnectorType,
+    status: PointStatus,
+) -> StationFixture {
+    let (lat, lon) = get_position(north_km, 0.0);
+    StationFixture::new(lat, lon).with_point(connector_type, 150.0, status)
+}
+
+fn create_station_without_plug_type(north_km: f64) -> StationFixture {
+    create_station(north_km, 150.0).with(|station| {
+        for point in &mut station.points {
+            (
+                point.connectors[0].connector_type,
+                point.connectors[0].current_type,
+            ) = (None, None);
+        }
+    })
+}
+
+#[sqlx::test(migrations = false)]
+async fn skips_a_station_whose_plug_does_not_fit(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_single_point(200.0, ConnectorType::Chademo, PointStatus::Available)
+        .insert(&server)
+        .await;
+    let fitting = create_station(205.0, 50.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [fitting.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn skips_a_station_that_is_out_of_service(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_single_point(200.0, ConnectorType::Ccs, PointStatus::OutOfService)
+        .insert(&server)
+        .await;
+    let working = create_station(205.0, 50.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [working.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn skips_a_station_that_is_open_now_but_closed_on_arrival(pool: PgPool) {
+    let server = start_server(pool).await;
+    server.set_clock("2027-01-15T21:00:00+01:00".parse().unwrap());
+    create_station(200.0, 150.0)
+        .with_opening_hours("08:00-22:00")
+        .insert(&server)
+        .await;
+    let open = create_station(205.0, 50.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [open.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn prefers_a_site_with_several_points(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_single_point(200.0, ConnectorType::Ccs, PointStatus::Available)
+        .insert(&server)
+        .await;
+    let larger = create_station(205.0, 150.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [larger.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn avoids_a_nearby_station_that_is_fully_occupied(pool: PgPool) {
+    let server = start_server(pool).await;
+    let occupied = create_station(20.0, 150.0).insert(&server).await;
+    let available = create_station(25.0, 150.0).insert(&server).await;
+    for point_index in 0..2 {
+        occupied
+            .set_status(&server, point_index, PointStatus::Occupied)
+            .await;
+    }
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 200.0, json!({ "startSocPct": 20 })).await),
+        [available.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn prefers_a_slower_confirmed_plug_to_an_unconfirmed_one(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station_without_plug_type(200.0)
+        .insert(&server)
+        .await;
+    let confirmed = create_station(220.0, 50.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [confirmed.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn uses_and_marks_an_unconfirmed_plug_when_there_is_no_other(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station_without_plug_type(200.0)
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        plan_trip(&server, 400.0, json!({})).await["stops"][0]["isPlugConfirmed"],
+        false
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn names_a_backup_that_is_reached_with_3_percent(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(230.0, 150.0).insert(&server).await;
+    let backup = create_station(255.0, 150.0).insert(&server).await;
+
+    let stop = &plan_trip(&server, 400.0, json!({})).await["stops"][0];
+
+    assert_eq!(stop["backup"]["station"]["id"], json!(backup.id));
+    assert_near(&stop["backup"]["arrivalSocPct"], 3.5);
+}
+
+#[sqlx::test(migrations = false)]
+async fn names_no_backup_that_is_in_reach_only_in_a_straight_line(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(230.0, 150.0).insert(&server).await;
+    create_station_beside(250.0, 8.0, 150.0)
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        plan_trip(&server, 400.0, json!({})).await["stops"][0]["backup"],
+        json!(null)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn choosing_an_alternative_changes_the_duration_by_the_announced_time(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(200.0, 150.0).insert(&server).await;
+    let slower = create_station(220.0, 50.0).insert(&server).await;
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+    let alternative = &plan["stops"][0]["alternatives"][0];
+
+    let chosen_stops = json!([{ "stationId": alternative["station"]["id"] }]);
+    let changed_plan = plan_trip(&server, 400.0, json!({ "chosenStops": chosen_stops })).await;
+
+    assert_eq!(list_stop_ids(&changed_plan), [slower.id]);
+    let expected_min =
+        plan["durationMin"].as_f64().unwrap() + alternative["extraMin"].as_f64().unwrap();
+    assert_near(&changed_plan["durationMin"], expected_min);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_live_status_of_a_stop_counts_only_points_with_its_plug(pool: PgPool) {
+    let server = start_server(pool).await;
+    let station = create_station(200.0, 150.0)
+        .with_point(ConnectorType::Type2, 22.0, PointStatus::Available)
+        .insert(&server)
+        .await;
+    station.set_status(&server, 0, PointStatus::Occupied).await;
+    let request = json!({ "stops": [{ "stationId": station.id, "connectorType": "CCS" }] });
+
+    let pins = server
+        .guest()
+        .post("/routes/stop-statuses", request)
+        .await
+        .expect_success();
+
+    assert_eq!(
+        (&pins[0]["availableCount"], &pins[0]["pointCount"]),
+        (&json!(1), &json!(2))
+    );
+}
