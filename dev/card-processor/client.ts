@@ -1,3 +1,4 @@
+import type { FaultKind } from "./faults";
 import type { LedgerSnapshot } from "./ledger";
 import { TEST_CARDS, type TestCard } from "./test-cards";
 
@@ -48,4 +49,24 @@ export async function saveTestCard(
 export async function getLedger(processorUrl: string): Promise<LedgerSnapshot> {
   const response = await sendRequest(`${processorUrl}/control/ledger`);
   return (await response.json()) as LedgerSnapshot;
+}
+
+/** Makes the share `rate` of API requests fail, with every kind of fault. */
+export async function setFaultRate(
+  processorUrl: string,
+  rate: number,
+  seed: string,
+): Promise<void> {
+  await sendRequest(`${processorUrl}/control/faults`, {
+    method: "PUT",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify({ rate, seed }),
+  });
+}
+
+export async function getFaultCounts(
+  processorUrl: string,
+): Promise<Record<FaultKind, number>> {
+  const response = await sendRequest(`${processorUrl}/control/faults`);
+  return (await response.json()) as Record<FaultKind, number>;
 }
