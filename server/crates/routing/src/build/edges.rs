@@ -11,7 +11,7 @@ use crate::{
     osm::{Country, NodeKind, OsmData, OsmNode, OsmWay},
 };
 
-const TRAFFIC_SIGNAL_DELAY_S: f64 = 5.0;
+const TRAFFIC_SIGNAL_DELAY_S: f64 = 3.0;
 const FERRY_BOARDING_DELAY_S: f64 = 600.0;
 /// Bearings are measured over this distance, because the first metres of a road often curve.
 const BEARING_DISTANCE_M: f64 = 15.0;

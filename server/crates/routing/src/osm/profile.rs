@@ -7,9 +7,6 @@ use super::{
 };
 use crate::network::{Road, RoadClass, Signage};
 
-/// Average speed as a share of the limit.
-const MOTORWAY_SPEED_SHARE: f64 = 0.9;
-const ROAD_SPEED_SHARE: f64 = 0.8;
 const UNPAVED_SPEED_KMH: f64 = 30.0;
 const UNPAVED_SURFACES: [&str; 13] = [
     "cobblestone",
@@ -94,18 +91,15 @@ impl WayProfile {
         if let Some(duration_s) = self.ferry_duration_s {
             return (way_length_m / duration_s * 3.6).max(f64::EPSILON);
         }
-        let share = if self.road.is_motorway_carriageway() {
-            MOTORWAY_SPEED_SHARE
-        } else {
-            ROAD_SPEED_SHARE
-        };
         let (typical_kmh, maximum_kmh) = get_class_speeds_kmh(&self.road);
         let rule = self.speed_rules[direction];
         let speed_kmh = match (rule, country.get_limit_kmh(rule)) {
             (SpeedRule::General(_), Some(_)) if self.road.class >= RoadClass::Residential => {
                 typical_kmh
             }
-            (_, Some(limit_kmh)) => (f64::from(limit_kmh) * share).min(maximum_kmh),
+            (_, Some(limit_kmh)) => {
+                (f64::from(limit_kmh) * get_speed_share(limit_kmh)).min(maximum_kmh)
+            }
             (_, None) => typical_kmh,
         };
         if self.is_unpaved {
@@ -114,6 +108,11 @@ impl WayProfile {
             speed_kmh
         }
     }
+}
+
+/// Average speed as a share of the limit. Only roads with free-flowing traffic allow more than 100 km/h.
+fn get_speed_share(limit_kmh: u8) -> f64 {
+    if limit_kmh > 100 { 0.9 } else { 0.8 }
 }
 
 /// The class of a way and whether it is a link road.

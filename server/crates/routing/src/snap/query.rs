@@ -21,10 +21,14 @@ const ON_ROAD_DISTANCE_M: f64 = 12.0;
 /// A car that moves along a road is on it within the error of satellite positioning.
 const MOVING_ON_ROAD_DISTANCE_M: f64 = 35.0;
 
+/// At a junction a two-way road wins the tie, because it does not force the route in one direction.
+const ONE_WAY_PENALTY_M: f64 = 0.5;
+
 const HEADING_TOLERANCE_DEGREES: i32 = 60;
 const HEADING_MISMATCH_PENALTY_M: f64 = 50.0;
 
-const MAX_SCORE: f64 = MAX_SNAP_DISTANCE_M + MOTORWAY_PENALTY_M + HEADING_MISMATCH_PENALTY_M;
+const MAX_SCORE: f64 =
+    MAX_SNAP_DISTANCE_M + MOTORWAY_PENALTY_M + ONE_WAY_PENALTY_M + HEADING_MISMATCH_PENALTY_M;
 const METRES_PER_UNIT: f64 = 111_195.0 / UNITS_PER_DEGREE;
 
 /// The point of an edge that is nearest to a location.
@@ -153,6 +157,9 @@ impl<'a> SnapQuery<'a> {
             None => distance_m <= ON_ROAD_DISTANCE_M && !road.is_tunnel,
         };
         let mut score = distance_m;
+        if road.is_one_way() {
+            score += ONE_WAY_PENALTY_M;
+        }
         if !is_on_road {
             score += get_roadside_penalty_m(road);
         }

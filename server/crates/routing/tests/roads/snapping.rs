@@ -146,6 +146,21 @@ fn prefers_a_street_to_the_tunnel_below() {
 }
 
 #[test]
+fn a_start_at_a_junction_is_not_forced_into_a_one_way_street() {
+    let mut osm = OsmFixture::new();
+    add_road(
+        &mut osm,
+        &[(0, 0), (1000, 0), (1000, 1000), (0, 1000)],
+        ONE_WAY_STREET,
+    );
+    add_road(&mut osm, &[(0, 0), (0, 1000)], STREET);
+
+    let route = find_route(&osm.build_graph(), (0, 0), (0, 300));
+
+    assert_near(route.travel.distance_m, 300.0, 1.0);
+}
+
+#[test]
 fn departs_in_the_direction_of_the_heading() {
     let graph = build_roads(&[&[(0, 0), (1000, 0)]]);
     let heading_east = Location {
