@@ -66,7 +66,8 @@ pub(super) fn add_turns(network: &mut Network, topology: &Topology, forbidden_pa
     network.turns = turns;
 }
 
-/// The edges that can follow `from`. A U-turn is possible at an intersection and at a dead end.
+/// The edges that can follow `from`. A U-turn is possible at an intersection, at a dead end, and
+/// where a two-way road becomes one-way.
 fn list_next_edges(
     network: &Network,
     topology: &Topology,
@@ -74,10 +75,14 @@ fn list_next_edges(
 ) -> impl Iterator<Item = DirectedEdge> {
     let is_open = |edge: DirectedEdge| network.get_signage(edge).is_some();
     let outgoing_edges = &topology.outgoing_edges[topology.get_end_junction(from)];
-    let is_dead_end = outgoing_edges
-        .iter()
-        .all(|&to| to == from.reversed() || !is_open(to));
-    let allows_u_turn = is_dead_end || outgoing_edges.len() >= 3;
+    let other_edges = || {
+        outgoing_edges
+            .iter()
+            .filter(|&&edge| edge != from.reversed())
+    };
+    let is_dead_end = !other_edges().any(|&edge| is_open(edge));
+    let is_only_entry = !other_edges().any(|&edge| is_open(edge.reversed()));
+    let allows_u_turn = outgoing_edges.len() >= 3 || is_dead_end || is_only_entry;
     outgoing_edges
         .iter()
         .copied()
