@@ -18,6 +18,7 @@ import {
   type StackAddresses,
 } from "./addresses";
 import { createDatabase, dropDatabase, runQuery } from "./database";
+import { forwardToLoopback } from "./forwarder";
 import { WORK_DIRECTORY } from "./paths";
 import {
   checkPortIsFree,
@@ -35,7 +36,6 @@ import {
   type SeedTarget,
 } from "./seeding";
 import {
-  getBindHost,
   OPERATOR_REGISTRATION_TOKEN,
   type StandInContext,
   startCardProcessor,
@@ -147,6 +147,8 @@ export async function startStack(
 
   group.startProgram("The server", binary, ["serve"], { env: settings });
   await group.waitForUrl(`${stack.urls.server}/health`);
+  if (publicHost !== LOOPBACK_HOST)
+    await forwardToLoopback(publicHost, stack.ports.server);
 
   // The operator stand-in keeps no state, so it is registered at every start.
   await stack.runServerCommand(
@@ -192,7 +194,7 @@ function createServerSettings(
     ...SAMPLE_COMPANY_SETTINGS,
     DATABASE_URL: databaseUrl,
     JWT_SECRET: readFileSync(secretFile, "utf8"),
-    LISTEN_ADDRESS: `${getBindHost(publicHost)}:${ports.server}`,
+    LISTEN_ADDRESS: `${LOOPBACK_HOST}:${ports.server}`,
     PUBLIC_URL: `http://${publicHost}:${ports.server}`,
     OCPI_PUBLIC_URL: urls.server,
     STORAGE_DIRECTORY: path.join(directory, "storage"),

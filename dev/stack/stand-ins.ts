@@ -17,11 +17,6 @@ export const OPERATOR_REGISTRATION_TOKEN = "development-registration-token";
 const CARD_PROCESSOR_API_KEY = "development-api-key";
 const CARD_PROCESSOR_WEBHOOK_KEY = "development-webhook-key-of-32-bytes";
 
-/** Returns the address to bind so that both `publicHost` and loopback reach the program. */
-export function getBindHost(publicHost: string): string {
-  return publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : "0.0.0.0";
-}
-
 export async function startCardProcessor({
   group,
   ports,
@@ -33,7 +28,7 @@ export async function startCardProcessor({
     env: {
       PORT: String(ports.cardProcessor),
       PAGE_PORT: String(ports.cardPage),
-      PAGE_HOST: getBindHost(publicHost),
+      PAGE_HOST: publicHost,
       PAGE_URL: `http://${publicHost}:${ports.cardPage}`,
       API_KEY: CARD_PROCESSOR_API_KEY,
       WEBHOOK_URL: `${urls.server}/webhooks/card-processor`,

@@ -1,6 +1,6 @@
 CREATE TABLE subscription_plans (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    network_id uuid NOT NULL,
+    network_id uuid NOT NULL REFERENCES networks,
     name text NOT NULL UNIQUE,
     discount_pct numeric NOT NULL CHECK (discount_pct > 0 AND discount_pct <= 100),
     monthly_eur numeric NOT NULL CHECK (monthly_eur > 0),
@@ -14,7 +14,7 @@ CREATE TABLE subscriptions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     plan_id uuid NOT NULL REFERENCES subscription_plans,
-    network_id uuid NOT NULL,
+    network_id uuid NOT NULL REFERENCES networks,
     discount_pct numeric NOT NULL,
     monthly_eur numeric NOT NULL,
     status subscription_status NOT NULL DEFAULT 'active',

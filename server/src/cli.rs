@@ -9,7 +9,7 @@ use crate::settings::Settings;
 use crate::state::AppState;
 use crate::{
     billing, database, import, ocpi, ocpp, places, reports, rfid, roads, router, serve, sessions,
-    stations, vehicles,
+    stations, subscriptions, vehicles,
 };
 
 /// The Ohmward API server. Settings come from the environment; `.env.example` lists them.
@@ -51,6 +51,8 @@ pub enum OperatorCommand {
     Reports(reports::Command),
     #[command(flatten)]
     Rfid(rfid::Command),
+    #[command(flatten)]
+    Subscriptions(subscriptions::Command),
 }
 
 #[derive(Debug, Subcommand)]
@@ -110,6 +112,7 @@ pub async fn run_operator_command(
         OperatorCommand::Sessions(command) => sessions::run_command(state, command).await,
         OperatorCommand::Billing(command) => billing::run_command(state, command).await,
         OperatorCommand::Rfid(command) => rfid::run_command(state, command).await,
+        OperatorCommand::Subscriptions(command) => subscriptions::run_command(state, command).await,
         OperatorCommand::Reports(command) => reports::run_command(state, command).await,
     }
 }

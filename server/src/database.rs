@@ -6,9 +6,10 @@ use anyhow::{Context, ensure};
 use secrecy::ExposeSecret;
 use sqlx::PgPool;
 use sqlx::migrate::Migrator;
-use sqlx::postgres::PgPoolOptions;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
 
 use crate::jobs::JobQueue;
+use crate::outbound::is_loopback_host;
 use crate::settings::Settings;
 
 static MIGRATOR: Migrator = sqlx::migrate!();
@@ -19,9 +20,25 @@ pub async fn connect(settings: &Settings) -> anyhow::Result<PgPool> {
     PgPoolOptions::new()
         .max_connections(settings.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        .connect(settings.database_url.expose_secret())
+        .connect_with(parse_database_url(settings.database_url.expose_secret())?)
         .await
         .context("cannot connect to the database at DATABASE_URL")
+}
+
+/// Requires verified TLS for a remote database, unless the URL sets another `sslmode` than `prefer`.
+fn parse_database_url(url: &str) -> anyhow::Result<PgConnectOptions> {
+    let options: PgConnectOptions = url
+        .parse()
+        .context("DATABASE_URL is not a PostgreSQL URL")?;
+    let host = options.get_host();
+    let is_local =
+        options.get_socket().is_some() || host.starts_with('/') || is_loopback_host(host);
+    Ok(match options.get_ssl_mode() {
+        // On this machine, TLS would only cost time.
+        PgSslMode::Prefer if is_local => options.ssl_mode(PgSslMode::Disable),
+        PgSslMode::Prefer => options.ssl_mode(PgSslMode::VerifyFull),
+        _ => options,
+    })
 }
 
 /// Applies the application's migrations and those of the job queue.
@@ -46,4 +63,17 @@ pub async fn check_migrations(pool: &PgPool) -> anyhow::Result<()> {
         ADVICE
     );
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn remote_database_requires_verified_tls() {
+        let options =
+            parse_database_url("postgres://ohmward@database.example.com/ohmward").unwrap();
+
+        assert!(matches!(options.get_ssl_mode(), PgSslMode::VerifyFull));
+    }
 }

@@ -6,9 +6,11 @@ use std::num::NonZeroU32;
 use std::sync::atomic::{AtomicU32, Ordering};
 
 use anyhow::Context;
-use axum::extract::{ConnectInfo, FromRequestParts};
+use axum::extract::{ConnectInfo, FromRequestParts, Request, State};
 use axum::http::HeaderMap;
 use axum::http::request::Parts;
+use axum::middleware::Next;
+use axum::response::Response;
 use governor::clock::Clock;
 use governor::{DefaultKeyedRateLimiter, Quota};
 
@@ -17,6 +19,9 @@ use crate::state::AppState;
 
 /// Number of checks between two removals of idle keys.
 const CLEANUP_INTERVAL: u32 = 4096;
+
+/// Partners, stations and the card processor authenticate themselves and send in bulk.
+const UNLIMITED_PATH_PREFIXES: [&str; 3] = ["/ocpi/", "/ocpp/", "/webhooks/"];
 
 pub struct RateLimit<K: Hash + Eq + Clone> {
     limiter: DefaultKeyedRateLimiter<K>,
@@ -62,7 +67,9 @@ impl From<IpAddr> for ClientAddress {
     fn from(address: IpAddr) -> Self {
         match address.to_canonical() {
             // One subscriber controls a whole /64.
-            IpAddr::V6(address) => Self(Ipv6Addr::from_bits(address.to_bits() >> 64 << 64).into()),
+            IpAddr::V6(address) if !address.is_loopback() => {
+                Self(Ipv6Addr::from_bits(address.to_bits() >> 64 << 64).into())
+            }
             address => Self(address),
         }
     }
@@ -79,6 +86,24 @@ impl FromRequestParts<AppState> for ClientAddress {
         let forwarded = get_forwarded_address(&parts.headers, state.settings.trusted_proxy_count);
         Ok(forwarded.unwrap_or(peer.ip()).into())
     }
+}
+
+/// Applies `REQUESTS_PER_MINUTE` to every client but this machine.
+pub async fn limit_requests(
+    State(state): State<AppState>,
+    address: ClientAddress,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    let path = request.uri().path();
+    if !address.0.is_loopback()
+        && !UNLIMITED_PATH_PREFIXES
+            .iter()
+            .any(|prefix| path.starts_with(prefix))
+    {
+        state.request_rate_limit.check(&address)?;
+    }
+    Ok(next.run(request).await)
 }
 
 /// Returns the address that the outermost trusted proxy appended. The client controls all before it.

@@ -21,8 +21,9 @@ use utoipa_axum::routes;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::state::AppState;
 use crate::{
-    accounts, alerts, billing, favourites, ocpi, ocpp, places, push, reports, rfid, roads,
-    sessions, stations, support, trips, vehicles, venues,
+    accounts, alerts, billing, favourites, monitoring, ocpi, ocpp, personal_data, places, push,
+    rate_limit, reports, rfid, roads, sessions, stations, subscriptions, support, trips, vehicles,
+    venues,
 };
 
 /// Routes that take uploads or partner data set their own limit.
@@ -42,6 +43,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(favourites::create_router())
         .merge(ocpi::create_router())
         .merge(ocpp::create_router())
+        .merge(personal_data::create_router())
         .merge(places::create_router())
         .merge(push::create_router())
         .merge(reports::create_router())
@@ -49,6 +51,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(roads::create_router())
         .merge(sessions::create_router())
         .merge(stations::create_router())
+        .merge(subscriptions::create_router())
         .merge(support::create_router())
         .merge(trips::create_router())
         .merge(vehicles::create_router())
@@ -81,9 +84,14 @@ pub fn create_router(state: &AppState) -> Router {
             REQUEST_TIMEOUT,
         ))
         .layer(middleware::map_response(add_timeout_body))
+        .layer(middleware::from_fn(monitoring::record_request))
         .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
         .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
         .layer(state.socket_layer.clone())
+        .layer(middleware::from_fn_with_state(
+            state.clone(),
+            rate_limit::limit_requests,
+        ))
         .layer(cors)
         .with_state(state.clone())
 }

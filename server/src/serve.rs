@@ -1,19 +1,26 @@
 //! Start-up and graceful shutdown of the HTTP server.
 
 use std::net::SocketAddr;
+use std::time::Duration;
 
-use anyhow::Context;
-use axum::serve::ListenerExt;
+use anyhow::{Context, ensure};
+use axum_server::Handle;
+use axum_server::accept::NoDelayAcceptor;
+use axum_server::tls_rustls::{RustlsAcceptor, RustlsConfig};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 
+use crate::settings::Settings;
 use crate::state::AppState;
 use crate::{
-    accounts, alerts, billing, jobs, notifications, ocpi, ocpp, places, roads, router, sessions,
-    stations,
+    accounts, alerts, billing, jobs, monitoring, notifications, ocpi, ocpp, personal_data, places,
+    roads, router, sessions, stations, subscriptions,
 };
 
+const SHUTDOWN_GRACE_PERIOD: Duration = Duration::from_secs(25);
+
 pub async fn run_server(state: AppState) -> anyhow::Result<()> {
+    check_encryption(&state.settings)?;
     start_services(&state).await?;
 
     let address = state.settings.listen_address;
@@ -22,6 +29,9 @@ pub async fn run_server(state: AppState) -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
     tracing::info!("listening on {address}");
 
+    if let Some(address) = state.settings.metrics_address {
+        monitoring::start(&state, address).await?;
+    }
     jobs::start_scheduler(&state).await?;
     let worker = tokio::spawn(jobs::run_worker(state.clone()));
     tokio::try_join!(
@@ -44,21 +54,57 @@ pub async fn start_services(state: &AppState) -> anyhow::Result<()> {
     billing::start(state).await?;
     ocpi::start(state).await?;
     ocpp::start(state).await?;
+    personal_data::start(state).await?;
+    subscriptions::start(state).await?;
     sessions::start(state).await
 }
 
 /// Serves until `state.shutdown` is cancelled and the open requests have finished.
 pub async fn serve_requests(listener: TcpListener, state: AppState) -> anyhow::Result<()> {
-    let listener = listener.tap_io(|stream| {
-        if let Err(error) = stream.set_nodelay(true) {
-            tracing::debug!("cannot set TCP_NODELAY: {error}");
-        }
+    let handle = Handle::new();
+    let server = axum_server::from_tcp(listener.into_std()?)?.handle(handle.clone());
+    let shutdown = state.shutdown.clone();
+    tokio::spawn(async move {
+        shutdown.cancelled().await;
+        handle.graceful_shutdown(Some(SHUTDOWN_GRACE_PERIOD));
     });
+
     let service = router::create_router(&state).into_make_service_with_connect_info::<SocketAddr>();
-    axum::serve(listener, service)
-        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned())
-        .await?;
+    match load_tls_config(&state.settings).await? {
+        Some(config) => {
+            server
+                .acceptor(RustlsAcceptor::new(config).acceptor(NoDelayAcceptor))
+                .serve(service)
+                .await?
+        }
+        None => server.acceptor(NoDelayAcceptor).serve(service).await?,
+    }
     Ok(())
+}
+
+/// Refuses to serve plain HTTP to a network unless a proxy in front terminates TLS.
+fn check_encryption(settings: &Settings) -> anyhow::Result<()> {
+    let address = settings.listen_address;
+    ensure!(
+        address.ip().is_loopback()
+            || settings.tls_certificate_file.is_some()
+            || settings.trusted_proxy_count > 0,
+        "LISTEN_ADDRESS {address} is not loopback: set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, \
+         or TRUSTED_PROXY_COUNT behind a proxy that terminates TLS"
+    );
+    Ok(())
+}
+
+async fn load_tls_config(settings: &Settings) -> anyhow::Result<Option<RustlsConfig>> {
+    let (Some(certificate_file), Some(key_file)) =
+        (&settings.tls_certificate_file, &settings.tls_key_file)
+    else {
+        return Ok(None);
+    };
+    let config = RustlsConfig::from_pem_file(certificate_file, key_file).await;
+    config
+        .map(Some)
+        .context("cannot load TLS_CERTIFICATE_FILE and TLS_KEY_FILE")
 }
 
 async fn shut_down_on_signal(state: &AppState) -> anyhow::Result<()> {

@@ -45,6 +45,25 @@ pub struct Settings {
     #[arg(long, env, default_value_t = 0)]
     pub trusted_proxy_count: usize,
 
+    /// PEM certificate chain. With it, the server speaks only HTTPS.
+    #[arg(long, env, requires = "tls_key_file")]
+    pub tls_certificate_file: Option<PathBuf>,
+
+    #[arg(long, env, requires = "tls_certificate_file")]
+    pub tls_key_file: Option<PathBuf>,
+
+    /// Where `GET /metrics` is served. It has no authentication.
+    #[arg(long, env)]
+    pub metrics_address: Option<SocketAddr>,
+
+    /// Concurrent socket.io sockets of this instance. A signed-in app opens two.
+    #[arg(long, env, default_value_t = 20_000)]
+    pub max_sockets: usize,
+
+    /// Requests that one client address may make per minute. Many phones can share an address.
+    #[arg(long, env, default_value = "3000")]
+    pub requests_per_minute: NonZeroU32,
+
     /// Sign-up and login attempts that one client address may make per minute.
     #[arg(long, env, default_value = "30")]
     pub auth_requests_per_minute: NonZeroU32,

@@ -21,8 +21,10 @@ use crate::ocpi::OcpiClient;
 use crate::ocpp::StationConnections;
 use crate::places::PlaceIndex;
 use crate::push::PushSender;
+use crate::rate_limit::{ClientAddress, RateLimit};
 use crate::roads::RoadNetwork;
 use crate::settings::Settings;
+use crate::socket_limit::SocketLimit;
 use crate::stations::StationService;
 use crate::trips::TripPlanner;
 
@@ -42,6 +44,8 @@ pub struct Services {
     pub notifications: Notifications,
     pub io: SocketIo,
     pub socket_layer: SocketIoLayer,
+    pub socket_limit: SocketLimit,
+    pub request_rate_limit: RateLimit<ClientAddress>,
     pub token_keys: TokenKeys,
     pub auth_rate_limits: AuthRateLimits,
     pub card_processor: CardProcessor,
@@ -72,6 +76,8 @@ impl AppState {
             jobs: JobQueue::new(&pool),
             scheduler: OnceCell::new(),
             notifications: Notifications::default(),
+            socket_limit: SocketLimit::new(settings.max_sockets),
+            request_rate_limit: RateLimit::per_minute(settings.requests_per_minute),
             auth_rate_limits: AuthRateLimits::new(&settings),
             card_processor: CardProcessor::new(&settings)?,
             mailer: Mailer::new(&settings.mail)?,

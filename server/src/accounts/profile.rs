@@ -26,6 +26,10 @@ pub struct User {
     display_name: String,
     language: Language,
     #[schema(required)]
+    default_vehicle_id: Option<Uuid>,
+    #[schema(required)]
+    default_payment_method_id: Option<Uuid>,
+    #[schema(required)]
     deletion_requested_at: Option<DateTime<Utc>>,
 }
 
@@ -82,7 +86,9 @@ pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Re
     sqlx::query_as!(
         User,
         r#"SELECT id, email, is_email_verified, password_hash IS NOT NULL AS "has_password!", display_name,
-                  language AS "language: _", deletion_requested_at
+                  language AS "language: _", deletion_requested_at,
+                  (SELECT id FROM vehicles WHERE user_id = $1 AND is_default) AS default_vehicle_id,
+                  (SELECT id FROM payment_methods WHERE user_id = $1 AND is_default) AS default_payment_method_id
            FROM users WHERE id = $1"#,
         user_id,
     )

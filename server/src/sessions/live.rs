@@ -42,6 +42,10 @@ pub fn start(state: &AppState) {
             let user = authenticate_token(&state, &handshake.token)
                 .await
                 .map_err(|error| error.code())?;
+            state
+                .socket_limit
+                .admit_socket(&socket)
+                .map_err(|error| error.code())?;
             socket.extensions.insert(user);
             socket.join(user.id.to_string());
             Ok::<_, &str>(())

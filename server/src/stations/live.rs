@@ -9,6 +9,7 @@ use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 use socketioxide::extract::{AckSender, Data, SocketRef};
+use socketioxide::handler::ConnectHandler;
 use socketioxide::socket::Sid;
 use tokio::time::{Instant, MissedTickBehavior};
 use utoipa::ToSchema;
@@ -171,7 +172,7 @@ fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
 
 pub(super) fn register_namespace(state: &AppState) {
     let namespace_state = state.clone();
-    state.io.ns("/stations", async move |socket: SocketRef| {
+    let handle_connection = async move |socket: SocketRef| {
         let state = namespace_state.clone();
         socket.on(
             "watch",
@@ -182,7 +183,17 @@ pub(super) fn register_namespace(state: &AppState) {
                     .ok();
             },
         );
-    });
+    };
+    let admission_state = state.clone();
+    let admit_socket = async move |socket: SocketRef| {
+        admission_state
+            .socket_limit
+            .admit_socket(&socket)
+            .map_err(|error| error.code())
+    };
+    state
+        .io
+        .ns("/stations", handle_connection.with(admit_socket));
 }
 
 fn start_watching(state: &AppState, socket: SocketRef, request: &Value) -> ApiResult<()> {

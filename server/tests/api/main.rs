@@ -2,6 +2,7 @@
 
 mod accounts;
 mod alerts;
+mod authorization;
 mod billing;
 mod card_processor;
 mod favourites;
@@ -9,13 +10,17 @@ mod harness;
 mod import;
 mod ocpi;
 mod ocpp;
+mod personal_data;
 mod places;
 mod push;
 mod reports;
 mod requests;
+mod rfid;
 mod roads;
 mod sessions;
 mod stations;
+mod subscriptions;
+mod support;
 mod trips;
 mod vehicles;
 mod venues;

@@ -1,10 +1,12 @@
 //! Behaviour that every route shares.
 
+use std::num::NonZeroU32;
+
 use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::harness::{PASSWORD, TestResponse, TestServer};
+use crate::harness::{PASSWORD, TestResponse, TestServer, TestSocket, wait_until};
 
 #[sqlx::test(migrations = false)]
 async fn health_answers_200(pool: PgPool) {
@@ -72,4 +74,40 @@ async fn unknown_route_answers_with_an_error_code(pool: PgPool) {
         .get("/unknown")
         .await
         .assert_error(404, "route_not_found");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rate_limit_counts_the_address_that_the_trusted_proxy_appended(pool: PgPool) {
+    let server = TestServer::start_with_settings(pool, |settings| {
+        settings.trusted_proxy_count = 1;
+        settings.requests_per_minute = NonZeroU32::MIN;
+    })
+    .await;
+
+    let mut statuses = Vec::new();
+    for forwarded_for in ["192.0.2.1", "198.51.100.7, 192.0.2.1", "192.0.2.2"] {
+        let request = server
+            .guest()
+            .build_request(Method::GET, "/health")
+            .header("x-forwarded-for", forwarded_for);
+        statuses.push(TestResponse::receive(request).await.status);
+    }
+
+    assert_eq!(statuses, [200, 429, 200]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn socket_limit_refuses_a_socket_until_another_closes(pool: PgPool) {
+    let server = TestServer::start_with_settings(pool, |settings| settings.max_sockets = 1).await;
+    let connect_socket = async || TestSocket::connect(&server, "/stations", json!({})).await;
+    let first_socket = connect_socket().await.unwrap();
+
+    let refusal = connect_socket().await.err().unwrap();
+    drop(first_socket);
+
+    assert!(refusal.contains("too_many_sockets"));
+    wait_until("a socket is admitted", async || {
+        connect_socket().await.is_ok()
+    })
+    .await;
 }

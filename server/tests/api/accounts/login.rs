@@ -4,20 +4,10 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::harness::{PASSWORD, TestClient, TestResponse, TestServer};
+use crate::harness::{PASSWORD, TestClient, TestServer};
 
 fn create_sign_up_request(email: &str) -> Value {
     json!({ "email": email, "password": PASSWORD, "displayName": "Driver" })
-}
-
-async fn log_in(server: &TestServer, email: &str, password: &str) -> TestResponse {
-    server
-        .guest()
-        .post(
-            "/auth/login",
-            json!({ "email": email, "password": password }),
-        )
-        .await
 }
 
 #[sqlx::test(migrations = false)]
@@ -35,12 +25,9 @@ async fn login_ignores_case_and_surrounding_spaces_of_the_email(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let user = server.create_user().await;
 
-    let response = log_in(
-        &server,
-        &format!(" {} ", user.email.to_uppercase()),
-        PASSWORD,
-    )
-    .await;
+    let response = server
+        .log_in(&format!(" {} ", user.email.to_uppercase()), PASSWORD)
+        .await;
 
     assert_eq!(response.expect_success()["user"]["id"], user.id.to_string());
 }
@@ -78,8 +65,8 @@ async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: PgP
     let server = TestServer::start(pool).await;
     let user = server.create_user().await;
 
-    let wrong_password = log_in(&server, &user.email, "wrong password").await;
-    let unknown_email = log_in(&server, "unknown@example.com", PASSWORD).await;
+    let wrong_password = server.log_in(&user.email, "wrong password").await;
+    let unknown_email = server.log_in("unknown@example.com", PASSWORD).await;
 
     wrong_password.assert_error(401, "invalid_credentials");
     assert_eq!(wrong_password.body, unknown_email.body);
@@ -89,9 +76,7 @@ async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: PgP
 async fn logout_revokes_only_the_presented_token(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let user = server.create_user().await;
-    let second_login = log_in(&server, &user.email, PASSWORD)
-        .await
-        .expect_success();
+    let second_login = server.log_in(&user.email, PASSWORD).await.expect_success();
     let second_phone = TestClient::new(&server.url, second_login["token"].as_str());
 
     user.post("/auth/logout", json!({})).await.expect_success();
@@ -120,9 +105,9 @@ async fn limits_attempts_per_client_address(pool: PgPool) {
         settings.auth_requests_per_minute = NonZeroU32::MIN
     })
     .await;
-    log_in(&server, "first@example.com", PASSWORD).await;
+    server.log_in("first@example.com", PASSWORD).await;
 
-    let response = log_in(&server, "second@example.com", PASSWORD).await;
+    let response = server.log_in("second@example.com", PASSWORD).await;
 
     response.assert_error(429, "rate_limited");
     assert!(response.headers.contains_key("retry-after"));
@@ -132,7 +117,7 @@ async fn limits_attempts_per_client_address(pool: PgPool) {
 async fn limits_logins_per_email(pool: PgPool) {
     let server = TestServer::start(pool).await;
 
-    let attempts = (0..15).map(|_| log_in(&server, "driver@example.com", "wrong password"));
+    let attempts = (0..15).map(|_| server.log_in("driver@example.com", "wrong password"));
     let responses = futures::future::join_all(attempts).await;
 
     assert!(responses.iter().any(|response| response.status == 429));

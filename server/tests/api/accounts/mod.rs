@@ -1,1 +1,4 @@
 mod login;
+mod passwords;
+mod providers;
+mod verification;

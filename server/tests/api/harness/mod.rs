@@ -1,8 +1,10 @@
 //! A real server on a loopback port, with its own database and a movable clock.
 
 mod client;
+mod smtp;
 mod socket;
 
+use std::num::NonZeroU32;
 use std::sync::{Arc, Mutex};
 use std::time::Duration;
 
@@ -22,6 +24,7 @@ use tokio::net::TcpListener;
 use uuid::Uuid;
 
 pub use self::client::{TestClient, TestResponse};
+pub use self::smtp::{SUPPORT_EMAIL, TestInbox};
 pub use self::socket::TestSocket;
 
 pub const PASSWORD: &str = "correct horse battery";
@@ -61,6 +64,7 @@ impl TestServer {
         let mut settings = create_default_settings();
         settings.listen_address = listener.local_addr().unwrap();
         settings.storage_directory = storage_directory.path().to_owned();
+        settings.auth_requests_per_minute = NonZeroU32::MAX;
         configure(&mut settings);
 
         let clock_offset = Arc::new(Mutex::new(TimeDelta::zero()));
@@ -101,6 +105,15 @@ impl TestServer {
             email,
             token,
         }
+    }
+
+    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
+        self.guest()
+            .post(
+                "/auth/login",
+                json!({ "email": email, "password": password }),
+            )
+            .await
     }
 
     pub fn advance_clock(&self, duration: TimeDelta) {

@@ -1,5 +1,5 @@
 mod failures;
-mod fixtures;
+pub mod fixtures;
 mod planning;
 mod roads;
 mod saved_routes;

@@ -1,0 +1,178 @@
+use chrono::TimeDelta;
+use ohmward_server::personal_data::delete_due_accounts;
+use serde_json::json;
+use sqlx::{AssertSqlSafe, PgPool};
+
+use super::fixtures::PopulatedAccount;
+use crate::harness::{PASSWORD, TestClient, TestServer, TestUser};
+use crate::sessions::fixtures::ChargingFixture;
+
+async fn request_deletion(user: &TestUser) {
+    user.post("/account/deletion", json!({}))
+        .await
+        .expect_success();
+}
+
+async fn run_deletion_after_days(server: &TestServer, day_count: i64) {
+    server.advance_clock(TimeDelta::days(day_count));
+    delete_due_accounts(server.state.clone()).await.unwrap();
+}
+
+async fn sign_in_again(server: &TestServer, user: &TestUser) -> TestClient {
+    let login = server.log_in(&user.email, PASSWORD).await.expect_success();
+    TestClient::new(&server.url, login["token"].as_str())
+}
+
+/// Returns the tables that have `text` in any column of any row.
+async fn list_tables_containing(pool: &PgPool, text: &str) -> Vec<String> {
+    let query = "SELECT tablename::text FROM pg_tables WHERE schemaname = 'public'";
+    let tables: Vec<String> = sqlx::query_scalar(query).fetch_all(pool).await.unwrap();
+    let mut matches = Vec::new();
+    for table in tables {
+        let query = format!(
+            "SELECT EXISTS (SELECT FROM {table} AS record WHERE strpos(record::text, $1) > 0)"
+        );
+        if sqlx::query_scalar(AssertSqlSafe(query))
+            .bind(text)
+            .fetch_one(pool)
+            .await
+            .unwrap()
+        {
+            matches.push(table);
+        }
+    }
+    matches
+}
+
+#[sqlx::test(migrations = false)]
+async fn every_user_id_column_is_deleted_or_detached_with_its_user(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let query =
+        "SELECT attrelid::regclass::text FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
+         WHERE attname = 'user_id' AND relkind = 'r' AND NOT EXISTS (
+             SELECT FROM pg_constraint WHERE conrelid = attrelid AND conkey = ARRAY[attnum]
+                AND confrelid = 'users'::regclass AND confdeltype IN ('c', 'n'))";
+
+    let unlinked_tables: Vec<String> = sqlx::query_scalar(query)
+        .fetch_all(&server.state.pool)
+        .await
+        .unwrap();
+
+    assert_eq!(unlinked_tables, [""; 0]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn leaves_no_trace_of_the_driver_in_any_table(pool: PgPool) {
+    let account = PopulatedAccount::create(pool).await;
+    let (server, user) = (&account.charging.server, &account.charging.user);
+
+    request_deletion(user).await;
+    run_deletion_after_days(server, 14).await;
+
+    for text in [
+        &user.id.to_string(),
+        &user.id.simple().to_string(),
+        &user.email,
+        "Domplein",
+    ] {
+        assert_eq!(
+            list_tables_containing(&server.state.pool, text).await,
+            [""; 0],
+            "{text}"
+        );
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn keeps_the_receipts(pool: PgPool) {
+    let account = PopulatedAccount::create(pool).await;
+    let server = &account.charging.server;
+
+    request_deletion(&account.charging.user).await;
+    run_deletion_after_days(server, 14).await;
+
+    let tables = list_tables_containing(&server.state.pool, &account.private_ids["sessions"]).await;
+    assert!(tables.contains(&"receipts".to_owned()));
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletes_the_customer_at_the_card_processor(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+
+    request_deletion(&fixture.user).await;
+    run_deletion_after_days(&fixture.server, 14).await;
+
+    assert_eq!(
+        fixture.processor.list_deleted_paths().await,
+        [format!("/customers/{}", fixture.user.id)]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn request_revokes_every_token(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let second_phone = sign_in_again(&server, &user).await;
+
+    request_deletion(&user).await;
+
+    second_phone
+        .get("/account")
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrations = false)]
+async fn request_stops_renewals_and_alerts(pool: PgPool) {
+    let account = PopulatedAccount::create(pool).await;
+
+    request_deletion(&account.charging.user).await;
+
+    let client = sign_in_again(&account.charging.server, &account.charging.user).await;
+    assert_eq!(
+        client.get("/subscriptions").await.body[0]["isRenewing"],
+        false
+    );
+    assert_eq!(client.get("/alerts/settings").await.body["enabled"], false);
+}
+
+#[sqlx::test(migrations = false)]
+async fn login_within_14_days_reports_the_request(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    request_deletion(&user).await;
+    run_deletion_after_days(&server, 13).await;
+
+    assert!(
+        server.log_in(&user.email, PASSWORD).await.body["user"]["deletionRequestedAt"].is_string()
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn cancelled_request_keeps_the_account(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    request_deletion(&user).await;
+    let client = sign_in_again(&server, &user).await;
+
+    client.delete("/account/deletion").await.expect_success();
+    run_deletion_after_days(&server, 14).await;
+
+    client.get("/account").await.expect_success();
+}
+
+#[sqlx::test(migrations = false)]
+async fn waits_for_a_running_session(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    fixture.start_charging().await;
+
+    request_deletion(&fixture.user).await;
+    run_deletion_after_days(&fixture.server, 14).await;
+
+    fixture
+        .server
+        .log_in(&fixture.user.email, PASSWORD)
+        .await
+        .expect_success();
+}

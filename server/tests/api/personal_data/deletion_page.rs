@@ -1,0 +1,74 @@
+use reqwest::Method;
+use sqlx::PgPool;
+
+use crate::harness::{TestInbox, TestResponse, TestServer};
+
+async fn submit_form(server: &TestServer, path: &str, fields: &[(&str, &str)]) -> String {
+    let response = TestResponse::receive(
+        server
+            .guest()
+            .build_request(Method::POST, path)
+            .form(fields),
+    )
+    .await;
+    String::from_utf8(response.bytes).unwrap()
+}
+
+#[sqlx::test(migrations = false)]
+async fn mailed_code_schedules_the_deletion(pool: PgPool) {
+    let (inbox, server) = TestInbox::start_with_server(pool).await;
+    let user = server.create_user().await;
+    inbox.take_messages(&server).await;
+    submit_form(&server, "/delete-account", &[("email", &user.email)]).await;
+    let code = inbox.take_code(&server).await;
+
+    let page = submit_form(
+        &server,
+        "/delete-account-confirmation",
+        &[("email", &user.email), ("code", &code)],
+    )
+    .await;
+
+    assert!(page.contains("will be deleted in 14 days"));
+    user.get("/account")
+        .await
+        .assert_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrations = false)]
+async fn wrong_code_changes_nothing(pool: PgPool) {
+    let (_inbox, server) = TestInbox::start_with_server(pool).await;
+    let user = server.create_user().await;
+
+    let page = submit_form(
+        &server,
+        "/delete-account-confirmation",
+        &[("email", &user.email), ("code", "1")],
+    )
+    .await;
+
+    assert!(page.contains("This code is wrong"));
+    user.get("/account").await.expect_success();
+}
+
+#[sqlx::test(migrations = false)]
+async fn escapes_the_typed_address(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+
+    let page = submit_form(&server, "/delete-account", &[("email", "\"><b>")]).await;
+
+    assert!(page.contains("&quot;&gt;&lt;b&gt;"));
+}
+
+#[sqlx::test(migrations = false)]
+async fn follows_the_browser_language(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let request = server
+        .guest()
+        .build_request(Method::GET, "/delete-account")
+        .header("accept-language", "de-DE");
+
+    let page = String::from_utf8(TestResponse::receive(request).await.bytes).unwrap();
+
+    assert!(page.contains("Mein Konto löschen"));
+}

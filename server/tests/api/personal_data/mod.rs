@@ -1,0 +1,4 @@
+mod deletion;
+mod deletion_page;
+mod export;
+pub mod fixtures;

@@ -1,0 +1,152 @@
+pub mod fixtures;
+
+use ohmward_server::rfid::find_active_token;
+use serde_json::json;
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use self::fixtures::{create_active_token, create_order_request, create_shipped_token};
+use crate::harness::{TestInbox, TestServer};
+
+const UID: &str = "04A22B9C";
+
+async fn find_token_owner(server: &TestServer) -> Option<Uuid> {
+    find_active_token(&server.state.pool, UID)
+        .await
+        .unwrap()
+        .map(|token| token.user_id)
+}
+
+#[sqlx::test(migrations = false)]
+async fn order_is_listed_as_ordered_with_a_normalized_postcode(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    user.post("/rfid-orders", create_order_request("3512jc"))
+        .await
+        .expect_success();
+
+    let order = &user.get("/rfid-orders").await.body[0];
+    assert_eq!(order["status"], "ordered");
+    assert_eq!(order["address"]["postalCode"], "3512 JC");
+}
+
+#[sqlx::test(migrations = false)]
+async fn order_mails_a_confirmation(pool: PgPool) {
+    let (inbox, server) = TestInbox::start_with_server(pool).await;
+    let user = server.create_user().await;
+    inbox.take_messages(&server).await;
+
+    user.post("/rfid-orders", create_order_request("3512 JC"))
+        .await
+        .expect_success();
+
+    assert!(inbox.take_messages(&server).await[0].contains("3512 JC Utrecht"));
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_a_postcode_of_another_country(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let response = user
+        .post("/rfid-orders", create_order_request("10115"))
+        .await;
+
+    response.assert_invalid_field("address.postalCode");
+}
+
+#[sqlx::test(migrations = false)]
+async fn limits_orders_that_await_activation(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    let orders = (0..5).map(|_| user.post("/rfid-orders", create_order_request("3512 JC")));
+    futures::future::join_all(orders).await;
+
+    assert_eq!(
+        user.get("/rfid-orders")
+            .await
+            .body
+            .as_array()
+            .unwrap()
+            .len(),
+        3
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn shipped_token_is_inactive_and_its_number_hidden(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    create_shipped_token(&server, &user, UID).await;
+
+    assert_eq!(find_token_owner(&server).await, None);
+    assert_eq!(
+        user.get("/rfid-orders").await.body[0]["tokenUid"],
+        json!(null)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn activation_ignores_case_and_separators(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let order_id = create_shipped_token(&server, &user, UID).await;
+
+    user.post(
+        &format!("/rfid-orders/{order_id}/activation"),
+        json!({ "tokenUid": "04:a2 2b-9c" }),
+    )
+    .await
+    .expect_success();
+
+    assert_eq!(find_token_owner(&server).await, Some(user.id));
+}
+
+#[sqlx::test(migrations = false)]
+async fn activation_rejects_a_wrong_number(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let order_id = create_shipped_token(&server, &user, UID).await;
+
+    let response = user
+        .post(
+            &format!("/rfid-orders/{order_id}/activation"),
+            json!({ "tokenUid": "00000000" }),
+        )
+        .await;
+
+    response.assert_error(422, "wrong_token_number");
+}
+
+#[sqlx::test(migrations = false)]
+async fn blocked_token_is_inactive_at_once(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let order_id = create_active_token(&server, &user, UID).await;
+
+    user.post(&format!("/rfid-orders/{order_id}/block"), json!({}))
+        .await
+        .expect_success();
+
+    assert_eq!(find_token_owner(&server).await, None);
+}
+
+#[sqlx::test(migrations = false)]
+async fn delivery_command_updates_the_status(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let order_id = create_shipped_token(&server, &user, UID).await;
+
+    server
+        .run_command(&["rfid-orders", "deliver", &order_id])
+        .await
+        .unwrap();
+
+    assert_eq!(
+        user.get("/rfid-orders").await.body[0]["status"],
+        "delivered"
+    );
+}

@@ -1,0 +1,211 @@
+pub mod fixtures;
+
+use chrono::TimeDelta;
+use ohmward_server::subscriptions::{get_discounts, settle_due_subscriptions};
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use self::fixtures::{create_plan, subscribe};
+use crate::card_processor::fixtures::FakeProcessor;
+use crate::harness::{TestServer, TestUser};
+use crate::stations::fixtures::StationFixture;
+
+const NETWORK: &str = "Kestrel Charge";
+const FEE_PAYMENT: &str = "succeeded 499/499";
+
+/// A plan on offer, and a driver with a card.
+struct Scenario {
+    processor: FakeProcessor,
+    server: TestServer,
+    user: TestUser,
+    plan: Value,
+}
+
+impl Scenario {
+    async fn start(pool: PgPool) -> Self {
+        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+        StationFixture::new(52.0, 5.0)
+            .with_operator(NETWORK)
+            .insert(&server)
+            .await;
+        let user = server.create_user().await;
+        processor.add_card(&user).await;
+        let plan = create_plan(&server, NETWORK).await;
+        Self {
+            processor,
+            server,
+            user,
+            plan,
+        }
+    }
+
+    async fn start_subscribed(pool: PgPool) -> Self {
+        let scenario = Self::start(pool).await;
+        subscribe(&scenario.user, &scenario.plan)
+            .await
+            .expect_success();
+        scenario
+    }
+
+    async fn get_subscription(&self) -> Value {
+        self.user.get("/subscriptions").await.expect_success()[0].clone()
+    }
+
+    async fn cancel_subscription(&self) {
+        let id = self.get_subscription().await["id"].clone();
+        self.user
+            .delete(&format!("/subscriptions/{}", id.as_str().unwrap()))
+            .await
+            .expect_success();
+    }
+
+    async fn settle_after_days(&self, day_count: i64) {
+        self.server.advance_clock(TimeDelta::days(day_count));
+        settle_due_subscriptions(self.server.state.clone())
+            .await
+            .unwrap();
+    }
+
+    async fn has_discount(&self) -> bool {
+        let state = &self.server.state;
+        !get_discounts(&state.pool, self.user.id, state.clock.now())
+            .await
+            .unwrap()
+            .is_empty()
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn subscribing_charges_the_fee_of_the_plan_not_of_the_request(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+    let request = json!({ "planId": scenario.plan["id"], "discountPct": 99, "monthlyEur": 0.01 });
+
+    let subscription = scenario
+        .user
+        .post("/subscriptions", request)
+        .await
+        .expect_success();
+
+    assert_eq!(subscription["discountPct"], 20.0);
+    assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn declined_first_payment_leaves_no_subscription(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+    scenario.processor.decline_payments();
+
+    subscribe(&scenario.user, &scenario.plan)
+        .await
+        .assert_error(402, "payment_refused");
+
+    assert_eq!(scenario.get_subscription().await, Value::Null);
+}
+
+#[sqlx::test(migrations = false)]
+async fn concurrent_requests_give_one_subscription_and_one_payment(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+
+    let responses =
+        futures::future::join_all((0..5).map(|_| subscribe(&scenario.user, &scenario.plan))).await;
+
+    assert_eq!(
+        responses
+            .iter()
+            .filter(|response| response.status == 201)
+            .count(),
+        1
+    );
+    assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn renews_once_a_month(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+
+    scenario.settle_after_days(31).await;
+    scenario.settle_after_days(1).await;
+
+    assert_eq!(
+        scenario.processor.list_payments(),
+        [FEE_PAYMENT, FEE_PAYMENT]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn cancelled_subscription_stays_active_for_the_paid_month(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+
+    scenario.cancel_subscription().await;
+    scenario.settle_after_days(26).await;
+
+    assert_eq!(scenario.get_subscription().await["status"], "active");
+    assert!(scenario.has_discount().await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn cancelled_subscription_ends_without_another_payment(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+
+    scenario.cancel_subscription().await;
+    scenario.settle_after_days(31).await;
+
+    assert_eq!(scenario.get_subscription().await["status"], "cancelled");
+    assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn subscribing_again_within_the_paid_month_resumes_for_free(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+    scenario.cancel_subscription().await;
+
+    let subscription = subscribe(&scenario.user, &scenario.plan)
+        .await
+        .expect_success();
+
+    assert_eq!(subscription["isRenewing"], true);
+    assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn expires_after_three_daily_declines(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+    scenario.processor.decline_payments();
+
+    let mut statuses = Vec::new();
+    for day_count in [31, 0, 1, 1] {
+        scenario.settle_after_days(day_count).await;
+        statuses.push(scenario.get_subscription().await["status"].clone());
+    }
+
+    assert_eq!(statuses, ["active", "active", "active", "expired"]);
+    assert!(!scenario.has_discount().await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn renewal_recovers_after_a_decline(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+    scenario.processor.decline_payments();
+    scenario.settle_after_days(31).await;
+    assert_eq!(scenario.get_subscription().await["isPaymentOverdue"], true);
+
+    scenario.processor.approve_payments();
+    scenario.settle_after_days(1).await;
+
+    assert_eq!(scenario.get_subscription().await["isPaymentOverdue"], false);
+}
+
+#[sqlx::test(migrations = false)]
+async fn withdrawn_plan_takes_no_new_subscriber(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+
+    scenario
+        .server
+        .run_command(&["plans", "withdraw", "Plus"])
+        .await
+        .unwrap();
+
+    subscribe(&scenario.user, &scenario.plan)
+        .await
+        .assert_error(404, "plan_not_found");
+}
