@@ -77,7 +77,11 @@ async fn list_due_alerts(
            SELECT user_id AS "user_id!", station_id AS "station_id!", name AS "station_name!",
                connector_type AS "connector_type: ConnectorType", power_kw, distance_m
            FROM ranked JOIN users ON users.id = user_id
-           WHERE ordinal <= $5 AND deletion_requested_at IS NULL"#,
+           WHERE ordinal <= $5 AND deletion_requested_at IS NULL
+               AND NOT EXISTS (
+                   SELECT FROM sessions
+                   WHERE sessions.user_id = users.id AND state IN ('pending', 'charging', 'stopping')
+               )"#,
         point_ids,
         user_ids,
         now - POSITION_LIFETIME,

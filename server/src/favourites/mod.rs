@@ -13,6 +13,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
 use crate::stations::{StationFilters, StationSummary, resolve_station_id};
+use crate::subscriptions;
 
 const MAX_FAVOURITES: i64 = 200;
 
@@ -35,6 +36,7 @@ async fn list_favourites(
     )
     .fetch_all(&state.pool)
     .await?;
+    let discounts = subscriptions::get_discounts(&state.pool, user.id, now).await?;
 
     // Two saved stations may have been merged since, and a source may have dropped one.
     let index = state.stations.read_index();

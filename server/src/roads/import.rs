@@ -8,6 +8,7 @@ use ohmward_routing::RoadGraph;
 
 use super::get_graph_path;
 use crate::state::AppState;
+use crate::{places, venues};
 
 #[derive(Debug, clap::Args)]
 pub struct ImportOsmArguments {
@@ -40,6 +41,12 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
         anyhow::Ok(graph)
     })
     .await??;
+
+    println!(
+        "{}",
+        places::import_osm(&state.pool, &arguments.files).await?
+    );
+    venues::update_station_surroundings(&state.pool, Some(&graph), None).await?;
     state.road_network.set_graph(graph);
     Ok(())
 }
