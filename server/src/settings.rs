@@ -110,3 +110,20 @@ impl Settings {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use clap::CommandFactory;
+
+    use super::*;
+
+    #[test]
+    fn env_example_lists_every_setting() {
+        let example = include_str!("../.env.example");
+
+        for argument in Settings::command().get_arguments() {
+            let name = argument.get_env().unwrap().to_str().unwrap();
+            assert!(example.contains(&format!("{name}=")), "{name} is missing");
+        }
+    }
+}

@@ -52,7 +52,7 @@ pub async fn export_account_data(
         ("profile".to_owned(), profile),
         (
             "sessions".to_owned(),
-            sessions::export_user_data(&state, user.id).await?,
+            sessions::export_sessions(&state, user.id).await?,
         ),
     ]);
     for table in EXPORTED_TABLES {

@@ -28,7 +28,7 @@ pub use self::commands::{Command, run_command};
 pub use self::events::{apply_station_event, process_deadlines};
 pub use self::lifecycle::{FinalValues, MeterReading, SessionState, StationEvent};
 pub use self::queries::{
-    count_recent_starts, export_user_data, find_latest_session, has_unsettled_sessions,
+    count_recent_starts, export_sessions, find_latest_session, has_unsettled_sessions,
 };
 pub use self::tokens::{TokenRefusal, check_token, start_token_session};
 use crate::jobs;

@@ -6,7 +6,6 @@ use uuid::Uuid;
 
 use super::resource::create_resource;
 use super::store::load_sessions;
-use crate::billing;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -63,8 +62,8 @@ pub async fn has_unsettled_sessions(
     .await
 }
 
-/// Returns the user's `sessions`, with their receipts, and `paymentMethods`, as the API shows them.
-pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<Value> {
+/// Returns the user's sessions, with their receipts, as the API shows them.
+pub async fn export_sessions(state: &AppState, user_id: Uuid) -> ApiResult<Value> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM sessions WHERE user_id = $1 AND is_authorised",
         user_id
@@ -75,6 +74,5 @@ pub async fn export_user_data(state: &AppState, user_id: Uuid) -> ApiResult<Valu
     for record in load_sessions(&state.pool, &ids).await? {
         sessions.push(create_resource(state, record).await?);
     }
-    let payment_methods = billing::load_payment_methods(&state.pool, user_id).await?;
-    Ok(json!({ "sessions": sessions, "paymentMethods": payment_methods }))
+    Ok(json!(sessions))
 }

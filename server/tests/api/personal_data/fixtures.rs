@@ -36,7 +36,13 @@ impl PopulatedAccount {
 
         let plan = create_plan(server, NETWORK).await;
         let private_ids = BTreeMap::from([
-            ("card-setups", charging.processor.create_setup(user).await.0),
+            (
+                "card-setups",
+                get_id(
+                    user.post("/card-setups", json!({ "returnUrl": "ohmward://" }))
+                        .await,
+                ),
+            ),
             ("payment-methods", charging.card_id.clone()),
             (
                 "rfid-orders",
