@@ -128,6 +128,8 @@ const config: ExpoConfig = {
       "./plugins/with-intent-queries",
       { schemes: ["geo", "google.navigation", "waze"] },
     ],
+    // Uploads source maps during a native build.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
   ],
 };
 

@@ -9,6 +9,7 @@ import { CrashScreen } from "@/components/CrashScreen";
 import { AuthProvider } from "@/context/AuthContext";
 import { PreferencesProvider } from "@/context/PreferencesContext";
 import { RuntimeContext } from "@/context/RuntimeContext";
+import { SessionUpdatesProvider } from "@/context/SessionUpdatesContext";
 import { ThemeProvider } from "@/context/ThemeContext";
 import { ToastProvider } from "@/context/ToastContext";
 import { reportError } from "@/lib/reportError";
@@ -46,7 +47,9 @@ export default function App({ runtime }: AppProps) {
                   <KeyboardProvider>
                     <GestureHandlerRootView style={styles.root}>
                       <ToastProvider>
-                        <AppNavigation />
+                        <SessionUpdatesProvider>
+                          <AppNavigation />
+                        </SessionUpdatesProvider>
                       </ToastProvider>
                     </GestureHandlerRootView>
                   </KeyboardProvider>

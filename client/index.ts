@@ -5,10 +5,13 @@ import { parseApiUrl } from "@/api/apiUrl";
 import App from "@/App";
 import { createRuntime } from "@/lib/runtime";
 import { nativeBrowser } from "@/platform/browser";
+import { startCrashReports } from "@/platform/crashReports";
 import { nativeFiles } from "@/platform/files";
 import { nativeLinks } from "@/platform/links";
 import { nativeMapServices } from "@/platform/map";
 import { nativeSecureStorage } from "@/platform/secureStorage";
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 const runtime = createRuntime({
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, {

@@ -36,3 +36,12 @@ export function isTransientError(error: unknown): boolean {
     ? error.response.status >= 500
     : getErrorCode(error) === "unreachable";
 }
+
+/** Whether the server answered with a 4xx status, and therefore did not carry out the request. */
+export function isDefinitiveRefusal(error: unknown): boolean {
+  return (
+    isAxiosError(error) &&
+    error.response !== undefined &&
+    error.response.status < 500
+  );
+}

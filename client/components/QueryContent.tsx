@@ -1,4 +1,3 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,13 +5,16 @@ import { ErrorState } from "@/components/ErrorState";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { StateMessage } from "@/components/StateMessage";
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isError: boolean;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryContentProps<Data> {
-  query: Pick<
-    UseQueryResult<Data, unknown>,
-    "data" | "error" | "isError" | "isPaused"
-  > & {
-    refetch: () => unknown;
-  };
+  query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -19,3 +19,8 @@ export function showFieldErrors(form: AnyFormApi, error: unknown): void {
   );
   form.setErrorMap({ onSubmit: { fields } });
 }
+
+/** Withdraws the server's refusals, for when a change to another field may have resolved them. */
+export function clearFieldErrors(form: AnyFormApi): void {
+  form.setErrorMap({ onSubmit: { fields: {} } });
+}

@@ -21,6 +21,8 @@ export interface Formatter {
   formatTime: (timestamp: Timestamp) => string;
   /** Includes the year when it is not the current one. */
   formatDate: (timestamp: Timestamp) => string;
+  /** Takes a `YYYY-MM-DD` date, which is the same day in every time zone. */
+  formatCalendarDate: (date: string) => string;
   formatDateTime: (timestamp: Timestamp) => string;
   formatMonth: (timestamp: Timestamp) => string;
   /** Gives "2 min ago". */
@@ -93,15 +95,18 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
     });
   }
 
-  function formatDate(timestamp: Timestamp): string {
+  function formatCalendar(
+    timestamp: Timestamp,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
     const date = new Date(timestamp);
     const year =
       date.getFullYear() === new Date().getFullYear() ? undefined : "numeric";
-    return date.toLocaleDateString(locale, {
-      day: "numeric",
-      month: "short",
-      year,
-    });
+    return date.toLocaleDateString(locale, { ...options, year });
+  }
+
+  function formatDate(timestamp: Timestamp): string {
+    return formatCalendar(timestamp, { day: "numeric", month: "short" });
   }
 
   function formatAge(timestamp: Timestamp, now: Timestamp): string {
@@ -144,10 +149,10 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
       }),
     formatTime,
     formatDate,
+    formatCalendarDate: (date) => formatDate(`${date}T12:00:00`),
     formatDateTime: (timestamp) =>
       `${formatDate(timestamp)}, ${formatTime(timestamp)}`,
-    formatMonth: (timestamp) =>
-      new Date(timestamp).toLocaleDateString(locale, { month: "long" }),
+    formatMonth: (timestamp) => formatCalendar(timestamp, { month: "long" }),
     formatAge,
   };
 }

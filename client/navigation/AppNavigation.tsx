@@ -21,6 +21,7 @@ import { Stack } from "@/navigation/stack";
 import TabNavigator from "@/navigation/TabNavigator";
 import { renderTripScreens } from "@/navigation/tripScreens";
 import { renderWalletScreens } from "@/navigation/walletScreens";
+import { AlertsRuntime } from "@/screens/alerts/AlertsRuntime";
 
 function useNavigationTheme(): Theme {
   const { colors, scheme } = useAppTheme();
@@ -89,6 +90,7 @@ export default function AppNavigation() {
         {renderTripScreens(t)}
         {renderWalletScreens(t)}
       </Stack.Navigator>
+      <AlertsRuntime />
     </NavigationContainer>
   );
 }

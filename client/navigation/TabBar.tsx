@@ -12,6 +12,7 @@ import { PressableScale } from "@/components/PressableScale";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import type { TabParamList } from "@/navigation/types";
+import { SessionBar } from "@/screens/charging/SessionBar";
 
 const TABS = [
   { name: "Trip", icon: "navigation", labelKey: "tabs.trip" },
@@ -44,6 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         },
       ]}
     >
+      <SessionBar />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon, labelKey }) => {
           const color = name === selectedName ? "accent" : "textMuted";

@@ -23,6 +23,7 @@ export function createLinking(
             Account: "account",
           },
         },
+        StartCharge: "connectors/:connectorId",
         ActiveCharging: "sessions/:sessionId",
       },
     },

@@ -14,8 +14,9 @@ import type { WalletStackParamList } from "@/navigation/walletScreens";
 export type TabParamList = {
   Trip: undefined;
   Favourites: undefined;
-  Map: { stationId?: string } | undefined;
-  Wallet: undefined;
+  Map: { stationId?: string; chargePointId?: string } | undefined;
+  /** With `connectorId`, the driver came to add a first card, and then returns to Start charge. */
+  Wallet: { connectorId?: string } | undefined;
   Account: undefined;
 };
 

@@ -3,7 +3,7 @@ import { openAuthSessionAsync } from "expo-web-browser";
 import { LINK_PREFIX } from "@/constants/links";
 import type { BrowserService } from "@/platform/types";
 
-const RETURN_URL = `${LINK_PREFIX}card-setup`;
+const RETURN_URL = `${LINK_PREFIX}return`;
 
 export const nativeBrowser: BrowserService = {
   returnUrl: RETURN_URL,
@@ -12,6 +12,6 @@ export const nativeBrowser: BrowserService = {
     const result = await openAuthSessionAsync(url, RETURN_URL, {
       preferEphemeralSession: true,
     });
-    return result.type === "success" ? "returned" : "dismissed";
+    return result.type === "success" ? result.url : null;
   },
 };

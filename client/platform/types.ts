@@ -20,8 +20,8 @@ export interface FileService {
 export interface BrowserService {
   /** The address to which a hosted page redirects when it is done. */
   returnUrl: string;
-  /** Opens a web page, and resolves when it redirects to `returnUrl` or the driver closes it. */
-  openHostedPage: (url: string) => Promise<"returned" | "dismissed">;
+  /** Opens a web page. Resolves with the URL of its redirect to `returnUrl`, or null if it is closed. */
+  openHostedPage: (url: string) => Promise<string | null>;
 }
 
 export interface LinkService {

@@ -28,16 +28,12 @@ export const previewBrowser: BrowserService = {
   returnUrl: `${window.location.origin}/return.html`,
   openHostedPage: (url) =>
     new Promise((resolve) => {
-      localStorage.removeItem("hasHostedPageReturned");
+      localStorage.removeItem("hostedPageReturnUrl");
       const popup = window.open(url, "_blank", "width=390,height=720");
       const timer = setInterval(() => {
         if (popup && !popup.closed) return;
         clearInterval(timer);
-        resolve(
-          localStorage.getItem("hasHostedPageReturned")
-            ? "returned"
-            : "dismissed",
-        );
+        resolve(localStorage.getItem("hostedPageReturnUrl"));
       }, POPUP_POLL_INTERVAL_MS);
     }),
 };

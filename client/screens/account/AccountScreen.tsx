@@ -4,9 +4,11 @@ import { StyleSheet } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
+import { ChoiceRow } from "@/components/ChoiceRow";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { HeroCard } from "@/components/HeroCard";
 import { ListRow } from "@/components/ListRow";
+import { NavigatorPreferenceRow } from "@/components/map/NavigatorPreferenceRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -16,13 +18,10 @@ import { usePreferences } from "@/context/PreferencesContext";
 import { useSignOut } from "@/hooks/useAccount";
 import { useSignInGate } from "@/hooks/useSignInGate";
 import type { TabScreenProps } from "@/navigation/types";
+import { PersonalDataSection } from "@/screens/account/PersonalDataSection";
 import { ProfileCard } from "@/screens/account/ProfileCard";
 
-const THEME_OPTIONS = [
-  { theme: "system", icon: "smartphone" },
-  { theme: "light", icon: "sun" },
-  { theme: "dark", icon: "moon" },
-] as const;
+const THEMES = ["system", "light", "dark"] as const;
 
 function GuestCard() {
   const { t } = useTranslation(["account", "common"]);
@@ -45,23 +44,18 @@ function GuestCard() {
   );
 }
 
-function ThemeOptions() {
+function ThemeRow() {
   const { t } = useTranslation("account");
   const { preferences, updatePreferences } = usePreferences();
 
   return (
-    <RowGroup title={t("theme.title")}>
-      {THEME_OPTIONS.map(({ theme, icon }) => (
-        <ListRow
-          key={theme}
-          icon={icon}
-          tone="info"
-          title={t(`theme.${theme}`)}
-          isSelected={preferences.theme === theme}
-          onPress={() => updatePreferences({ theme })}
-        />
-      ))}
-    </RowGroup>
+    <ChoiceRow
+      icon="moon"
+      title={t("theme.title")}
+      options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+      value={preferences.theme}
+      onChange={(theme) => updatePreferences({ theme })}
+    />
   );
 }
 
@@ -116,8 +110,24 @@ export default function AccountScreen({
           subtitle={t("driving.alertsHint")}
           onPress={() => navigation.navigate("Alerts")}
         />
+        <NavigatorPreferenceRow />
       </RowGroup>
-      <ThemeOptions />
+      <RowGroup title={t("app.title")}>
+        <ThemeRow />
+        <ListRow
+          icon="life-buoy"
+          title={t("support.title")}
+          subtitle={t("support.hint")}
+          onPress={() => navigation.navigate("Support")}
+        />
+        <ListRow
+          icon="info"
+          tone="neutral"
+          title={t("about.title")}
+          onPress={() => navigation.navigate("About")}
+        />
+      </RowGroup>
+      {isSignedIn && <PersonalDataSection />}
       {isSignedIn && <SignOutButton />}
     </ScreenLayout>
   );

@@ -8,15 +8,14 @@ import { zUpdateAccountRequest } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
-import { ListRow } from "@/components/ListRow";
 import { QueryContent } from "@/components/QueryContent";
-import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useToast } from "@/context/ToastContext";
 import { useAccount, useUpdateAccount } from "@/hooks/useAccount";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
+import { SignInDetails } from "@/screens/account/SignInDetails";
 
 function ProfileForm({ user }: { user: User }) {
   const { t } = useTranslation(["account", "common"]);
@@ -27,7 +26,9 @@ function ProfileForm({ user }: { user: User }) {
   const form = useAppForm({
     defaultValues: { displayName: user.displayName },
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: zUpdateAccountRequest },
+    validators: {
+      onDynamic: zUpdateAccountRequest.pick({ displayName: true }).required(),
+    },
     onSubmit: ({ value, formApi }) =>
       update.mutate(
         { body: value },
@@ -47,12 +48,14 @@ function ProfileForm({ user }: { user: User }) {
   return (
     <ScreenLayout
       footer={
-        <ActionButton
-          label={t("common:actions.save")}
-          isLoading={update.isPending}
-          disabledReason={offlineReason}
-          onPress={form.handleSubmit}
-        />
+        !isUnchanged && (
+          <ActionButton
+            label={t("common:actions.save")}
+            isLoading={update.isPending}
+            disabledReason={offlineReason}
+            onPress={form.handleSubmit}
+          />
+        )
       }
     >
       <form.AppField name="displayName">
@@ -67,15 +70,8 @@ function ProfileForm({ user }: { user: User }) {
           />
         )}
       </form.AppField>
-      <RowGroup title={t("profile.email")}>
-        <ListRow
-          icon="mail"
-          tone="info"
-          title={user.email}
-          subtitle={t("profile.emailHint")}
-        />
-      </RowGroup>
       <FormErrorBanner error={update.error} />
+      <SignInDetails user={user} />
       <DiscardGuard hasUnsavedInput={!isUnchanged && !update.isSuccess} />
     </ScreenLayout>
   );

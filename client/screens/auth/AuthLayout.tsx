@@ -11,12 +11,13 @@ import { Glow } from "@/components/Glow";
 import { TextLink } from "@/components/TextLink";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { ProviderButtons } from "@/screens/auth/ProviderButtons";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
 const SHORT_SCREEN_HEIGHT = 700;
 
 interface AuthLayoutProps {
-  mode: "signIn" | "signUp";
+  mode: "signIn" | "signUp" | "resetPassword";
   onSwitchMode: () => void;
   children: ReactNode;
 }
@@ -60,6 +61,8 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
           )}
         </View>
         {children}
+        {mode !== "resetPassword" && <ProviderButtons />}
+
         <View style={styles.alternatives}>
           <View style={styles.switchMode}>
             <AppText variant="detail" color="textMuted">

@@ -2,13 +2,14 @@ import { revalidateLogic } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 
 import { logInMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { zLoginRequest } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { Banner } from "@/components/Banner";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
+import { TextLink } from "@/components/TextLink";
 import { spacing } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
 import { useAppForm } from "@/hooks/useAppForm";
@@ -69,18 +70,27 @@ export default function SignInScreen({
           />
         )}
       </form.AppField>
+      <View style={styles.forgotPassword}>
+        <TextLink
+          label={t("signIn.forgotPassword")}
+          onPress={() =>
+            navigation.replace("ResetPassword", {
+              email: form.getFieldValue("email"),
+            })
+          }
+        />
+      </View>
       <FormErrorBanner error={logIn.error} />
       <ActionButton
         label={t("signIn.submit")}
         isLoading={logIn.isPending}
         disabledReason={offlineReason}
         onPress={form.handleSubmit}
-        style={styles.submit}
       />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  submit: { marginTop: spacing.md },
+  forgotPassword: { alignItems: "flex-end", marginVertical: -spacing.sm },
 });

@@ -10,6 +10,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
 import { spacing } from "@/constants/theme";
 import { useAppForm } from "@/hooks/useAppForm";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
 import type { StackScreenProps } from "@/navigation/types";
@@ -22,6 +23,7 @@ export default function SignUpScreen({
 }: StackScreenProps<"SignUp">) {
   const { t } = useTranslation("auth");
   const offlineReason = useOfflineReason();
+  const language = useLanguage();
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
   const { completeSignIn } = useAuthFlow();
@@ -33,10 +35,10 @@ export default function SignUpScreen({
   const form = useAppForm({
     defaultValues: { displayName: "", email: "", password: "" },
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: zSignUpRequest },
+    validators: { onDynamic: zSignUpRequest.omit({ language: true }) },
     onSubmit: ({ value, formApi }) =>
       signUp.mutate(
-        { body: value },
+        { body: { ...value, language } },
         { onError: (error) => showFieldErrors(formApi, error) },
       ),
   });

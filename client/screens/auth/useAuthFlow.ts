@@ -8,10 +8,12 @@ import { useRuntime } from "@/context/RuntimeContext";
 
 interface AuthFlow {
   completeSignIn: (response: AuthResponse) => Promise<void>;
+  /** Leaves the screen and resumes what the guest had started. */
+  continueSignedIn: () => void;
   continueAsGuest: () => void;
 }
 
-/** The two ways out of Sign-in and Sign-up. */
+/** The ways out of Sign-in and Sign-up. */
 export function useAuthFlow(): AuthFlow {
   const navigation = useNavigation();
   const { authStore, queryClient } = useRuntime();
@@ -26,14 +28,24 @@ export function useAuthFlow(): AuthFlow {
     );
   }
 
+  function continueSignedIn() {
+    closeScreen();
+    runPendingAction();
+  }
+
   return {
+    continueSignedIn,
     async completeSignIn({ token, user }) {
       await authStore.signIn(token);
       queryClient.setQueryData(getAccountQueryKey(), user);
       // A guest's cached prices lack the driver's discounts.
       void queryClient.invalidateQueries();
-      closeScreen();
-      runPendingAction();
+      const requestedAt = user.deletionRequestedAt;
+      if (requestedAt)
+        navigation.dispatch(
+          StackActions.replace("PendingDeletion", { requestedAt }),
+        );
+      else continueSignedIn();
     },
     continueAsGuest() {
       updatePreferences({ hasChosenGuestMode: true });

@@ -1,18 +1,106 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/Banner";
 import { GuestState } from "@/components/GuestState";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { Skeleton } from "@/components/Skeleton";
+import { getErrorMessage } from "@/api/errors";
+import { radii } from "@/constants/theme";
+import { useAuth } from "@/context/AuthContext";
+import { usePaymentMethods } from "@/hooks/usePaymentMethods";
+import { useWalletSummary } from "@/hooks/useWallet";
+import type { TabScreenProps } from "@/navigation/types";
+import { BalanceCard } from "@/screens/wallet/BalanceCard";
+import { CardsSection } from "@/screens/wallet/cards/CardsSection";
+import { FirstCardPrompt } from "@/screens/wallet/cards/FirstCardPrompt";
+import { HistorySection } from "@/screens/wallet/history/HistorySection";
+import { MonthSummary } from "@/screens/wallet/MonthSummary";
+import { SubscriptionsAndTokensSection } from "@/screens/wallet/SubscriptionsAndTokensSection";
 
-export default function WalletScreen() {
+function WalletSummary() {
+  const { t } = useTranslation();
+  const {
+    data: summary,
+    dataUpdatedAt,
+    error,
+    isPaused,
+    refetch,
+  } = useWalletSummary();
+
+  if (summary) {
+    return (
+      <>
+        {summary.balance.outstandingEur > 0 && (
+          <BalanceCard balance={summary.balance} />
+        )}
+        <MonthSummary totals={summary.month} receivedAt={dataUpdatedAt} />
+      </>
+    );
+  }
+  if (isPaused) return null;
+  if (!error) return <Skeleton height={138} radius={radii.sheet} />;
+  return (
+    <Banner
+      icon="alert-circle"
+      tone="danger"
+      message={getErrorMessage(error)}
+      actionLabel={t("actions.retry")}
+      onAction={refetch}
+    />
+  );
+}
+
+export default function WalletScreen({
+  navigation,
+  route,
+}: TabScreenProps<"Wallet">) {
   const { t } = useTranslation(["wallet", "common"]);
+  const { isSignedIn } = useAuth();
+  const queryClient = useQueryClient();
+  const hasCard = Boolean(usePaymentMethods().data?.length);
+  const connectorId = route.params?.connectorId;
+
+  useEffect(() => {
+    if (connectorId === undefined) return;
+    const forgetCharge = () => navigation.setParams({ connectorId: undefined });
+    if (!hasCard) return navigation.addListener("blur", forgetCharge);
+    forgetCharge();
+    navigation.navigate("StartCharge", { connectorId });
+  }, [connectorId, hasCard, navigation]);
+
+  if (!isSignedIn) {
+    return (
+      <ScreenLayout title={t("common:tabs.wallet")}>
+        <GuestState
+          icon="credit-card"
+          title={t("guest.title")}
+          message={t("guest.message")}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  if (connectorId !== undefined) {
+    return (
+      <ScreenLayout title={t("common:tabs.wallet")}>
+        <FirstCardPrompt />
+      </ScreenLayout>
+    );
+  }
 
   return (
-    <ScreenLayout title={t("common:tabs.wallet")}>
-      <GuestState
-        icon="credit-card"
-        title={t("guest.title")}
-        message={t("guest.message")}
-      />
+    <ScreenLayout
+      title={t("common:tabs.wallet")}
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
+      <OfflineBanner />
+      <WalletSummary />
+      <CardsSection />
+      <SubscriptionsAndTokensSection />
+      <HistorySection />
     </ScreenLayout>
   );
 }

@@ -6,7 +6,7 @@
   </head>
   <body>
     <script>
-      localStorage.setItem("hasHostedPageReturned", "true");
+      localStorage.setItem("hostedPageReturnUrl", location.href);
       window.close();
     </script>
   </body>

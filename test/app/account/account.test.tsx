@@ -7,7 +7,12 @@ import { palettes } from "@/constants/theme";
 import { press, pressInDialog } from "../support/actions";
 import { getRequests, mockApi, mockApiTimeout } from "../support/api";
 import { setOnline } from "../support/network";
-import { getCurrentRoute, renderApp, USER } from "../support/renderApp";
+import {
+  getCurrentRoute,
+  renderApp,
+  USER,
+  waitForCacheWrite,
+} from "../support/renderApp";
 
 async function signOut() {
   await screen.findByText(USER.displayName);
@@ -38,6 +43,7 @@ test.each([
   ["Dark", palettes.dark],
 ])("keeps the %s theme after a restart", async (name, palette) => {
   const { unmount } = await renderApp({ route: "Account" });
+  await press(/Appearance/);
   await press(name, "radio");
   unmount();
 
@@ -50,11 +56,7 @@ test.each([
 
 test("shows the cached profile after an offline restart", async () => {
   const { unmount } = await renderApp({ route: "Account", isSignedIn: true });
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("REACT_QUERY_OFFLINE_CACHE")).toContain(
-      USER.email,
-    ),
-  );
+  await waitForCacheWrite(USER.email);
   unmount();
   setOnline(false);
 

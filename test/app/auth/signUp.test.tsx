@@ -22,6 +22,7 @@ test("creates the account and opens the map", async () => {
   expect(getRequests("POST", "/auth/signup")[0].body).toEqual({
     displayName: USER.displayName,
     email: USER.email,
+    language: "en",
     password: "correct horse",
   });
 });

@@ -51,11 +51,13 @@ test("writes a shared file to the cache and opens the share sheet", async () => 
 });
 
 test.each([
-  ["success", "returned"],
-  ["cancel", "dismissed"],
-  ["dismiss", "dismissed"],
-])("reports the browser result %s as %s", async (type, expected) => {
-  openAuthSessionAsync.mockResolvedValue({ type });
+  [
+    { type: "success", url: "ohmward://return?code=1" },
+    "ohmward://return?code=1",
+  ],
+  [{ type: "cancel" }, null],
+])("reports the browser result %j as %s", async (result, expected) => {
+  openAuthSessionAsync.mockResolvedValue(result);
 
   expect(
     await nativeBrowser.openHostedPage("https://cards.example.com/setup"),

@@ -21,6 +21,9 @@ export const USER = {
   id: "7b0c1f0e-5d55-4a39-9d53-0d3c1b1f7a10",
   email: "mara@example.com",
   displayName: "Mara Visser",
+  isEmailVerified: true,
+  hasPassword: true,
+  language: "en",
   deletionRequestedAt: null,
 };
 
@@ -29,6 +32,7 @@ interface RenderOptions {
   route?: string;
   params?: object;
   isSignedIn?: boolean;
+  user?: object;
   isFirstLaunch?: boolean;
   /** The link that launches the app. */
   link?: string;
@@ -50,6 +54,7 @@ export async function renderApp({
   route,
   params,
   isSignedIn = false,
+  user = USER,
   isFirstLaunch = false,
   link,
   services: serviceOverrides,
@@ -60,7 +65,7 @@ export async function renderApp({
       JSON.stringify({ hasChosenGuestMode: true }),
     );
   }
-  if (isSignedIn) mockApi("GET", "/account", USER);
+  if (isSignedIn) mockApi("GET", "/account", user);
 
   const services = {
     ...createFakeServices({ token: isSignedIn ? TOKEN : undefined, link }),
@@ -92,4 +97,16 @@ export async function renderApp({
 
 export function getCurrentRoute() {
   return navigationRef.getCurrentRoute();
+}
+
+export function waitForRoute(name: string) {
+  return waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
+}
+
+/** Waits until the persisted query cache contains each of `texts`. */
+export function waitForCacheWrite(...texts: string[]) {
+  return waitFor(async () => {
+    const cache = await AsyncStorage.getItem("REACT_QUERY_OFFLINE_CACHE");
+    texts.forEach((text) => expect(cache).toContain(text));
+  });
 }

@@ -27,8 +27,8 @@ export function createFakeServices({
     ),
     files: { shareFile: jest.fn(async () => undefined) },
     browser: {
-      returnUrl: "ohmward://card-setup",
-      openHostedPage: jest.fn(async () => "returned" as const),
+      returnUrl: "ohmward://return",
+      openHostedPage: jest.fn(async () => "ohmward://return"),
     },
     links: {
       canOpenUrl: jest.fn(async () => true),

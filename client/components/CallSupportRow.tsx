@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useAppConfig } from "@/hooks/useAppConfig";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
+
+/** Calls the 24/7 line. Renders nothing when the server has no number. */
+export function CallSupportRow() {
+  const { t } = useTranslation("account");
+  const openUrl = useOpenUrl();
+  const supportPhone = useAppConfig().data?.supportPhone;
+
+  if (!supportPhone) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="phone"
+        title={t("support.needHelp")}
+        subtitle={t("support.callHint")}
+        onPress={() => openUrl(`tel:${supportPhone}`)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { spacing } from "@/constants/theme";
+
+const LINE_STYLES = {
+  item: {
+    label: { variant: "body", color: "textMuted" },
+    amount: { variant: "bodyStrong", color: "text" },
+  },
+  saving: {
+    label: { variant: "body", color: "textMuted" },
+    amount: { variant: "bodyStrong", color: "accent" },
+  },
+  total: {
+    label: { variant: "subheading", color: "text" },
+    amount: { variant: "subheading", color: "text" },
+  },
+  note: {
+    label: { variant: "detail", color: "textMuted" },
+    amount: { variant: "detailStrong", color: "textMuted" },
+  },
+} as const;
+
+interface PriceLineProps {
+  label: string;
+  amount: string;
+  kind?: keyof typeof LINE_STYLES;
+}
+
+export function PriceLine({ label, amount, kind = "item" }: PriceLineProps) {
+  return (
+    <View accessible aria-label={`${label}: ${amount}`} style={styles.line}>
+      <AppText {...LINE_STYLES[kind].label} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        {...LINE_STYLES[kind].amount}
+        align="right"
+        style={styles.amount}
+      >
+        {amount}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
+  amount: { maxWidth: "65%" },
+});

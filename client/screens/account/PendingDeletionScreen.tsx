@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import { ActionButton } from "@/components/ActionButton";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { StateMessage } from "@/components/StateMessage";
+import { useCancelDeletion, useSignOut } from "@/hooks/useAccount";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useOfflineReason } from "@/hooks/useOfflineReason";
+import type { StackScreenProps } from "@/navigation/types";
+import { useAuthFlow } from "@/screens/auth/useAuthFlow";
+
+/** Offers a driver who signs in during the grace period to keep the account. */
+export default function PendingDeletionScreen({
+  route,
+}: StackScreenProps<"PendingDeletion">) {
+  const { t } = useTranslation("account");
+  const { formatDate } = useFormatter();
+  const offlineReason = useOfflineReason();
+  const { continueSignedIn } = useAuthFlow();
+  const cancelDeletion = useCancelDeletion();
+  const signOut = useSignOut();
+
+  return (
+    <ScreenLayout
+      footer={
+        <>
+          <ErrorBanner error={cancelDeletion.error} />
+          <ActionButton
+            label={t("deletion.keep")}
+            isLoading={cancelDeletion.isPending}
+            disabledReason={offlineReason}
+            onPress={() =>
+              cancelDeletion.mutate({}, { onSuccess: continueSignedIn })
+            }
+          />
+          <ActionButton
+            label={t("deletion.continue")}
+            variant="secondary"
+            isLoading={signOut.isPending}
+            onPress={() => signOut.mutate({})}
+          />
+        </>
+      }
+    >
+      <StateMessage
+        icon="trash-2"
+        tone="warning"
+        title={t("deletion.pendingTitle")}
+        message={t("deletion.pendingMessage", {
+          date: formatDate(route.params.requestedAt),
+        })}
+      />
+    </ScreenLayout>
+  );
+}

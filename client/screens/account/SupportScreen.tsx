@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { HeroCard } from "@/components/HeroCard";
+import { QuerySection } from "@/components/QuerySection";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { useAppConfig } from "@/hooks/useAppConfig";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { SuggestionForm } from "@/screens/account/SuggestionForm";
+
+function SupportLine({ phone }: { phone: string }) {
+  const { t } = useTranslation("account");
+  const openUrl = useOpenUrl();
+
+  return (
+    <>
+      <HeroCard>
+        <AppText variant="detailStrong" color="onHeroAccent">
+          {t("support.hours")}
+        </AppText>
+        <AppText selectable variant="heading" color="onHero">
+          {phone}
+        </AppText>
+        <AppText variant="detail" color="onHeroMuted">
+          {t("support.advice")}
+        </AppText>
+      </HeroCard>
+      <ActionButton
+        label={t("support.call")}
+        icon="phone"
+        onPress={() => openUrl(`tel:${phone}`)}
+      />
+    </>
+  );
+}
+
+export default function SupportScreen() {
+  const { t } = useTranslation("account");
+
+  return (
+    <ScreenLayout>
+      <QuerySection title={t("support.hours")} query={useAppConfig()}>
+        {({ supportPhone }) =>
+          supportPhone ? <SupportLine phone={supportPhone} /> : null
+        }
+      </QuerySection>
+      <SuggestionForm />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,40 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { SessionPayment } from "@/api/generated";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { useFormatter } from "@/hooks/useFormatter";
+import { formatCardName } from "@/lib/cards";
+
+/** Says what happened to the money that was reserved for a session. */
+export function PaymentCard({ payment }: { payment: SessionPayment }) {
+  const { t } = useTranslation("charging");
+  const { formatMoney } = useFormatter();
+  const navigation = useNavigation();
+  const isOutstanding = payment.status === "outstanding";
+  const isPaidInFull = payment.status === "paid" && payment.releasedEur === 0;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="credit-card"
+        tone={isOutstanding ? "danger" : "info"}
+        title={formatCardName(payment)}
+        subtitle={t(`payment.${isPaidInFull ? "paidInFull" : payment.status}`, {
+          reserved: formatMoney(payment.preauthorisationEur),
+          paid: formatMoney(payment.paidEur),
+          outstanding: formatMoney(payment.outstandingEur),
+        })}
+        onPress={
+          isOutstanding
+            ? () =>
+                navigation.dispatch(
+                  StackActions.popTo("Tabs", { screen: "Wallet" }),
+                )
+            : undefined
+        }
+      />
+    </RowGroup>
+  );
+}

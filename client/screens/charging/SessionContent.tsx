@@ -1,0 +1,55 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Session } from "@/api/generated";
+import { GuestState } from "@/components/GuestState";
+import { QueryContent } from "@/components/QueryContent";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { Skeleton } from "@/components/Skeleton";
+import { SkeletonRows } from "@/components/SkeletonRows";
+import { radii } from "@/constants/theme";
+import { useAuth } from "@/context/AuthContext";
+
+export function SessionSkeleton() {
+  return (
+    <ScreenLayout>
+      <View style={styles.centred}>
+        <Skeleton width={200} height={200} radius={radii.full} />
+      </View>
+      <Skeleton height={66} radius={radii.card} />
+      <SkeletonRows rowCount={2} />
+    </ScreenLayout>
+  );
+}
+
+interface SessionContentProps {
+  query: UseQueryResult<Session>;
+  children: (session: Session) => ReactNode;
+}
+
+/** `QueryContent` for a session, which a guest can reach through a link. */
+export function SessionContent({ query, children }: SessionContentProps) {
+  const { t } = useTranslation("charging");
+  const { isSignedIn } = useAuth();
+
+  if (!isSignedIn)
+    return (
+      <GuestState
+        icon="zap"
+        title={t("guest.title")}
+        message={t("guest.message")}
+      />
+    );
+
+  return (
+    <QueryContent query={query} skeleton={<SessionSkeleton />}>
+      {children}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: "center" },
+});

@@ -1,0 +1,48 @@
+import path from "node:path";
+
+import type { Page } from "@playwright/test";
+
+import { urls } from "../e2e/addresses";
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../.dev/screenshots");
+const ANIMATION_DURATION_MS = 800;
+const PHONE = { width: 390, height: 844 };
+
+/** The last variant is the one in which a test continues. */
+const VARIANTS = [
+  { name: "small", colorScheme: "dark", viewport: { width: 320, height: 568 } },
+  { name: "light", colorScheme: "light", viewport: PHONE },
+  { name: "dark", colorScheme: "dark", viewport: PHONE },
+] as const;
+
+/** Saves the current screen as `.dev/screenshots/NAME.VARIANT.png`, for each variant. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const variant of VARIANTS) {
+    await page.setViewportSize(variant.viewport);
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
+    });
+  }
+}
+
+/**
+ * Replaces the server's answer for one method and path, to reach a state that is rare or brief.
+ * Without `json`, the request stays unanswered.
+ */
+export async function overrideResponse(
+  page: Page,
+  request: `${string} /${string}`,
+  json?: unknown,
+  status = 200,
+): Promise<void> {
+  const [method, pathname] = request.split(" ");
+  await page.route(
+    (url) => url.origin === urls.server && url.pathname === pathname,
+    async (route) => {
+      if (route.request().method() !== method) await route.fallback();
+      else if (json !== undefined) await route.fulfill({ status, json });
+    },
+  );
+}

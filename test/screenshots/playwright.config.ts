@@ -1,0 +1,5 @@
+import { defineConfig } from "@playwright/test";
+
+import endToEndConfig from "../../playwright.config";
+
+export default defineConfig({ ...endToEndConfig, testDir: "." });
