@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import type { StationChanges, StationWatchRequest } from "@/api/generated";
 import { useSocket, useSocketEvent } from "@/hooks/useSocket";
@@ -28,10 +28,14 @@ export function useLiveStations(
     if (isConnected && watchJson) socket.emit("watch", JSON.parse(watchJson));
   }, [socket, isConnected, watchJson]);
 
-  useSocketEvent(socket, "changes", onChanges);
-  useSocketEvent(socket, "refetch", onStale);
-  useSocketEvent(socket, "connect", () => {
+  const handleConnect = useEffectEvent(() => {
     if (hasConnectedBefore.current) onStale();
     hasConnectedBefore.current = true;
   });
+  useEffect(() => {
+    if (isConnected) handleConnect();
+  }, [isConnected]);
+
+  useSocketEvent(socket, "changes", onChanges);
+  useSocketEvent(socket, "refetch", onStale);
 }

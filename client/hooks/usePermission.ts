@@ -32,6 +32,8 @@ export function usePermission(name: PermissionName): PermissionControl {
 
   async function request(): Promise<PermissionState> {
     const nextState = await permission.request();
+    // A read that began before the prompt would overwrite its answer.
+    await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, nextState);
     return nextState;
   }

@@ -42,7 +42,7 @@ function useDescription({
   ]);
 
   return [
-    isScanned && t("points.scanned"),
+    isScanned && joinDetails([t("points.scanned"), t(`status.${point.status}`)]),
     price ?? t("points.priceUnknown"),
     !isStartable && t("points.payAtStation"),
     reading &&
