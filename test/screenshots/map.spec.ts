@@ -7,7 +7,9 @@ const MAP_LINK = "ohmward://stations";
 const SERVER_ERROR = { code: "internal", message: "internal error" };
 
 async function findUtrechtStation(namePrefix: string) {
-  const { stations } = await getFromApi("/stations/nearby?lat=52.0908&lon=5.1222");
+  const { stations } = await getFromApi(
+    "/stations/nearby?lat=52.0908&lon=5.1222",
+  );
   return stations.find(({ name }) => name.startsWith(namePrefix));
 }
 
@@ -16,7 +18,10 @@ function clickButton(page: Page, name: string | RegExp) {
 }
 
 async function waitForMap(page: Page) {
-  await expect(page.getByTestId("preview-map")).toHaveAttribute("aria-busy", "false");
+  await expect(page.getByTestId("preview-map")).toHaveAttribute(
+    "aria-busy",
+    "false",
+  );
 }
 
 test("map", async ({ page, context, openApp, createDriver }) => {
@@ -27,7 +32,9 @@ test("map", async ({ page, context, openApp, createDriver }) => {
 
   await clickButton(page, /^Filters/);
   await captureScreen(page, "map-filters");
-  await page.getByRole("textbox", { name: "Find a network" }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole("textbox", { name: "Find a network" })
+    .scrollIntoViewIfNeeded();
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, "map-filters-networks");
   await clickButton(page, "Show stations");
@@ -47,7 +54,9 @@ test("map without location, and search", async ({ page, openApp }) => {
 
   await clickButton(page, "Search a place or address");
   await captureScreen(page, "search-start");
-  await page.getByRole("textbox", { name: "Search a place or address" }).fill("fran");
+  await page
+    .getByRole("textbox", { name: "Search a place or address" })
+    .fill("fran");
   await captureScreen(page, "search-results");
 });
 
@@ -62,7 +71,10 @@ test("map without an answer", async ({ page, openApp }) => {
 
 test("station", async ({ page, context, openApp, createDriver }) => {
   const hub = await findUtrechtStation("Ohmward Hub");
-  await openApp({ driver: await createDriver({ hasVehicle: true }), link: `${MAP_LINK}/${hub.id}` });
+  await openApp({
+    driver: await createDriver({ hasVehicle: true }),
+    link: `${MAP_LINK}/${hub.id}`,
+  });
   await waitForMap(page);
   await captureScreen(page, "station");
 
@@ -84,7 +96,9 @@ for (const [name, namePrefix] of [
   ["station-occupied", "Eindhovenstraat"],
 ]) {
   test(name, async ({ page, openApp }) => {
-    await openApp({ link: `${MAP_LINK}/${(await findUtrechtStation(namePrefix)).id}` });
+    await openApp({
+      link: `${MAP_LINK}/${(await findUtrechtStation(namePrefix)).id}`,
+    });
     await waitForMap(page);
     await captureScreen(page, name);
     await page.getByText(/^Details updated/).scrollIntoViewIfNeeded();
@@ -106,7 +120,7 @@ for (const [name, deny] of [
 ]) {
   test(name, async ({ page, openApp }) => {
     await openApp({ link: MAP_LINK, deny });
-    await clickButton(page, "Scan a charging point");
+    await clickButton(page, "Scan code");
     await captureScreen(page, name);
   });
 }
@@ -117,8 +131,16 @@ test("favourites", async ({ page, openApp, createDriver }) => {
   await expect(page.getByText("No favourites yet")).toBeVisible();
   await captureScreen(page, "favourites-empty");
 
-  for (const namePrefix of ["Ohmward Hub", "Hotel Panorama", "Eindhovenstraat", "Flora Market"]) {
-    await driver.callApi("PUT", `/favourites/${(await findUtrechtStation(namePrefix)).id}`);
+  for (const namePrefix of [
+    "Ohmward Hub",
+    "Hotel Panorama",
+    "Eindhovenstraat",
+    "Flora Market",
+  ]) {
+    await driver.callApi(
+      "PUT",
+      `/favourites/${(await findUtrechtStation(namePrefix)).id}`,
+    );
   }
   await page.getByRole("tab", { name: "Account" }).click();
   await page.getByRole("tab", { name: "Favourites" }).click();
@@ -129,14 +151,22 @@ test("favourites", async ({ page, openApp, createDriver }) => {
 });
 
 test("alerts", async ({ page, openApp, createDriver }) => {
-  await openApp({ driver: await createDriver(), link: "ohmward://account", deny: "backgroundLocation" });
+  await openApp({
+    driver: await createDriver(),
+    link: "ohmward://account",
+    deny: "backgroundLocation",
+  });
   await clickButton(page, /^Alerts/);
   await page.getByRole("switch", { name: "Free stations nearby" }).click();
   await captureScreen(page, "alerts");
 });
 
 test("alerts without location", async ({ page, openApp, createDriver }) => {
-  await openApp({ driver: await createDriver(), link: "ohmward://account", deny: "location" });
+  await openApp({
+    driver: await createDriver(),
+    link: "ohmward://account",
+    deny: "location",
+  });
   await clickButton(page, /^Alerts/);
   await captureScreen(page, "alerts-location-denied");
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -10,11 +11,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Place } from "@/api/generated";
 import { Banner } from "@/components/Banner";
+import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { PlaceSearch } from "@/components/map/PlaceSearch";
 import { OutdatedBanner } from "@/components/station/OutdatedBanner";
 import { sizes, spacing } from "@/constants/theme";
 import { usePlatform } from "@/context/RuntimeContext";
+import { useAppTheme } from "@/context/ThemeContext";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useMapStations } from "@/hooks/useMapStations";
 import { usePermission } from "@/hooks/usePermission";
@@ -60,6 +63,7 @@ function MapContent({
 }: MapContentProps) {
   const { t } = useTranslation("map");
   const { MapView, links } = usePlatform();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [size, setSize] =
@@ -165,6 +169,16 @@ function MapContent({
         pointerEvents="box-none"
         style={[styles.overlay, stationId !== undefined && styles.hidden]}
       >
+        <LinearGradient
+          pointerEvents="none"
+          colors={[
+            `${colors.background}F2`,
+            `${colors.background}CC`,
+            `${colors.background}00`,
+          ]}
+          locations={[0, 0.75, 1]}
+          style={[styles.scrim, { height: padding.top + spacing.xl }]}
+        />
         <View
           pointerEvents="box-none"
           style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}
@@ -204,7 +218,8 @@ function MapContent({
           pointerEvents="box-none"
           style={[styles.buttons, { bottom: sheetHeight + spacing.md }]}
         >
-          <IconButton
+          <Chip
+            role="button"
             icon="maximize"
             label={t("scan.open")}
             onPress={() => navigation.navigate("ScanCode")}
@@ -281,6 +296,7 @@ export default function MapScreen(props: TabScreenProps<"Map">) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { position: "absolute", inset: 0 },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0 },
   hidden: { display: "none" },
   controls: {
     width: "100%",
@@ -293,5 +309,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  buttons: { position: "absolute", right: spacing.lg, gap: spacing.sm },
+  buttons: {
+    position: "absolute",
+    right: spacing.lg,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
 });

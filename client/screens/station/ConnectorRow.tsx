@@ -42,7 +42,8 @@ function useDescription({
   ]);
 
   return [
-    isScanned && joinDetails([t("points.scanned"), t(`status.${point.status}`)]),
+    isScanned &&
+      joinDetails([t("points.scanned"), t(`status.${point.status}`)]),
     price ?? t("points.priceUnknown"),
     !isStartable && t("points.payAtStation"),
     reading &&
