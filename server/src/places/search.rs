@@ -21,6 +21,7 @@ use crate::state::AppState;
 
 const MAX_RESULTS: usize = 10;
 const MAX_TERMS: usize = 12;
+const MAX_ADDRESS_QUERIES: usize = 4;
 /// Added to a street's score when it has the queried house number, and subtracted when it has not.
 const HOUSE_NUMBER_WEIGHT: f32 = 1.0;
 
@@ -61,13 +62,17 @@ pub async fn search_places(
         (None, Some(_)) => return Err(ApiError::invalid_field("lat", "is required with lon")),
     };
 
-    let mut candidates = find_candidates(&state.place_index, &parameters.query, origin);
-    // A pasted address often ends in a region or country that the index does not hold.
-    if candidates.is_empty()
-        && let Some((head, _)) = parameters.query.rsplit_once(',')
-    {
-        candidates = find_candidates(&state.place_index, head, origin);
-    }
+    let task_state = state.clone();
+    let candidates = tokio::task::spawn_blocking(move || {
+        let index = &task_state.place_index;
+        let candidates = find_candidates(index, &parameters.query, origin);
+        match parameters.query.rsplit_once(',') {
+            // A pasted address often ends in a region or country that the index does not hold.
+            Some((head, _)) if candidates.is_empty() => find_candidates(index, head, origin),
+            _ => candidates,
+        }
+    })
+    .await?;
     Ok(Json(load_best_places(&state.pool, &candidates).await?))
 }
 
@@ -89,7 +94,10 @@ fn find_candidates(index: &PlaceIndex, query: &str, origin: Option<Point>) -> Ve
             score: found.score,
         })
         .collect();
-    for address in list_address_queries(&terms) {
+    for address in list_address_queries(&terms)
+        .into_iter()
+        .take(MAX_ADDRESS_QUERIES)
+    {
         let streets = index.search(
             &address.street_terms,
             SearchOptions {

@@ -49,7 +49,7 @@ pub async fn update_station_surroundings(
     let ids = match station_ids {
         Some(ids) => ids.iter().copied().sorted().dedup().collect(),
         None => {
-            sqlx::query_scalar!(r#"SELECT id AS "id!" FROM visible_stations ORDER BY id"#)
+            sqlx::query_scalar!("SELECT id FROM stations WHERE is_listed ORDER BY id")
                 .fetch_all(&mut *transaction)
                 .await?
         }

@@ -1,10 +1,11 @@
 use chrono::TimeDelta;
-use ohmward_server::stations::{PointStatus, StatusUpdate, update_statuses};
+use ohmward_server::stations::{ConnectorType, PointStatus, StatusUpdate, update_statuses};
 use serde_json::json;
 use sqlx::PgPool;
 
 use super::scenario::Scenario;
-use crate::stations::fixtures::InsertedStation;
+use crate::sessions::fixtures::ChargingFixture;
+use crate::stations::fixtures::{InsertedStation, StationFixture};
 
 async fn insert_stations(scenario: &Scenario, count: u8) -> Vec<InsertedStation> {
     let mut stations = Vec::new();
@@ -177,4 +178,55 @@ async fn drops_farthest_station_of_a_batch_over_the_limit(pool: PgPool) {
     let notified_ids = scenario.list_notified_station_ids().await;
     assert_eq!(notified_ids.len(), 6);
     assert!(!notified_ids.contains(&json!(stations[6].id)));
+}
+
+#[sqlx::test(migrations = false)]
+async fn sends_alerts_only_after_session_has_ended(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let (server, user) = (&fixture.server, &fixture.user);
+    let settings = json!({ "enabled": true, "radiusKm": 5, "connectorTypes": [] });
+    user.put("/alerts/settings", settings)
+        .await
+        .expect_success();
+    user.put("/alerts/position", json!({ "lat": 51.0, "lon": 5.0 }))
+        .await
+        .expect_success();
+    let station = StationFixture::new(51.0, 5.0)
+        .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
+        .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
+        .insert(server)
+        .await;
+    let causes_alert = async |point_index| {
+        station
+            .set_status(server, point_index, PointStatus::Available)
+            .await;
+        server.run_jobs().await;
+        let titles = fixture.list_notification_titles().await;
+        titles.iter().any(|title| title.starts_with("Free charger"))
+    };
+
+    let session = fixture.start_charging().await;
+    assert!(!causes_alert(0).await);
+
+    session.end(10, 5.into()).await;
+    assert!(causes_alert(1).await);
+}
+
+#[sqlx::test(migrations = false)]
+async fn writes_in_language_of_driver(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let statement = sqlx::query("UPDATE users SET language = 'de'");
+    statement
+        .execute(&scenario.server.state.pool)
+        .await
+        .unwrap();
+    let station = scenario.insert_occupied_station(1.5).await;
+
+    scenario.free_point(&station, 0).await;
+
+    let notification = &scenario.push.list_notifications().await[0];
+    assert_eq!(
+        notification["aps"]["alert"]["title"],
+        "Freier Ladepunkt in 1,5 km"
+    );
 }

@@ -23,6 +23,9 @@ use matcher::TermMatcher;
 use ranking::BestMatches;
 use vocabulary::{TermId, Vocabulary};
 
+/// Each respacing is a search of its own, so this bounds the cost of a long query.
+const MAX_TERMS_FOR_RESPACING: usize = 6;
+
 /// One name of a document, with the document's context.
 struct Entry {
     document_index: u32,
@@ -76,6 +79,9 @@ impl SearchIndex {
     /// Lists `terms` with one space removed ("3511 ab") or inserted ("denhaag"), and the penalty.
     fn list_respacings(&self, terms: &[String]) -> Vec<(Vec<String>, f32)> {
         let mut respacings = Vec::new();
+        if terms.len() > MAX_TERMS_FOR_RESPACING {
+            return respacings;
+        }
         for (index, term) in terms.iter().enumerate() {
             if let Some(next_term) = terms.get(index + 1) {
                 let joined = [format!("{term}{next_term}")];
