@@ -96,7 +96,7 @@ export function createCommandRouter(
       method: "COMMAND",
       reference: command.authorization_reference,
     });
-    await emsp.push("POST", command.response_url, { result });
+    await emsp.push(point.location, "POST", command.response_url, { result });
   });
 
   router.post("/STOP_SESSION", async (request, response) => {
@@ -107,7 +107,7 @@ export function createCommandRouter(
     const result = charge ? "ACCEPTED" : "UNKNOWN_SESSION";
     sendData(response, { result, timeout: RESULT_TIMEOUT_SECONDS });
     if (!charge) return;
-    await emsp.push("POST", command.response_url, {
+    await emsp.push(charge.point.location, "POST", command.response_url, {
       result: await forwardCommand(charge.point.key, "stop", {}),
     });
   });

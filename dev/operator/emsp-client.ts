@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
 
-import type { Point } from "./inventory";
+import type { PartyObject, Point } from "./inventory";
 import { sendRequest } from "./transport";
 
 const versionsSchema = z.array(z.object({ version: z.string(), url: z.url() }));
@@ -9,7 +9,21 @@ const versionDetailsSchema = z.object({
   endpoints: z.array(z.object({ identifier: z.string(), url: z.url() })),
 });
 
+export const credentialsSchema = z.object({
+  token: z.string().max(64),
+  url: z.url(),
+  roles: z.tuple([
+    z.object({
+      role: z.literal("EMSP"),
+      country_code: z.string(),
+      party_id: z.string(),
+    }),
+  ]),
+});
+type Credentials = z.infer<typeof credentialsSchema>;
+
 interface Registration {
+  party: Credentials["roles"][0];
   /** The token that the eMSP sends to the operator. */
   inboundToken: string;
   outboundToken: string;
@@ -21,7 +35,11 @@ export class EmspClient {
   registration?: Registration;
 
   /** Reads the endpoints of the eMSP, and returns the token that it must send from now on. */
-  async register(versionsUrl: string, outboundToken: string): Promise<string> {
+  async register({
+    url: versionsUrl,
+    token: outboundToken,
+    roles: [party],
+  }: Credentials): Promise<string> {
     const versions = versionsSchema.parse(
       await sendRequest("GET", versionsUrl, outboundToken),
     );
@@ -33,6 +51,7 @@ export class EmspClient {
     this.registration = {
       inboundToken: randomUUID(),
       outboundToken,
+      party,
       moduleUrls: new Map(
         details.endpoints.map(({ identifier, url }) => [identifier, url]),
       ),
@@ -47,15 +66,31 @@ export class EmspClient {
     return [moduleUrl, ...pathSegments.map(encodeURIComponent)].join("/");
   }
 
-  async request(method: string, url: string, body: unknown): Promise<unknown> {
+  async request(
+    sender: PartyObject,
+    method: string,
+    url: string,
+    body: unknown,
+  ): Promise<unknown> {
     if (!this.registration) throw new Error("No eMSP is registered");
-    return sendRequest(method, url, this.registration.outboundToken, body);
+    const { outboundToken, party } = this.registration;
+    return sendRequest(method, url, outboundToken, body, {
+      "OCPI-from-country-code": sender.country_code,
+      "OCPI-from-party-id": sender.party_id,
+      "OCPI-to-country-code": party.country_code,
+      "OCPI-to-party-id": party.party_id,
+    });
   }
 
   /** OCPI neither queues nor repeats a failed push: the receiver recovers by pulling. */
-  async push(method: string, url: string, body: unknown): Promise<void> {
+  async push(
+    sender: PartyObject,
+    method: string,
+    url: string,
+    body: unknown,
+  ): Promise<void> {
     try {
-      await this.request(method, url, body);
+      await this.request(sender, method, url, body);
     } catch (error) {
       console.warn(`Push ${method} ${url} failed: ${String(error)}`);
     }
@@ -75,7 +110,7 @@ export class EmspClient {
       location.id,
       evse.uid,
     ];
-    await this.push("PATCH", this.getUrl("locations", path), {
+    await this.push(location, "PATCH", this.getUrl("locations", path), {
       status,
       last_updated: evse.last_updated,
     });

@@ -2,7 +2,7 @@ import { Router, type ErrorRequestHandler, type RequestHandler } from "express";
 import { z } from "zod";
 
 import { createCommandRouter } from "./command-routes";
-import type { EmspClient } from "./emsp-client";
+import { credentialsSchema, type EmspClient } from "./emsp-client";
 import type { Inventory } from "./inventory";
 import type { SessionStore } from "./session-store";
 import { operatorUrl, settings } from "./settings";
@@ -22,8 +22,6 @@ const MODULE_ROLES = {
   cdrs: "SENDER",
   commands: "RECEIVER",
 };
-
-const credentialsSchema = z.object({ token: z.string().max(64), url: z.url() });
 
 /** Returns one CPO role for each party that owns a location or a tariff. */
 function listRoles({ locations, tariffs }: Inventory): object[] {
@@ -99,7 +97,7 @@ export function createOcpiRouter(
     }
     const credentials = credentialsSchema.parse(request.body);
     sendData(response, {
-      token: await emsp.register(credentials.url, credentials.token),
+      token: await emsp.register(credentials),
       url: `${operatorUrl}/ocpi/versions`,
       roles: listRoles(inventory),
     });

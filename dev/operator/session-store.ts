@@ -141,7 +141,12 @@ export class SessionStore {
     await this.publishSession(charge, createSession(charge, reading, true));
     const cdr = createCdr(charge, reading);
     this.cdrs.push(cdr);
-    await this.emsp.push("POST", this.emsp.getUrl("cdrs", []), cdr);
+    await this.emsp.push(
+      charge.point.location,
+      "POST",
+      this.emsp.getUrl("cdrs", []),
+      cdr,
+    );
   }
 
   private getCharge(pointKey: string): Charge {
@@ -161,6 +166,6 @@ export class SessionStore {
       party_id,
       charge.id,
     ]);
-    await this.emsp.push("PUT", url, session);
+    await this.emsp.push(charge.point.location, "PUT", url, session);
   }
 }

@@ -63,7 +63,7 @@ export function createStationRouter(
     const { uid } = tokenRequestSchema.parse(request.body);
     const url = `${emsp.getUrl("tokens", [uid, "authorize"])}?type=RFID`;
     const data = await emsp
-      .request("POST", url, {
+      .request(point.location, "POST", url, {
         location_id: point.location.id,
         evse_uids: [point.evse.uid],
       })

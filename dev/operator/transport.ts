@@ -72,10 +72,12 @@ export async function sendRequest(
   url: string,
   token: string,
   body?: unknown,
+  routingHeaders: Record<string, string> = {},
 ): Promise<unknown> {
   const response = await fetch(url, {
     method,
     headers: {
+      ...routingHeaders,
       Authorization: formatAuthorization(token),
       "Content-Type": "application/json",
       "X-Request-ID": randomUUID(),

@@ -1,5 +1,5 @@
 /** The seed's own-platform stations, for `own-stations import` and for the station stand-in. */
-import { writeFile } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Charger } from "../../test/station/ocpp/charger";
@@ -133,6 +133,7 @@ export async function writeOwnStationFiles(
     ...station,
     chargers: station.chargers.map(formatImportedCharger),
   }));
+  await mkdir(outputDirectory, { recursive: true });
   await writeFile(importFile, JSON.stringify(importedStations));
   await writeFile(
     chargersFile,

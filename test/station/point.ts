@@ -58,7 +58,7 @@ export class SimulatedPoint {
   /** The commands received since the last reset. */
   commands: ("start" | "stop")[] = [];
   car?: Car;
-  private timer?: NodeJS.Timeout;
+  private timer?: ReturnType<typeof setTimeout>;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly reporter: Reporter) {}

@@ -333,3 +333,13 @@ async fn another_partner_cannot_affect_the_session(pool: PgPool) {
     assert_statuses(&result, 404, 2000);
     assert_eq!(charge.get().await["state"], "pending");
 }
+
+#[sqlx::test(migrations = false)]
+async fn impossible_energy_is_billed_at_the_limit_of_the_connector(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+
+    charge.push_session("ACTIVE", 5, 1e28).await;
+    charge.push_session("COMPLETED", 10, 1e28).await;
+
+    assert_eq!(charge.get().await["kwh"], 27.5);
+}

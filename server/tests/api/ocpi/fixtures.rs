@@ -379,7 +379,7 @@ pub fn format_partner_session_id(session_id: Uuid) -> String {
 /// Gives `user` an activated RFID token, and returns the id of its order.
 pub async fn insert_rfid_token(server: &TestServer, user: &TestUser, uid: &str) -> Uuid {
     let address = json!({
-        "name": "Driver", "street": "Damrak 1", "postalCode": "1012 LG", "city": "Amsterdam", "countryCode": "NL",
+        "name": "Driver", "street": "Damrak 1", "postalCode": "1012 LG", "city": "Amsterdam", "country": "NL",
     });
     let statement = "INSERT INTO rfid_orders (user_id, format, address, status, token_uid, created_at, updated_at)
          VALUES ($1, 'keyfob', $2, 'activated', $3, $4, $4) RETURNING id";

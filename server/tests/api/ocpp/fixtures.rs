@@ -199,7 +199,7 @@ impl OwnCharge {
             user,
             charger,
             started_at,
-            session_path: "/sessions/active".to_owned(),
+            session_path: String::new(),
         }
     }
 
@@ -221,7 +221,12 @@ impl OwnCharge {
             .expect_success();
     }
 
-    /// Returns the requested session, or else the driver's active one.
+    /// Follows the session that an RFID token has started.
+    pub async fn open_active_session(&mut self) {
+        let active = self.user.get("/sessions/active").await.expect_success();
+        self.session_path = format!("/sessions/{}", active["session"]["id"].as_str().unwrap());
+    }
+
     pub async fn get_session(&self) -> Value {
         self.user.get(&self.session_path).await.expect_success()
     }

@@ -268,6 +268,7 @@ async fn rfid_token_starts_a_preauthorised_session(pool: PgPool) {
 
     start_transaction(&mut charge, &json!(RFID_UID.to_lowercase()), 0).await;
 
+    charge.open_active_session().await;
     assert_eq!(charge.get_session().await["state"], "charging");
     assert_eq!(charge.list_payments().await, ["requires_capture 0/5000"]);
 }
@@ -297,4 +298,13 @@ async fn unknown_rfid_token_is_invalid(pool: PgPool) {
         .await;
 
     assert_eq!(result["idTagInfo"]["status"], "Invalid");
+}
+
+#[sqlx::test(migrations = false)]
+async fn register_that_ends_below_its_start_is_not_billed(pool: PgPool) {
+    let (mut charge, transaction_id) = start_charging(pool).await;
+
+    stop_transaction(&mut charge, &transaction_id, 400, "Local").await;
+
+    assert_eq!(charge.list_payments().await, ["cancelled 0/5000"]);
 }

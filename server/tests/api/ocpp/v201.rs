@@ -179,6 +179,7 @@ async fn rfid_token_starts_a_session_once_its_evse_is_known(pool: PgPool) {
     let result = charge.charger.call("TransactionEvent", authorized).await;
     charge.charger.call("TransactionEvent", plug_in).await;
 
+    charge.open_active_session().await;
     assert_eq!(result["idTokenInfo"]["status"], "Accepted");
     assert_eq!(charge.get_session().await["state"], "charging");
 }
