@@ -10,7 +10,7 @@ use regex::Regex;
 use super::hours::format_weekly_hours;
 use super::sink::StationSink;
 use super::table::{Column, Row, Table};
-use super::values::{clean_text, limit_shared_power_kw, normalize_power_kw, parse_power_kw};
+use super::values::{clean_text, get_plug_power_kw, parse_power_kw};
 use crate::stations::{
     ALWAYS_OPEN, ConnectorType, CurrentType, PointStatus, SourceConnector, SourcePoint,
     SourceStation,
@@ -200,19 +200,16 @@ fn read_connectors(row: &Row, columns: &PointColumns) -> Result<Vec<SourceConnec
         } else {
             powers.iter().flatten().copied().reduce(f64::max)
         };
-        let power_kw =
-            stated_power_kw.and_then(|power_kw| normalize_power_kw(power_kw, current_type));
-        // The register often repeats the point's power for each of its plugs.
-        let is_shared = plugs.len() > 1 && current_type != Some(CurrentType::Dc);
         SourceConnector {
             reference: (index + 1).to_string(),
             connector_type,
             current_type,
-            power_kw: if is_shared {
-                power_kw.and_then(|power_kw| limit_shared_power_kw(power_kw, connector_type))
-            } else {
-                power_kw
-            },
+            power_kw: get_plug_power_kw(
+                stated_power_kw,
+                connector_type,
+                current_type,
+                plugs.len() > 1,
+            ),
             price: None,
         }
     });

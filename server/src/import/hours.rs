@@ -17,6 +17,10 @@ const MAX_CACHE_ENTRIES: usize = 2_000;
 static END_OF_DAY: LazyLock<Regex> =
     LazyLock::new(|| Regex::new(r"-\s*(23:5[5-9]|00:00)").expect("valid pattern"));
 
+/// The syntax requires a space after a comma that starts another rule.
+static NEXT_RULE: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"([0-9]),([A-Z])").expect("valid pattern"));
+
 thread_local! {
     /// Parsing is slow, and a source repeats a few hundred expressions across all of its stations.
     static CACHE: RefCell<HashMap<String, Option<String>>> = RefCell::default();
@@ -47,7 +51,7 @@ fn parse_and_format(text: &str) -> Option<String> {
         .replace_all(text, "-24:00")
         .split_whitespace()
         .join(" ");
-    let hours: OpeningHours = text.parse().ok()?;
+    let hours: OpeningHours = NEXT_RULE.replace_all(&text, "$1, $2").parse().ok()?;
     Some(hours.normalize().to_string())
 }
 

@@ -10,9 +10,7 @@ use regex::Regex;
 use super::hours::normalize_hours;
 use super::sink::StationSink;
 use super::table::{Column, Row, Table};
-use super::values::{
-    limit_shared_power_kw, normalize_power_kw, parse_boolean, parse_number, parse_power_kw,
-};
+use super::values::{get_plug_power_kw, parse_boolean, parse_number, parse_power_kw};
 use crate::geography::Coordinates;
 use crate::stations::{
     ConnectorType, SourceConnector, SourcePoint, SourceStation, VerifiedPosition, normalize_evse_id,
@@ -275,12 +273,12 @@ fn read_connectors(row: &Row, columns: &Columns) -> Result<Vec<SourceConnector>,
     }
     let connectors = connector_types.iter().map(|&connector_type| {
         let current_type = connector_type.and_then(ConnectorType::get_current_type);
-        let mut power_kw =
-            stated_power_kw.and_then(|power_kw| normalize_power_kw(power_kw, current_type));
-        if connector_types.len() > 1 {
-            power_kw =
-                power_kw.and_then(|power_kw| limit_shared_power_kw(power_kw, connector_type));
-        }
+        let power_kw = get_plug_power_kw(
+            stated_power_kw,
+            connector_type,
+            current_type,
+            connector_types.len() > 1,
+        );
         let reference = connector_type
             .map(|connector_type| format!("{connector_type:?}"))
             .unwrap_or_default();

@@ -75,16 +75,24 @@ pub fn normalize_power_kw(power_kw: f64, current_type: Option<CurrentType>) -> O
     } else {
         (power_kw * 10.0).round() / 10.0
     };
-    (rounded > 0.0 && rounded <= max_power_kw).then_some(rounded)
+    (rounded >= 1.0 && rounded <= max_power_kw).then_some(rounded)
 }
 
-/// Returns the power of one plug on a point that has several and states only the highest power.
-pub fn limit_shared_power_kw(power_kw: f64, connector_type: Option<ConnectorType>) -> Option<f64> {
-    match connector_type {
-        Some(ConnectorType::Schuko) => Some(power_kw.min(MAX_DOMESTIC_POWER_KW)),
-        Some(ConnectorType::Type2 | ConnectorType::Other) if power_kw > MAX_AC_POWER_KW => None,
-        _ => Some(power_kw),
+/// Returns the power of one plug in a register. Registers often state the power of the whole point,
+/// which for a point with `has_other_plugs` may be that of its DC plug.
+pub fn get_plug_power_kw(
+    stated_power_kw: Option<f64>,
+    connector_type: Option<ConnectorType>,
+    current_type: Option<CurrentType>,
+    has_other_plugs: bool,
+) -> Option<f64> {
+    let power_kw = normalize_power_kw(stated_power_kw?, current_type)?;
+    if connector_type == Some(ConnectorType::Schuko) {
+        return Some(power_kw.min(MAX_DOMESTIC_POWER_KW));
     }
+    let is_dc_plug_power =
+        has_other_plugs && current_type != Some(CurrentType::Dc) && power_kw > MAX_AC_POWER_KW;
+    (!is_dc_plug_power).then_some(power_kw)
 }
 
 /// An empty cell is false.

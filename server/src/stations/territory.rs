@@ -84,8 +84,11 @@ pub fn verify_position(
             was_swapped: true,
         });
     }
-    let country_code = country
-        .ok_or_else(|| format!("position is outside Europe: latitude {lat}, longitude {lon}"))?;
+    let country_code = country.ok_or_else(|| {
+        format!(
+            "position is outside the European countries served: latitude {lat}, longitude {lon}"
+        )
+    })?;
     Ok(VerifiedPosition {
         lat,
         lon,

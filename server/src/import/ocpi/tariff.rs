@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, NaiveTime, Utc};
 use itertools::Itertools;
 use rust_decimal::{Decimal, dec};
 use serde::Deserialize;
@@ -120,11 +120,32 @@ impl Tariff {
 }
 
 impl Element {
+    /// `start_date` is left out: it restricts nothing once it has passed, which the catalog checks.
     fn is_restricted(&self) -> bool {
         let is_set = |value: &Value| {
             !value.is_null() && value.as_array().is_none_or(|items| !items.is_empty())
         };
-        self.restrictions.iter().flat_map(Map::values).any(is_set)
+        self.restrictions
+            .iter()
+            .flatten()
+            .any(|(name, value)| name != "start_date" && is_set(value))
+    }
+
+    /// An invalid date never arrives.
+    fn get_start_time(&self) -> Option<DateTime<Utc>> {
+        let value = self
+            .restrictions
+            .as_ref()?
+            .get("start_date")
+            .filter(|value| !value.is_null())?;
+        let date = value
+            .as_str()
+            .and_then(|text| text.parse::<NaiveDate>().ok());
+        Some(
+            date.unwrap_or(NaiveDate::MAX)
+                .and_time(NaiveTime::MIN)
+                .and_utc(),
+        )
     }
 }
 
@@ -168,7 +189,12 @@ impl TariffCatalog {
                 .tariff_type
                 .as_deref()
                 .is_none_or(|tariff_type| tariff_type == "REGULAR"),
-            starts_at: tariff.start_date_time.as_deref().and_then(parse_timestamp),
+            starts_at: tariff
+                .elements
+                .iter()
+                .filter_map(Element::get_start_time)
+                .chain(tariff.start_date_time.as_deref().and_then(parse_timestamp))
+                .max(),
             ends_at: tariff.end_date_time.as_deref().and_then(parse_timestamp),
             rates: tariff.get_net_rates(),
         };
@@ -296,6 +322,17 @@ mod tests {
         tariff["elements"][0]["restrictions"] = json!({ "start_time": "20:00", "max_kwh": null });
 
         assert_eq!(find_price(&[tariff]), None);
+    }
+
+    #[test]
+    fn a_start_date_restricts_only_until_it_has_passed() {
+        let has_price = ["2026-12-31", "2027-01-02"].map(|date| {
+            let mut tariff = create_energy_tariff(json!({}));
+            tariff["elements"][0]["restrictions"] = json!({ "start_date": date });
+            find_price(&[tariff]).is_some()
+        });
+
+        assert_eq!(has_price, [true, false]);
     }
 
     #[test]
