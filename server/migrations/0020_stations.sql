@@ -28,14 +28,17 @@ CREATE TABLE price_lists (
 
 -- One row per record of a source. Ids are derived from the source's references, and rows are
 -- unlisted rather than deleted, so that references to them survive any import.
+--
+-- Stations, points and connectors have no foreign keys to their parents. One function writes all
+-- three, no parent is ever deleted, and the checks would nearly double the time of an import.
 CREATE TABLE stations (
     id uuid PRIMARY KEY,
-    source_id uuid NOT NULL REFERENCES station_sources,
+    source_id uuid NOT NULL,
     party text NOT NULL,
     reference text NOT NULL,
     name text NOT NULL,
     operator text,
-    network_id uuid REFERENCES networks,
+    network_id uuid,
     address text NOT NULL,
     postal_code text,
     city text,
@@ -62,7 +65,7 @@ CREATE INDEX stations_position_index ON stations (lat, lon);
 -- The fill factor leaves room for status updates within the same page.
 CREATE TABLE charge_points (
     id uuid PRIMARY KEY,
-    station_id uuid NOT NULL REFERENCES stations,
+    station_id uuid NOT NULL,
     reference text NOT NULL,
     evse_id text,
     -- `evse_id` in upper case without separators.
@@ -80,7 +83,7 @@ CREATE INDEX charge_points_evse_key_index ON charge_points (evse_key) WHERE evse
 -- NULL means unknown. The tariff columns are in EUR, VAT included.
 CREATE TABLE connectors (
     id uuid PRIMARY KEY,
-    charge_point_id uuid NOT NULL REFERENCES charge_points,
+    charge_point_id uuid NOT NULL,
     reference text NOT NULL,
     connector_type connector_type,
     current_type current_type,

@@ -115,6 +115,7 @@ pub async fn import_station_file(
             .with_context(|| format!("cannot import {}", arguments.file.display()))?;
     }
 
+    let source_station_ids = [&station_ids[..], &dropped_ids].concat();
     let mut changed_ids = [
         written.added_ids,
         written.updated_ids,
@@ -123,7 +124,8 @@ pub async fn import_station_file(
     ]
     .concat();
     update_statistics(&mut transaction, changed_ids.len()).await?;
-    let merge_changes = merge_stations(&mut transaction, graph.as_ref(), &changed_ids).await?;
+    let merge_changes =
+        merge_stations(&mut transaction, graph.as_ref(), &source_station_ids).await?;
     changed_ids.extend(merge_changes);
     publish_station_changes(&mut transaction, &changed_ids).await?;
     report.merged_count = count_merged_stations(&mut transaction, &source).await?;

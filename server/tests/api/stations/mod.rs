@@ -7,6 +7,7 @@ mod lookup;
 mod merging;
 mod nearby;
 mod price_lists;
+mod start_success;
 mod status;
 mod viewport;
 
