@@ -159,8 +159,8 @@ export async function importRemainingData(
 }
 
 /** Returns `file`, or the path of its content when it is an `.xz` archive. */
-async function decompressFile(
-  { directory }: SeedTarget,
+export async function decompressFile(
+  { directory }: Pick<SeedTarget, "directory">,
   file: string,
 ): Promise<string> {
   if (!file.endsWith(".xz")) return file;
