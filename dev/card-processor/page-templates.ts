@@ -39,6 +39,10 @@ const FILL_FORM_SCRIPT = `
       number.value = button.dataset.number;
       expiry.value = "12/" + ((new Date().getFullYear() + 3) % 100);
       securityCode.value = "123";
+      for (const input of [number, expiry, securityCode]) {
+        input.ariaInvalid = "false";
+        input.nextElementSibling.textContent = "";
+      }
       window.scrollTo({ top: 0, behavior: "smooth" });
     });
   }`;

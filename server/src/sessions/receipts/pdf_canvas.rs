@@ -1,5 +1,7 @@
 //! Text and rules on a PDF page, in the bundled Exo 2 font.
 
+use std::ops::RangeInclusive;
+
 use anyhow::Context;
 use krilla::color::rgb;
 use krilla::geom::{PathBuilder, Point, Rect};
@@ -10,6 +12,8 @@ use rustybuzz::{Face, UnicodeBuffer};
 
 const REGULAR_FONT: &[u8] = include_bytes!("../../../assets/fonts/Exo2-Regular.ttf");
 const BOLD_FONT: &[u8] = include_bytes!("../../../assets/fonts/Exo2-Bold.ttf");
+/// The font has only the few Greek letters that serve as symbols.
+const GREEK_BLOCK: RangeInclusive<char> = '\u{370}'..='\u{3ff}';
 const LINE_HEIGHT: f32 = 1.45;
 const RULE_COLOR: [u8; 3] = [0xd5, 0xde, 0xd9];
 const RULE_THICKNESS: f32 = 0.75;
@@ -41,13 +45,13 @@ impl Typeface {
         Ok(Self { font, face })
     }
 
-    /// Transliterates the characters that the font lacks, such as Greek.
+    /// Transliterates the characters that the font lacks.
     fn replace_missing_characters(&self, text: &str) -> String {
         text.chars()
             .map(|character| match self.face.glyph_index(character) {
                 _ if character.is_control() => " ".to_owned(),
-                Some(_) => character.to_string(),
-                None => deunicode::deunicode_char(character)
+                Some(_) if !GREEK_BLOCK.contains(&character) => character.to_string(),
+                _ => deunicode::deunicode_char(character)
                     .unwrap_or("?")
                     .to_owned(),
             })
