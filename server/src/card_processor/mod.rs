@@ -18,7 +18,9 @@ use uuid::Uuid;
 pub use self::types::*;
 use crate::error::ApiError;
 
-pub const SETUP_EXPIRY_SECONDS: u32 = 900;
+/// Below the common keep-alive time of 5 s, so that no request meets a connection that is closing.
+const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(3);
+const SETUP_EXPIRY_SECONDS: u32 = 900;
 const DUPLICATE_ID_CODE: &str = "HE_01";
 const LOCKED_CODE: &str = "HE_00";
 const ALREADY_DELETED_CODE: &str = "IR_11";
@@ -103,6 +105,7 @@ impl CardProcessor {
         let settings = settings.card_processor.clone();
         let http = reqwest::Client::builder()
             .timeout(Duration::from_millis(settings.card_processor_timeout_ms))
+            .pool_idle_timeout(POOL_IDLE_TIMEOUT)
             .redirect(reqwest::redirect::Policy::none())
             .build()?;
         Ok(Self { http, settings })

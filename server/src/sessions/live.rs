@@ -117,7 +117,7 @@ async fn send_session(
             Some(user) if valid_ids.contains(&user.auth_session_id) => {
                 emit_event(socket, SESSION_EVENT, &session)
             }
-            _ => disconnect_socket(socket),
+            _ => socket.close_connection(),
         }
     }
     Ok(())
@@ -131,15 +131,9 @@ async fn request_resync(state: &AppState) {
     }
 }
 
-/// Disconnects a socket whose buffer is full, so that it does not miss a final state unnoticed.
+/// Closes a connection whose buffer is full, so that the app reconnects and reloads.
 fn emit_event(socket: &SocketRef, event: &str, payload: &impl Serialize) {
     if socket.emit(event, payload).is_err() {
-        disconnect_socket(socket);
-    }
-}
-
-fn disconnect_socket(socket: &SocketRef) {
-    if let Err(error) = socket.clone().disconnect() {
-        tracing::debug!("cannot disconnect socket {}: {error}", socket.id);
+        socket.close_connection();
     }
 }

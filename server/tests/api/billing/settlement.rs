@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use ohmward_server::sessions::StationEvent;
+use ohmward_server::sessions::{self, StationEvent};
 use rust_decimal::dec;
 use serde_json::json;
 use sqlx::PgPool;
@@ -244,4 +244,49 @@ async fn an_operator_clears_a_flag_by_receipt_number(pool: PgPool) {
         .unwrap();
 
     assert_eq!(session.get_flag_reason().await, None);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_session_is_unsettled_until_its_capture(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool.clone()).await;
+    let is_unsettled = async || {
+        sessions::has_unsettled_sessions(&pool, fixture.user.id)
+            .await
+            .unwrap()
+    };
+    let session = fixture.start_charging().await;
+    let while_charging = is_unsettled().await;
+
+    session
+        .report(StationEvent::Ended(
+            session.create_final_values(60, dec!(20)),
+        ))
+        .await;
+    let before_capture = is_unsettled().await;
+    fixture.server.run_jobs().await;
+
+    assert_eq!(
+        [while_charging, before_capture, is_unsettled().await],
+        [true, true, false]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_correction_after_the_card_was_removed_becomes_the_balance(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+    fixture
+        .user
+        .delete(&format!("/payment-methods/{}", fixture.card_id))
+        .await
+        .expect_success();
+
+    session
+        .report(StationEvent::ChargeRecord(
+            session.create_final_values(60, dec!(22)),
+        ))
+        .await;
+    fixture.server.run_jobs().await;
+
+    assert_eq!(session.get().await["payment"]["outstandingEur"], 1.0);
 }

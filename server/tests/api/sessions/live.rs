@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::fixtures::ChargingFixture;
-use crate::harness::{TestServer, TestSocket, TestUser};
+use crate::harness::{TestServer, TestSocket, TestUser, wait_until};
 
 async fn connect_socket(server: &TestServer, user: &TestUser) -> TestSocket {
     TestSocket::connect(server, "/sessions", json!({ "token": user.token }))
@@ -76,4 +76,24 @@ async fn does_not_send_the_sessions_of_other_users(pool: PgPool) {
         socket.receive_event("session").await["id"],
         own_session["id"]
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn closes_the_socket_of_a_revoked_token(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.start_charging().await;
+    let _socket = connect_socket(&fixture.server, &fixture.user).await;
+    fixture
+        .user
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_success();
+
+    session.report_reading(10, dec!(16), None).await;
+
+    let io = &fixture.server.state.io;
+    wait_until("the socket is closed", async || {
+        io.of("/sessions").unwrap().sockets().is_empty()
+    })
+    .await;
 }
