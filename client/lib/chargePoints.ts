@@ -1,7 +1,8 @@
-import type { ChargePoint, Connector } from "@/api/generated";
+import type { ChargePoint, Connector, ConnectorType } from "@/api/generated";
 
 const MAX_READING_AGE_MS = 10 * 60_000;
 const OLD_STATUS_AGE_MS = 24 * 60 * 60_000;
+const SHORT_EVSE_ID_LENGTH = 6;
 const RANK_BY_STATUS = {
   available: 0,
   unknown: 1,
@@ -78,4 +79,31 @@ export function rankPointIds(
   return [...points]
     .sort((left, right) => getRank(left) - getRank(right))
     .map((point) => point.id);
+}
+
+/** Returns what is printed on the point: its label, or else the end of its EVSE id. */
+export function getPointLabel({
+  label,
+  evseId,
+}: ChargePoint): string | undefined {
+  if (label !== null || evseId === null) return label ?? undefined;
+  // The first two segments are the country and the operator, which all the station's points share.
+  const localId = evseId.split("*").slice(2).join("*") || evseId;
+  return localId.length > SHORT_EVSE_ID_LENGTH
+    ? `…${localId.slice(-SHORT_EVSE_ID_LENGTH)}`
+    : localId;
+}
+
+/** Whether a point with one of `connectorTypes` (any, if empty) is occupied and none is free. */
+export function isWaitingRequired(
+  points: readonly ChargePoint[],
+  connectorTypes: readonly ConnectorType[],
+): boolean {
+  const isMatch = ({ type }: Connector): boolean =>
+    connectorTypes.length === 0 ||
+    (type !== null && connectorTypes.includes(type));
+  const statuses = points
+    .filter(({ connectors }) => connectors.some(isMatch))
+    .map(({ status }) => status);
+  return statuses.includes("occupied") && !statuses.includes("available");
 }

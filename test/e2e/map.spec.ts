@@ -76,7 +76,7 @@ test("acceptance 8: another car's battery level is shown at 2 minutes old and no
   await point.parkOtherCar(75, 15 * 60);
   await openApp({ link: await findStationLink(evseId) });
 
-  const row = page.getByText("Your point").locator("../..");
+  const row = page.getByText(/^Your point/).locator("../..");
   await expect(row).toContainText("Occupied");
   await expect(row).not.toContainText("Car at");
 });

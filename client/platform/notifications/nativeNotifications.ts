@@ -1,3 +1,4 @@
+import { type PermissionResponse, PermissionStatus } from "expo";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
@@ -12,6 +13,15 @@ function convertToken({
   return { platform: type === "ios" ? "ios" : "android", token: data };
 }
 
+/** Android 13 and later report `denied` before the first prompt, which can still be shown. */
+async function getPermissionResponse(): Promise<PermissionResponse> {
+  const response = await Notifications.getPermissionsAsync();
+  const canPrompt = !response.granted && response.canAskAgain;
+  return canPrompt
+    ? { ...response, status: PermissionStatus.UNDETERMINED }
+    : response;
+}
+
 // Without a handler, the system discards notifications that arrive in the foreground.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -24,7 +34,7 @@ Notifications.setNotificationHandler({
 
 export const nativeNotifications: NotificationService = {
   permission: createPermission(
-    Notifications.getPermissionsAsync,
+    getPermissionResponse,
     Notifications.requestPermissionsAsync,
   ),
 

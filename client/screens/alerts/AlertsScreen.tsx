@@ -34,7 +34,7 @@ function BackgroundLocationRow() {
   const permission = usePermission("backgroundLocation");
   const isGranted = permission.state === "granted";
 
-  // Android reports this permission as denied before its first prompt.
+  // After an earlier refusal the system may show no prompt, which leaves only its settings.
   async function requestPermission() {
     const wasDenied = permission.state === "denied";
     if ((await permission.request()) !== "granted" && wasDenied)

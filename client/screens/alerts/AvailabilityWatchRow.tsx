@@ -2,7 +2,11 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/api/errors";
-import { unwatchStation, watchStation } from "@/api/generated";
+import {
+  type StationDetail,
+  unwatchStation,
+  watchStation,
+} from "@/api/generated";
 import {
   listStationWatchesOptions,
   listStationWatchesQueryKey,
@@ -15,11 +19,12 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { useSignInGate } from "@/hooks/useSignInGate";
 import { useStationFilters } from "@/hooks/useStationFilters";
+import { isWaitingRequired } from "@/lib/chargePoints";
 import { NotificationsOffBanner } from "@/screens/alerts/NotificationsOffBanner";
 import { useEnableNotifications } from "@/screens/alerts/useEnableNotifications";
 
-/** "Tell me when it's free", for the connectors that the map is filtered by. */
-export function AvailabilityWatchRow({ stationId }: { stationId: string }) {
+/** "Tell me when it's free", while no point that matches the map's connector filter is free. */
+export function AvailabilityWatchRow({ station }: { station: StationDetail }) {
   const { t } = useTranslation("alerts");
   const queryClient = useQueryClient();
   const showToast = useToast();
@@ -27,7 +32,8 @@ export function AvailabilityWatchRow({ stationId }: { stationId: string }) {
   const { isSignedIn } = useAuth();
   const runSignedIn = useSignInGate();
   const enableNotifications = useEnableNotifications();
-  const { connectorTypes } = useStationFilters().filters;
+  const { connectorTypes = [] } = useStationFilters().filters;
+  const stationId = station.id;
   const now = useNow(60_000);
   const watches = useQuery({
     ...listStationWatchesOptions(),
@@ -53,6 +59,8 @@ export function AvailabilityWatchRow({ stationId }: { stationId: string }) {
     (other) =>
       other.stationId === stationId && Date.parse(other.expiresAt) > now,
   );
+
+  if (!isWaitingRequired(station.chargePoints, connectorTypes)) return null;
 
   return (
     <>

@@ -2,7 +2,10 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listNetworksOptions } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  listNetworksOptions,
+  listSubscriptionPlansOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { Chip } from "@/components/Chip";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { ChipGroup } from "@/components/station/ChipGroup";
@@ -25,11 +28,12 @@ function removeDuplicates(networks: readonly Network[]): Network[] {
   ];
 }
 
-/** Offers the largest networks, and finds any other by name. */
+/** Offers the networks that have a subscription plan, and finds any other by name. */
 export function NetworkFilter({ value, onChange }: NetworkFilterProps) {
   const { t } = useTranslation("map");
   const [text, setText] = useState("");
   const query = text.trim();
+  const plans = useQuery(listSubscriptionPlansOptions());
   const matches = useQuery({
     ...listNetworksOptions({ query: { query } }),
     placeholderData: keepPreviousData,
@@ -37,10 +41,19 @@ export function NetworkFilter({ value, onChange }: NetworkFilterProps) {
     meta: { persist: false },
   });
 
+  const planNetworks = removeDuplicates(
+    plans.data?.map((plan) => ({
+      id: plan.networkId,
+      name: plan.networkName,
+    })) ?? [],
+  );
   const otherNetworks = removeDuplicates([
     ...(matches.data ?? []).slice(0, MAX_SUGGESTION_COUNT),
     ...value,
-  ]);
+  ]).filter(
+    (network) =>
+      query !== "" || !planNetworks.some(({ id }) => id === network.id),
+  );
 
   function renderChip(network: Network) {
     const remainingNetworks = value.filter(({ id }) => id !== network.id);
@@ -59,6 +72,11 @@ export function NetworkFilter({ value, onChange }: NetworkFilterProps) {
 
   return (
     <>
+      {planNetworks.length > 0 && (
+        <ChipGroup title={t("filters.subscriptionNetworks")}>
+          {planNetworks.map(renderChip)}
+        </ChipGroup>
+      )}
       <TextInputBox
         label={t("filters.findNetwork")}
         icon="search"
@@ -70,7 +88,7 @@ export function NetworkFilter({ value, onChange }: NetworkFilterProps) {
         value={text}
         onChangeText={setText}
       />
-      <ErrorBanner error={matches.error} />
+      <ErrorBanner error={matches.error ?? plans.error} />
       <ChipGroup>{otherNetworks.map(renderChip)}</ChipGroup>
     </>
   );

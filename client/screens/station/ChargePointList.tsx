@@ -13,7 +13,7 @@ import { useSignInGate } from "@/hooks/useSignInGate";
 import { rankPointIds } from "@/lib/chargePoints";
 import { ConnectorRow } from "@/screens/station/ConnectorRow";
 
-const COLLAPSED_POINT_COUNT = 4;
+const COLLAPSED_POINT_COUNT = 5;
 const CLOCK_INTERVAL_MS = 5_000;
 
 interface ChargePointListProps {
@@ -35,22 +35,16 @@ export function ChargePointList({
   // Ranked once, so that a live change never moves another point's Charge under the driver's thumb.
   const [rankedIds] = useState(() => rankPointIds(points, scannedPointId));
 
-  const rankedPoints = points
-    .map((point, index) => ({
-      point,
-      label: point.label ?? t("points.number", { number: index + 1 }),
-    }))
-    .sort(
-      (left, right) =>
-        rankedIds.indexOf(left.point.id) - rankedIds.indexOf(right.point.id),
-    );
+  const rankedPoints = [...points].sort(
+    (left, right) => rankedIds.indexOf(left.id) - rankedIds.indexOf(right.id),
+  );
   const isCollapsed = !isExpanded && points.length > COLLAPSED_POINT_COUNT + 1;
   const visiblePoints = isCollapsed
     ? rankedPoints.slice(0, COLLAPSED_POINT_COUNT)
     : rankedPoints;
   const isLive =
     !isOutdated && points.some(({ status }) => status !== "unknown");
-  const startablePoints = points.filter(({ connectors }) =>
+  const startablePoints = visiblePoints.filter(({ connectors }) =>
     connectors.some(({ isStartable }) => isStartable),
   );
   const hint = isOutdated
@@ -61,12 +55,11 @@ export function ChargePointList({
   return (
     <>
       <RowGroup title={t(isLive ? "points.liveTitle" : "points.title")}>
-        {visiblePoints.flatMap(({ point, label }) =>
+        {visiblePoints.flatMap((point) =>
           point.connectors.map((connector) => (
             <ConnectorRow
               key={connector.id}
               point={point}
-              pointLabel={label}
               connector={connector}
               now={now}
               isScanned={point.id === scannedPointId}

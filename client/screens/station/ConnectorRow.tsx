@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { ChargePoint, Connector } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
@@ -6,14 +7,18 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
 import { useFormatter } from "@/hooks/useFormatter";
-import { getBatteryReading, getOldStatusTime } from "@/lib/chargePoints";
+import {
+  getBatteryReading,
+  getOldStatusTime,
+  getPointLabel,
+} from "@/lib/chargePoints";
 import { joinDetails } from "@/lib/joinDetails";
 
 const DONE_SOC_PCT = 80;
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface ConnectorRowProps {
   point: ChargePoint;
-  pointLabel: string;
   connector: Connector;
   /** Epoch milliseconds. */
   now: number;
@@ -22,12 +27,10 @@ interface ConnectorRowProps {
   onCharge: () => void;
 }
 
-function useDescription({
-  point,
-  connector,
-  now,
-  isScanned,
-}: ConnectorRowProps): string {
+function useDescription(
+  { point, connector, now, isScanned }: ConnectorRowProps,
+  hasButton: boolean,
+): string {
   const { t } = useTranslation(["station", "common"]);
   const { formatAge, formatDuration, formatPercent, formatUnitPrice } =
     useFormatter();
@@ -42,8 +45,11 @@ function useDescription({
   ]);
 
   return [
-    isScanned &&
-      joinDetails([t("points.scanned"), t(`status.${point.status}`)]),
+    joinDetails([
+      isScanned && t("points.scanned"),
+      // The button takes the place of the status badge.
+      hasButton && point.status !== "available" && t(`status.${point.status}`),
+    ]),
     price ?? t("points.priceUnknown"),
     !isStartable && t("points.payAtStation"),
     reading &&
@@ -68,23 +74,26 @@ function useDescription({
 }
 
 export function ConnectorRow(props: ConnectorRowProps) {
-  const { point, pointLabel, connector, now, isScanned, isOutdated, onCharge } =
-    props;
+  const { point, connector, now, isScanned, isOutdated, onCharge } = props;
   const { t } = useTranslation("station");
   const { formatPower } = useFormatter();
-  const description = useDescription(props);
+  const { width, fontScale } = useWindowDimensions();
   const { status } = point;
   const { icon, tone } = STATUS_APPEARANCE[status];
   const power =
     connector.powerKw === null ? "" : ` ${formatPower(connector.powerKw)}`;
-  const title = `${pointLabel} · ${t(`connectorTypes.${connector.type ?? "unknown"}`)}${power}`;
+  const plug = `${t(`connectorTypes.${connector.type ?? "unknown"}`)}${power}`;
+  const pointLabel = getPointLabel(point);
+  const title = pointLabel ? `${pointLabel} · ${plug}` : plug;
   // A point turns occupied as soon as the driver plugs in, so an occupied one can be started too.
   const isStartable = connector.isStartable && status !== "out_of_service";
   const hasButton = isStartable && (status !== "occupied" || isScanned);
+  const description = useDescription(props, hasButton);
+  const statusIcon = getBatteryReading(point, now) ? "battery-charging" : icon;
 
   return (
     <ListRow
-      icon={getBatteryReading(point, now) ? "battery-charging" : icon}
+      icon={width / fontScale < MIN_WIDTH_WITH_ICON ? undefined : statusIcon}
       tone={isOutdated ? "neutral" : tone}
       title={title}
       subtitle={description}

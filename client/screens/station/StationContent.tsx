@@ -65,9 +65,7 @@ export function StationContent({
           )}
           <StationActions station={station} />
           <StationFigures station={station} />
-          {station.status === "occupied" && !isOutdated && (
-            <AvailabilityWatchRow stationId={station.id} />
-          )}
+          {!isOutdated && <AvailabilityWatchRow station={station} />}
           <ChargePointList
             points={station.chargePoints}
             scannedPointId={chargePointId}

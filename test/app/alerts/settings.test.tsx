@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   fireEvent,
   screen,
@@ -5,8 +6,11 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 
+import { EMPTY_FILTER_SELECTION } from "@/lib/stationFilters";
+
 import { overridePermission, setSwitch } from "../map/actions";
 import {
+  createPoint,
   getTimeFromNow,
   mockMapStations,
   mockStation,
@@ -146,7 +150,7 @@ describe("Tell me when it's free", () => {
   const WATCH = { stationId: STATION_ID, expiresAt: getTimeFromNow(120) };
 
   beforeEach(() => {
-    mockStation({ status: "occupied", availableCount: 0 });
+    mockStation({ chargePoints: [createPoint({ status: "occupied" })] });
     mockApi("GET", "/alerts/watches", []);
   });
 
@@ -156,6 +160,24 @@ describe("Tell me when it's free", () => {
     await screen.findByText("5 of 8 free");
 
     expect(screen.queryByText(WATCH_SWITCH)).not.toBeOnTheScreen();
+  });
+
+  test("is offered when only a connector outside the filter is free", async () => {
+    const freePoint = createPoint({
+      label: "E02",
+      connector: { type: "Type2" },
+    });
+    mockStation({
+      chargePoints: [createPoint({ status: "occupied" }), freePoint],
+    });
+    await AsyncStorage.setItem(
+      "stationFilters",
+      JSON.stringify({ ...EMPTY_FILTER_SELECTION, connectorTypes: ["CCS"] }),
+    );
+
+    await renderStation();
+
+    expect(await screen.findByText(WATCH_SWITCH)).toBeOnTheScreen();
   });
 
   test("watches the station and says until when", async () => {
@@ -183,7 +205,7 @@ describe("Tell me when it's free", () => {
     await setSwitch(WATCH_SWITCH, false);
 
     expect(
-      await screen.findByText("We'll watch this station for 2 hours"),
+      await screen.findByText("We'll watch it for 2 hours"),
     ).toBeOnTheScreen();
   });
 

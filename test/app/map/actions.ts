@@ -1,5 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeMapServices, createFakePermission } from "./services";
 
@@ -34,13 +33,4 @@ export function overridePermission(
       permission: createFakePermission(state, answer),
     },
   };
-}
-
-/** Waits until the throttled query cache has been written with `text` in it. */
-export async function waitUntilPersisted(text: string) {
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("REACT_QUERY_OFFLINE_CACHE")).toContain(
-      text,
-    ),
-  );
 }

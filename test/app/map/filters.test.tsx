@@ -101,5 +101,7 @@ test("clears the filters from the list when nothing matches", async () => {
 
   await press(/No stations match/);
 
-  expect(screen.getByRole("checkbox", { name: "Highway" })).not.toBeChecked();
+  expect(
+    await screen.findByRole("checkbox", { name: "Highway", checked: false }),
+  ).toBeOnTheScreen();
 });

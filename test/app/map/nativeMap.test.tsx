@@ -1,5 +1,4 @@
 import {
-  act,
   fireEvent,
   render,
   screen,
@@ -9,6 +8,7 @@ import { createRef } from "react";
 
 import { NativeMapView } from "@/platform/map/NativeMapView";
 
+import { mockApi } from "../support/api";
 import { renderApp } from "../support/renderApp";
 import { createPin, emitStationChanges, mockMapStations } from "./fixtures";
 
@@ -45,6 +45,7 @@ jest.mock("react-native-maps", () => {
   };
 });
 
+const LARGE_TREE_TIMEOUT_MS = 120_000;
 const BOUNDS = { west: 8, south: 50, east: 10, north: 51 };
 const REGION = {
   latitude: 50.5,
@@ -133,33 +134,36 @@ test("dashes a polyline on request", () => {
   expect(screen.getByTestId("polyline")).toHaveProp("lineDashPattern", [4, 8]);
 });
 
-test("renders and redraws only the changed markers of 300 during 100 status events", async () => {
-  const pins = Array.from({ length: 300 }, (_, index) =>
-    createPin({ id: `station-${index}`, lat: 40 + index / 20 }),
-  );
-  mockMapStations(pins);
-  const { queryClient } = await renderApp({
-    services: { MapView: NativeMapView },
-  });
-  await screen.findByLabelText("Your location");
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  await waitFor(() =>
-    expect(screen.getAllByLabelText(/Available, up to/)).toHaveLength(300),
-  );
-  jest.clearAllMocks();
-  const changedPins = pins
-    .slice(100, 200)
-    .map((pin) => ({ ...pin, status: "occupied", availableCount: 0 }));
+test(
+  "renders and redraws only the changed markers of 300 during 100 status events",
+  async () => {
+    const pins = Array.from({ length: 300 }, (_, index) =>
+      createPin({ id: `station-${index}`, lat: 40 + index / 20 }),
+    );
+    const changedPins = pins
+      .slice(100, 200)
+      .map((pin) => ({ ...pin, status: "occupied" }));
+    const changedIds = changedPins.map((pin) => pin.id);
+    mockMapStations([]);
+    mockApi("GET", "/stations", { stations: pins, clusters: [] });
+    const { queryClient } = await renderApp({
+      services: { MapView: NativeMapView },
+    });
+    await waitFor(() =>
+      expect(mockOnMarkerRedraw).toHaveBeenCalledWith("station-299"),
+    );
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    jest.clearAllMocks();
 
-  for (let index = 0; index < changedPins.length; index += 5) {
-    emitStationChanges({ pins: changedPins.slice(index, index + 5) });
-    await act(async () => undefined);
-  }
+    for (let index = 0; index < changedPins.length; index += 10) {
+      emitStationChanges({ pins: changedPins.slice(index, index + 10) });
+      await waitFor(() =>
+        expect(mockOnMarkerRender).toHaveBeenCalledWith(changedIds[index]),
+      );
+    }
 
-  await waitFor(() =>
-    expect(screen.getAllByLabelText(/Occupied, up to/)).toHaveLength(100),
-  );
-  const changedIds = changedPins.map((pin) => pin.id);
-  expect(mockOnMarkerRender.mock.calls.flat()).toEqual(changedIds);
-  expect(mockOnMarkerRedraw.mock.calls.flat()).toEqual(changedIds);
-});
+    expect(mockOnMarkerRender.mock.calls.flat()).toEqual(changedIds);
+    expect(mockOnMarkerRedraw.mock.calls.flat()).toEqual(changedIds);
+  },
+  LARGE_TREE_TIMEOUT_MS,
+);

@@ -27,6 +27,7 @@ jest.mock("expo-task-manager", () => ({
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -128,6 +129,19 @@ describe("notifications", () => {
       platform: Platform.OS,
       token: "a1b2",
     });
+  });
+
+  test.each([
+    [true, "undetermined"],
+    [false, "denied"],
+  ])("reads denied with canAskAgain %s as %s", async (canAskAgain, state) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: "denied",
+      granted: false,
+      canAskAgain,
+    });
+
+    expect(await nativeNotifications.permission.getState()).toBe(state);
   });
 
   test("creates a channel on Android only", async () => {

@@ -3,8 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { press } from "../support/actions";
 import { mockApiTimeout } from "../support/api";
 import { setOnline } from "../support/network";
-import { renderApp } from "../support/renderApp";
-import { moveMap, waitUntilPersisted } from "./actions";
+import { renderApp, waitForCacheWrite } from "../support/renderApp";
+import { moveMap } from "./actions";
 import { mockMapStations, mockStation, STATION_ID } from "./fixtures";
 
 const PIN_NAME = "Limburg Süd, Available, up to 300 kW";
@@ -12,7 +12,7 @@ const PIN_NAME = "Limburg Süd, Available, up to 300 kW";
 async function loadStationAndQuit() {
   const { unmount } = await renderApp();
   await press(PIN_NAME);
-  await waitUntilPersisted("Brüsseler Str. 2");
+  await waitForCacheWrite("Brüsseler Str. 2");
   unmount();
 }
 

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { containsPoint } from "@/lib/geography";
 
-import { fillField, press } from "../support/actions";
+import { press } from "../support/actions";
 import { mockApi, mockApiTimeout } from "../support/api";
 import { renderApp } from "../support/renderApp";
 import { overridePermission } from "./actions";
@@ -19,7 +19,10 @@ const MUNICH = {
 
 async function search(text: string) {
   await press("Search a place or address");
-  await fillField("Search a place or address", text);
+  fireEvent.changeText(
+    await screen.findByPlaceholderText("Search a place or address"),
+    text,
+  );
 }
 
 beforeEach(() => {
