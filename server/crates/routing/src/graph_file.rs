@@ -14,7 +14,7 @@ use crate::{GraphFileError, RoadGraph, graph::GraphData};
 
 const SIGNATURE: &[u8; 8] = b"OHMROADS";
 /// Increase this with every change to a type inside [`GraphData`].
-const FORMAT_VERSION: u64 = 1;
+const FORMAT_VERSION: u64 = 2;
 
 impl RoadGraph {
     /// Replaces the file at `path` atomically: a reader sees the old graph or the new one.

@@ -102,21 +102,21 @@ pub(crate) fn classify_maneuver(
     }
 
     let angle = network.get_turn_angle(from.edge, to.edge);
-    let alternatives: Vec<Alternative> = list_alternatives(network, from, to).collect();
-    let fork = alternatives
-        .iter()
+    let alternatives = || list_alternatives(network, from, to);
+    let has_alternative = || alternatives().next().is_some();
+    let fork = alternatives()
         .filter(|alternative| {
             angle.abs() < SLIGHT_ANGLE && (alternative.angle - angle).abs() < FORK_ANGLE
         })
         .min_by_key(|alternative| (alternative.angle - angle).abs());
-    let is_left = angle < fork.map_or(0, |alternative| alternative.angle);
+    let is_left = angle < fork.as_ref().map_or(0, |alternative| alternative.angle);
     let choose_side = |left, right| Some(if is_left { left } else { right });
 
     let is_onto_ramp = to_road.is_link && to_road.class <= RoadClass::Trunk && !from_road.is_link;
     let is_onto_minor_road = to_road.is_link || to_road.class > RoadClass::Trunk;
     if is_expressway(from_road)
         && is_onto_minor_road
-        && !alternatives.is_empty()
+        && has_alternative()
         && (is_onto_ramp || fork.is_some())
     {
         return choose_side(Maneuver::ExitLeft, Maneuver::ExitRight);
@@ -149,15 +149,15 @@ pub(crate) fn classify_maneuver(
         };
     }
 
-    let is_straightest = alternatives
-        .iter()
-        .all(|alternative| alternative.angle.abs() > angle.abs());
+    if angle.abs() < STRAIGHT_ANGLE {
+        return None;
+    }
+    let is_straightest = alternatives().all(|alternative| alternative.angle.abs() > angle.abs());
     let is_bend =
-        stays_on_road && is_straightest && (alternatives.is_empty() || angle.abs() < SLIGHT_ANGLE);
+        stays_on_road && is_straightest && (angle.abs() < SLIGHT_ANGLE || !has_alternative());
     match angle.abs() {
         _ if is_bend => None,
-        ..STRAIGHT_ANGLE => None,
-        STRAIGHT_ANGLE..SLIGHT_ANGLE => choose_side(Maneuver::SlightLeft, Maneuver::SlightRight),
+        ..SLIGHT_ANGLE => choose_side(Maneuver::SlightLeft, Maneuver::SlightRight),
         SLIGHT_ANGLE..REGULAR_ANGLE => choose_side(Maneuver::TurnLeft, Maneuver::TurnRight),
         _ => choose_side(Maneuver::SharpLeft, Maneuver::SharpRight),
     }

@@ -1,6 +1,6 @@
 use cch::{Cch, INF_WEIGHT, graph::Graph};
 
-use super::{Arc, ArcDetail, ArcList, Hierarchy, MAX_WEIGHT, Metric, NO_VERTEX};
+use super::{Arc, ArcList, Expansion, Hierarchy, MAX_WEIGHT, Metric, NO_ARC, NO_VERTEX};
 use crate::network::{Avoid, Cost, Network, Totals};
 
 impl Hierarchy {
@@ -65,7 +65,7 @@ impl Hierarchy {
             downward: self.select_arcs(cch, &weights.backward, &exact_weights.backward),
         };
         drop((weights, exact_weights));
-        self.add_details(network, cch, &mut metric);
+        self.add_expansions(network, cch, &mut metric);
         metric
     }
 
@@ -74,7 +74,8 @@ impl Hierarchy {
         let mut list = ArcList {
             first_arc: vec![0],
             arcs: Vec::new(),
-            details: Vec::new(),
+            totals: Vec::new(),
+            expansions: Vec::new(),
         };
         for bounds in cch.up_first_out.windows(2) {
             list.arcs.extend(
@@ -89,30 +90,30 @@ impl Hierarchy {
             );
             list.first_arc.push(list.arcs.len() as u32);
         }
+        list.arcs.shrink_to_fit();
         list
     }
 
     /// Finds for each arc the turn, or the pair of lower arcs, that has its weight.
-    fn add_details(&self, network: &Network, cch: &Cch, metric: &mut Metric) {
+    fn add_expansions(&self, network: &Network, cch: &Cch, metric: &mut Metric) {
         for list in [&mut metric.upward, &mut metric.downward] {
-            list.details = vec![
-                ArcDetail {
-                    totals: Totals::default(),
-                    middle_vertex: NO_VERTEX
-                };
-                list.arcs.len()
-            ];
+            list.totals = vec![Totals::default(); list.arcs.len()];
+            list.expansions = vec![Expansion::default(); list.arcs.len()];
         }
         let vertices = 0..network.vertices.len() as u32;
         for from in vertices.clone() {
             for (to, cost) in list_arcs(network, from, metric.avoid) {
                 if let Some(cost) = cost {
-                    self.offer_detail(metric, from, to, cost, NO_VERTEX);
+                    let turn = Expansion {
+                        downward_arc: NO_ARC,
+                        upward_arc_or_vertex: to,
+                    };
+                    self.offer_expansion(metric, from, to, cost, turn);
                 }
             }
         }
 
-        // The arcs of a vertex bypass only lower vertices, so they are complete when its turn comes.
+        // The arcs of a vertex bypass only lower vertices, so they are complete when it is reached.
         for middle in vertices {
             let neighbors = &cch.up_head[cch.up_first_out[middle as usize] as usize
                 ..cch.up_first_out[middle as usize + 1] as usize];
@@ -127,31 +128,35 @@ impl Hierarchy {
                     neighbor,
                     Cost {
                         weight,
-                        totals: list.details[index].totals,
+                        totals: list.totals[index],
                     },
                 )
             };
             let second_halves: Vec<_> = metric
                 .upward
                 .get_range(middle)
-                .map(|index| get_half(&metric.upward, index))
+                .map(|index| (index, get_half(&metric.upward, index)))
                 .collect();
-            for index in metric.downward.get_range(middle) {
-                let (from, first_cost) = get_half(&metric.downward, index);
-                for &(to, second_cost) in &second_halves {
-                    self.offer_detail(metric, from, to, first_cost + second_cost, middle);
+            for downward_arc in metric.downward.get_range(middle) {
+                let (from, first_cost) = get_half(&metric.downward, downward_arc);
+                for &(upward_arc, (to, second_cost)) in &second_halves {
+                    let shortcut = Expansion {
+                        downward_arc: downward_arc as u32,
+                        upward_arc_or_vertex: upward_arc as u32,
+                    };
+                    self.offer_expansion(metric, from, to, first_cost + second_cost, shortcut);
                 }
             }
         }
     }
 
-    fn offer_detail(
+    fn offer_expansion(
         &self,
         metric: &mut Metric,
         from: u32,
         to: u32,
         cost: Cost,
-        middle_vertex: u32,
+        expansion: Expansion,
     ) {
         let (list, lower, upper) = if from < to {
             (&mut metric.upward, from, to)
@@ -161,10 +166,8 @@ impl Hierarchy {
         if let Some(arc) = list.find_arc(lower, self.depths[upper as usize])
             && list.arcs[arc].weight == cost.weight
         {
-            list.details[arc] = ArcDetail {
-                totals: cost.totals,
-                middle_vertex,
-            };
+            list.totals[arc] = cost.totals;
+            list.expansions[arc] = expansion;
         }
     }
 }

@@ -1,6 +1,6 @@
 use std::{hint::select_unpredictable, iter, sync::OnceLock};
 
-use super::{ArcList, Hierarchy, MAX_WEIGHT, Metric};
+use super::{ArcList, Expansion, Hierarchy, MAX_WEIGHT, Metric};
 use crate::network::{Avoid, Cost, Totals};
 
 const UNREACHED_WEIGHT: i32 = 3 * MAX_WEIGHT;
@@ -122,17 +122,29 @@ impl<'a> Label<'a> {
 
     /// All vertices of the path, from a seed of `self` to a seed of `target`.
     pub fn get_path(&self, target: &Self, meeting: Meeting) -> Vec<u32> {
-        let mut packed_path: Vec<u32> = self.trace_back(meeting.depth).collect();
-        packed_path.reverse();
-        packed_path.extend(target.trace_back(meeting.depth).skip(1));
-        self.hierarchy.unpack_path(self.metric, packed_path)
+        let mut arcs: Vec<Expansion> = target
+            .trace_back(meeting)
+            .map(|predecessor| target.list.expansions[predecessor.arc as usize])
+            .collect();
+        arcs.reverse();
+        arcs.extend(
+            self.trace_back(meeting)
+                .map(|predecessor| self.list.expansions[predecessor.arc as usize]),
+        );
+        let seed_depth = self
+            .trace_back(meeting)
+            .last()
+            .map_or(meeting.depth, |predecessor| predecessor.depth as usize);
+        iter::once(self.ancestors[seed_depth])
+            .chain(self.metric.unpack_arcs(arcs))
+            .collect()
     }
 
-    fn trace_back(&self, depth: usize) -> impl Iterator<Item = u32> {
-        iter::successors(Some(depth), |&depth| {
-            Some(self.predecessors[depth]?.depth as usize)
+    /// The arcs between `meeting` and a seed, highest first.
+    fn trace_back(&self, meeting: Meeting) -> impl Iterator<Item = Predecessor> {
+        iter::successors(self.predecessors[meeting.depth], |predecessor| {
+            self.predecessors[predecessor.depth as usize]
         })
-        .map(|depth| self.ancestors[depth])
     }
 
     fn compute_totals(&self) -> Vec<Totals> {
@@ -142,8 +154,8 @@ impl<'a> Label<'a> {
         }
         for (depth, predecessor) in self.predecessors.iter().enumerate().rev() {
             if let Some(predecessor) = predecessor {
-                totals[depth] = totals[predecessor.depth as usize]
-                    + self.list.details[predecessor.arc as usize].totals;
+                totals[depth] =
+                    totals[predecessor.depth as usize] + self.list.totals[predecessor.arc as usize];
             }
         }
         totals

@@ -12,7 +12,7 @@ mod label;
 #[cfg(test)]
 mod tests;
 
-use std::ops::Range;
+use std::{iter, ops::Range};
 
 use rkyv::{Archive, Deserialize, Serialize};
 
@@ -21,6 +21,7 @@ pub(crate) use label::{Label, Meeting, Seed};
 use crate::network::{Avoid, Totals};
 
 const NO_VERTEX: u32 = u32::MAX;
+const NO_ARC: u32 = u32::MAX;
 /// Weights from this value up mean "unreachable". Two unreached weights still add up within `i32`.
 const MAX_WEIGHT: i32 = 1 << 28;
 
@@ -50,8 +51,9 @@ struct ArcList {
     first_arc: Vec<u32>,
     /// Grouped by the lower vertex, then by descending `ancestor_depth`.
     arcs: Vec<Arc>,
-    /// By arc. Kept apart because a search reads only `arcs`.
-    details: Vec<ArcDetail>,
+    /// By arc. Searching, summing and unpacking each read only one of the three vectors.
+    totals: Vec<Totals>,
+    expansions: Vec<Expansion>,
 }
 
 #[derive(Archive, Serialize, Deserialize, Clone, Copy)]
@@ -60,11 +62,13 @@ struct Arc {
     weight: i32,
 }
 
-#[derive(Archive, Serialize, Deserialize, Clone, Copy)]
-struct ArcDetail {
-    totals: Totals,
-    /// The vertex that a shortcut bypasses, or `NO_VERTEX` for a turn of the network.
-    middle_vertex: u32,
+/// What an arc stands for: two lower arcs, or a turn of the network.
+#[derive(Archive, Serialize, Deserialize, Clone, Copy, Default)]
+struct Expansion {
+    /// For a shortcut, the downward arc to the vertex that it bypasses. `NO_ARC` for a turn.
+    downward_arc: u32,
+    /// For a shortcut, the upward arc from that vertex. For a turn, the vertex that it leads to.
+    upward_arc_or_vertex: u32,
 }
 
 impl ArcList {
@@ -78,6 +82,20 @@ impl ArcList {
             .binary_search_by(|arc| ancestor_depth.cmp(&arc.ancestor_depth))
             .ok()?;
         Some(range.start + offset)
+    }
+}
+
+impl Metric {
+    /// The vertices that the turns of `arcs`, which are in reverse driving order, lead to.
+    fn unpack_arcs(&self, mut arcs: Vec<Expansion>) -> impl Iterator<Item = u32> {
+        iter::from_fn(move || {
+            let mut arc = arcs.pop()?;
+            while arc.downward_arc != NO_ARC {
+                arcs.push(self.upward.expansions[arc.upward_arc_or_vertex as usize]);
+                arc = self.downward.expansions[arc.downward_arc as usize];
+            }
+            Some(arc.upward_arc_or_vertex)
+        })
     }
 }
 
@@ -108,26 +126,5 @@ impl Hierarchy {
             vertex = self.parents[vertex as usize];
         }
         ancestors
-    }
-
-    /// Replaces each shortcut between consecutive vertices of `packed_path` with the turns it stands for.
-    fn unpack_path(&self, metric: &Metric, mut packed_path: Vec<u32>) -> Vec<u32> {
-        packed_path.reverse();
-        let mut path = Vec::from_iter(packed_path.pop());
-        while let (Some(&from), Some(&to)) = (path.last(), packed_path.last()) {
-            let (list, lower, upper) = if from < to {
-                (&metric.upward, from, to)
-            } else {
-                (&metric.downward, to, from)
-            };
-            let arc = list
-                .find_arc(lower, self.depths[upper as usize])
-                .expect("both halves of a shortcut are kept");
-            match list.details[arc].middle_vertex {
-                NO_VERTEX => path.extend(packed_path.pop()),
-                middle_vertex => packed_path.push(middle_vertex),
-            }
-        }
-        path
     }
 }
