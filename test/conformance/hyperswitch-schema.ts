@@ -42,6 +42,10 @@ function correctSchema(key: string, value: unknown): unknown {
   return nullable ? { anyOf: [schema, { type: "null" }] } : schema;
 }
 
+function getReference(description: Content | undefined): string | undefined {
+  return description?.content?.["application/json"].schema.$ref;
+}
+
 export async function checkHyperswitchTraffic(
   documentFile: string,
   traffic: { requests: Exchange[]; webhooks: Exchange[] },
@@ -57,7 +61,13 @@ export async function checkHyperswitchTraffic(
   function validateBody(reference: string, body: unknown): void {
     const isValid = ajv.validate(`hyperswitch${reference}`, body);
     assert.ok(isValid, `${ajv.errorsText()}\nin ${JSON.stringify(body)}`);
-    // The document allows unknown fields, although Hyperswitch rejects them.
+  }
+
+  function validateRequest(reference: string | undefined, body: unknown): void {
+    if (!reference)
+      return assert.equal(body, undefined, "The operation takes no body");
+    validateBody(reference, body);
+    // The document allows unknown fields in a request, although Hyperswitch rejects them.
     const { properties = {} } =
       document.components.schemas[reference.split("/").at(-1)!]!;
     const unknownFields = Object.keys(body as object).filter(
@@ -68,15 +78,6 @@ export async function checkHyperswitchTraffic(
       [],
       `${reference} has no field ${unknownFields}`,
     );
-  }
-
-  function validateContent(
-    description: Content | undefined,
-    body: unknown,
-  ): void {
-    if (description?.content)
-      validateBody(description.content["application/json"].schema.$ref, body);
-    else assert.equal(body, undefined, "The operation has no such body");
   }
 
   const unmatchedRequests = new Set(traffic.requests);
@@ -104,14 +105,20 @@ export async function checkHyperswitchTraffic(
             "The server did not call this operation",
           );
           for (const exchange of exchanges) {
-            validateContent(operation.requestBody, exchange.requestBody);
+            validateRequest(
+              getReference(operation.requestBody),
+              exchange.requestBody,
+            );
             // The document's error schema does not describe the errors that Hyperswitch sends.
             assert.equal(
               exchange.status,
               200,
               JSON.stringify(exchange.responseBody),
             );
-            validateContent(operation.responses[200], exchange.responseBody);
+            validateBody(
+              getReference(operation.responses[200])!,
+              exchange.responseBody,
+            );
           }
         },
       );

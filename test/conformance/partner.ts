@@ -99,6 +99,8 @@ export async function registerPartner(
     .get(/2\.2(\.1)?$/, (_request, response) =>
       response.json(api.details(getUrl())),
     )
+    // A failed pull, unlike an empty one, removes none of the pushed locations.
+    .get("/locations", (_request, response) => response.sendStatus(503))
     .listen(0, LOOPBACK_HOST)
     .unref();
   await once(listener, "listening");
