@@ -80,7 +80,10 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
-    "expo-localization",
+    [
+      "expo-localization",
+      { supportedLocales: ["en", "de", "es", "fr", "it", "nl"] },
+    ],
     "expo-web-browser",
     [
       "expo-notifications",

@@ -2,12 +2,12 @@ import { AxiosError, isAxiosError } from "axios";
 
 import type { ErrorBody } from "@/api/generated";
 import { i18n } from "@/lib/i18n";
-import { resources } from "@/locales/en";
+import { type Resources, resources } from "@/locales";
 
-type KnownErrorCode = keyof typeof resources.errors;
+type KnownErrorCode = keyof Resources["errors"];
 
 function isKnownErrorCode(code: string): code is KnownErrorCode {
-  return Object.hasOwn(resources.errors, code);
+  return Object.hasOwn(resources.en.errors, code);
 }
 
 export function getErrorBody(error: unknown): ErrorBody | undefined {

@@ -2,12 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createContext, type ReactNode, useEffect, useState } from "react";
 import { z } from "zod";
 
+import { zLanguage } from "@/api/generated/zod.gen";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
 import { reportError } from "@/lib/reportError";
 import { PREFERENCES_KEY, readStoredValue } from "@/lib/storage";
 
 const preferencesSchema = z.object({
   theme: z.enum(["system", "light", "dark"]).default("system"),
+  language: z.union([z.literal("system"), zLanguage]).default("system"),
   /** Whether the app opens on the map, not on Sign-in, for a guest. */
   hasChosenGuestMode: z.boolean().default(false),
 });

@@ -1,4 +1,5 @@
 import { useLocales } from "expo-localization";
+import { useTranslation } from "react-i18next";
 
 import { createFormatter, type Formatter } from "@/lib/formatter";
 import { i18n } from "@/lib/i18n";
@@ -7,13 +8,15 @@ const formattersByLocale = new Map<string, Formatter>();
 
 function getFormatter(locale: string): Formatter {
   const formatter =
-    formattersByLocale.get(locale) ?? createFormatter(locale, i18n.t);
+    formattersByLocale.get(locale) ??
+    createFormatter(locale, i18n.getFixedT(locale));
   formattersByLocale.set(locale, formatter);
   return formatter;
 }
 
-/** Formats numbers, money and dates in the device's locale. */
+/** Formats numbers, money and dates in the app's language, as the phone's region writes them. */
 export function useFormatter(): Formatter {
-  const [locale] = useLocales();
-  return getFormatter(locale.languageTag);
+  const { language } = useTranslation().i18n;
+  const [{ regionCode }] = useLocales();
+  return getFormatter(regionCode ? `${language}-${regionCode}` : language);
 }

@@ -1,9 +1,17 @@
-import { useTranslation } from "react-i18next";
+import { useLocales } from "expo-localization";
 
 import type { Language } from "@/api/generated";
 import { zLanguage } from "@/api/generated/zod.gen";
+import { usePreferences } from "@/context/PreferencesContext";
 
-/** Returns the language in which the app is shown. */
+/** Returns the chosen language, or else the first of the phone's that the app has, or English. */
 export function useLanguage(): Language {
-  return zLanguage.parse(useTranslation().i18n.language);
+  const { language } = usePreferences().preferences;
+  const deviceLocales = useLocales();
+
+  if (language !== "system") return language;
+  const deviceLanguages = deviceLocales.map(
+    ({ languageCode }) => zLanguage.safeParse(languageCode).data,
+  );
+  return deviceLanguages.find(Boolean) ?? "en";
 }

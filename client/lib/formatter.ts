@@ -8,6 +8,7 @@ export interface Formatter {
   /** Formats without grouping, for a text input. NaN gives an empty string. */
   formatInputNumber: (value: number) => string;
   formatMoney: (amountEur: number) => string;
+  formatWholeEuros: (amountEur: number) => string;
   /** Shows up to four decimals: "€0.2841". */
   formatUnitPrice: (priceEur: number) => string;
   formatEnergy: (energyKwh: number, maximumFractionDigits?: number) => string;
@@ -56,7 +57,7 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
     return formatWithOptions(value, {
       style: "currency",
       currency: "EUR",
-      minimumFractionDigits: 2,
+      minimumFractionDigits: Math.min(2, maximumFractionDigits),
       maximumFractionDigits,
     });
   }
@@ -130,6 +131,7 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
             maximumFractionDigits: 4,
           }),
     formatMoney: (amountEur) => formatEuros(amountEur, 2),
+    formatWholeEuros: (amountEur) => formatEuros(amountEur, 0),
     formatUnitPrice: (priceEur) => formatEuros(priceEur, 4),
     formatEnergy: (energyKwh, maximumFractionDigits = 1) =>
       t("units.kilowattHours", {

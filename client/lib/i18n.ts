@@ -1,12 +1,12 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { resources } from "@/locales/en";
+import { type Resources, resources } from "@/locales";
 
 declare module "i18next" {
   interface CustomTypeOptions {
     defaultNS: "common";
-    resources: typeof resources;
+    resources: Resources;
   }
 }
 
@@ -16,7 +16,7 @@ void i18n.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
   defaultNS: "common",
-  resources: { en: resources },
+  resources,
   // React renders strings as text, so escaping would show entities.
   interpolation: { escapeValue: false },
 });

@@ -12,6 +12,7 @@ import { useAuth } from "@/context/AuthContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { renderAccountScreens } from "@/navigation/accountScreens";
 import { renderChargingScreens } from "@/navigation/chargingScreens";
 import { createLinking } from "@/navigation/linking";
@@ -50,6 +51,8 @@ export default function AppNavigation() {
   const hasSignedOut = state.status === "signedOut";
   const opensOnMap =
     isSignedIn || (preferences.hasChosenGuestMode && !hasSignedOut);
+
+  useLanguageSync();
 
   // The reset also unmounts every screen that holds the driver's data in its state.
   useEffect(() => {

@@ -14,6 +14,12 @@ test("Sign-in and Sign-up", async ({ page, openApp }) => {
   await expect(page.getByText(/don't match/)).toBeVisible();
   await captureScreen(page, "sign-in-refused");
 
+  await page.getByRole("button", { name: "Forgot password?" }).click();
+  await page.getByRole("button", { name: "Send code" }).click();
+  await expect(page.getByLabel("Code")).toBeVisible();
+  await captureScreen(page, "reset-password");
+
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("button", { name: "Create an account" }).click();
   await captureScreen(page, "sign-up");
 
@@ -25,6 +31,13 @@ test("Account of a guest", async ({ page, openApp }) => {
   await openApp({ link });
   await expect(page.getByText("You're a guest")).toBeVisible();
   await captureScreen(page, "account-guest");
+
+  await page.getByRole("button", { name: /^Support/ }).click();
+  await captureScreen(page, "support");
+
+  await page.getByLabel(/back/i).click();
+  await page.getByRole("button", { name: "About" }).click();
+  await captureScreen(page, "about");
 });
 
 test("Account and Profile", async ({ page, openApp, createDriver }) => {
@@ -32,6 +45,13 @@ test("Account and Profile", async ({ page, openApp, createDriver }) => {
   await expect(page.getByText("Test Driver")).toBeVisible();
   await captureScreen(page, "account");
 
+  await page.getByRole("button", { name: "Delete my account" }).click();
+  await captureScreen(page, "account-confirm-deletion");
+
+  await page.getByRole("button", { name: "Cancel" }).click();
   await page.getByRole("button", { name: /Edit profile/ }).click();
   await captureScreen(page, "profile");
+
+  await page.getByRole("button", { name: "Change password" }).click();
+  await captureScreen(page, "profile-password");
 });

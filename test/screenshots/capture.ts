@@ -5,24 +5,40 @@ import type { Page } from "@playwright/test";
 import { urls } from "../e2e/addresses";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../.dev/screenshots");
-const ANIMATION_DURATION_MS = 800;
+const LAYOUT_DELAY_MS = 500;
 const PHONE = { width: 390, height: 844 };
 
 /** The last variant is the one in which a test continues. */
 const VARIANTS = [
-  { name: "small", colorScheme: "dark", viewport: { width: 320, height: 568 } },
-  { name: "light", colorScheme: "light", viewport: PHONE },
-  { name: "dark", colorScheme: "dark", viewport: PHONE },
+  {
+    name: "small",
+    locale: "de-DE",
+    colorScheme: "dark",
+    viewport: { width: 320, height: 568 },
+  },
+  { name: "light", locale: "en-GB", colorScheme: "light", viewport: PHONE },
+  { name: "dark", locale: "en-GB", colorScheme: "dark", viewport: PHONE },
 ] as const;
+
+function setBrowserLocale(locale: string): void {
+  Object.defineProperty(navigator, "languages", {
+    value: [locale],
+    configurable: true,
+  });
+  window.dispatchEvent(new Event("languagechange"));
+}
 
 /** Saves the current screen as `.dev/screenshots/NAME.VARIANT.png`, for each variant. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(setBrowserLocale, variant.locale);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
+      // Metro sees each new file and flashes its refresh indicator.
+      style: ".__expo_fast_refresh { display: none !important }",
     });
   }
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { zLanguage } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { ChoiceRow } from "@/components/ChoiceRow";
@@ -17,6 +18,7 @@ import { useAuth } from "@/context/AuthContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { useSignOut } from "@/hooks/useAccount";
 import { useSignInGate } from "@/hooks/useSignInGate";
+import { LANGUAGE_NAMES } from "@/locales";
 import type { TabScreenProps } from "@/navigation/types";
 import { PersonalDataSection } from "@/screens/account/PersonalDataSection";
 import { ProfileCard } from "@/screens/account/ProfileCard";
@@ -55,6 +57,27 @@ function ThemeRow() {
       options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
       value={preferences.theme}
       onChange={(theme) => updatePreferences({ theme })}
+    />
+  );
+}
+
+function LanguageRow() {
+  const { t } = useTranslation("account");
+  const { preferences, updatePreferences } = usePreferences();
+
+  return (
+    <ChoiceRow
+      icon="globe"
+      title={t("language")}
+      options={[
+        { value: "system", label: t("theme.system") },
+        ...zLanguage.options.map((value) => ({
+          value,
+          label: LANGUAGE_NAMES[value],
+        })),
+      ]}
+      value={preferences.language}
+      onChange={(language) => updatePreferences({ language })}
     />
   );
 }
@@ -113,6 +136,7 @@ export default function AccountScreen({
         <NavigatorPreferenceRow />
       </RowGroup>
       <RowGroup title={t("app.title")}>
+        <LanguageRow />
         <ThemeRow />
         <ListRow
           icon="life-buoy"

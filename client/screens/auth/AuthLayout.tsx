@@ -8,6 +8,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { BrandMark } from "@/components/BrandMark";
 import { Glow } from "@/components/Glow";
+import { IconButton } from "@/components/IconButton";
 import { TextLink } from "@/components/TextLink";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
@@ -48,7 +49,18 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
           style={[styles.brand, { marginBottom: isShort ? 0 : spacing.lg }]}
         >
           <BrandMark size={isShort ? 40 : 56} />
-          <AppText variant="heading">{t("common:appName")}</AppText>
+          <AppText variant="heading" style={styles.name}>
+            {t("common:appName")}
+          </AppText>
+          {/* On a short screen, "Continue as guest" is below the fold. */}
+          {isShort && (
+            <IconButton
+              icon="x"
+              variant="plain"
+              label={t("common:actions.close")}
+              onPress={continueAsGuest}
+            />
+          )}
         </View>
         <View style={styles.intro}>
           <AppText role="heading" variant={isShort ? "heading" : "title"}>
@@ -96,6 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   brand: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  name: { flex: 1 },
   intro: { gap: spacing.sm },
   tagline: { marginBottom: spacing.md },
   alternatives: { flexGrow: 1, justifyContent: "space-between" },

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useId } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   useAnimatedProps,
@@ -14,17 +14,17 @@ import { Glow } from "@/components/Glow";
 import { spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 
+const SIZE = 240;
 const RADIUS = 46.5;
 const STROKE_WIDTH = 7;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const INDETERMINATE_FRACTION = 0.3;
-const ROTATION_DURATION_MS = 3600;
-const SHORT_SCREEN_HEIGHT = 700;
+const DOT_COUNT = 28;
+const ROTATION_DURATION_MS = 24_000;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ChargeRingProps {
-  /** From 0 to 1. Without it, a short arc circles to show activity. */
+  /** From 0 to 1. Without it, a dotted ring turns to show activity. */
   fraction?: number;
   /** Greys the ring and stops it, for values that are no longer live. */
   isDimmed?: boolean;
@@ -36,17 +36,15 @@ export function ChargeRing({
   isDimmed = false,
   children,
 }: ChargeRingProps) {
-  const { colors } = useAppTheme();
-  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 200 : 244;
+  const { colors, scheme } = useAppTheme();
   const gradientId = useId();
   const filledFraction = useSharedValue(0);
   const rotation = useSharedValue(0);
+  const stroke = isDimmed ? colors.textMuted : `url(#${gradientId})`;
   const isRotating = fraction === undefined && !isDimmed;
 
   useEffect(() => {
-    filledFraction.set(
-      withTiming(fraction ?? INDETERMINATE_FRACTION, { duration: 700 }),
-    );
+    filledFraction.set(withTiming(fraction ?? 0, { duration: 700 }));
   }, [fraction, filledFraction]);
 
   useEffect(() => {
@@ -66,13 +64,15 @@ export function ChargeRing({
   }));
 
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      {!isDimmed && <Glow color={colors.accent} size={size * 1.3} />}
+    <View style={styles.ring}>
+      {scheme === "dark" && !isDimmed && (
+        <Glow color={colors.accent} size={SIZE} />
+      )}
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, rotationStyle]}
       >
-        <Svg width={size} height={size} viewBox="0 0 100 100" fill="none">
+        <Svg width={SIZE} height={SIZE} viewBox="0 0 100 100" fill="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
               <Stop offset="0" stopColor={colors.accent} />
@@ -87,16 +87,28 @@ export function ChargeRing({
             strokeOpacity={0.7}
             strokeWidth={STROKE_WIDTH}
           />
-          <AnimatedCircle
-            cx="50"
-            cy="50"
-            r={RADIUS}
-            stroke={isDimmed ? colors.textMuted : `url(#${gradientId})`}
-            strokeWidth={STROKE_WIDTH}
-            strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={arcProps}
-          />
+          {fraction === undefined ? (
+            <Circle
+              cx="50"
+              cy="50"
+              r={RADIUS}
+              stroke={stroke}
+              strokeWidth={STROKE_WIDTH / 2}
+              strokeLinecap="round"
+              strokeDasharray={[0.1, CIRCUMFERENCE / DOT_COUNT - 0.1]}
+            />
+          ) : (
+            <AnimatedCircle
+              cx="50"
+              cy="50"
+              r={RADIUS}
+              stroke={stroke}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinecap="round"
+              strokeDasharray={CIRCUMFERENCE}
+              animatedProps={arcProps}
+            />
+          )}
         </Svg>
       </Animated.View>
       <View accessible style={styles.content}>
@@ -107,6 +119,12 @@ export function ChargeRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
-  content: { alignItems: "center", paddingHorizontal: spacing.xl },
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  content: { alignItems: "center", paddingHorizontal: spacing.xxl },
 });

@@ -12,8 +12,8 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 
-const BATTERY_LIMITS_PCT = [50, 60, 70, 80, 90];
-const COST_LIMITS_EUR = [5, 10, 20, 30, 50];
+const BATTERY_LIMITS_PCT = [60, 70, 80, 90];
+const COST_LIMITS_EUR = [10, 20, 30, 50];
 
 interface LimitOptionsProps {
   title: string;
@@ -72,7 +72,7 @@ export function LimitRow({
   onChange,
 }: LimitRowProps) {
   const { t } = useTranslation(["charging", "common"]);
-  const { formatMoney, formatPercent } = useFormatter();
+  const { formatMoney, formatPercent, formatWholeEuros } = useFormatter();
   const [draft, setDraft] = useState<SessionLimit>();
   const battery = limit.stopAtSocPct
     ? formatPercent(limit.stopAtSocPct)
@@ -129,7 +129,7 @@ export function LimitRow({
             title={t("limit.amount")}
             options={COST_LIMITS_EUR}
             value={draft.stopAtCostEur}
-            formatOption={formatMoney}
+            formatOption={formatWholeEuros}
             onChange={(stopAtCostEur) => setDraft({ ...draft, stopAtCostEur })}
           />
           <Footnote

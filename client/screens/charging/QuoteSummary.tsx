@@ -8,6 +8,7 @@ import { HeroCard } from "@/components/HeroCard";
 import { PriceLine } from "@/components/PriceLine";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Surface } from "@/components/Surface";
+import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 
 export function QuoteSummary({
@@ -78,5 +79,5 @@ export function QuoteSummary({
 }
 
 const styles = StyleSheet.create({
-  prices: { gap: 10 },
+  prices: { gap: spacing.sm },
 });

@@ -150,7 +150,7 @@ describe("Active charging", () => {
     await renderSession();
 
     await press(/Set a limit/);
-    await press("€20.00", "radio");
+    await press("€20", "radio");
     await press("Save");
 
     expect(await screen.findByText("Stops at €20.00")).toBeOnTheScreen();

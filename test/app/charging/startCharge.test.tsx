@@ -153,7 +153,7 @@ test("offers no battery limit on an AC connector", async () => {
 
   await press(/Set a limit/);
 
-  expect(screen.getByRole("radio", { name: "€20.00" })).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "€20" })).toBeOnTheScreen();
   expect(screen.queryByRole("radio", { name: "80%" })).toBeNull();
 });
 

@@ -19,7 +19,9 @@ jest.mock("socket.io-client", () => ({
   io: jest.requireActual("./socket").createSocket,
 }));
 jest.mock("expo-localization", () => ({
-  useLocales: () => [{ languageTag: "en-GB", regionCode: "NL" }],
+  useLocales: () => [
+    { languageTag: "en-GB", languageCode: "en", regionCode: "GB" },
+  ],
 }));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
@@ -44,6 +46,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// The test renderer has no native views, so the bottom sheet warns about each scrollable.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!")
+    warn(message, ...details);
+};
 
 beforeEach(async () => {
   resetApi();

@@ -26,9 +26,9 @@ describe("the order form", () => {
     await renderTokens();
     await press("Order yours");
     await fillField("Full name", "Mara Visser");
-    await fillField("Street and number", "Oudegracht 12");
-    await fillField("Postcode", "3511 AB");
-    await fillField("Town or city", "Utrecht");
+    await fillField("Street and number", "12 Mill Lane");
+    await fillField("Postcode", "CB2 1RX");
+    await fillField("Town or city", "Cambridge");
   });
 
   test("orders a minicard to the phone's country and lists it", async () => {

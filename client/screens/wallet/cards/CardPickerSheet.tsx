@@ -55,7 +55,7 @@ export function CardPickerSheet({
             tone={card.id === refusedId ? "danger" : "info"}
             title={formatCardName(card)}
             subtitle={getSubtitle(card)}
-            isSelected={card.id === selectedId}
+            isSelected={card.id === selectedId && card.id !== refusedId}
             onPress={() => onSelect(card.id)}
           />
         ))}

@@ -1,0 +1,11 @@
+export { default as account } from "./account.json";
+export { default as alerts } from "./alerts.json";
+export { default as auth } from "./auth.json";
+export { default as charging } from "./charging.json";
+export { default as common } from "./common.json";
+export { default as favourites } from "./favourites.json";
+export { default as map } from "./map.json";
+export { default as station } from "./station.json";
+export { default as trip } from "./trip.json";
+export { default as vehicles } from "./vehicles.json";
+export { default as wallet } from "./wallet.json";
