@@ -7,8 +7,8 @@ import {
   QueryClient,
 } from "@tanstack/react-query";
 import {
+  type PersistedClient,
   type PersistQueryClientOptions,
-  removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
 import { AppState } from "react-native";
 
@@ -18,6 +18,9 @@ const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Change this when a response type changes, to discard caches written by earlier releases. */
 const CACHE_VERSION = "1";
+
+/** Android cannot read back an AsyncStorage value of 2 MB or more. */
+const MAX_CACHE_LENGTH = 1_000_000;
 
 export type PersistOptions = Omit<PersistQueryClientOptions, "queryClient">;
 
@@ -35,12 +38,31 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Leaves out the least recently updated queries that do not fit in `MAX_CACHE_LENGTH`. */
+function serializeNewestQueries(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
+    remainingLength -= length;
+    queries.push(query);
+  }
+  return JSON.stringify({
+    ...client,
+    clientState: { ...client.clientState, queries },
+  });
+}
+
 /** Persists every query that has data, except those with `meta: { persist: false }`. */
 export function createPersistOptions(): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
-      retry: removeOldestQuery,
+      serialize: serializeNewestQueries,
     }),
     maxAge: CACHE_LIFETIME_MS,
     buster: CACHE_VERSION,

@@ -45,7 +45,9 @@ export function Banner({
         </AppText>
       </View>
       {actionLabel !== undefined && onAction && (
-        <TextLink label={actionLabel} onPress={onAction} />
+        <View style={styles.action}>
+          <TextLink label={actionLabel} onPress={onAction} />
+        </View>
       )}
     </Surface>
   );
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     borderRadius: radii.input,
   },
+  action: { maxWidth: "36%" },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/api/errors";
+import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import type { QueryState } from "@/components/QueryContent";
 import { RowGroup } from "@/components/RowGroup";
 import { SkeletonRows } from "@/components/SkeletonRows";
-import { TextLink } from "@/components/TextLink";
 
 interface QuerySectionProps<Data> {
   title: string;
@@ -42,7 +42,11 @@ export function QuerySection<Data>({
           title={t("loadFailed")}
           subtitle={getErrorMessage(query.error)}
           trailing={
-            <TextLink label={t("actions.retry")} onPress={query.refetch} />
+            <IconButton
+              icon="refresh-cw"
+              label={t("actions.retry")}
+              onPress={query.refetch}
+            />
           }
         />
       )}

@@ -1,6 +1,7 @@
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
 
 import { urls } from "../e2e/addresses";
 
@@ -28,7 +29,24 @@ function setBrowserLocale(locale: string): void {
   window.dispatchEvent(new Event("languagechange"));
 }
 
-/** Saves the current screen as `.dev/screenshots/NAME.VARIANT.png`, for each variant. */
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    // These concern a web page's title and keyboard focus, which a phone does not have.
+    .disableRules([
+      "document-title",
+      "scrollable-region-focusable",
+      "aria-hidden-focus",
+    ])
+    .setLegacyMode()
+    .analyze();
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Saves the screen as `.dev/screenshots/NAME.VARIANT.png`, and checks both themes with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.viewport);
@@ -40,6 +58,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       // Metro sees each new file and flashes its refresh indicator.
       style: ".__expo_fast_refresh { display: none !important }",
     });
+    if (variant.viewport === PHONE)
+      await checkAccessibility(page, `${name}.${variant.name}`);
   }
 }
 
