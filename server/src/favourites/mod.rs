@@ -44,14 +44,7 @@ async fn list_favourites(
         .into_iter()
         .filter_map(|id| index.get_station(id))
         .unique_by(|station| station.id)
-        .map(|station| {
-            StationSummary::new(
-                station,
-                &StationFilters::default(),
-                &Default::default(),
-                now,
-            )
-        });
+        .map(|station| StationSummary::new(station, &StationFilters::default(), &discounts, now));
     Ok(Json(summaries.collect()))
 }
 

@@ -1,11 +1,11 @@
 //! Imports cities from a GeoNames dump, such as `cities500.txt`.
 
 use std::fs::File;
-use std::io::{BufRead, BufReader};
 use std::ops::RangeInclusive;
 use std::path::PathBuf;
 
 use anyhow::{Context, bail};
+use csv::StringRecord;
 use encoding_rs_io::DecodeReaderBytesBuilder;
 use itertools::Itertools;
 use sqlx::PgConnection;
@@ -17,7 +17,6 @@ use crate::state::AppState;
 
 const COLUMN_COUNT: usize = 19;
 const BATCH_SIZE: usize = 10_000;
-const MAX_PRINTED_REJECTIONS: usize = 20;
 /// Feature codes of historical, abandoned and destroyed places.
 const UNINHABITED_FEATURE_CODES: [&str; 3] = ["PPLH", "PPLQ", "PPLW"];
 
@@ -57,21 +56,27 @@ pub async fn import_places(
         .encoding(Some(encoding_rs::UTF_8))
         .bom_override(true)
         .build(file);
+    let reader = csv::ReaderBuilder::new()
+        .delimiter(b'\t')
+        .quoting(false)
+        .has_headers(false)
+        .flexible(true)
+        .from_reader(decoder);
 
     let mut transaction = state.pool.begin().await?;
     let mut summary = Summary::default();
     let mut batch = Vec::new();
-    for (line_number, line) in (1_u64..).zip(BufReader::new(decoder).lines()) {
-        let line = line.with_context(|| format!("cannot read {file_name}"))?;
-        if line.trim().is_empty() {
+    for (row_number, row) in (1_u64..).zip(reader.into_records()) {
+        let row = row.with_context(|| format!("cannot read {file_name}"))?;
+        if row.as_slice().trim().is_empty() {
             continue;
         }
-        match parse_city(&line) {
+        match parse_city(&row) {
             Ok(Some(city)) => batch.push(city),
             Ok(None) => summary.skipped_count += 1,
             Err(reason) => summary
                 .rejections
-                .push(format!("row {line_number}: {reason}")),
+                .push(format!("row {row_number}: {reason}")),
         }
         if batch.len() == BATCH_SIZE {
             summary.imported_count +=
@@ -101,17 +106,17 @@ impl Summary {
             self.skipped_count,
             self.rejections.len()
         );
-        for rejection in self.rejections.iter().take(MAX_PRINTED_REJECTIONS) {
+        for rejection in &self.rejections {
             println!("  {rejection}");
         }
     }
 }
 
 /// Returns `None` for a feature other than an inhabited place.
-fn parse_city(line: &str) -> Result<Option<City>, String> {
+fn parse_city(row: &StringRecord) -> Result<Option<City>, String> {
     // GeoNames has no quoting, but a spreadsheet adds quotes when it saves the file.
-    let columns: Vec<_> = line
-        .split('\t')
+    let columns: Vec<_> = row
+        .iter()
         .map(|column| column.trim().trim_matches('"'))
         .collect();
     if columns.len() < COLUMN_COUNT
@@ -124,8 +129,8 @@ fn parse_city(line: &str) -> Result<Option<City>, String> {
             columns.len()
         ));
     }
-    if line.contains([char::REPLACEMENT_CHARACTER, '\0']) {
-        return Err("the text is not UTF-8".to_owned());
+    if row.as_slice().contains([char::REPLACEMENT_CHARACTER, '\0']) {
+        return Err("the text is not UTF-8, or contains U+0000".to_owned());
     }
     let geoname_id: u32 = parse_number("geonameid", columns[0], 1..=u32::MAX)?;
     let (feature_class, feature_code) = (columns[6], columns[7]);
@@ -145,8 +150,8 @@ fn parse_city(line: &str) -> Result<Option<City>, String> {
             "" => 0,
             text => parse_number("population", text, 0..=i32::MAX)?,
         },
-        lat: parse_number("latitude", &columns[4].replace(',', "."), -90.0..=90.0)?,
-        lon: parse_number("longitude", &columns[5].replace(',', "."), -180.0..=180.0)?,
+        lat: parse_number("latitude", columns[4], -90.0..=90.0)?,
+        lon: parse_number("longitude", columns[5], -180.0..=180.0)?,
     }))
 }
 
@@ -154,7 +159,13 @@ fn parse_number<T>(column_name: &str, text: &str, range: RangeInclusive<T>) -> R
 where
     T: std::str::FromStr + PartialOrd + std::fmt::Display,
 {
-    let number = text.parse().ok().filter(|number| range.contains(number));
+    // Spreadsheets write the decimal separator and minus sign of their locale.
+    let number = text
+        .replace(',', ".")
+        .replace('\u{2212}', "-")
+        .parse()
+        .ok()
+        .filter(|number| range.contains(number));
     number.ok_or_else(|| {
         format!(
             "{column_name} {text:?} is not a number from {} to {}",
@@ -216,23 +227,27 @@ mod tests {
 
     const ROW: &str = "1\tKöln\tKoeln\tCologne,Keulen\t50.93\t6.95\tP\tPPLA2\tDE\t\t07\t\t\t\t963395\t\t58\tEurope/Berlin\t2020-11-12";
 
+    fn parse_line(line: &str) -> Result<Option<City>, String> {
+        parse_city(&line.split('\t').collect())
+    }
+
     #[test]
     fn reads_row_as_saved_by_a_spreadsheet() {
         let saved = ROW
             .replace("Cologne,Keulen", "\"Cologne,Keulen\"")
             .replace("50.93", "50,93");
 
-        assert_eq!(parse_city(&saved), Ok(parse_city(ROW).unwrap()));
+        assert_eq!(parse_line(&saved), Ok(parse_line(ROW).unwrap()));
     }
 
     #[test]
     fn skips_abandoned_place() {
-        assert_eq!(parse_city(&ROW.replace("PPLA2", "PPLQ")), Ok(None));
+        assert_eq!(parse_line(&ROW.replace("PPLA2", "PPLQ")), Ok(None));
     }
 
     #[test]
     fn names_column_and_value_of_bad_number() {
-        let reason = parse_city(&ROW.replace("50.93", "NaN")).unwrap_err();
+        let reason = parse_line(&ROW.replace("50.93", "NaN")).unwrap_err();
 
         assert_eq!(reason, "latitude \"NaN\" is not a number from -90 to 90");
     }
@@ -240,7 +255,7 @@ mod tests {
     #[test]
     fn rejects_truncated_row() {
         assert_eq!(
-            parse_city(&ROW[..20]).unwrap_err(),
+            parse_line(&ROW[..20]).unwrap_err(),
             "expected 19 tab-separated columns, found 4"
         );
     }

@@ -55,11 +55,19 @@ impl PlaceIndex {
         Ok(Self::default())
     }
 
-    /// Returns up to `options.limit` places and as many stations.
+    /// Returns up to `options.limit` places, and as many stations that can rank among them.
     pub(super) fn search(&self, terms: &[String], options: SearchOptions) -> Vec<ScoredId> {
         let mut matches = self.places.load().search(terms, options);
         if !options.streets_only {
-            matches.extend(self.stations.load().search(terms, options));
+            let last_place = matches.get(options.limit - 1);
+            let minimum_score = last_place.map_or(options.minimum_score, |place| place.score);
+            matches.extend(self.stations.load().search(
+                terms,
+                SearchOptions {
+                    minimum_score,
+                    ..options
+                },
+            ));
         }
         matches
     }

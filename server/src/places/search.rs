@@ -83,6 +83,7 @@ fn find_candidates(index: &PlaceIndex, query: &str, origin: Option<Point>) -> Ve
         origin,
         streets_only: false,
         limit: MAX_RESULTS,
+        minimum_score: f32::MIN,
     };
 
     let mut candidates: Vec<_> = index

@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use geo::Point;
 use itertools::Itertools;
 use ohmward_places::osm::{VenueTags, VenueType};
-use ohmward_places::station_text::{find_named_venue_type, mentions_name};
+use ohmward_places::station_text::{find_named_venue, mentions_name};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -32,6 +32,8 @@ pub struct NearbyBusiness {
     name: String,
     category: VenueCategory,
     distance_m: f64,
+    /// A hairdresser or the like, which is a host only when the station names it.
+    is_minor_shop: bool,
 }
 
 pub enum Host {
@@ -64,7 +66,8 @@ pub async fn load_nearby_businesses(
         NearbyBusiness,
         r#"SELECT station.id AS "station_id!", venues.id, name AS "name!",
                category AS "category!: VenueCategory",
-               get_distance_m(station.lat, station.lon, venues.lat, venues.lon) - radius_m AS "distance_m!"
+               get_distance_m(station.lat, station.lon, venues.lat, venues.lon) - radius_m AS "distance_m!",
+               category = 'shop' AND stop_kind IS NULL AS "is_minor_shop!"
            FROM unnest($1::uuid[], $2::float8[], $3::float8[]) AS station (id, lat, lon)
            JOIN venues ON point(venues.lon, venues.lat) <@ create_search_box(station.lat, station.lon, $4)
            WHERE category IS NOT NULL AND source_station_id IS NULL
@@ -89,8 +92,10 @@ pub fn find_host(station: &StationRow, businesses: &[NearbyBusiness]) -> Option<
     let sole_business = businesses
         .iter()
         .filter(|business| business.distance_m <= SOLE_HOST_RADIUS_M)
-        .exactly_one();
-    match businesses.iter().find(is_named).or(sole_business.ok()) {
+        .exactly_one()
+        .ok()
+        .filter(|business| !business.is_minor_shop);
+    match businesses.iter().find(is_named).or(sole_business) {
         Some(business) => Some(Host::Mapped {
             id: business.id,
             category: business.category,
@@ -120,14 +125,14 @@ fn find_stated_venue(station: &StationRow) -> Option<NewVenue> {
     let (name, venue_type) = owner
         .into_iter()
         .chain([&station.name])
-        .find_map(|name| Some((name, find_named_venue_type(name)?)))
-        .or_else(|| owner.zip(find_facility_type(station)))?;
+        .find_map(|text| find_named_venue(text))
+        .or_else(|| owner.map(String::as_str).zip(find_facility_type(station)))?;
     Some(NewVenue {
         id: Uuid::new_v5(&station.id, b"host"),
         source_station_id: Some(station.id),
         tags: VenueTags {
             venue_type,
-            name: Some(name.clone()),
+            name: Some(name.to_owned()),
             opening_hours: None,
             rating: None,
         },

@@ -96,7 +96,8 @@ fn derive_surroundings(
         on_highway: is_stated || station.is_at_service_area || exit.is_some(),
         road_number: (station.service_area_road_number.clone())
             .or(exit.and_then(|exit| exit.road_number))
-            .or(mention.road_number.filter(|_| is_stated)),
+            .or(mention.road_number.filter(|_| is_stated))
+            .map(|road_number| road_number.replace(' ', "")),
         is_hospitality: is_hospitality(station, host.as_ref()),
         host,
     }

@@ -92,8 +92,14 @@ fn is_short_number(text: &str) -> bool {
         && text.bytes().all(|byte| byte.is_ascii_digit())
 }
 
-/// Returns the type of the hotel or restaurant that `name` names.
-pub fn find_named_venue_type(name: &str) -> Option<VenueType> {
+/// Returns the part of `text` that names a hotel or restaurant, and its type.
+pub fn find_named_venue(text: &str) -> Option<(&str, VenueType)> {
+    text.split(" - ")
+        .flat_map(|part| part.split(['|', ',']))
+        .find_map(|part| Some((part.trim(), find_named_venue_type(part)?)))
+}
+
+fn find_named_venue_type(name: &str) -> Option<VenueType> {
     let terms = split_terms(name);
     terms.iter().enumerate().find_map(|(index, term)| {
         let is_public_building = terms
@@ -159,14 +165,14 @@ mod tests {
     #[test]
     fn finds_hotel_in_name() {
         assert_eq!(
-            find_named_venue_type("Hôtel Ibis Lyon"),
-            Some(VenueType::Hotel)
+            find_named_venue("Voltway - Hôtel Ibis Lyon | P2"),
+            Some(("Hôtel Ibis Lyon", VenueType::Hotel))
         );
     }
 
     #[test]
     fn does_not_take_town_hall_for_hotel() {
-        assert_eq!(find_named_venue_type("Parking Hôtel de Ville"), None);
+        assert_eq!(find_named_venue("Parking Hôtel de Ville"), None);
     }
 
     #[test]

@@ -13,7 +13,7 @@ fn create_motorway_map() -> OsmFixture {
     let mut map = OsmFixture::new();
     map.add_way(
         &[(49.9, 8.0), (50.0, 8.0), (50.1, 8.0)],
-        &[("highway", "motorway"), ("oneway", "no"), ("ref", "A3")],
+        &[("highway", "motorway"), ("oneway", "no"), ("ref", "A 3")],
     );
     map.add_node((50.0, 8.0), &[("highway", "motorway_junction")]);
     map.add_way(

@@ -71,6 +71,21 @@ async fn station_among_several_businesses_has_no_host(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn minor_shop_beside_station_is_not_its_host(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let mut map = create_map();
+    map.add_node(
+        move_north(20.0),
+        &[("shop", "hairdresser"), ("name", "Haarscharf")],
+    );
+    import_map(&server, &map).await;
+
+    let station = create_station().insert(&server).await;
+
+    assert_eq!(get_host(&server, &station).await, Value::Null);
+}
+
+#[sqlx::test(migrations = false)]
 async fn prefers_business_that_station_is_named_after(pool: PgPool) {
     let server = TestServer::start(pool).await;
     import_restaurants(&server, &[("Adler", 20.0), ("Krone", 120.0)]).await;

@@ -22,7 +22,7 @@ pub struct Document<'a> {
 pub struct IndexBuilder {
     /// Ids in order of first occurrence, which `build` replaces with alphabetical ones.
     term_ids: HashMap<String, TermId>,
-    positions: Vec<Point<f32>>,
+    document_count: u32,
     entries: Vec<Entry>,
     entry_terms: Vec<TermId>,
 }
@@ -36,6 +36,7 @@ impl IndexBuilder {
             .iter()
             .map(|name| (name.as_str(), importance - ALTERNATE_NAME_PENALTY));
 
+        let (lon, lat) = document.position.x_y();
         let mut added_names = Vec::new();
         for (name, maximum_score) in [(document.name, importance)]
             .into_iter()
@@ -53,16 +54,16 @@ impl IndexBuilder {
                     .take(MAX_ENTRY_TERMS),
             );
             self.entries.push(Entry {
-                document_index: self.positions.len() as u32,
+                document_index: self.document_count,
                 term_range: start..self.entry_terms.len() as u32,
                 name_term_count: name_terms.len().min(MAX_ENTRY_TERMS) as u8,
                 is_street: document.kind == DocumentKind::Street,
                 maximum_score,
+                position: Point::new(lon as f32, lat as f32),
             });
             added_names.push(name_terms);
         }
-        let (lon, lat) = document.position.x_y();
-        self.positions.push(Point::new(lon as f32, lat as f32));
+        self.document_count += 1;
     }
 
     fn intern_terms(&mut self, text: &str) -> Vec<TermId> {
@@ -92,7 +93,11 @@ impl IndexBuilder {
         self.entry_terms.shrink_to_fit();
         SearchIndex {
             vocabulary: Vocabulary::new(terms.into_iter().map(|(term, _)| term.into()).collect()),
-            positions: self.positions,
+            maximum_score: self
+                .entries
+                .iter()
+                .map(|entry| entry.maximum_score)
+                .fold(0.0, f32::max),
             entries: self.entries,
             entry_terms: self.entry_terms,
             postings,

@@ -20,7 +20,7 @@ pub use ranking::{DocumentKind, Match};
 pub use terms::{AddressQuery, list_address_queries, normalize_house_number, split_terms};
 
 use matcher::TermMatcher;
-use ranking::BestMatches;
+use ranking::{BestMatches, Origin};
 use vocabulary::{TermId, Vocabulary};
 
 /// Each respacing is a search of its own, so this bounds the cost of a long query.
@@ -35,12 +35,14 @@ struct Entry {
     is_street: bool,
     /// The score of an exact match at distance 0.
     maximum_score: f32,
+    position: Point<f32>,
 }
 
 #[derive(Default)]
 pub struct SearchIndex {
     vocabulary: Vocabulary,
-    positions: Vec<Point<f32>>,
+    /// The highest `maximum_score` of all entries.
+    maximum_score: f32,
     entries: Vec<Entry>,
     entry_terms: Vec<TermId>,
     /// Entry indexes ordered by term, so that the postings of a prefix are one slice.
@@ -54,12 +56,14 @@ pub struct SearchOptions {
     pub origin: Option<Point>,
     pub streets_only: bool,
     pub limit: usize,
+    /// Only higher scores are returned. A high value lets the search skip most of its work.
+    pub minimum_score: f32,
 }
 
 impl SearchIndex {
     /// Returns the best matches of `terms`, the output of [`split_terms`], best first.
     pub fn search(&self, terms: &[String], options: SearchOptions) -> Vec<Match> {
-        let mut best = BestMatches::new(options.limit);
+        let mut best = BestMatches::new(options.limit, options.minimum_score);
         let matchers: Vec<_> = terms
             .iter()
             .map(|term| TermMatcher::with_typos(&self.vocabulary, term))
@@ -113,13 +117,21 @@ impl SearchIndex {
         else {
             return;
         };
+        let origin = options.origin.map(Origin::new);
         for (term_ids, term_penalty) in rarest.list_ranges() {
+            if !best.accepts(self.maximum_score - query_penalty - term_penalty) {
+                break;
+            }
             for &entry_index in self.get_postings(term_ids) {
                 let entry = &self.entries[entry_index as usize];
-                let maximum_score = entry.maximum_score - query_penalty;
-                if !best.accepts(maximum_score - term_penalty)
-                    || (options.streets_only && !entry.is_street)
-                {
+                if options.streets_only && !entry.is_street {
+                    continue;
+                }
+                // The distance is much cheaper than the text, and rules out most entries.
+                let distance_penalty =
+                    origin.map_or(0.0, |origin| origin.calculate_penalty(entry.position));
+                let maximum_score = entry.maximum_score - query_penalty - distance_penalty;
+                if !best.accepts(maximum_score - term_penalty) {
                     continue;
                 }
                 let Range { start, end } = entry.term_range;
@@ -130,13 +142,9 @@ impl SearchIndex {
                 ) else {
                     continue;
                 };
-                let document_index = entry.document_index as usize;
-                let distance_penalty = options.origin.map_or(0.0, |origin| {
-                    ranking::calculate_distance_penalty(origin, self.positions[document_index])
-                });
                 best.insert(Match {
-                    document_index,
-                    score: maximum_score - text_penalty - distance_penalty,
+                    document_index: entry.document_index as usize,
+                    score: maximum_score - text_penalty,
                 });
             }
         }

@@ -3,14 +3,14 @@
 //! The weights are set so that an exact village (about 2) outranks a capital with a typo, and a
 //! capital (about 4.5) found by prefix outranks the exact name of a street or station.
 
-use geo::{Convert, Distance, Haversine, Point};
+use geo::Point;
 
 use super::matcher::TermMatcher;
 use super::vocabulary::TermId;
 
 pub(super) const PREFIX_PENALTY: f32 = 2.0;
 pub(super) const TYPO_PENALTY: f32 = 3.0;
-pub(super) const EXTRA_SPACE_PENALTY: f32 = 1.0;
+pub(super) const EXTRA_SPACE_PENALTY: f32 = 0.3;
 pub(super) const ALTERNATE_NAME_PENALTY: f32 = 1.0;
 const CONTEXT_TERM_PENALTY: f32 = 0.2;
 const CONTEXT_ONLY_PENALTY: f32 = 2.0;
@@ -19,6 +19,7 @@ const UNMATCHED_TERM_PENALTY: f32 = 0.4;
 const MAX_PENALIZED_UNMATCHED_TERMS: usize = 3;
 const PENALTY_PER_TENFOLD_DISTANCE: f32 = 0.6;
 const IMPORTANCE_PER_TENFOLD_POPULATION: f32 = 0.7;
+const KM_PER_DEGREE: f32 = 111.2;
 /// GeoNames gives 0 for an unknown population.
 const MIN_POPULATION: u32 = 500;
 
@@ -89,28 +90,48 @@ pub(super) fn calculate_text_penalty(
     Some(total + unmatched_count.min(MAX_PENALIZED_UNMATCHED_TERMS) as f32 * UNMATCHED_TERM_PENALTY)
 }
 
-pub(super) fn calculate_distance_penalty(origin: Point, position: Point<f32>) -> f32 {
-    let distance_km = Haversine.distance(origin, position.convert()) / 1000.0;
-    (1.0 + distance_km as f32).log10() * PENALTY_PER_TENFOLD_DISTANCE
+/// The driver's position, with a flat projection around it, which is exact enough for ranking.
+#[derive(Clone, Copy)]
+pub(super) struct Origin {
+    position: Point<f32>,
+    longitude_scale: f32,
+}
+
+impl Origin {
+    pub fn new(position: Point) -> Self {
+        Self {
+            position: Point::new(position.x() as f32, position.y() as f32),
+            longitude_scale: position.y().to_radians().cos() as f32,
+        }
+    }
+
+    pub fn calculate_penalty(self, position: Point<f32>) -> f32 {
+        let (east, north) = (position - self.position).x_y();
+        let distance_km =
+            ((east * self.longitude_scale).powi(2) + north.powi(2)).sqrt() * KM_PER_DEGREE;
+        (1.0 + distance_km).log10() * PENALTY_PER_TENFOLD_DISTANCE
+    }
 }
 
 /// The `limit` best matches so far, best first, with one match per document.
 pub(super) struct BestMatches {
     matches: Vec<Match>,
     limit: usize,
+    /// The score that a further match must exceed.
+    threshold: f32,
 }
 
 impl BestMatches {
-    pub fn new(limit: usize) -> Self {
+    pub fn new(limit: usize, minimum_score: f32) -> Self {
         Self {
             matches: Vec::new(),
             limit,
+            threshold: minimum_score,
         }
     }
 
     pub fn accepts(&self, score: f32) -> bool {
-        self.matches.len() < self.limit
-            || self.matches.last().is_some_and(|last| score > last.score)
+        score > self.threshold
     }
 
     pub fn insert(&mut self, new: Match) {
@@ -128,6 +149,13 @@ impl BestMatches {
         self.matches
             .sort_by(|left, right| right.score.total_cmp(&left.score));
         self.matches.truncate(self.limit);
+        if let Some(last) = self
+            .matches
+            .last()
+            .filter(|_| self.matches.len() == self.limit)
+        {
+            self.threshold = last.score;
+        }
     }
 
     pub fn into_matches(self) -> Vec<Match> {

@@ -54,6 +54,7 @@ fn search_from(query: &str, origin_lat: Option<f64>) -> Vec<String> {
         origin: origin_lat.map(|lat| Point::new(10.0, lat)),
         streets_only: false,
         limit: 5,
+        minimum_score: f32::MIN,
     };
     let matches = builder.build().search(&split_terms(query), options);
     matches
@@ -172,6 +173,7 @@ fn returns_nothing_from_empty_index() {
         origin: None,
         streets_only: false,
         limit: 5,
+        minimum_score: f32::MIN,
     };
 
     assert!(
