@@ -37,7 +37,7 @@ fn find_backup_in_class(
         .into_iter()
         .filter(|(_, neighbour)| neighbour.id != station.id)
         .filter_map(|(_, neighbour)| {
-            let offer = Offer::new(trip, neighbour)?;
+            let offer = Offer::new(trip, neighbour).filter(|offer| power_class.includes(offer))?;
             let point = trip
                 .graph
                 .snap_to_component(offer.get_coordinate(), candidate.road_point.component)?;

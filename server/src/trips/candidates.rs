@@ -88,7 +88,7 @@ pub fn list_candidate_groups(
         }
         let shortlists = station_groups
             .into_iter()
-            .map(|stations| create_shortlist(trip, stations));
+            .map(|stations| create_shortlist(trip, stations, power_class));
         groups.extend(shortlists.map(|offers| CandidateGroup {
             section_index,
             offers,
@@ -140,12 +140,17 @@ pub fn select_best_offers(
 /// Stations with their estimated detours in minutes.
 type StationGroup = Vec<(Arc<IndexedStation>, f64)>;
 
-fn create_shortlist(trip: &Trip, mut stations: StationGroup) -> Vec<Offer> {
+fn create_shortlist(
+    trip: &Trip,
+    mut stations: StationGroup,
+    power_class: PowerClass,
+) -> Vec<Offer> {
     // A fixed order makes ties, and therefore plans, repeatable.
     stations.sort_unstable_by_key(|(station, _)| station.id);
     let offers: Vec<(Offer, f64)> = stations
         .into_iter()
         .filter_map(|(station, detour_min)| Some((Offer::new(trip, station)?, detour_min)))
+        .filter(|(offer, _)| power_class.includes(offer))
         .collect();
     let scored: Vec<_> = offers
         .iter()
@@ -194,6 +199,7 @@ fn list_nearest_stations(
         .into_iter()
         .filter_map(|(_, station)| Offer::new(trip, station));
     offers
+        .filter(|offer| power_class.includes(offer))
         .take(NEAREST_STATION_COUNT)
         .map(|offer| CandidateGroup {
             section_index: 0,

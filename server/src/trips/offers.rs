@@ -32,6 +32,16 @@ pub enum PowerClass {
 }
 
 impl PowerClass {
+    /// A station can pass `create_filters` by a connector that the car cannot use at full power.
+    pub fn includes(self, offer: &Offer) -> bool {
+        let UsableConnector {
+            current_type,
+            power_kw,
+            ..
+        } = offer.connector;
+        self == Self::Any || (current_type == CurrentType::Dc && power_kw >= MIN_FAST_POWER_KW)
+    }
+
     pub fn create_filters(self) -> StationFilters {
         StationFilters {
             min_power_kw: (self == Self::Fast).then_some(MIN_FAST_POWER_KW),

@@ -33,7 +33,8 @@ struct SourceFile {
 
 #[derive(Deserialize)]
 struct SourceModel {
-    id: Uuid,
+    /// Formatted like a UUID, but often without a valid version.
+    id: String,
     brand: String,
     model: String,
     variant: Option<String>,
@@ -130,7 +131,7 @@ fn parse_model(record: &RawValue) -> anyhow::Result<Option<CatalogueModel>> {
         .flatten()
         .flat_map(|charger| &charger.ports);
     let specification = VehicleSpecification {
-        model_id: Some(source.id),
+        model_id: Some(Uuid::new_v5(&Uuid::NAMESPACE_OID, source.id.as_bytes())),
         battery_kwh: source.usable_battery_size,
         consumption_kwh_per_100km: source.energy_consumption.average_consumption,
         connector_types: ports.filter_map(|port| map_port(port)).unique().collect(),

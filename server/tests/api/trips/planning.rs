@@ -5,7 +5,7 @@ use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::stations::fixtures::StationFixture;
-use crate::vehicles::fixtures::{create_model_record, create_vehicle, import_models};
+use crate::vehicles::fixtures::{create_vehicle, import_model};
 
 #[sqlx::test(migrations = false)]
 async fn a_trip_within_range_has_no_stop(pool: PgPool) {
@@ -50,10 +50,8 @@ async fn plans_with_a_saved_vehicle(pool: PgPool) {
 async fn a_catalogue_car_charges_along_its_own_curve(pool: PgPool) {
     let server = start_server(pool).await;
     create_station(200.0, 350.0).insert(&server).await;
-    let record = create_model_record("Kia", "Soul");
     let mut request = create_request(400.0, json!({}));
-    request["vehicle"]["modelId"] = record["id"].clone();
-    import_models(&server, &[record]).await;
+    request["vehicle"]["modelId"] = import_model(&server).await;
 
     let plan = server
         .guest()
@@ -234,4 +232,20 @@ async fn a_round_trip_can_stop_twice_at_one_station(pool: PgPool) {
     .await;
 
     assert_eq!(list_stop_ids(&plan), [station.id, station.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn the_cheapest_plan_does_not_charge_on_ac_when_a_fast_charger_will_do(pool: PgPool) {
+    let server = start_server(pool).await;
+    let fast = create_station(205.0, 150.0).insert(&server).await;
+    let (lat, lon) = get_position(200.0, 0.0);
+    StationFixture::new(lat, lon)
+        .with_point(ConnectorType::Type2, 43.0, PointStatus::Available)
+        .with_price(dec!(0.2), dec!(0))
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 400.0, json!({ "objective": "cheapest" })).await;
+
+    assert_eq!(list_stop_ids(&plan), [fast.id]);
 }

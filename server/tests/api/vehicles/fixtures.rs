@@ -1,6 +1,5 @@
 use serde_json::{Value, json};
 use tempfile::NamedTempFile;
-use uuid::Uuid;
 
 use crate::harness::{TestClient, TestServer};
 
@@ -26,7 +25,7 @@ pub async fn create_vehicle(user: &TestClient) -> String {
 /// An Open EV Data record of a car that charges at a constant 40 kW on DC.
 pub fn create_model_record(brand: &str, model: &str) -> Value {
     json!({
-        "id": Uuid::new_v4(),
+        "id": format!("{brand} {model}"),
         "brand": brand,
         "model": model,
         "variant": "",
@@ -50,4 +49,10 @@ pub async fn import_models(server: &TestServer, records: &[Value]) {
         .run_command(&["import", "vehicles", file.path().to_str().unwrap()])
         .await
         .unwrap();
+}
+
+/// Imports the car of `create_model_record` and returns its id in the catalogue.
+pub async fn import_model(server: &TestServer) -> Value {
+    import_models(server, &[create_model_record("Kia", "Soul")]).await;
+    server.guest().get("/vehicle-models").await.expect_success()[0]["id"].clone()
 }

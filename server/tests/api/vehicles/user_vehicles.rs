@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::fixtures::{create_model_record, create_vehicle, create_vehicle_request, import_models};
+use super::fixtures::{create_vehicle, create_vehicle_request, import_model};
 use crate::harness::{TestClient, TestServer};
 
 async fn list_default_ids(user: &TestClient) -> Vec<Value> {
@@ -141,10 +141,8 @@ async fn refuses_more_than_20_vehicles(pool: PgPool) {
 async fn charge_time_follows_the_curve_of_the_catalogue_model(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let user = server.create_user().await;
-    let record = create_model_record("Kia", "Soul");
     let mut request = create_vehicle_request();
-    request["modelId"] = record["id"].clone();
-    import_models(&server, &[record]).await;
+    request["modelId"] = import_model(&server).await;
     user.post("/vehicles", request).await.expect_success();
 
     let profile = get_default_charging_profile(&server.state.pool, user.id)
