@@ -79,6 +79,25 @@ export function PlanFailure({
     return name ? t("failure.noRoadNear", { name }) : getErrorMessage(error);
   }
 
+  if (gap?.rangeKm === 0) {
+    const levels = t("failure.belowMinimum", {
+      start: formatPercent(request.startSocPct),
+    });
+    const bridge =
+      gap.requiredStartSocPct &&
+      t("failure.gapBridged", {
+        percent: formatPercent(gap.requiredStartSocPct),
+      });
+    return (
+      <StateMessage
+        icon="battery"
+        tone="warning"
+        title={t("failure.belowMinimumTitle")}
+        message={bridge ? `${levels} ${bridge}` : levels}
+        {...editAction}
+      />
+    );
+  }
   if (gap?.requiredStartSocPct) {
     const startSocPct = gap.requiredStartSocPct;
     const percent = formatPercent(startSocPct);

@@ -64,7 +64,8 @@ export function PlanMap({
     );
   }, [places, polylines]);
 
-  useEffect(() => mapRef.current?.showBounds(bounds), [bounds]);
+  // The padding changes with the size of the window.
+  useEffect(() => mapRef.current?.showBounds(bounds), [bounds, padding.bottom]);
 
   const placeMarkers = places.map((place, index): MapMarker => ({
     id: `place-${index}`,

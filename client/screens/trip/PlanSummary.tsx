@@ -47,7 +47,7 @@ export function PlanSummary({
     const figures = {
       fastest: formatDuration(durationMin),
       cheapest: costEur !== null && formatMoney(costEur),
-      fewest_stops: String(stopCount),
+      fewest_stops: stopCount !== plan.stops.length && String(stopCount),
     };
     return joinDetails(
       t(`plan.objectives.${objective}`),

@@ -30,8 +30,8 @@ import { PlanSummary } from "./PlanSummary";
 import { StopSheet } from "./StopSheet";
 
 const COLLAPSED_SHEET_HEIGHT = 88;
-/** The share of the screen's height that the map keeps above the half-open sheet. */
-const MAP_HEIGHT_SHARE = 0.34;
+/** The share of the space between the controls and the actions that the half-open sheet covers. */
+const HALF_OPEN_SHEET_PCT = 72;
 /** After this time the plan's clock times are off, so the screen offers to plan again. */
 const PLAN_LIFETIME_MS = 15 * 60_000;
 
@@ -87,8 +87,9 @@ export default function TripPlanScreen({
     openStopIndex === undefined ? undefined : stops[openStopIndex];
   const controlsHeight =
     insets.top + spacing.sm + sizes.touchTarget + spacing.sm;
-  const mapHeight = Math.round(height * MAP_HEIGHT_SHARE);
-  const [containerHeight, setContainerHeight] = useState(height);
+  const actionsHeight = sizes.button + spacing.lg + insets.bottom;
+  const sheetHeight =
+    ((height - controlsHeight - actionsHeight) * HALF_OPEN_SHEET_PCT) / 100;
   const planAgain = () => void query.refetch();
 
   function changeRequest(change: Partial<RouteRequest>) {
@@ -122,7 +123,7 @@ export default function TripPlanScreen({
           padding={{
             top: insets.top + spacing.xl,
             right: spacing.xl,
-            bottom: height - mapHeight,
+            bottom: sheetHeight + actionsHeight + spacing.sm,
             left: sizes.touchTarget + spacing.xl,
           }}
           onStopPress={setOpenStopIndex}
@@ -136,9 +137,7 @@ export default function TripPlanScreen({
       />
       <View
         pointerEvents="box-none"
-        onLayout={(event) =>
-          setContainerHeight(event.nativeEvent.layout.height)
-        }
+
         style={styles.fill}
       >
         <BottomSheet
@@ -148,7 +147,7 @@ export default function TripPlanScreen({
           enableDynamicSizing={false}
           snapPoints={[
             COLLAPSED_SHEET_HEIGHT,
-            containerHeight - mapHeight,
+            `${HALF_OPEN_SHEET_PCT}%`,
             "100%",
           ]}
           topInset={controlsHeight}

@@ -8,6 +8,7 @@ import type { Vehicle, VehicleModel } from "@/api/generated";
 import { zVehicleRequest } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
+import { Chip } from "@/components/Chip";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { getFirstError } from "@/components/form/formContext";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
@@ -15,7 +16,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { ConnectorChips } from "@/components/station/ConnectorChips";
+import { ChipGroup } from "@/components/station/ChipGroup";
 import { useToast } from "@/context/ToastContext";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -26,6 +27,7 @@ import {
   useVehicles,
 } from "@/hooks/useVehicles";
 import { showFieldErrors } from "@/lib/formErrors";
+import { SELECTABLE_CONNECTOR_TYPES, toggleItem } from "@/lib/stationFilters";
 import type { StackScreenProps } from "@/navigation/types";
 
 import { VehicleActions } from "./VehicleActions";
@@ -60,7 +62,7 @@ export default function VehicleFormScreen({
   navigation,
   route,
 }: StackScreenProps<"VehicleForm">) {
-  const { t } = useTranslation(["vehicles", "common"]);
+  const { t } = useTranslation(["vehicles", "common", "station"]);
   const { formatPower } = useFormatter();
   const showToast = useToast();
   const offlineReason = useOfflineReason();
@@ -189,10 +191,18 @@ export default function VehicleFormScreen({
       <form.Field name="connectorTypes">
         {(field) => (
           <View>
-            <ConnectorChips
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
+            <ChipGroup title={t("form.connectors")}>
+              {SELECTABLE_CONNECTOR_TYPES.map((type) => (
+                <Chip
+                  key={type}
+                  label={t(`station:connectorTypes.${type}`)}
+                  isSelected={field.state.value.includes(type)}
+                  onPress={() =>
+                    field.handleChange((types) => toggleItem(types, type))
+                  }
+                />
+              ))}
+            </ChipGroup>
             {!field.state.meta.isValid && (
               <AppText role="alert" variant="detail" color="danger">
                 {getFirstError(field.state)}

@@ -1,0 +1,102 @@
+import { expect, test } from "../e2e/fixtures";
+import { choosePlace, submitTrip } from "../e2e/trip-steps";
+import { captureScreen, overrideResponse } from "./capture";
+
+const link = "ohmward://trip";
+
+test("Trip of a guest", async ({ page, openApp }) => {
+  await openApp({ link });
+  await expect(page.getByText("Where to?")).toBeVisible();
+  await captureScreen(page, "trip-empty");
+
+  await page.getByRole("button", { name: /Choose your car/ }).click();
+  await captureScreen(page, "trip-car");
+
+  await page.getByRole("button", { name: /Pick from the catalogue/ }).click();
+  await expect(
+    page.getByRole("button", { name: /ID\.3/ }).first(),
+  ).toBeAttached();
+  await captureScreen(page, "vehicle-catalogue");
+
+  await page.getByRole("button", { name: /ID\.3/ }).first().click();
+  await page.getByRole("button", { name: /Trip options/ }).click();
+  await page.getByRole("radio", { name: "Winter" }).click();
+  await captureScreen(page, "trip-options");
+
+  await page.getByRole("button", { name: "Done" }).click();
+  await choosePlace(page, /^To/, "Munich");
+  await page
+    .getByRole("slider", { name: "Battery now" })
+    .click({ position: { x: 16, y: 20 } });
+  await submitTrip(page);
+  await expect(page.getByText("Your battery is too low")).toBeVisible();
+  await captureScreen(page, "trip-plan-low-battery");
+
+  const gap = {
+    fromStation: null,
+    toStation: { name: "Würzburg South" },
+    lengthKm: 255,
+    rangeKm: 233,
+    requiredStartSocPct: 87,
+  };
+  await overrideResponse(
+    page,
+    "POST /routes",
+    { code: "no_feasible_plan", gap },
+    422,
+  );
+  await page.getByRole("button", { name: "Edit trip" }).click();
+  await submitTrip(page);
+  await expect(page.getByText("No charger in reach")).toBeVisible();
+  await captureScreen(page, "trip-plan-gap");
+});
+
+test("Trip plan", async ({ page, context, openApp, createDriver }) => {
+  await openApp({ driver: await createDriver({ hasVehicle: true }), link });
+  await choosePlace(page, /^From/, "Amsterdam");
+  await choosePlace(page, /^To/, "Munich");
+  await submitTrip(page);
+  await expect(page.getByText(/^1 · /)).toBeVisible();
+  await captureScreen(page, "trip-plan");
+
+  await page.getByText(/^1 · /).click();
+  await captureScreen(page, "trip-stop");
+
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Save route" }).click();
+  await expect(page.getByRole("button", { name: "Route saved" })).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, "trip-plan-offline");
+
+  await context.setOffline(false);
+  await page.getByRole("button", { name: "Back" }).click();
+  await choosePlace(page, "Add a place on the way", "Strasbourg");
+  await captureScreen(page, "trip-filled");
+
+  await page.getByText("Saved routes").scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 600);
+  await captureScreen(page, "trip-saved");
+
+  await overrideResponse(page, "POST /routes");
+  await page.getByRole("button", { name: "Plan trip" }).click();
+  await captureScreen(page, "trip-plan-loading");
+});
+
+test("Vehicles", async ({ page, openApp, createDriver }) => {
+  await openApp({ driver: await createDriver(), link: "ohmward://account" });
+  await page.getByRole("button", { name: /Vehicles/ }).click();
+  await expect(page.getByText("No vehicles yet")).toBeVisible();
+  await captureScreen(page, "vehicles-empty");
+
+  await page.getByRole("button", { name: "Add a vehicle" }).click();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await captureScreen(page, "vehicle-form-invalid");
+
+  await page.getByRole("button", { name: /Find your model/ }).click();
+  await page.getByRole("button", { name: /ID\.3/ }).first().click();
+  await captureScreen(page, "vehicle-form");
+
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(page.getByText("Default", { exact: true })).toBeVisible();
+  await captureScreen(page, "vehicles");
+});
