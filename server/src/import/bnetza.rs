@@ -107,7 +107,7 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
             "DE",
         )?;
         // Older editions have no id, so a device is identified by its position and its order there.
-        let reference = row.get_text(&columns.id).unwrap_or_else(|| {
+        let reference = row.get_code(&columns.id).unwrap_or_else(|| {
             let key = format!("{},{}", position.lat, position.lon);
             let count = device_counts
                 .entry(key.clone())
@@ -132,7 +132,7 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
                     .or_else(|| row.get_text(&columns.operator)),
                 // Spreadsheets drop the leading zero.
                 postal_code: row
-                    .get_text(&columns.postal_code)
+                    .get_code(&columns.postal_code)
                     .map(|code| format!("{code:0>5}")),
                 city: row.get_text(&columns.city),
                 country_code: position.country_code.to_owned(),

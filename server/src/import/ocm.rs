@@ -26,7 +26,7 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
     let city = table.get_column("city");
 
     table.read_rows(sink, |row, sink| {
-        let reference = row.get_required_text(&id)?;
+        let reference = row.get_code(&id).ok_or("id is empty")?;
         let port_count = row.parse_cell(&ports, parse_port_count)?;
         let power_kw = row
             .parse_cell(&power, parse_power_kw)?

@@ -48,9 +48,19 @@ impl Row {
         clean_text(self.get_cell(column))
     }
 
-    pub fn get_required_text(&self, column: &Column) -> Result<String, String> {
-        self.get_text(column)
-            .ok_or_else(|| format!("{} is empty", column.name))
+    /// Returns an id or postal code without the decimals and separators that a spreadsheet adds to digits.
+    pub fn get_code(&self, column: &Column) -> Option<String> {
+        let text = self.get_text(column)?;
+        let number = [".0", ",0"]
+            .iter()
+            .find_map(|suffix| text.strip_suffix(suffix))
+            .unwrap_or(&text);
+        let digits = number.replace([' ', '.', ','], "");
+        Some(if digits.parse::<u64>().is_ok() {
+            digits
+        } else {
+            text
+        })
     }
 
     pub fn get_number(&self, column: &Column) -> Result<f64, String> {

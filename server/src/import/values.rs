@@ -5,6 +5,7 @@ use itertools::Itertools;
 
 use crate::stations::{ConnectorType, CurrentType};
 
+const PLACEHOLDERS: [&str; 6] = ["", "-", "n/a", "na", "nan", "null"];
 const MAX_TEXT_CHARS: usize = 200;
 const MAX_AC_POWER_KW: f64 = 44.0;
 const MAX_DOMESTIC_POWER_KW: f64 = 3.7;
@@ -46,10 +47,13 @@ pub fn parse_number(field: &str, text: &str) -> Result<f64, String> {
     }
 }
 
-/// Parses a power column. An empty cell is unknown.
+/// Parses a power column. An empty cell or a placeholder is unknown.
 pub fn parse_power_kw(field: &str, text: &str) -> Result<Option<f64>, String> {
     let number = text.trim().trim_end_matches(['k', 'K', 'w', 'W']);
-    if number.is_empty() {
+    if PLACEHOLDERS
+        .iter()
+        .any(|placeholder| number.eq_ignore_ascii_case(placeholder))
+    {
         Ok(None)
     } else {
         parse_number(field, number).map(Some)

@@ -44,7 +44,7 @@ impl StationFilters {
             || connector
                 .connector_type
                 .is_some_and(|connector_type| self.connector_types.contains(&connector_type));
-        matches_type && connector.power_kw.unwrap_or(0.0) >= self.min_power_kw.unwrap_or(0.0)
+        matches_type && get_power_level(connector.power_kw) >= get_power_level(self.min_power_kw)
     }
 
     pub fn matches_station(&self, station: &IndexedStation) -> bool {
@@ -62,6 +62,12 @@ impl StationFilters {
                         .any(|connector| self.matches_connector(connector))
             })
     }
+}
+
+/// Powers are compared in tenths of a kW, as the app shows them. Returns 1 for unknown power, and
+/// never 0 or `u16::MAX`, which the index reserves.
+pub(super) fn get_power_level(power_kw: Option<f64>) -> u16 {
+    ((power_kw.unwrap_or(0.0) * 10.0).round() as u16).min(u16::MAX - 2) + 1
 }
 
 /// An area in WGS 84 degrees, edges included.

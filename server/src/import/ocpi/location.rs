@@ -171,7 +171,7 @@ pub fn map_location(
 
 /// Returns `None` for a point that must not be shown.
 pub fn map_status(status: &str) -> Option<PointStatus> {
-    match status.to_ascii_uppercase().as_str() {
+    match status.trim().to_ascii_uppercase().as_str() {
         "PLANNED" | "REMOVED" => None,
         "AVAILABLE" => Some(PointStatus::Available),
         // PREPARING and FAULTED are OCPP values that some feeds pass through.

@@ -9,7 +9,7 @@ use regex::Regex;
 use serde::Deserialize;
 use serde::de::IgnoredAny;
 
-use super::scalar::parse_timestamp;
+use super::scalar::{Scalar, parse_timestamp};
 use crate::import::hours::format_weekly_hours;
 use crate::stations::{ALWAYS_OPEN, VerifiedPosition, find_time_zone};
 
@@ -40,7 +40,7 @@ pub struct Hours {
 #[derive(Debug, Deserialize)]
 struct RegularHours {
     /// 1 for Monday.
-    weekday: usize,
+    weekday: Scalar,
     period_begin: String,
     period_end: String,
 }
@@ -68,7 +68,7 @@ impl Hours {
         } else {
             format_weekly_hours(self.regular_hours.iter().flatten().map(|hours| {
                 (
-                    hours.weekday.wrapping_sub(1),
+                    (hours.weekday.to_positive_number().unwrap_or(0.0) as usize).wrapping_sub(1),
                     format!("{}-{}", hours.period_begin, hours.period_end),
                 )
             }))?

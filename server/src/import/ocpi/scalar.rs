@@ -72,6 +72,10 @@ pub fn parse_timestamp(text: &str) -> Option<DateTime<Utc>> {
 
 /// Parses one object. The error names the path of the invalid field.
 pub fn parse_object<T: DeserializeOwned>(json: &str) -> Result<T, String> {
+    // Tracking the path allocates for every key, so it is done only after a failure.
+    if let Ok(object) = serde_json::from_str(json) {
+        return Ok(object);
+    }
     serde_path_to_error::deserialize(&mut serde_json::Deserializer::from_str(json)).map_err(
         |error| {
             // The line and column would count from the start of the object, not of the file.

@@ -5,12 +5,13 @@ use std::sync::Arc;
 use uuid::Uuid;
 
 use super::IndexedStation;
+use crate::stations::filters::get_power_level;
 use crate::stations::{ConnectorType, PointStatus, StationFilters};
 
 /// One slot for each `ConnectorType`, and the last for an unknown type.
 const SLOT_COUNT: usize = 6;
 
-/// The highest power of each connector type: 0 for no connector, otherwise 1 plus tenths of a kW.
+/// The highest power of each connector type: 0 for no connector, otherwise its `get_power_level`.
 type PowerLevels = [u16; SLOT_COUNT];
 
 pub(super) struct Entry {
@@ -18,20 +19,21 @@ pub(super) struct Entry {
     pub lon: f64,
     power_levels: PowerLevels,
     available_power_levels: PowerLevels,
-    network_prefix: u32,
+    /// See `IndexedNetwork::number`; 0 for no network.
+    network_number: u32,
     on_highway: bool,
     is_hospitality: bool,
     pub station: Arc<IndexedStation>,
 }
 
 impl Entry {
-    pub fn new(station: Arc<IndexedStation>) -> Self {
+    pub fn new(station: Arc<IndexedStation>, network_number: u32) -> Self {
         let mut entry = Self {
             lat: station.lat,
             lon: station.lon,
             power_levels: PowerLevels::default(),
             available_power_levels: PowerLevels::default(),
-            network_prefix: station.network_id.map_or(0, get_prefix),
+            network_number,
             on_highway: station.on_highway,
             is_hospitality: station.is_hospitality,
             station,
@@ -75,13 +77,11 @@ impl Entry {
 pub(super) struct EntryFilter<'a> {
     filters: &'a StationFilters,
     min_power_levels: PowerLevels,
-    /// Set when the minimum power falls between two levels, which the levels cannot decide.
-    needs_exact_power: bool,
-    network_prefixes: Vec<u32>,
+    network_numbers: Vec<u32>,
 }
 
 impl<'a> EntryFilter<'a> {
-    pub fn new(filters: &'a StationFilters) -> Self {
+    pub fn new(filters: &'a StationFilters, network_numbers: Vec<u32>) -> Self {
         let min_level = get_power_level(filters.min_power_kw);
         let mut min_power_levels = [if filters.connector_types.is_empty() {
             min_level
@@ -94,15 +94,7 @@ impl<'a> EntryFilter<'a> {
         Self {
             filters,
             min_power_levels,
-            needs_exact_power: filters
-                .min_power_kw
-                .is_some_and(|power_kw| power_kw.fract() != 0.0),
-            network_prefixes: filters
-                .network_ids
-                .iter()
-                .copied()
-                .map(get_prefix)
-                .collect(),
+            network_numbers,
         }
     }
 
@@ -118,30 +110,15 @@ impl<'a> EntryFilter<'a> {
         } else {
             &entry.power_levels
         };
-        if !levels
+        levels
             .iter()
             .zip(&self.min_power_levels)
             .any(|(level, min_level)| level >= min_level)
-        {
-            return false;
-        }
-        if self.network_prefixes.is_empty() {
-            return !self.needs_exact_power || filters.matches_station(&entry.station);
-        }
-        self.network_prefixes.contains(&entry.network_prefix)
-            && filters.matches_station(&entry.station)
+            && (filters.network_ids.is_empty()
+                || self.network_numbers.contains(&entry.network_number))
     }
 }
 
 fn get_slot(connector_type: Option<ConnectorType>) -> usize {
     connector_type.map_or(SLOT_COUNT - 1, |connector_type| connector_type as usize)
-}
-
-/// Unknown power gets the lowest level. The highest is reserved for types that a filter excludes.
-fn get_power_level(power_kw: Option<f64>) -> u16 {
-    ((power_kw.unwrap_or(0.0) * 10.0 + 1.0) as u16).min(u16::MAX - 1)
-}
-
-fn get_prefix(network_id: Uuid) -> u32 {
-    network_id.as_fields().0
 }

@@ -37,6 +37,8 @@ pub struct StationIndex {
 }
 
 pub struct IndexedNetwork {
+    /// Stands for the id in the compact records. Counts from 1.
+    number: u32,
     pub name: Arc<str>,
     pub search_key: String,
     pub station_count: u32,
@@ -128,7 +130,11 @@ impl StationIndex {
         filters: &StationFilters,
         mut visit: impl FnMut(&'a Entry),
     ) {
-        let filter = EntryFilter::new(filters);
+        let networks = filters
+            .network_ids
+            .iter()
+            .filter_map(|id| self.networks.get(id));
+        let filter = EntryFilter::new(filters, networks.map(|network| network.number).collect());
         let (first_row, first_column) = get_cell_key(area.south, area.west);
         let (last_row, last_column) = get_cell_key(area.north, area.east);
         if first_column > last_column {
@@ -166,7 +172,11 @@ impl StationIndex {
         let key = get_cell_key(station.lat, station.lon);
         let entries = self.cells.entry(key).or_default();
         self.slots.insert(station.id, (key, entries.len() as u32));
-        entries.push(Entry::new(Arc::new(station)));
+        let network = station.network_id.and_then(|id| self.networks.get(&id));
+        entries.push(Entry::new(
+            Arc::new(station),
+            network.map_or(0, |network| network.number),
+        ));
     }
 
     fn remove_station(&mut self, id: Uuid) -> Option<Arc<IndexedStation>> {
@@ -183,7 +193,9 @@ impl StationIndex {
 
     fn update_counts(&mut self, station: &IndexedStation, increment: i32) {
         if let (Some(id), Some(name)) = (station.network_id, &station.operator) {
+            let number = self.networks.len() as u32 + 1;
             let network = self.networks.entry(id).or_insert_with(|| IndexedNetwork {
+                number,
                 name: name.clone(),
                 search_key: normalize_network_name(name),
                 station_count: 0,

@@ -82,7 +82,8 @@ prop_compose! {
         is_hospitality: bool,
     ) -> IndexedStation {
         let network_id = network.map(Uuid::from_u128);
-        IndexedStation { network_id, on_highway, is_hospitality, ..create_station(lat, lon, points) }
+        let operator = network.map(|number| format!("Network {number}").into());
+        IndexedStation { operator, network_id, on_highway, is_hospitality, ..create_station(lat, lon, points) }
     }
 }
 

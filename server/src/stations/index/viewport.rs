@@ -94,9 +94,6 @@ impl<'a> Cell<'a> {
         self.station_count += 1;
         self.lat_sum += entry.lat;
         self.lon_sum += entry.lon;
-        if !self.bounds.contains(entry.lat, entry.lon) {
-            self.bounds.include(entry.lat, entry.lon);
-        }
     }
 
     fn to_cluster(&self, id: String) -> StationCluster {
@@ -127,16 +124,23 @@ impl StationIndex {
         let rows = GridAxis::new(area.south, area.north, MAX_ROW_COUNT);
 
         let mut cells: Vec<Option<Cell>> = vec![None; columns.cell_count * rows.cell_count];
+        let mut cell_index = 0;
         let mut first_entries = Vec::with_capacity(max_pin_count + 1);
         self.visit_entries(area, filters, |entry| {
             if first_entries.len() <= max_pin_count {
                 first_entries.push(entry);
             }
-            let index =
-                rows.get_index(entry.lat) * columns.cell_count + columns.get_index(entry.lon);
-            cells[index]
-                .get_or_insert_with(|| Cell::new(entry))
-                .add(entry);
+            // Consecutive entries are close together, so most lie among the previous cell's stations.
+            match &mut cells[cell_index] {
+                Some(cell) if cell.bounds.contains(entry.lat, entry.lon) => cell.add(entry),
+                _ => {
+                    cell_index = rows.get_index(entry.lat) * columns.cell_count
+                        + columns.get_index(entry.lon);
+                    let cell = cells[cell_index].get_or_insert_with(|| Cell::new(entry));
+                    cell.bounds.include(entry.lat, entry.lon);
+                    cell.add(entry);
+                }
+            }
         });
 
         let mut viewport = Viewport {

@@ -62,3 +62,25 @@ async fn rejects_an_implausible_port_count(pool: PgPool) {
         [3, 4]
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn an_id_that_a_spreadsheet_saved_as_a_decimal_is_the_same_station(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    import(
+        &server,
+        OcmCsv,
+        format!("{HEADER}\n1234,A,,IT,41.9,12.5,1,\n"),
+    )
+    .await
+    .unwrap();
+
+    let report = import(
+        &server,
+        OcmCsv,
+        format!("{HEADER}\n1234.0,A,,IT,41.9,12.5,1.0,NaN\n"),
+    )
+    .await
+    .unwrap();
+
+    assert_eq!(report.unchanged_count, 1);
+}
