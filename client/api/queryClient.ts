@@ -79,6 +79,8 @@ export function createPersistOptions(): PersistOptions {
 
 /** Makes queries pause while offline, and refetch on reconnection and on return to the app. */
 export function observeDeviceState(): void {
+  // The reachability check polls a third-party server, and only `isConnected` is used.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) =>
       setOnline(isConnected !== false),

@@ -24,6 +24,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
+import { SheetHandle } from "@/components/SheetHandle";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
@@ -46,7 +47,7 @@ function SheetPanel({
   children,
 }: Omit<ModalSheetProps, "visible">) {
   const { t } = useTranslation();
-  const { backgroundStyle, handleIndicatorStyle } = useSheetAppearance();
+  const { backgroundStyle } = useSheetAppearance();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({
@@ -78,7 +79,7 @@ function SheetPanel({
     >
       <GestureDetector gesture={dragGesture}>
         <View>
-          <View style={[styles.handle, handleIndicatorStyle]} />
+          <SheetHandle />
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
@@ -139,13 +140,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   panel: { flexShrink: 1, width: "100%", maxWidth: sizes.maxContentWidth },
-  handle: { alignSelf: "center", marginTop: spacing.sm, borderRadius: 2 },
+
   header: {
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

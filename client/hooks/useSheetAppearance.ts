@@ -1,35 +1,32 @@
+import type { BottomSheetProps } from "@gorhom/bottom-sheet";
 import type { ViewStyle } from "react-native";
 
+import { SheetBackground } from "@/components/SheetBackground";
+import { SheetHandle } from "@/components/SheetHandle";
 import { radii } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 
-interface SheetAppearance {
-  /** The library's default, `true`, hides the sheet's content from VoiceOver. */
-  accessible: false;
-  backgroundStyle: ViewStyle;
-  handleIndicatorStyle: ViewStyle;
-}
-
-/** Returns the props that give a `BottomSheet` the app's look. */
-export function useSheetAppearance(): SheetAppearance {
+/**
+ * Returns the props that give a `BottomSheet` the app's look. By default the library announces the
+ * sheet, its background and its handle as English-labelled sliders, which hide the content.
+ */
+export function useSheetAppearance() {
   const { colors } = useAppTheme();
+  const backgroundStyle: ViewStyle = {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  };
 
   return {
     accessible: false,
-    backgroundStyle: {
-      backgroundColor: colors.background,
-      borderColor: colors.border,
-      borderWidth: 1,
-      borderBottomWidth: 0,
-      borderRadius: 0,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-    },
-    handleIndicatorStyle: {
-      width: 36,
-      height: 4,
-      backgroundColor: colors.textMuted,
-      opacity: 0.5,
-    },
-  };
+    accessibilityLabel: null,
+    accessibilityRole: null,
+    backgroundComponent: SheetBackground,
+    backgroundStyle,
+    handleComponent: SheetHandle,
+  } satisfies Partial<BottomSheetProps>;
 }

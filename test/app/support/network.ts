@@ -6,6 +6,7 @@ const listeners = new Set<Listener>();
 let isConnected = true;
 
 export const netInfo = {
+  configure() {},
   addEventListener(listener: Listener) {
     listeners.add(listener);
     listener({ isConnected });

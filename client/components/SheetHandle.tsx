@@ -1,0 +1,19 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { radii } from "@/constants/theme";
+import { useAppTheme } from "@/context/ThemeContext";
+
+export function SheetHandle({ style }: Pick<ViewProps, "style">) {
+  const { colors } = useAppTheme();
+
+  return (
+    <View style={[styles.container, style]}>
+      <View style={[styles.indicator, { backgroundColor: colors.textMuted }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: "center", padding: 10 },
+  indicator: { width: 36, height: 4, borderRadius: radii.full, opacity: 0.5 },
+});
