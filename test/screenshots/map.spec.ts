@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { expect, getFromApi, test } from "../e2e/fixtures";
 import { captureScreen, overrideResponse } from "./capture";
 
+const BASEMAP_TIMEOUT_MS = 90_000;
 const MAP_LINK = "ohmward://stations";
 const SERVER_ERROR = { code: "internal", message: "internal error" };
 
@@ -21,6 +22,7 @@ async function waitForMap(page: Page) {
   await expect(page.getByTestId("preview-map")).toHaveAttribute(
     "aria-busy",
     "false",
+    { timeout: BASEMAP_TIMEOUT_MS },
   );
 }
 

@@ -48,7 +48,7 @@ import {
 const CONTROLS_HEIGHT = 110;
 const SMALL_SCREEN_HEIGHT = 700;
 /** The nearby sheet's collapsed heights, which show one and two rows. */
-const COLLAPSED_SHEET_HEIGHT = { small: 140, regular: 200 };
+const COLLAPSED_SHEET_HEIGHT = { small: 140, regular: 196 };
 
 interface MapContentProps extends TabScreenProps<"Map"> {
   filterControl: FilterControl;

@@ -1,19 +1,18 @@
-import BottomSheet, {
-  useBottomSheetScrollableCreator,
-} from "@gorhom/bottom-sheet";
+import type BottomSheet from "@gorhom/bottom-sheet";
+import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ListRow } from "@/components/ListRow";
+import { MapSheet } from "@/components/map/MapSheet";
 import { RowGroup } from "@/components/RowGroup";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { StationList } from "@/components/station/StationList";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { MapStations } from "@/hooks/useMapStations";
-import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import type { Coordinates } from "@/lib/geography";
 
 interface NearbySheetProps {
@@ -77,21 +76,17 @@ export function NearbySheet({
   const { t } = useTranslation("map");
   const { formatNumber } = useFormatter();
   const { height } = useWindowDimensions();
-  const appearance = useSheetAppearance();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const { nearby } = stations;
 
   return (
-    <BottomSheet
-      {...appearance}
+    <MapSheet
       ref={sheetRef}
       animateOnMount={false}
-      enableDynamicSizing={false}
       snapPoints={[collapsedHeight, "100%"]}
       topInset={topInset}
-      handleStyle={styles.handle}
       onChange={(index) => setIsExpanded(index === 1)}
     >
       <Pressable
@@ -135,12 +130,11 @@ export function NearbySheet({
           )
         }
       />
-    </BottomSheet>
+    </MapSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  handle: { paddingBottom: 0 },
   header: {
     minHeight: 44,
     flexDirection: "row",

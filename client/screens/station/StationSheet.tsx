@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,8 +6,8 @@ import { BackHandler, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
+import { MapSheet } from "@/components/map/MapSheet";
 import { sizes, spacing } from "@/constants/theme";
-import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { StationContent } from "@/screens/station/StationContent";
 
 /** The height that stays uncovered between the status bar and the fully open sheet. */
@@ -28,7 +28,6 @@ export function StationSheet({
   onClose,
 }: StationSheetProps) {
   const { t } = useTranslation("station");
-  const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
 
   useFocusEffect(
@@ -52,14 +51,11 @@ export function StationSheet({
         onPress={onClose}
         style={[styles.closeButton, { top: insets.top + spacing.sm }]}
       />
-      <BottomSheet
-        {...appearance}
+      <MapSheet
         index={1}
         snapPoints={SNAP_POINTS}
-        enableDynamicSizing={false}
         enablePanDownToClose
         topInset={insets.top + STATION_SHEET_TOP_GAP}
-        handleStyle={styles.handle}
         onClose={onClose}
       >
         <BottomSheetScrollView
@@ -72,20 +68,20 @@ export function StationSheet({
         >
           <StationContent stationId={stationId} chargePointId={chargePointId} />
         </BottomSheetScrollView>
-      </BottomSheet>
+      </MapSheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   closeButton: { position: "absolute", left: spacing.lg },
-  handle: { paddingBottom: spacing.sm },
   content: {
     flexGrow: 1,
     width: "100%",
     maxWidth: sizes.maxContentWidth,
     alignSelf: "center",
     gap: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
 });

@@ -1,14 +1,14 @@
 import type { Coordinates } from "@/lib/geography";
 import type { LocationService } from "@/platform/location/types";
 
+import { launchParameters } from "./launchParameters";
 import { createPreviewPermission } from "./previewPermission";
 
 const UTRECHT: Coordinates = { lat: 52.0908, lon: 5.1222 };
 
 /** Reads `?position=LAT,LON` from the preview's address. */
 function getPosition(): Coordinates {
-  const [lat, lon] =
-    new URLSearchParams(location.search).get("position")?.split(",") ?? [];
+  const [lat, lon] = launchParameters.get("position")?.split(",") ?? [];
   return lat && lon ? { lat: Number(lat), lon: Number(lon) } : UTRECHT;
 }
 

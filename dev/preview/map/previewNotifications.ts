@@ -2,6 +2,7 @@ import { fontFamilies } from "@/constants/theme";
 import { reportError } from "@/lib/reportError";
 import type { NotificationService } from "@/platform/notifications/types";
 
+import { launchParameters } from "./launchParameters";
 import { createPreviewPermission } from "./previewPermission";
 
 const POLL_INTERVAL_MS = 1_000;
@@ -41,8 +42,7 @@ function showBanner(
 /** Shows what the server sent to the push stand-in for this page's token, as a tappable banner. */
 function pollNotifications(onTap: (data: unknown) => void): () => void {
   const standInUrl =
-    new URLSearchParams(location.search).get("push") ??
-    process.env.EXPO_PUBLIC_PUSH_STAND_IN_URL;
+    launchParameters.get("push") ?? process.env.EXPO_PUBLIC_PUSH_STAND_IN_URL;
   if (!standInUrl) return () => undefined;
   const shownIds = new Set<number>();
 
