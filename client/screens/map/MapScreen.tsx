@@ -207,7 +207,6 @@ function MapContent({
                 icon="map-pin"
                 tone="info"
                 title={t("banners.locationOff")}
-                message={t("banners.locationOffMessage")}
                 actionLabel={t("banners.settings")}
                 onAction={() => links.openSettings().catch(reportError)}
               />

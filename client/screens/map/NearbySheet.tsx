@@ -95,7 +95,12 @@ export function NearbySheet({
         onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
         style={styles.header}
       >
-        <AppText variant="subheading" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="subheading"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {t(isOriginDevice ? "nearby.title" : "nearby.areaTitle")}
         </AppText>
         {nearby && (
@@ -139,8 +144,9 @@ const styles = StyleSheet.create({
     minHeight: 44,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  title: { flex: 1 },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

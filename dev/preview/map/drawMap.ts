@@ -23,6 +23,7 @@ export interface Scene {
 }
 
 const MIN_ZOOM_BY_ROAD_KIND = { street: 10, primary: 6.5, motorway: 4.5 };
+const MIN_ZOOM_FOR_TOWNS = 6;
 const MAX_LABEL_COUNT = 24;
 const LABEL_SPACING = { x: 96, y: 44 };
 const LARGE_CITY_POPULATION = 300_000;
@@ -122,7 +123,12 @@ export function drawMap(context: CanvasRenderingContext2D, scene: Scene): void {
   }
   context.setLineDash([]);
 
+  const minPopulation =
+    camera.zoom < MIN_ZOOM_FOR_TOWNS ? LARGE_CITY_POPULATION : 0;
   const visibleCities =
-    basemap?.cities.filter((city) => containsPoint(visibleBounds, city)) ?? [];
+    basemap?.cities.filter(
+      (city) =>
+        city.population >= minPopulation && containsPoint(visibleBounds, city),
+    ) ?? [];
   drawCityNames(context, projection, visibleCities, scene);
 }

@@ -166,7 +166,7 @@ describe("nearby list", () => {
 
     await moveMap({ west: 11, south: 48, east: 12, north: 49 });
 
-    expect(await screen.findByText("In this area")).toBeOnTheScreen();
+    expect(await screen.findByText("Near the map centre")).toBeOnTheScreen();
     expect(getRequests("GET", "/stations/nearby").at(-1).query).toMatchObject({
       lat: "48.5",
       lon: "11.5",
