@@ -214,7 +214,7 @@ fn find_header(preamble: &[u8], required_columns: &[&str]) -> anyhow::Result<Hea
                     cell_count: record
                         .iter()
                         .positions(|cell| !is_blank(cell))
-                        .last()
+                        .next_back()
                         .map_or(0, |index| index + 1),
                     indexes: record
                         .iter()

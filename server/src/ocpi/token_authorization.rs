@@ -40,7 +40,7 @@ struct LocationReferences {
 
 #[derive(Serialize)]
 #[serde(rename_all = "SCREAMING_SNAKE_CASE")]
-enum Allowed {
+enum AuthorizationDecision {
     Allowed,
     Blocked,
     NoCredit,
@@ -49,7 +49,7 @@ enum Allowed {
 
 #[derive(Serialize)]
 pub struct AuthorizationInfo {
-    allowed: Allowed,
+    allowed: AuthorizationDecision,
     token: Token,
     #[serde(skip_serializing_if = "Option::is_none")]
     location: Option<LocationReferences>,
@@ -58,7 +58,7 @@ pub struct AuthorizationInfo {
 }
 
 impl AuthorizationInfo {
-    fn refuse(token: Token, allowed: Allowed) -> Self {
+    fn refuse(token: Token, allowed: AuthorizationDecision) -> Self {
         Self {
             allowed,
             token,
@@ -69,7 +69,7 @@ impl AuthorizationInfo {
 
     fn allow(token: Token, session_id: Uuid, offer: Option<ConnectorOffer>) -> Self {
         Self {
-            allowed: Allowed::Allowed,
+            allowed: AuthorizationDecision::Allowed,
             token,
             location: offer.map(|offer| LocationReferences {
                 location_id: offer.station_reference,
@@ -141,7 +141,10 @@ async fn authorize_rfid_token(
     let user_id = rfid_token.user_id;
     let token = Token::for_rfid(state, rfid_token);
     if !token.valid {
-        return Ok(Some(AuthorizationInfo::refuse(token, Allowed::Blocked)));
+        return Ok(Some(AuthorizationInfo::refuse(
+            token,
+            AuthorizationDecision::Blocked,
+        )));
     }
     if body.is_empty() {
         let message = "location_id is required, because the price depends on it";
@@ -149,7 +152,10 @@ async fn authorize_rfid_token(
     }
     let Some(offer) = choose_offer(state, partner, sender, &parse_json(body, "body")?).await?
     else {
-        return Ok(Some(AuthorizationInfo::refuse(token, Allowed::NotAllowed)));
+        return Ok(Some(AuthorizationInfo::refuse(
+            token,
+            AuthorizationDecision::NotAllowed,
+        )));
     };
 
     if let Some(authorization) = find_unused_authorization(state, partner, uid).await?
@@ -168,8 +174,10 @@ async fn authorize_rfid_token(
                 create_authorization(state, session_id, user_id, uid, &offer).await?;
                 AuthorizationInfo::allow(token, session_id, Some(offer))
             }
-            Err(TokenRefusal::NoCredit) => AuthorizationInfo::refuse(token, Allowed::NoCredit),
-            Err(_) => AuthorizationInfo::refuse(token, Allowed::NotAllowed),
+            Err(TokenRefusal::NoCredit) => {
+                AuthorizationInfo::refuse(token, AuthorizationDecision::NoCredit)
+            }
+            Err(_) => AuthorizationInfo::refuse(token, AuthorizationDecision::NotAllowed),
         };
     Ok(Some(info))
 }

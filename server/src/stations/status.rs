@@ -8,7 +8,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::PointStatus;
-use super::events::{PointStatusChange, StationEvent, publish_status_changes};
+use super::events::{PointStatusChange, StationUpdate, publish_status_changes};
 use crate::alerts::enqueue_fan_out;
 use crate::notifications::publish;
 
@@ -178,9 +178,7 @@ pub async fn record_car_reading(
     .fetch_optional(&mut *connection)
     .await?;
     match station_id {
-        Some(station_id) => {
-            publish(connection, &StationEvent::CarReadingChanged { station_id }).await
-        }
+        Some(station_id) => publish(connection, &StationUpdate::CarReading { station_id }).await,
         None => Ok(()),
     }
 }
