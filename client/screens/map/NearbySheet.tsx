@@ -1,18 +1,19 @@
-import type BottomSheet from "@gorhom/bottom-sheet";
-import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  useBottomSheetScrollableCreator,
+} from "@gorhom/bottom-sheet";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ListRow } from "@/components/ListRow";
-import { MapSheet } from "@/components/map/MapSheet";
 import { RowGroup } from "@/components/RowGroup";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { StationList } from "@/components/station/StationList";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { MapStations } from "@/hooks/useMapStations";
+import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import type { Coordinates } from "@/lib/geography";
 
 interface NearbySheetProps {
@@ -76,13 +77,16 @@ export function NearbySheet({
   const { t } = useTranslation("map");
   const { formatNumber } = useFormatter();
   const { height } = useWindowDimensions();
+  const appearance = useSheetAppearance();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const { nearby } = stations;
 
   return (
-    <MapSheet
+    <BottomSheet
+      {...appearance}
+      enableDynamicSizing={false}
       ref={sheetRef}
       animateOnMount={false}
       snapPoints={[collapsedHeight, "100%"]}
@@ -135,7 +139,7 @@ export function NearbySheet({
           )
         }
       />
-    </MapSheet>
+    </BottomSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,8 +6,8 @@ import { BackHandler, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
-import { MapSheet } from "@/components/map/MapSheet";
 import { sizes, spacing } from "@/constants/theme";
+import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { StationContent } from "@/screens/station/StationContent";
 
 /** The height that stays uncovered between the status bar and the fully open sheet. */
@@ -28,6 +28,7 @@ export function StationSheet({
   onClose,
 }: StationSheetProps) {
   const { t } = useTranslation("station");
+  const appearance = useSheetAppearance();
   const insets = useSafeAreaInsets();
 
   useFocusEffect(
@@ -46,12 +47,14 @@ export function StationSheet({
   return (
     <>
       <IconButton
-        icon="chevron-left"
+        icon="x"
         label={t("close")}
         onPress={onClose}
         style={[styles.closeButton, { top: insets.top + spacing.sm }]}
       />
-      <MapSheet
+      <BottomSheet
+        {...appearance}
+        enableDynamicSizing={false}
         index={1}
         snapPoints={SNAP_POINTS}
         enablePanDownToClose
@@ -68,13 +71,13 @@ export function StationSheet({
         >
           <StationContent stationId={stationId} chargePointId={chargePointId} />
         </BottomSheetScrollView>
-      </MapSheet>
+      </BottomSheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: "absolute", left: spacing.lg },
+  closeButton: { position: "absolute", right: spacing.lg },
   content: {
     flexGrow: 1,
     width: "100%",
