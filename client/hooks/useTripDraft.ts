@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { z } from "zod";
 
 import { zTripPlace, zVehicleModel } from "@/api/generated/zod.gen";
@@ -51,7 +52,17 @@ export function useTripDraft() {
     draftSchema,
     INITIAL_DRAFT,
   );
-  const updateDraft = (change: Partial<TripDraft>) =>
-    setDraft({ ...draft, ...change });
+  // A second change can arrive before the first one has been rendered.
+  const latestDraft = useRef(draft);
+
+  useEffect(() => {
+    latestDraft.current = draft;
+  }, [draft]);
+
+  function updateDraft(change: Partial<TripDraft>): void {
+    latestDraft.current = { ...latestDraft.current, ...change };
+    setDraft(latestDraft.current);
+  }
+
   return { draft, updateDraft, isLoaded };
 }

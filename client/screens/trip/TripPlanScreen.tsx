@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -8,6 +8,7 @@ import type { RouteRequest, StopAlternative } from "@/api/generated";
 import { Banner } from "@/components/Banner";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconButton } from "@/components/IconButton";
+import { MapSheet } from "@/components/map/MapSheet";
 import { QueryContent } from "@/components/QueryContent";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -16,7 +17,6 @@ import { radii, sizes, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLiveStops } from "@/hooks/useLiveStops";
 import { useNow } from "@/hooks/useNow";
-import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { useTripPlan } from "@/hooks/useTripPlan";
 import { listChosenStops } from "@/lib/tripPlan";
 import type { StackScreenProps } from "@/navigation/types";
@@ -77,7 +77,6 @@ export default function TripPlanScreen({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const sheetAppearance = useSheetAppearance();
   const { request, isResumed = false } = route.params;
   const query = useTripPlan(request, isResumed);
   const { data: trip, error } = query;
@@ -140,11 +139,9 @@ export default function TripPlanScreen({
 
         style={styles.fill}
       >
-        <BottomSheet
-          {...sheetAppearance}
+        <MapSheet
           index={1}
           animateOnMount={false}
-          enableDynamicSizing={false}
           snapPoints={[
             COLLAPSED_SHEET_HEIGHT,
             `${HALF_OPEN_SHEET_PCT}%`,
@@ -199,7 +196,7 @@ export default function TripPlanScreen({
               </QueryContent>
             )}
           </BottomSheetScrollView>
-        </BottomSheet>
+        </MapSheet>
       </View>
       {trip && <PlanActions {...trip} />}
       {openStop && (
@@ -224,6 +221,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
   plan: { gap: spacing.md },
