@@ -1,4 +1,4 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -8,7 +8,6 @@ import type { RouteRequest, StopAlternative } from "@/api/generated";
 import { Banner } from "@/components/Banner";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { IconButton } from "@/components/IconButton";
-import { MapSheet } from "@/components/map/MapSheet";
 import { QueryContent } from "@/components/QueryContent";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -17,6 +16,7 @@ import { radii, sizes, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLiveStops } from "@/hooks/useLiveStops";
 import { useNow } from "@/hooks/useNow";
+import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { useTripPlan } from "@/hooks/useTripPlan";
 import { listChosenStops } from "@/lib/tripPlan";
 import type { StackScreenProps } from "@/navigation/types";
@@ -77,6 +77,7 @@ export default function TripPlanScreen({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const sheetAppearance = useSheetAppearance();
   const { request, isResumed = false } = route.params;
   const query = useTripPlan(request, isResumed);
   const { data: trip, error } = query;
@@ -139,7 +140,9 @@ export default function TripPlanScreen({
 
         style={styles.fill}
       >
-        <MapSheet
+        <BottomSheet
+          {...sheetAppearance}
+          enableDynamicSizing={false}
           index={1}
           animateOnMount={false}
           snapPoints={[
@@ -196,7 +199,7 @@ export default function TripPlanScreen({
               </QueryContent>
             )}
           </BottomSheetScrollView>
-        </MapSheet>
+        </BottomSheet>
       </View>
       {trip && <PlanActions {...trip} />}
       {openStop && (
