@@ -24,7 +24,12 @@ export function useAccount() {
 
 function useStoreUser(): (user: User) => void {
   const queryClient = useQueryClient();
-  return (user) => queryClient.setQueryData(getAccountQueryKey(), user);
+  return (user) => {
+    const queryKey = getAccountQueryKey();
+    // A request in flight may predate the change.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, user);
+  };
 }
 
 export function useUpdateAccount() {

@@ -1,4 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import {
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from "@testing-library/react-native";
 
 import { press, pressInDialog } from "../support/actions";
 import {
@@ -148,8 +152,8 @@ describe("an outstanding balance", () => {
 
     await press("Pay €5.30");
 
-    await waitFor(() =>
-      expect(screen.queryByText("€5.30 still to pay")).toBeNull(),
+    await waitForElementToBeRemoved(() =>
+      screen.queryByText("€5.30 still to pay"),
     );
   });
 
