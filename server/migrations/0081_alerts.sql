@@ -8,12 +8,14 @@ CREATE TABLE alert_settings (
     lat double precision,
     lon double precision,
     position_updated_at timestamptz,
+    -- Keeps a driver at the hourly limit out of the index, and so out of every fan-out.
+    is_at_limit boolean NOT NULL DEFAULT false,
     CHECK (num_nulls(lat, lon, position_updated_at) IN (0, 3))
 );
 
 CREATE INDEX alert_settings_area_index ON alert_settings
 USING gist (create_search_box(lat, lon, radius_km * 1000))
-WHERE enabled AND position_updated_at IS NOT NULL;
+WHERE enabled AND NOT is_at_limit AND position_updated_at IS NOT NULL;
 
 CREATE TABLE station_watches (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -18,7 +18,8 @@ const MAX_CHANGE_AGE: TimeDelta = TimeDelta::minutes(10);
 
 #[derive(Serialize, Deserialize)]
 pub struct FanOutAlerts {
-    point_ids: Vec<Uuid>,
+    watched_point_ids: Vec<Uuid>,
+    nearby_point_ids: Vec<Uuid>,
     changed_at: DateTime<Utc>,
 }
 
@@ -32,33 +33,35 @@ pub async fn enqueue_fan_out(
     if point_ids.is_empty() {
         return Ok(());
     }
-    let point_ids = sqlx::query_scalar!(
-        "SELECT charge_points.id FROM charge_points JOIN stations ON stations.id = station_id
-         WHERE charge_points.id = ANY($1) AND (
-             EXISTS (SELECT FROM station_watches WHERE station_watches.station_id = primary_id)
-             OR EXISTS (
-                 SELECT FROM alert_settings AS settings
-                 WHERE enabled AND position_updated_at > $2
-                     AND create_search_box(settings.lat, settings.lon, radius_km * 1000)
-                         && box(point(stations.lon, stations.lat))
-             )
-         )",
+    let job = sqlx::query_as!(
+        FanOutAlerts,
+        r#"SELECT
+               coalesce(array_agg(charge_points.id) FILTER (WHERE EXISTS (
+                   SELECT FROM station_watches WHERE station_watches.station_id = primary_id
+               )), '{}') AS "watched_point_ids!",
+               coalesce(array_agg(charge_points.id) FILTER (WHERE EXISTS (
+                   SELECT FROM alert_settings AS settings
+                   WHERE enabled AND NOT is_at_limit AND position_updated_at > $2
+                       AND create_search_box(settings.lat, settings.lon, radius_km * 1000)
+                           && box(point(stations.lon, stations.lat))
+               )), '{}') AS "nearby_point_ids!",
+               $3::timestamptz AS "changed_at!"
+           FROM charge_points JOIN stations ON stations.id = station_id
+           WHERE charge_points.id = ANY($1)"#,
         point_ids,
         now - POSITION_LIFETIME,
+        now,
     )
-    .fetch_all(&mut *connection)
+    .fetch_one(&mut *connection)
     .await?;
-    if point_ids.is_empty() {
+    if job.watched_point_ids.is_empty() && job.nearby_point_ids.is_empty() {
         return Ok(());
     }
 
     // Unchecked query: the job queue creates this function itself, outside the migrations.
     sqlx::query("SELECT FROM graphile_worker.add_job($1, $2::json)")
         .bind(FanOutAlerts::IDENTIFIER)
-        .bind(Json(FanOutAlerts {
-            point_ids,
-            changed_at: now,
-        }))
+        .bind(Json(job))
         .execute(connection)
         .await?;
     Ok(())
@@ -74,9 +77,11 @@ impl TaskHandler for FanOutAlerts {
 
 /// Safe to repeat: each alert commits with the record that prevents a second one.
 async fn fan_out_alerts(state: &AppState, job: &FanOutAlerts) -> anyhow::Result<()> {
-    send_watch_alerts(state, &job.point_ids).await?;
+    if !job.watched_point_ids.is_empty() {
+        send_watch_alerts(state, &job.watched_point_ids).await?;
+    }
     if state.clock.now() - job.changed_at < MAX_CHANGE_AGE {
-        send_radius_alerts(state, &job.point_ids).await?;
+        send_radius_alerts(state, &job.nearby_point_ids).await?;
     }
     Ok(())
 }

@@ -66,5 +66,5 @@ pub async fn delete_expired_data(state: AppState) -> anyhow::Result<()> {
     )
     .execute(&state.pool)
     .await?;
-    Ok(())
+    Ok(radius::reset_expired_limits(&state.pool, now).await?)
 }

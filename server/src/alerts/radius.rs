@@ -2,11 +2,12 @@
 
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
-use super::sending::{Alert, send_alert};
+use super::sending::{Alert, send_alerts};
 use super::{LIMIT_PERIOD, POSITION_LIFETIME};
+use crate::i18n::Language;
 use crate::state::AppState;
 use crate::stations::ConnectorType;
 
@@ -32,11 +33,40 @@ pub async fn send_radius_alerts(state: &AppState, point_ids: &[Uuid]) -> anyhow:
         )
         .fetch_all(&mut *transaction)
         .await?;
-        for alert in list_due_alerts(&mut *transaction, point_ids, Some(user_ids), now).await? {
-            send_alert(state, &mut transaction, &alert).await?;
-        }
+        let alerts = list_due_alerts(&mut *transaction, point_ids, Some(user_ids), now).await?;
+        send_alerts(state, &mut transaction, &alerts).await?;
+        sqlx::query!(
+            "UPDATE alert_settings SET is_at_limit = true WHERE user_id IN (
+                 SELECT user_id FROM sent_alerts WHERE user_id = ANY($1) AND NOT is_for_watch AND sent_at > $2
+                 GROUP BY user_id HAVING count(*) >= $3
+             ) AND NOT is_at_limit",
+            user_ids,
+            now - LIMIT_PERIOD,
+            MAX_ALERTS_PER_PERIOD,
+        )
+        .execute(&mut *transaction)
+        .await?;
         transaction.commit().await?;
     }
+    Ok(())
+}
+
+/// Returns the drivers whose oldest counted alert has expired to the fan-out.
+pub async fn reset_expired_limits(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE alert_settings SET is_at_limit = false WHERE user_id IN (
+             SELECT user_id FROM alert_settings AS settings
+             WHERE is_at_limit AND (
+                 SELECT count(*) FROM sent_alerts
+                 WHERE user_id = settings.user_id AND NOT is_for_watch AND sent_at > $1
+             ) < $2
+             FOR UPDATE SKIP LOCKED
+         )",
+        now - LIMIT_PERIOD,
+        MAX_ALERTS_PER_PERIOD,
+    )
+    .execute(pool)
+    .await?;
     Ok(())
 }
 
@@ -55,7 +85,7 @@ async fn list_due_alerts(
                    stations.name, connector_type, power_kw, distance_m
                FROM visible_connectors AS connectors
                JOIN stations ON stations.id = connectors.station_id
-               JOIN alert_settings AS settings ON enabled AND position_updated_at > $3
+               JOIN alert_settings AS settings ON enabled AND NOT is_at_limit AND position_updated_at > $3
                    AND create_search_box(settings.lat, settings.lon, radius_km * 1000)
                        && box(point(stations.lon, stations.lat)),
                get_distance_m(settings.lat, settings.lon, stations.lat, stations.lon) AS distance_m
@@ -75,7 +105,8 @@ async fn list_due_alerts(
                WHERE station_id <> ALL(sent.station_ids)
            )
            SELECT user_id AS "user_id!", station_id AS "station_id!", name AS "station_name!",
-               connector_type AS "connector_type: ConnectorType", power_kw, distance_m
+               connector_type AS "connector_type: ConnectorType", power_kw, distance_m,
+               language AS "language: Language"
            FROM ranked JOIN users ON users.id = user_id
            WHERE ordinal <= $5 AND deletion_requested_at IS NULL
                AND NOT EXISTS (

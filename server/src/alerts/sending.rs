@@ -1,11 +1,11 @@
-//! Records one alert and queues its notification.
+//! Records alerts and queues their notifications.
 
 use itertools::Itertools;
 use rust_i18n::t;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::i18n::{Language, get_user_language};
+use crate::i18n::Language;
 use crate::push::{self, PushMessage, PushSubject};
 use crate::state::AppState;
 use crate::stations::ConnectorType;
@@ -15,6 +15,7 @@ const MAX_STATION_NAME_CHARS: usize = 100;
 
 pub struct Alert {
     pub user_id: Uuid,
+    pub language: Language,
     pub station_id: Uuid,
     pub station_name: String,
     pub connector_type: Option<ConnectorType>,
@@ -23,32 +24,33 @@ pub struct Alert {
     pub distance_m: Option<f64>,
 }
 
-pub async fn send_alert(
+pub async fn send_alerts(
     state: &AppState,
     connection: &mut PgConnection,
-    alert: &Alert,
+    alerts: &[Alert],
 ) -> anyhow::Result<()> {
+    let (user_ids, station_ids, watch_flags): (Vec<_>, Vec<_>, Vec<_>) = alerts
+        .iter()
+        .map(|alert| (alert.user_id, alert.station_id, alert.distance_m.is_none()))
+        .multiunzip();
     sqlx::query!(
-        "INSERT INTO sent_alerts (user_id, station_id, is_for_watch, sent_at) VALUES ($1, $2, $3, $4)",
-        alert.user_id,
-        alert.station_id,
-        alert.distance_m.is_none(),
+        "INSERT INTO sent_alerts (user_id, station_id, is_for_watch, sent_at)
+         SELECT *, $4 FROM unnest($1::uuid[], $2::uuid[], $3::boolean[])",
+        &user_ids,
+        &station_ids,
+        &watch_flags,
         state.clock.now(),
     )
     .execute(&mut *connection)
     .await?;
-    let language = get_user_language(&mut *connection, alert.user_id).await?;
-    push::enqueue_notification(
-        state,
-        connection,
-        alert.user_id,
-        create_message(alert, language),
-    )
-    .await
+    for alert in alerts {
+        push::enqueue_notification(state, connection, alert.user_id, create_message(alert)).await?;
+    }
+    Ok(())
 }
 
-fn create_message(alert: &Alert, language: Language) -> PushMessage {
-    let locale = language.code();
+fn create_message(alert: &Alert) -> PushMessage {
+    let locale = alert.language.code();
     let format_number = |number: f64| {
         let text = ((number * 10.0).round() / 10.0).to_string();
         text.replace('.', &t!("alerts.decimal_separator", locale = locale))

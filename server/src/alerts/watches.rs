@@ -9,10 +9,11 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::sending::{Alert, send_alert};
+use super::sending::{Alert, send_alerts};
 use crate::accounts::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
+use crate::i18n::Language;
 use crate::state::AppState;
 use crate::stations::{ConnectorType, resolve_station_id};
 
@@ -124,21 +125,20 @@ pub async fn send_watch_alerts(state: &AppState, point_ids: &[Uuid]) -> anyhow::
     let alerts = sqlx::query_as!(
         Alert,
         r#"DELETE FROM station_watches AS watches
-           USING visible_connectors AS connectors, stations
+           USING visible_connectors AS connectors, stations, users
            WHERE connectors.charge_point_id = ANY($1) AND connectors.status = 'available'
                AND stations.id = connectors.station_id AND watches.station_id = stations.id
-               AND watches.expires_at > $2
+               AND users.id = user_id AND watches.expires_at > $2
                AND (watches.connector_types = '{}' OR connector_type = ANY(watches.connector_types))
            RETURNING user_id, watches.station_id, stations.name AS station_name,
-               connector_type AS "connector_type: ConnectorType", power_kw, NULL::float8 AS distance_m"#,
+               connector_type AS "connector_type: ConnectorType", power_kw, NULL::float8 AS distance_m,
+               language AS "language: Language""#,
         point_ids,
         state.clock.now(),
     )
     .fetch_all(&mut *transaction)
     .await?;
 
-    for alert in &alerts {
-        send_alert(state, &mut transaction, alert).await?;
-    }
+    send_alerts(state, &mut transaction, &alerts).await?;
     Ok(transaction.commit().await?)
 }

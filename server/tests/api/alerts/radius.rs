@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use ohmward_server::alerts::delete_expired_data;
 use ohmward_server::stations::{ConnectorType, PointStatus, StatusUpdate, update_statuses};
 use serde_json::json;
 use sqlx::PgPool;
@@ -152,6 +153,23 @@ async fn sends_at_most_six_alerts_an_hour_from_concurrent_jobs(pool: PgPool) {
     scenario.server.run_jobs().await;
 
     assert_eq!(scenario.count_notifications().await, 6);
+}
+
+#[sqlx::test(migrations = false)]
+async fn resumes_an_hour_after_reaching_the_limit(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let server = &scenario.server;
+    let stations = insert_stations(&scenario, 6).await;
+    for station in &stations {
+        station.set_status(server, 0, PointStatus::Available).await;
+    }
+    server.run_jobs().await;
+
+    server.advance_clock(TimeDelta::hours(1));
+    delete_expired_data(server.state.clone()).await.unwrap();
+    scenario.free_point(&stations[0], 1).await;
+
+    assert_eq!(scenario.count_notifications().await, 7);
 }
 
 #[sqlx::test(migrations = false)]

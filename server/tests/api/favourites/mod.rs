@@ -4,8 +4,10 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use crate::card_processor::fixtures::FakeProcessor;
 use crate::harness::{TestServer, TestUser, wait_until};
 use crate::stations::fixtures::{InsertedStation, StationFixture};
+use crate::subscriptions::fixtures::{create_plan, subscribe};
 
 async fn add_favourite(user: &TestUser, station: &InsertedStation) {
     user.put(&format!("/favourites/{}", station.id), json!({}))
@@ -51,6 +53,22 @@ async fn shows_current_status(pool: PgPool) {
         user.get("/favourites").await.expect_success()[0]["status"],
         "occupied"
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn shows_discounted_price_to_subscriber(pool: PgPool) {
+    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+    let fixture = StationFixture::new(52.0, 5.0).with_operator("Voltway");
+    let station = fixture.insert(&server).await;
+    let user = server.create_user().await;
+    processor.add_card(&user).await;
+    let plan = create_plan(&server, "Voltway").await;
+    subscribe(&user, &plan).await.expect_success();
+
+    add_favourite(&user, &station).await;
+
+    let favourites = user.get("/favourites").await.expect_success();
+    assert_eq!(favourites[0]["pricePerKwh"], 0.4);
 }
 
 #[sqlx::test(migrations = false)]
