@@ -9,7 +9,7 @@ use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{alerts, billing, mail, push, stations};
+use crate::{alerts, billing, mail, push};
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 12;
