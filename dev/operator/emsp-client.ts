@@ -4,6 +4,8 @@ import { z } from "zod";
 import type { PartyObject, Point } from "./inventory";
 import { sendRequest } from "./transport";
 
+const UNKNOWN_LOCATION_STATUS = 2003;
+
 const versionsSchema = z.array(z.object({ version: z.string(), url: z.url() }));
 const versionDetailsSchema = z.object({
   endpoints: z.array(z.object({ identifier: z.string(), url: z.url() })),
@@ -92,6 +94,9 @@ export class EmspClient {
     try {
       await this.request(sender, method, url, body);
     } catch (error) {
+      // The eMSP does not know a location until its first pull has reached it.
+      if (error instanceof Error && error.cause === UNKNOWN_LOCATION_STATUS)
+        return;
       console.warn(`Push ${method} ${url} failed: ${String(error)}`);
     }
   }

@@ -90,6 +90,7 @@ export async function sendRequest(
   if (envelope.status_code !== SUCCESS) {
     throw new Error(
       `${method} ${url} returned OCPI status ${envelope.status_code}: ${envelope.status_message}`,
+      { cause: envelope.status_code },
     );
   }
   return envelope.data;

@@ -5,7 +5,7 @@ use clap::Parser;
 use ohmward_server::cli::{self, Cli};
 use tracing_subscriber::EnvFilter;
 
-const DEFAULT_LOG_FILTER: &str = "warn,ohmward_server=info";
+const DEFAULT_LOG_FILTER: &str = "warn,sqlx::query=error,ohmward_server=info";
 
 #[tokio::main]
 async fn main() -> ExitCode {
