@@ -3,7 +3,7 @@
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
 use rust_decimal::prelude::ToPrimitive;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgExecutor};
 
 use super::charger::Charger;
 use super::meter_values::Reading;
@@ -59,14 +59,7 @@ pub async fn publish_statuses(
     connection: &mut PgConnection,
     identity: &str,
 ) -> anyhow::Result<()> {
-    let reports = sqlx::query_as!(
-        ReportedStatus,
-        r#"SELECT point_number, connector_number, status AS "status: PointStatus"
-           FROM ocpp_statuses WHERE identity = $1"#,
-        identity,
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+    let reports = load_reports(&mut *connection, identity).await?;
     let points = sqlx::query!(
         "SELECT number, point_id FROM ocpp_points JOIN ocpp_chargers USING (identity)
          WHERE identity = $1 AND connection_id IS NOT NULL",
@@ -132,6 +125,30 @@ pub async fn record_car_reading(
         .await?;
     }
     Ok(())
+}
+
+/// Whether the charger's reports leave the point with no occupied or available connector.
+pub async fn is_point_out_of_service(
+    state: &AppState,
+    charger: &Charger,
+    point_number: i32,
+) -> anyhow::Result<bool> {
+    let reports = load_reports(&state.pool, &charger.identity).await?;
+    Ok(derive_point_status(&reports, point_number) == PointStatus::OutOfService)
+}
+
+async fn load_reports(
+    executor: impl PgExecutor<'_>,
+    identity: &str,
+) -> sqlx::Result<Vec<ReportedStatus>> {
+    sqlx::query_as!(
+        ReportedStatus,
+        r#"SELECT point_number, connector_number, status AS "status: PointStatus"
+           FROM ocpp_statuses WHERE identity = $1"#,
+        identity,
+    )
+    .fetch_all(executor)
+    .await
 }
 
 /// A point serves one car, so one occupied connector occupies it, whatever the others report.

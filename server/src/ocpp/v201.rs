@@ -9,8 +9,10 @@ use super::charger::Charger;
 use super::fields::{Identifier, Timestamp};
 use super::frame::{Call, CallError, parse_payload};
 use super::meter_values::{MeterValues, Reading};
-use super::statuses::{ReportedStatus, map_status, record_car_reading, record_status};
-use super::transactions::Transaction;
+use super::statuses::{
+    ReportedStatus, is_point_out_of_service, map_status, record_car_reading, record_status,
+};
+use super::transactions::{Transaction, report_fault};
 use crate::sessions::StationEvent;
 use crate::state::AppState;
 
@@ -132,6 +134,12 @@ pub async fn handle_call(
                 status: map_status(&request.connector_status),
             };
             record_status(state, charger, &report).await?;
+            // A fault of an unused connector leaves the EVSE occupied, and its session running.
+            if request.connector_status == "Faulted"
+                && is_point_out_of_service(state, charger, report.point_number).await?
+            {
+                report_fault(state, charger, report.point_number).await?;
+            }
             Ok(json!({}))
         }
         "MeterValues" => {

@@ -167,6 +167,26 @@ async fn abnormal_end_fails_the_session_and_bills_the_delivered_energy(pool: PgP
 }
 
 #[sqlx::test(migrations = false)]
+async fn faulted_connector_fails_the_session(pool: PgPool) {
+    let mut charge = start_charging(pool).await;
+
+    charge.charger.report_status("Faulted").await;
+
+    assert_eq!(charge.get_session().await["failureReason"], "station_error");
+}
+
+#[sqlx::test(migrations = false)]
+async fn fault_of_an_unused_connector_leaves_the_session_charging(pool: PgPool) {
+    let mut charge = start_charging(pool).await;
+    charge.charger.report_status("Occupied").await;
+    let status = json!({ "evseId": 1, "connectorId": 2, "connectorStatus": "Faulted" });
+
+    charge.charger.call("StatusNotification", status).await;
+
+    assert_eq!(charge.get_session().await["state"], "charging");
+}
+
+#[sqlx::test(migrations = false)]
 async fn rfid_token_starts_a_session_once_its_evse_is_known(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V201).await;
     insert_rfid_token(&charge.server, &charge.user, "04A22B9C").await;
