@@ -147,7 +147,8 @@ pub async fn send_request<T: DeserializeOwned>(request: RequestBuilder) -> anyho
 }
 
 async fn exchange<T: DeserializeOwned>(request: RequestBuilder) -> anyhow::Result<(T, HeaderMap)> {
-    let mut response = request.send().await?;
+    // Errors are logged, and the URL of a Token holds its uid, which authorises payments.
+    let mut response = request.send().await.map_err(reqwest::Error::without_url)?;
     let status = response.status();
     if status.is_client_error() && status != StatusCode::REQUEST_TIMEOUT {
         return Err(Rejection(format!("HTTP {status}")).into());
@@ -155,7 +156,11 @@ async fn exchange<T: DeserializeOwned>(request: RequestBuilder) -> anyhow::Resul
     ensure!(status.is_success(), "the partner answered HTTP {status}");
 
     let mut body = Vec::new();
-    while let Some(chunk) = response.chunk().await? {
+    while let Some(chunk) = response
+        .chunk()
+        .await
+        .map_err(reqwest::Error::without_url)?
+    {
         body.extend_from_slice(&chunk);
         ensure!(
             body.len() <= MAX_RESPONSE_BYTES,
