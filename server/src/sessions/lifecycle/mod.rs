@@ -257,7 +257,13 @@ impl Transition<'_> {
         progress.meter_source = source;
         progress.started_at = values.started_at.or(progress.started_at);
         progress.metered_at = Some(values.ended_at);
-        progress.energy_kwh = values.energy_kwh;
+        // Negative energy means that the meter was reset, so the last known value stands.
+        if values.energy_kwh < Decimal::ZERO {
+            self.effects
+                .push(Effect::Flag(FlagReason::ImplausibleEnergy));
+        } else {
+            progress.energy_kwh = values.energy_kwh;
+        }
         // Final values of an attempt that delivered nothing are no late start.
         if progress.state != SessionState::Failed || !values.energy_kwh.is_zero() {
             self.confirm_start();

@@ -195,6 +195,16 @@ fn waits_for_final_values_after_a_fault() {
 }
 
 #[test]
+fn bills_the_last_reading_when_the_final_energy_is_negative() {
+    let mut session = Simulation::create_charging();
+    session.report(create_reading(10, dec!(8), None));
+
+    session.report(StationEvent::Ended(create_final_values(10, dec!(-500))));
+
+    assert_eq!(session.list_billed_totals(), [dec!(5)]);
+}
+
+#[test]
 fn bills_no_time_without_the_station_start_time() {
     let mut session = Simulation::create_pending();
 
