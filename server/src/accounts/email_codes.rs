@@ -43,6 +43,16 @@ pub async fn send_code(
         .auth_rate_limits
         .code_mails_by_email
         .check(&email.to_owned())?;
+    send_code_without_limit(state, connection, email, purpose).await
+}
+
+/// For sign-up, which happens once per address and must not fail because of earlier requests.
+pub(super) async fn send_code_without_limit(
+    state: &AppState,
+    connection: &mut PgConnection,
+    email: &str,
+    purpose: CodePurpose,
+) -> ApiResult<()> {
     let code = format!("{:08}", rand::random_range(0..100_000_000));
     let language = sqlx::query_scalar!(
         r#"INSERT INTO email_codes (user_id, purpose, code_hash, expires_at)
@@ -68,8 +78,9 @@ pub async fn send_code(
     Ok(())
 }
 
-/// Consumes a code and marks the address as verified, in a transaction that the caller completes.
-/// Returns that transaction and the user's id, or fails with 422 `invalid_code`.
+/// Consumes a code in a transaction that the caller completes. Returns that transaction and the
+/// user's id, or fails with 422 `invalid_code`. The address becomes verified, except by a deletion
+/// code, whose holder may not be the person who chose the password.
 pub async fn redeem_code(
     state: &AppState,
     email: &str,
@@ -100,7 +111,7 @@ pub async fn redeem_code(
     };
     sqlx::query!(
         "WITH code AS (DELETE FROM email_codes WHERE user_id = $1 AND purpose = $2)
-         UPDATE users SET is_email_verified = true WHERE id = $1",
+         UPDATE users SET is_email_verified = true WHERE id = $1 AND $2 <> 'deletion'",
         attempt.user_id,
         purpose as CodePurpose,
     )

@@ -10,7 +10,7 @@ use uuid::Uuid;
 
 use super::AuthenticatedUser;
 use super::credentials::{EmailAddress, NewPassword, hash_password, verify_password};
-use super::email_codes::{CodePurpose, send_code};
+use super::email_codes::{CodePurpose, send_code_without_limit};
 use super::profile::{DisplayName, User, load_user};
 use super::tokens::issue_token;
 use crate::error::{ApiError, ApiResult, ConstraintResult};
@@ -74,7 +74,7 @@ pub async fn sign_up(
     .on_constraint("users_email_unique", || {
         ApiError::conflict("email_taken", "an account with this email exists").with_field("email")
     })?;
-    send_code(
+    send_code_without_limit(
         &state,
         &mut transaction,
         &request.email.0,

@@ -127,11 +127,33 @@ impl OcpiClient {
             .await
             .with_context(|| format!("cannot pull {url}"))?;
         let objects = objects.unwrap_or_default();
+        // A complete pull removes every location that it did not see.
+        anyhow::ensure!(
+            !objects.is_empty() || !expects_objects(&headers, url),
+            "cannot pull {url}: the page is empty although X-Total-Count announces more objects"
+        );
         Ok(Page {
             next_url: find_next_url(&headers, url)?.filter(|_| !objects.is_empty()),
             objects,
         })
     }
+}
+
+/// Returns whether `X-Total-Count` exceeds the offset of `url`. A partner's own cursor has no known offset.
+fn expects_objects(headers: &HeaderMap, url: &Url) -> bool {
+    let total_count = headers
+        .get("X-Total-Count")
+        .and_then(|value| value.to_str().ok()?.parse::<u64>().ok());
+    let offset = match url.query_pairs().find(|(name, _)| name == "offset") {
+        Some((_, offset)) => offset.parse().ok(),
+        None => url
+            .query_pairs()
+            .all(|(name, _)| name == "limit")
+            .then_some(0),
+    };
+    total_count
+        .zip(offset)
+        .is_some_and(|(total_count, offset)| total_count > offset)
 }
 
 /// Returns the URL of the first page of `module`, if the partner offers it.
@@ -204,4 +226,25 @@ pub fn append_segments(mut url: Url, segments: &[&str]) -> Url {
         path.pop_if_empty().extend(segments);
     }
     url
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn expects_objects_only_before_the_total_count() {
+        let mut headers = HeaderMap::new();
+        headers.insert("x-total-count", 100.into());
+
+        for (query, expected) in [
+            ("limit=50", true),
+            ("offset=50", true),
+            ("offset=100", false),
+            ("cursor=a", false),
+        ] {
+            let url = Url::parse(&format!("https://example.com/locations?{query}")).unwrap();
+            assert_eq!(expects_objects(&headers, &url), expected, "{query}");
+        }
+    }
 }

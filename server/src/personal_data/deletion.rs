@@ -4,7 +4,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -39,14 +39,17 @@ pub async fn request_account_deletion(
 /// Keeps the account. Renewals and alerts stay off until the driver turns them on again.
 #[utoipa::path(delete, path = "/account/deletion", security(("bearer" = [])), responses((status = NO_CONTENT)))]
 pub async fn cancel_account_deletion(
-    State(pool): State<PgPool>,
+    State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<StatusCode> {
+    // The new `updated_at` tells roaming partners that the RFID tokens are valid again.
     sqlx::query!(
-        "UPDATE users SET deletion_requested_at = NULL WHERE id = $1",
-        user.id
+        "WITH tokens AS (UPDATE rfid_orders SET updated_at = $2 WHERE user_id = $1)
+         UPDATE users SET deletion_requested_at = NULL WHERE id = $1",
+        user.id,
+        state.clock.now(),
     )
-    .execute(&pool)
+    .execute(&state.pool)
     .await?;
     Ok(StatusCode::NO_CONTENT)
 }

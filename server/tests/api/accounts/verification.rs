@@ -51,7 +51,7 @@ async fn code_expires_after_30_minutes(pool: PgPool) {
 async fn limits_code_mails_per_address(pool: PgPool) {
     let (_inbox, server) = TestInbox::start_with_server(pool).await;
     let user = server.create_user().await;
-    for _ in 0..4 {
+    for _ in 0..5 {
         user.post("/account/email-verification/code", json!({}))
             .await
             .expect_success();

@@ -1,7 +1,7 @@
 use reqwest::Method;
 use sqlx::PgPool;
 
-use crate::harness::{TestInbox, TestResponse, TestServer};
+use crate::harness::{PASSWORD, TestInbox, TestResponse, TestServer};
 
 async fn submit_form(server: &TestServer, path: &str, fields: &[(&str, &str)]) -> String {
     let response = TestResponse::receive(
@@ -71,4 +71,23 @@ async fn follows_the_browser_language(pool: PgPool) {
     let page = String::from_utf8(TestResponse::receive(request).await.bytes).unwrap();
 
     assert!(page.contains("Mein Konto löschen"));
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletion_code_does_not_verify_the_address(pool: PgPool) {
+    let (inbox, server) = TestInbox::start_with_server(pool).await;
+    let user = server.create_user().await;
+    inbox.take_messages(&server).await;
+    submit_form(&server, "/delete-account", &[("email", &user.email)]).await;
+    let code = inbox.take_code(&server).await;
+
+    submit_form(
+        &server,
+        "/delete-account-confirmation",
+        &[("email", &user.email), ("code", &code)],
+    )
+    .await;
+
+    let login = server.log_in(&user.email, PASSWORD).await;
+    assert_eq!(login.body["user"]["isEmailVerified"], false);
 }
