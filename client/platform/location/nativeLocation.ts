@@ -12,6 +12,8 @@ const FOREGROUND_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   distanceInterval: 20,
   timeInterval: 3_000,
+  // Android's dialog pauses the app, and each resume starts a watch that would show it again.
+  mayShowUserSettingsDialog: false,
 };
 
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
@@ -56,6 +58,8 @@ export const nativeLocation: LocationService = {
   ),
 
   async watchPosition(onPosition) {
+    if (!(await Location.hasServicesEnabledAsync()))
+      throw new Error("Location services are disabled on the device");
     const lastLocation = await Location.getLastKnownPositionAsync();
     if (lastLocation) onPosition(getCoordinates(lastLocation));
     const subscription = await Location.watchPositionAsync(

@@ -15,6 +15,7 @@ import { nativeNotifications } from "@/platform/notifications/nativeNotification
 jest.mock("expo-location", () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: async () => ({ status: "denied" }),
+  hasServicesEnabledAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -53,6 +54,10 @@ function createLocation(latitude: number) {
 beforeEach(() => jest.resetAllMocks());
 
 describe("location", () => {
+  beforeEach(() => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  });
+
   test("reports the permission's status", async () => {
     expect(await nativeLocation.permission.getState()).toBe("denied");
   });
@@ -70,6 +75,14 @@ describe("location", () => {
       { lat: 50, lon: 8 },
       { lat: 51, lon: 8 },
     ]);
+  });
+
+  test("rejects a watch while location services are disabled", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+    await expect(nativeLocation.watchPosition(jest.fn())).rejects.toThrow(
+      "Location services are disabled",
+    );
   });
 
   test("removes the subscription when the watch stops", async () => {
