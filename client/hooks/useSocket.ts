@@ -42,8 +42,22 @@ export function useSocket(
 
   useEffect(() => {
     if (!isEnabled || !isOnline) return;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    // socket.io retries transport failures, but not a handshake that the server refuses.
+    const retryRefusedHandshake = () => {
+      if (socket.active) return;
+      retryTimer = setTimeout(
+        () => socket.connect(),
+        MAX_RECONNECTION_DELAY_MS,
+      );
+    };
+
+    socket.on("connect_error", retryRefusedHandshake);
     socket.connect();
     return () => {
+      clearTimeout(retryTimer);
+      socket.off("connect_error", retryRefusedHandshake);
       socket.disconnect();
     };
   }, [socket, isEnabled, isOnline]);
