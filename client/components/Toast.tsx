@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,12 +16,21 @@ const TONE_ICONS = {
   danger: "alert-circle",
 } as const;
 
-// On iOS, modal screens are presented above the root view.
-const Overlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
-
 export interface ToastContent {
   message: string;
   tone: keyof typeof TONE_ICONS;
+}
+
+/** On iOS, modal screens are presented above the root view. */
+function Overlay({ children }: { children: ReactNode }) {
+  if (Platform.OS !== "ios") return children;
+
+  // By default the overlay hides the rest of the screen from VoiceOver.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
 }
 
 export function Toast({ message, tone }: ToastContent) {
