@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 interface ScreenLayoutProps {
   /** The large title of a tab screen. Stack screens get theirs from the navigator's header. */
@@ -35,6 +36,7 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -76,7 +78,8 @@ export function ScreenLayout({
           refreshControl={
             onRefresh && (
               <RefreshControl
-                refreshing={isRefreshing}
+                // While offline, a refetch is paused and its promise stays pending.
+                refreshing={isRefreshing && isOnline}
                 tintColor={colors.textMuted}
                 onRefresh={handleRefresh}
               />
