@@ -27,6 +27,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These run in Node, where no bundler inlines the environment.
+    files: ["dev/start.ts"],
+    rules: { "expo/no-env-var-destructuring": "off" },
+  },
+  {
     // Playwright's fixture callback is named `use`, which is not a React hook.
     files: ["test/e2e/**", "test/screenshots/**"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },

@@ -1,13 +1,13 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { radii } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 
-export function SheetHandle({ style }: Pick<ViewProps, "style">) {
+export function SheetHandle() {
   const { colors } = useAppTheme();
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={[styles.indicator, { backgroundColor: colors.textMuted }]} />
     </View>
   );

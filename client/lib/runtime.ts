@@ -37,6 +37,9 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     if (authStore.getState().status !== "signedOut") return;
     queryClient.clear();
     clearPersonalStorage().catch(reportError);
+    services.files.deleteSharedFiles().catch(reportError);
+    // After a sign-out without a connection, the server still holds the push token.
+    services.notifications.unregister().catch(reportError);
   });
   void authStore.loadToken();
 

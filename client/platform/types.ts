@@ -15,6 +15,8 @@ export interface SharedFile {
 export interface FileService {
   /** Opens the system's share sheet with the file. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` wrote. */
+  deleteSharedFiles: () => Promise<void>;
 }
 
 export interface BrowserService {

@@ -1,6 +1,6 @@
 // The certified OpenID Connect provider `oidc-provider` on loopback. Any password signs in, and
 // the login is the e-mail address. An address that starts with "unverified" is not verified.
-import Provider from "oidc-provider";
+import OidcProvider from "oidc-provider";
 import { z } from "zod";
 
 const settings = z
@@ -12,7 +12,7 @@ const settings = z
   })
   .parse(process.env);
 
-const provider = new Provider(`http://127.0.0.1:${settings.PORT}`, {
+const provider = new OidcProvider(`http://127.0.0.1:${settings.PORT}`, {
   clients: [
     {
       client_id: settings.CLIENT_ID,

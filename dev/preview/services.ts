@@ -21,6 +21,8 @@ export const previewFiles: FileService = {
     anchor.download = fileName;
     anchor.click();
   },
+  // A download leaves no copy with the page.
+  deleteSharedFiles: async () => undefined,
 };
 
 /** Opens the page in a popup, which `return.html` closes. */

@@ -49,6 +49,8 @@ export const nativeNotifications: NotificationService = {
   getPushToken: async () =>
     convertToken(await Notifications.getDevicePushTokenAsync()),
 
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
+
   addPushTokenListener(onToken) {
     const subscription = Notifications.addPushTokenListener((token) =>
       onToken(convertToken(token)),

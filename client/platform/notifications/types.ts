@@ -11,6 +11,8 @@ export interface NotificationService {
   /** Creates or renames an Android channel. `id` is the `channel_id` that the server sends. */
   configureChannel(id: string, name: string): Promise<void>;
   getPushToken(): Promise<PushToken>;
+  /** Stops deliveries to this device until the next `getPushToken`. */
+  unregister(): Promise<void>;
   /** Returns the function that removes the listener. */
   addPushTokenListener(onToken: (token: PushToken) => void): () => void;
   /**

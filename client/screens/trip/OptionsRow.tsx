@@ -13,9 +13,9 @@ import { SwitchRow } from "@/components/SwitchRow";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { TripDraft } from "@/hooks/useTripDraft";
+import { joinDetails } from "@/lib/joinDetails";
 
 import { PercentSlider } from "./PercentSlider";
-import { joinDetails } from "./useTripText";
 
 type TripOptions = TripDraft["options"];
 
@@ -51,13 +51,13 @@ export function OptionsRow({ options, onChange }: OptionsRowProps) {
   const closeSheet = () => setIsOpen(false);
   const setExtraConsumption = (extraConsumptionPct: number) =>
     onChange({ ...options, extraConsumptionPct });
-  const summary = joinDetails(
+  const summary = joinDetails([
     ...SWITCHES.map(({ name }) => options[name] && t(`options.${name}`)),
     options.extraConsumptionPct > 0 &&
       t("options.extraConsumptionValue", {
         percent: formatPercent(options.extraConsumptionPct),
       }),
-  );
+  ]);
 
   return (
     <>

@@ -6,8 +6,9 @@ import { RowGroup } from "@/components/RowGroup";
 import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
 import { useFormatter } from "@/hooks/useFormatter";
 import { listVisits } from "@/lib/tripPlan";
+import { joinDetails } from "@/lib/joinDetails";
 
-import { joinDetails, useTripText } from "./useTripText";
+import { useTripText } from "./useTripText";
 
 const MAX_NEARBY_COUNT = 2;
 
@@ -44,13 +45,13 @@ export function PlanItinerary({
   }
 
   function describeStop(stop: TripStop): string {
-    return joinDetails(
+    return joinDetails([
       describeCharge(stop),
       formatDuration(stop.chargeMin),
       describeCost(stop),
       describeNearby(stop.nearby.slice(0, MAX_NEARBY_COUNT)),
       !stop.isPlugConfirmed && t("stop.plugNotConfirmed"),
-    );
+    ]);
   }
 
   return (

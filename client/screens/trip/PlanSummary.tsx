@@ -14,8 +14,9 @@ import { Chip } from "@/components/Chip";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { joinDetails } from "@/lib/joinDetails";
 
-import { joinDetails, useTripText } from "./useTripText";
+import { useTripText } from "./useTripText";
 
 interface PlanSummaryProps {
   request: RouteRequest;
@@ -49,10 +50,10 @@ export function PlanSummary({
       cheapest: costEur !== null && formatMoney(costEur),
       fewest_stops: stopCount !== plan.stops.length && String(stopCount),
     };
-    return joinDetails(
+    return joinDetails([
       t(`plan.objectives.${objective}`),
       objective !== selectedObjective && figures[objective],
-    );
+    ]);
   }
 
   return (
@@ -64,7 +65,7 @@ export function PlanSummary({
         })}
       </AppText>
       <AppText variant="detail" color="textMuted">
-        {joinDetails(
+        {joinDetails([
           formatDistance(plan.distanceKm),
           t("stopCount", { count: plan.stops.length }),
           hasStops &&
@@ -73,7 +74,7 @@ export function PlanSummary({
           plan.legs.some((leg) => leg.hasToll) && t("plan.hasToll"),
           plan.legs.some((leg) => leg.ferryDistanceKm > 0) &&
             t("plan.hasFerry"),
-        )}
+        ])}
       </AppText>
       {hasStops && (
         <ScrollView

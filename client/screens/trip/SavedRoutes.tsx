@@ -14,8 +14,9 @@ import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useDeleteSavedRoute, useSavedRoutes } from "@/hooks/useSavedRoutes";
+import { joinDetails } from "@/lib/joinDetails";
 
-import { joinDetails, useTripText } from "./useTripText";
+import { useTripText } from "./useTripText";
 
 export function SavedRoutes() {
   const { t } = useTranslation(["trip", "common"]);
@@ -63,11 +64,11 @@ export function SavedRoutes() {
               <ListRow
                 icon="bookmark"
                 title={getRouteName(route.request)}
-                subtitle={joinDetails(
+                subtitle={joinDetails([
                   formatDistance(route.distanceKm),
                   formatDuration(route.durationMin),
                   t("stopCount", { count: route.stops.length }),
-                )}
+                ])}
                 trailing={null}
                 disabled={!isOnline}
                 onPress={() =>

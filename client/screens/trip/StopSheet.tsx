@@ -8,8 +8,9 @@ import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
 import { ValueTiles } from "@/components/ValueTiles";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { joinDetails } from "@/lib/joinDetails";
 
-import { joinDetails, useTripText } from "./useTripText";
+import { useTripText } from "./useTripText";
 
 /** A shorter detour is not worth a mention. */
 const MIN_SHOWN_DETOUR_KM = 0.2;
@@ -58,14 +59,14 @@ export function StopSheet({
     powerKw,
     isPlugConfirmed,
   }: StopAlternative): string {
-    return joinDetails(
+    return joinDetails([
       formatPower(powerKw),
       Math.round(extraMin) === 0
         ? t("stop.sameTime")
         : formatChange(extraMin, formatDuration),
       extraCostEur ? formatChange(extraCostEur, formatMoney) : undefined,
       !isPlugConfirmed && t("stop.plugNotConfirmed"),
-    );
+    ]);
   }
 
   return (
@@ -94,16 +95,16 @@ export function StopSheet({
         <ListRow
           icon="zap"
           tone={stop.isPlugConfirmed ? "accent" : "warning"}
-          title={joinDetails(
+          title={joinDetails([
             connectorType
               ? t(`station:connectorTypes.${connectorType}`)
               : t("stop.plugNotConfirmed"),
             formatPower(stop.powerKw),
-          )}
-          subtitle={joinDetails(
+          ])}
+          subtitle={joinDetails([
             station.operator,
             t(stop.isStartable ? "stop.startInApp" : "stop.payAtStation"),
-          )}
+          ])}
           trailing={
             <AvailabilityBadge station={station} isOutdated={isOutdated} />
           }
@@ -112,13 +113,13 @@ export function StopSheet({
           icon="clock"
           tone="info"
           title={t("stop.arrival", { time: formatTime(stop.arrivalAt) })}
-          subtitle={joinDetails(
+          subtitle={joinDetails([
             t("stop.position", {
               distance: formatDistance(stop.distanceFromStartKm),
             }),
             stop.detourKm >= MIN_SHOWN_DETOUR_KM &&
               t("stop.detour", { distance: formatDistance(stop.detourKm) }),
-          )}
+          ])}
         />
         {stop.nearby.length > 0 && (
           <ListRow
@@ -141,13 +142,13 @@ export function StopSheet({
             icon="shield"
             tone="info"
             title={backup.station.name}
-            subtitle={joinDetails(
+            subtitle={joinDetails([
               t("stop.backupDetail", {
                 distance: formatDistance(backup.distanceKm),
                 percent: formatPercent(backup.arrivalSocPct),
               }),
               !backup.isPlugConfirmed && t("stop.plugNotConfirmed"),
-            )}
+            ])}
             onPress={() => onStationPress(backup.station.id)}
           />
         ) : (

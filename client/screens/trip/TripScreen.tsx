@@ -14,6 +14,7 @@ import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { useTripDraft } from "@/hooks/useTripDraft";
 import { type PlannedTrip, useLastTrip } from "@/hooks/useTripPlan";
 import type { TabScreenProps } from "@/navigation/types";
+import { joinDetails } from "@/lib/joinDetails";
 
 import { CarRow } from "./CarRow";
 import { OptionsRow } from "./OptionsRow";
@@ -21,7 +22,7 @@ import { PercentSlider } from "./PercentSlider";
 import { PlaceRows } from "./PlaceRows";
 import { SavedRoutes } from "./SavedRoutes";
 import { useTripCar } from "./useTripCar";
-import { joinDetails, useTripText } from "./useTripText";
+import { useTripText } from "./useTripText";
 
 const MAX_MIN_ARRIVAL_SOC_PCT = 50;
 
@@ -42,11 +43,11 @@ function LastTripRow({
       <ListRow
         icon="navigation"
         title={getRouteName(request)}
-        subtitle={joinDetails(
+        subtitle={joinDetails([
           t("last.title"),
           formatDistance(plan.distanceKm),
           t("stopCount", { count: plan.stops.length }),
-        )}
+        ])}
         onPress={onPress}
       />
     </RowGroup>

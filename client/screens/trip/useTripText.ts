@@ -47,10 +47,3 @@ export function useTripText() {
       kinds.map((kind) => t(`stop.kinds.${kind}`)).join(", "),
   };
 }
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(" · ");
-}

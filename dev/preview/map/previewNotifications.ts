@@ -69,6 +69,7 @@ export const previewNotifications: NotificationService = {
   permission: createPreviewPermission("notifications"),
   configureChannel: async () => undefined,
   getPushToken: async () => ({ platform: "android", token }),
+  unregister: async () => undefined,
   addPushTokenListener: () => () => undefined,
   addTapListener: pollNotifications,
 };

@@ -86,6 +86,16 @@ test("sign-out removes cached and stored personal data", async () => {
   expect(await AsyncStorage.getItem("lastPlace")).toBeNull();
 });
 
+test("sign-out deletes shared files and stops notifications, also offline", async () => {
+  mockApiTimeout("POST", "/auth/logout");
+  const { services } = await renderApp({ route: "Account", isSignedIn: true });
+
+  await signOut();
+
+  expect(services.files.deleteSharedFiles).toHaveBeenCalled();
+  expect(services.notifications.unregister).toHaveBeenCalled();
+});
+
 test("sign-out removes the token when the server does not answer", async () => {
   mockApiTimeout("POST", "/auth/logout");
   const { services } = await renderApp({ route: "Account", isSignedIn: true });

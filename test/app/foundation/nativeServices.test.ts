@@ -18,8 +18,8 @@ jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({ addEventListener: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((directory, name) => ({
-    uri: `${directory}/${name}`,
+  File: jest.fn((...segments) => ({
+    uri: segments.join("/"),
     create: jest.fn(),
     write: jest.fn(),
   })),
@@ -45,7 +45,7 @@ test("writes a shared file to the cache and opens the share sheet", async () => 
   });
 
   expect(File.mock.results[0].value.write).toHaveBeenCalledWith("a,b");
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/history.csv", {
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/shared/history.csv", {
     mimeType: "text/csv",
   });
 });

@@ -54,6 +54,7 @@ export function createFakeMapServices() {
       permission: createFakePermission("undetermined"),
       configureChannel: jest.fn(async () => undefined),
       getPushToken: jest.fn(async () => ({ platform: "ios", token: "a1b2" })),
+      unregister: jest.fn(async () => undefined),
       addPushTokenListener: jest.fn(() => jest.fn()),
       addTapListener: jest.fn(() => jest.fn()),
     },

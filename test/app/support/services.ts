@@ -25,7 +25,10 @@ export function createFakeServices({
     secureStorage: createFakeSecureStorage(
       token ? { sessionToken: token } : {},
     ),
-    files: { shareFile: jest.fn(async () => undefined) },
+    files: {
+      shareFile: jest.fn(async () => undefined),
+      deleteSharedFiles: jest.fn(async () => undefined),
+    },
     browser: {
       returnUrl: "ohmward://return",
       openHostedPage: jest.fn(async () => "ohmward://return"),
