@@ -131,6 +131,7 @@ const config: ExpoConfig = {
       "./plugins/with-intent-queries",
       { schemes: ["geo", "google.navigation", "waze"] },
     ],
+    "./plugins/with-car-screen",
     // Uploads source maps during a native build.
     ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
   ],

@@ -36,4 +36,9 @@ module.exports = defineConfig([
     files: ["test/e2e/**", "test/screenshots/**"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
+  {
+    // iOS stops timers while the phone is locked.
+    files: ["client/car/**", "client/platform/car/**"],
+    rules: { "no-restricted-globals": ["error", "setTimeout", "setInterval"] },
+  },
 ]);

@@ -3,8 +3,10 @@ import { createElement } from "react";
 
 import { parseApiUrl } from "@/api/apiUrl";
 import App from "@/App";
+import { startCarScreen } from "@/car/startCarScreen";
 import { createRuntime } from "@/lib/runtime";
 import { nativeBrowser } from "@/platform/browser";
+import { nativeCar, observePhoneScene } from "@/platform/car/nativeCar";
 import { startCrashReports } from "@/platform/crashReports";
 import { nativeFiles } from "@/platform/files";
 import { nativeLinks } from "@/platform/links";
@@ -25,5 +27,8 @@ const runtime = createRuntime({
     links: nativeLinks,
   },
 });
+
+observePhoneScene();
+startCarScreen(runtime, nativeCar);
 
 registerRootComponent(() => createElement(App, { runtime }));

@@ -7,7 +7,7 @@ import { useRequiredContext } from "@/hooks/useRequiredContext";
 import { reportError } from "@/lib/reportError";
 import { PREFERENCES_KEY, readStoredValue } from "@/lib/storage";
 
-const preferencesSchema = z.object({
+export const preferencesSchema = z.object({
   theme: z.enum(["system", "light", "dark"]).default("system"),
   language: z.union([z.literal("system"), zLanguage]).default("system"),
   /** Whether the app opens on the map, not on Sign-in, for a guest. */

@@ -6,7 +6,11 @@ import { i18n } from "@/lib/i18n";
 
 const formattersByLocale = new Map<string, Formatter>();
 
-function getFormatter(locale: string): Formatter {
+export function getFormatter(
+  language: string,
+  regionCode: string | null,
+): Formatter {
+  const locale = regionCode ? `${language}-${regionCode}` : language;
   const formatter =
     formattersByLocale.get(locale) ??
     createFormatter(locale, i18n.getFixedT(locale));
@@ -18,5 +22,5 @@ function getFormatter(locale: string): Formatter {
 export function useFormatter(): Formatter {
   const { language } = useTranslation().i18n;
   const [{ regionCode }] = useLocales();
-  return getFormatter(regionCode ? `${language}-${regionCode}` : language);
+  return getFormatter(language, regionCode);
 }

@@ -8,7 +8,10 @@ import {
   NAVIGATOR_IDS,
   type NavigatorId,
 } from "@/lib/externalNavigators";
+import { readStoredValue } from "@/lib/storage";
+import type { LinkService } from "@/platform/types";
 
+const CHOICE_KEY = "externalNavigator";
 const choiceSchema = z.enum(NAVIGATOR_IDS).nullable();
 
 interface NavigatorChoice {
@@ -18,10 +21,23 @@ interface NavigatorChoice {
   setChosenId: (navigatorId: NavigatorId | null) => void;
 }
 
+/** Returns the navigator that the driver chose last, or else the first that is installed. */
+export async function loadNavigatorId(
+  links: LinkService,
+): Promise<NavigatorId> {
+  const storedId = await readStoredValue(CHOICE_KEY, choiceSchema);
+  const installedIds = await findNavigators(links.canOpenUrl);
+  return (
+    installedIds.find((id) => id === storedId) ??
+    installedIds[0] ??
+    "googleMaps"
+  );
+}
+
 export function useNavigatorChoice(): NavigatorChoice {
   const { links } = usePlatform();
   const [storedId, setChosenId] = useStoredValue(
-    "externalNavigator",
+    CHOICE_KEY,
     choiceSchema,
     null,
   );

@@ -10,7 +10,6 @@ import { isDefinitiveRefusal } from "@/api/errors";
 import {
   listSessions,
   type Session,
-  startSession,
   type StartSessionRequest,
 } from "@/api/generated";
 import {
@@ -28,9 +27,8 @@ import {
   isRunning,
   storeSession,
 } from "@/lib/sessionCache";
+import { createIdempotencyKey, sendStartRequest } from "@/lib/startRequest";
 
-/** The server may wait longer for the card processor than the client's default timeout. */
-const START_TIMEOUT_MS = 20_000;
 const DISCONNECTED_POLL_INTERVAL_MS = 5000;
 const RECENT_SESSION_COUNT = 3;
 
@@ -96,25 +94,15 @@ function useStoreSession(): (session: Session) => void {
   return (session) => storeSession(queryClient, session);
 }
 
-function createIdempotencyKey(): string {
-  return `${Date.now()}-${Math.random().toString(36).slice(2)}`;
-}
-
 export function useStartSession() {
   // The key outlives an attempt whose outcome is unknown, so that a retry cannot start twice.
   const idempotencyKey = useRef<string>(undefined);
 
   return useMutation({
-    async mutationFn(body: StartSessionRequest) {
+    mutationFn(body: StartSessionRequest) {
       const key = idempotencyKey.current ?? createIdempotencyKey();
       idempotencyKey.current = key;
-      const { data } = await startSession({
-        body,
-        headers: { "Idempotency-Key": key },
-        timeout: START_TIMEOUT_MS,
-        throwOnError: true,
-      });
-      return data;
+      return sendStartRequest(body, key);
     },
     onSuccess: useStoreSession(),
     onError(error) {

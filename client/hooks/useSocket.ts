@@ -4,13 +4,12 @@ import {
   useMemo,
   useSyncExternalStore,
 } from "react";
-import { io, type Socket } from "socket.io-client";
+import type { Socket } from "socket.io-client";
 
 import { useAuth } from "@/context/AuthContext";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useIsOnline } from "@/hooks/useIsOnline";
-
-const MAX_RECONNECTION_DELAY_MS = 10_000;
+import { createSocket } from "@/lib/socket";
 
 interface SocketConnection {
   socket: Socket;
@@ -28,15 +27,7 @@ export function useSocket(
   const token = state.status === "signedIn" ? state.token : undefined;
 
   const socket = useMemo(
-    () =>
-      io(`${apiUrl}${namespace}`, {
-        auth: { token },
-        autoConnect: false,
-        forceNew: true,
-        reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-        // Long polling would need sticky sessions across server instances.
-        transports: ["websocket"],
-      }),
+    () => createSocket(apiUrl, namespace, token),
     [apiUrl, namespace, token],
   );
 

@@ -1,5 +1,7 @@
 import "@expo/metro-runtime";
 
+import { Dashboard } from "./car/Dashboard";
+import { previewCar } from "./car/previewCar";
 import { Exo2_400Regular } from "@expo-google-fonts/exo-2/400Regular";
 import { Exo2_600SemiBold } from "@expo-google-fonts/exo-2/600SemiBold";
 import { Exo2_700Bold } from "@expo-google-fonts/exo-2/700Bold";
@@ -8,6 +10,7 @@ import { useFonts } from "expo-font";
 
 import { parseApiUrl } from "@/api/apiUrl";
 import App from "@/App";
+import { startCarScreen } from "@/car/startCarScreen";
 import { fontFamilies } from "@/constants/theme";
 import { createRuntime } from "@/lib/runtime";
 
@@ -32,6 +35,9 @@ const runtime = createRuntime({
   },
 });
 
+const isCarScreen = query.get("screen") === "car";
+if (isCarScreen) startCarScreen(runtime, previewCar);
+
 function Preview() {
   // A phone build embeds these fonts.
   const [areFontsLoaded] = useFonts({
@@ -40,6 +46,7 @@ function Preview() {
     [fontFamilies.bold]: Exo2_700Bold,
   });
 
+  if (areFontsLoaded && isCarScreen) return <Dashboard />;
   return areFontsLoaded ? <App runtime={runtime} /> : null;
 }
 

@@ -18,6 +18,8 @@ export interface OpenAppOptions {
   position?: string;
   /** Comma-separated permissions to deny: location, backgroundLocation, notifications, camera. */
   deny?: string;
+  /** Shows the car's dashboard in place of the phone's screens. */
+  screen?: "car";
 }
 
 interface Fixtures {

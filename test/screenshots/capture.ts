@@ -5,7 +5,10 @@ import { expect, type Page } from "@playwright/test";
 
 import { urls } from "../e2e/addresses";
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../.dev/screenshots");
+export const OUTPUT_DIRECTORY = path.resolve(
+  __dirname,
+  "../../.dev/screenshots",
+);
 const LAYOUT_DELAY_MS = 500;
 const PHONE = { width: 390, height: 844 };
 

@@ -1,6 +1,7 @@
 export { default as account } from "./account.json";
 export { default as alerts } from "./alerts.json";
 export { default as auth } from "./auth.json";
+export { default as car } from "./car.json";
 export { default as charging } from "./charging.json";
 export { default as common } from "./common.json";
 export { default as favourites } from "./favourites.json";

@@ -10,17 +10,13 @@ import { StateMessage } from "@/components/StateMessage";
 import { ValueTiles } from "@/components/ValueTiles";
 import { useFormatter } from "@/hooks/useFormatter";
 import { PaymentCard } from "@/screens/charging/PaymentCard";
+import { getFailureTextKey } from "@/screens/charging/sessionPhase";
 
 export function FailedSession({ session }: { session: Session }) {
   const { t } = useTranslation(["charging", "common"]);
   const { formatEnergy, formatMoney } = useFormatter();
   const navigation = useNavigation();
-  const reason = session.failureReason ?? "station_error";
-  const isAwaitingStop =
-    session.stopRequestedAt !== null && session.receipt === null;
-  const hasStartedLate =
-    reason !== "station_error" && (isAwaitingStop || session.receipt !== null);
-  const textKey = hasStartedLate ? "late_start" : reason;
+  const textKey = getFailureTextKey(session);
 
   return (
     <ScreenLayout

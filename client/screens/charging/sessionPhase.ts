@@ -1,4 +1,4 @@
-import type { Session } from "@/api/generated";
+import type { Session, SessionFailureReason } from "@/api/generated";
 import type { IconName } from "@/components/Icon";
 import type { Tone } from "@/constants/theme";
 
@@ -21,4 +21,14 @@ export function getSessionPhase(
 ): SessionPhase {
   if (!isLive) return "reconnecting";
   return state === "pending" || state === "charging" ? state : "stopping";
+}
+
+/** Returns the key of the text that explains a failed session. */
+export function getFailureTextKey(
+  session: Session,
+): SessionFailureReason | "late_start" {
+  const reason = session.failureReason ?? "station_error";
+  const hasStarted =
+    session.stopRequestedAt !== null || session.receipt !== null;
+  return reason !== "station_error" && hasStarted ? "late_start" : reason;
 }

@@ -18,11 +18,12 @@ jest.mock(
 jest.mock("socket.io-client", () => ({
   io: jest.requireActual("./socket").createSocket,
 }));
-jest.mock("expo-localization", () => ({
-  useLocales: () => [
+jest.mock("expo-localization", () => {
+  const getLocales = () => [
     { languageTag: "en-GB", languageCode: "en", regionCode: "GB" },
-  ],
-}));
+  ];
+  return { getLocales, useLocales: getLocales };
+});
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   isLoaded: () => true,

@@ -1,0 +1,131 @@
+import type { Session } from "@/api/generated";
+import type { ConfirmationView } from "@/car/state";
+import {
+  describeConnector,
+  describePrice,
+  getCarFormatter,
+  t,
+} from "@/car/texts";
+import { formatCardName } from "@/lib/cards";
+import { joinDetails } from "@/lib/joinDetails";
+import { isRunning } from "@/lib/sessionCache";
+import type { CarAction, CarRow, CarTemplate } from "@/platform/car/types";
+import {
+  getFailureTextKey,
+  getSessionPhase,
+} from "@/screens/charging/sessionPhase";
+
+export function createConfirmationTemplate({
+  quote: { location, price, preauthorisationEur },
+  card,
+  vehicle,
+  phase,
+}: ConfirmationView): CarTemplate {
+  const { formatMoney } = getCarFormatter();
+  const { pointLabel, connectorType, powerKw } = location;
+
+  return {
+    kind: "information",
+    title: location.stationName,
+    rows: [
+      { title: t("rows.status"), detail: t(`confirmation.${phase}`) },
+      {
+        title: t("rows.point"),
+        detail: joinDetails([
+          pointLabel,
+          describeConnector(connectorType, powerKw),
+          vehicle?.model,
+        ]),
+      },
+      {
+        title: t("charging:start.priceTitle"),
+        detail: joinDetails([
+          describePrice(
+            price.discountedPricePerKwh,
+            price.discountedPricePerMin,
+          ),
+          price.planName,
+        ]),
+      },
+      {
+        title: formatCardName(card),
+        detail: t("charging:start.reservation", {
+          amount: formatMoney(preauthorisationEur),
+        }),
+      },
+    ],
+    actions: [
+      {
+        label: t("charging:start.submit"),
+        command: { type: "startSession" },
+        isPrimary: true,
+      },
+    ],
+  };
+}
+
+function createStatusRow(session: Session, isLive: boolean): CarRow {
+  if (session.isStopOverdue) {
+    return {
+      title: t("charging:stop.overdueTitle"),
+      detail: t("charging:stop.overdueMessage"),
+    };
+  }
+  if (session.state === "failed") {
+    const key = getFailureTextKey(session);
+    return {
+      title: t(`charging:failure.${key}.title`),
+      detail: t(`charging:failure.${key}.message`),
+    };
+  }
+  if (session.state === "completed")
+    return { title: t("completed.title"), detail: t("completed.detail") };
+
+  // Android Auto counts a changed row title as a new step, so live values are all in `detail`.
+  const { formatPercent, formatPower } = getCarFormatter();
+  return {
+    title: t("rows.status"),
+    detail: joinDetails([
+      t(`charging:phases.${getSessionPhase(session, isLive)}`),
+      session.powerKw !== null && formatPower(session.powerKw),
+      session.carSocPct !== null &&
+        t("batteryLevel", { percent: formatPercent(session.carSocPct) }),
+    ]),
+  };
+}
+
+function createSessionActions(session: Session): [CarAction, CarAction?] {
+  if (!isRunning(session))
+    return [{ label: t("common:actions.done"), command: { type: "back" } }];
+  return [
+    { label: t("refresh"), command: { type: "refresh" } },
+    { label: t("charging:stop.action"), command: { type: "stopSession" } },
+  ];
+}
+
+export function createSessionTemplate(
+  session: Session,
+  isLive: boolean,
+): CarTemplate {
+  const { formatDuration, formatEnergy, formatMoney } = getCarFormatter();
+
+  return {
+    kind: "information",
+    title: session.location.stationName,
+    rows: [
+      createStatusRow(session, isLive),
+      { title: t("charging:energy"), detail: formatEnergy(session.kwh) },
+      {
+        title: t("charging:receipt.duration"),
+        detail: formatDuration(session.durationSeconds / 60),
+      },
+      {
+        title: isRunning(session)
+          ? t("charging:active.cost")
+          : t("charging:receipt.total"),
+        detail: formatMoney(session.costEur),
+      },
+    ],
+    actions: createSessionActions(session),
+  };
+}

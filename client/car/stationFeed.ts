@@ -1,0 +1,116 @@
+import {
+  getStation,
+  listNearbyStations,
+  type StationChanges,
+} from "@/api/generated";
+import type { CarStore } from "@/car/state";
+import { type Coordinates, getDistanceKm } from "@/lib/geography";
+import { reportError } from "@/lib/reportError";
+import type { Runtime } from "@/lib/runtime";
+import { createSocket, reconnectSocket } from "@/lib/socket";
+import { applyDetailChanges, mergePins } from "@/lib/stationChanges";
+
+const RADIUS_KM = 30;
+/** Some cars show no more rows than this. */
+const STATION_COUNT = 12;
+const RELOAD_DISTANCE_KM = 1;
+
+export interface StationFeed {
+  /** Checks the location permission, restores the socket and reloads the stations. */
+  refresh: () => void;
+  stop: () => void;
+}
+
+/** Keeps the position, the nearby stations and the open station in `store` current. */
+export function createStationFeed(
+  { apiUrl, services: { location } }: Runtime,
+  { getState, update }: CarStore,
+): StationFeed {
+  const socket = createSocket(apiUrl, "/stations");
+  let requestPosition: Coordinates | undefined;
+  let requestCount = 0;
+  let positionWatch: Promise<(() => void) | undefined> | undefined;
+  let isStopped = false;
+
+  function watchStations(): void {
+    const { stations = [], station } = getState();
+    const stationIds = new Set(stations.map(({ id }) => id));
+    if (station) stationIds.add(station.id);
+    if (socket.connected) socket.emit("watch", { stationIds: [...stationIds] });
+  }
+
+  async function loadStations(): Promise<void> {
+    const { position, isOnline } = getState();
+    if (typeof position !== "object" || !isOnline || isStopped) return;
+    requestPosition = position;
+    const requestNumber = ++requestCount;
+    const { lat, lon } = position;
+    const { data } = await listNearbyStations({
+      query: { lat, lon, radiusKm: RADIUS_KM, limit: STATION_COUNT },
+    });
+    if (requestNumber !== requestCount) return;
+    update({
+      stations: data?.stations ?? getState().stations,
+      hasStationsRequestFailed: !data,
+    });
+    watchStations();
+  }
+
+  async function reloadOpenStation(): Promise<void> {
+    const id = getState().station?.id;
+    if (id === undefined) return;
+    const { data } = await getStation({ path: { id }, throwOnError: true });
+    if (getState().station?.id === id) update({ station: data });
+  }
+
+  function reloadAll(): void {
+    loadStations().catch(reportError);
+    reloadOpenStation().catch(reportError);
+  }
+
+  function handlePosition(position: Coordinates): void {
+    update({ position });
+    const isNearRequest =
+      requestPosition &&
+      getDistanceKm(requestPosition, position) < RELOAD_DISTANCE_KM;
+    if (!isNearRequest) loadStations().catch(reportError);
+  }
+
+  /** The permission prompt appears only on the phone, so the car never requests it. */
+  async function watchPosition(): Promise<(() => void) | undefined> {
+    const permissionState = await location.permission.getState();
+    const stopWatching =
+      permissionState === "granted"
+        ? await location.watchPosition(handlePosition).catch(reportError)
+        : undefined;
+    if (!stopWatching) {
+      positionWatch = undefined;
+      update({ position: "unavailable" });
+    }
+    return stopWatching;
+  }
+
+  socket.on("connect", reloadAll);
+  socket.on("refetch", reloadAll);
+  socket.on("changes", (changes: StationChanges) => {
+    const { stations, station } = getState();
+    update({
+      stations: stations && mergePins(stations, changes.stations),
+      station: station && applyDetailChanges(station, changes),
+    });
+  });
+
+  return {
+    refresh() {
+      positionWatch ??= watchPosition().catch(reportError);
+      if (!getState().isOnline) return;
+      reloadAll();
+      reconnectSocket(socket);
+    },
+    stop() {
+      isStopped = true;
+      socket.disconnect();
+      void positionWatch?.then((stopWatching) => stopWatching?.());
+    },
+  };
+}

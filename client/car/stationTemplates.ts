@@ -1,0 +1,190 @@
+import type {
+  ConnectorType,
+  Session,
+  StationDetail,
+  StationSummary,
+} from "@/api/generated";
+import { listConnectorChoices } from "@/car/connectorChoices";
+import type { CarState } from "@/car/state";
+import {
+  describeAvailability,
+  describeConnector,
+  describePrice,
+  getCarFormatter,
+  t,
+} from "@/car/texts";
+import { findFastestConnector, getPointLabel } from "@/lib/chargePoints";
+import type { NamedPoint } from "@/lib/externalNavigators";
+import { type Coordinates, getDistanceKm } from "@/lib/geography";
+import { joinDetails } from "@/lib/joinDetails";
+import { isRunning } from "@/lib/sessionCache";
+import type { CarAction, CarListRow, CarTemplate } from "@/platform/car/types";
+
+function describeDistance(
+  position: CarState["position"],
+  station: Coordinates,
+): string | false {
+  return (
+    typeof position === "object" &&
+    getCarFormatter().formatDistance(getDistanceKm(position, station))
+  );
+}
+
+function createSessionRow({ location, kwh, costEur }: Session): CarListRow {
+  const { formatEnergy, formatMoney } = getCarFormatter();
+  return {
+    title: t("charging:active.title"),
+    detail: joinDetails([
+      location.stationName,
+      formatEnergy(kwh),
+      formatMoney(costEur),
+    ]),
+    status: "available",
+    command: { type: "openSession" },
+  };
+}
+
+function getNotice({
+  isOnline,
+  position,
+  stations,
+  hasStationsRequestFailed,
+}: CarState) {
+  if (position === "unavailable") return "noLocation";
+  if (!isOnline) return "offline";
+  if (hasStationsRequestFailed) return "loadFailed";
+  if (!stations) return "loading";
+  return stations.length === 0 ? "noStations" : undefined;
+}
+
+function createStationRow(
+  station: StationSummary,
+  state: CarState,
+): CarListRow {
+  const isOutdated = !state.isOnline || state.hasStationsRequestFailed;
+  return {
+    title: station.name,
+    detail: joinDetails([
+      !station.isOpen && t("station:opening.closed"),
+      describeAvailability(station),
+      station.maxPowerKw !== null &&
+        getCarFormatter().formatPower(station.maxPowerKw),
+      describeDistance(state.position, station),
+    ]),
+    status: isOutdated ? "unknown" : station.status,
+    command: { type: "openStation", stationId: station.id },
+  };
+}
+
+export function createNearbyTemplate(state: CarState): CarTemplate {
+  const { session, stations = [] } = state;
+  const notice = getNotice(state);
+  const rows: CarListRow[] = [];
+
+  if (session && isRunning(session)) rows.push(createSessionRow(session));
+  if (notice) {
+    rows.push({
+      title: t(`notices.${notice}.title`),
+      detail: t(`notices.${notice}.detail`),
+      command: { type: "refresh" },
+    });
+  }
+  rows.push(...stations.map((station) => createStationRow(station, state)));
+  return { kind: "list", title: t("nearbyTitle"), rows };
+}
+
+function createNavigateAction({ name, lat, lon }: NamedPoint): CarAction {
+  return {
+    label: t("station:navigate"),
+    command: { type: "navigate", destination: { name, lat, lon } },
+  };
+}
+
+export function createSummaryTemplate(station: StationSummary): CarTemplate {
+  return {
+    kind: "information",
+    title: station.name,
+    rows: [
+      {
+        title: t("notices.offline.title"),
+        detail: t("notices.offline.detail"),
+      },
+      { title: t("rows.status"), detail: describeAvailability(station) },
+    ],
+    actions: [createNavigateAction(station)],
+  };
+}
+
+export function createStationTemplate(
+  station: StationDetail,
+  position: CarState["position"],
+): CarTemplate {
+  const connector = findFastestConnector(station.chargePoints);
+  const isStartable = station.chargePoints.some(({ connectors }) =>
+    connectors.some(({ isStartable }) => isStartable),
+  );
+  const navigateAction = createNavigateAction(station);
+  const startAction: CarAction = {
+    label: t("charging:start.title"),
+    command: { type: "choosePoint" },
+    isPrimary: true,
+  };
+  const price =
+    connector && connector.ownPricePerKwh !== null
+      ? describePrice(connector.ownPricePerKwh, connector.ownPricePerMin)
+      : t("station:points.priceUnknown");
+
+  return {
+    kind: "information",
+    title: station.name,
+    rows: [
+      { title: t("rows.status"), detail: describeAvailability(station) },
+      {
+        title: t("rows.fastestPlug"),
+        detail: describeConnector(
+          connector?.type ?? null,
+          connector?.powerKw ?? null,
+        ),
+      },
+      {
+        title: t("charging:start.priceTitle"),
+        detail: joinDetails([
+          price,
+          !isStartable && t("station:points.payAtStation"),
+        ]),
+      },
+      {
+        title: t("rows.address"),
+        detail: joinDetails([
+          describeDistance(position, station),
+          station.address,
+        ]),
+      },
+    ],
+    actions:
+      listConnectorChoices(station).length > 0
+        ? [navigateAction, startAction]
+        : [navigateAction],
+  };
+}
+
+export function createPointsTemplate(
+  station: StationDetail,
+  connectorTypes: ConnectorType[] | undefined,
+): CarTemplate {
+  const rows = listConnectorChoices(station, connectorTypes).map(
+    ({ point, connector }): CarListRow => ({
+      title: t("charging:active.point", {
+        pointLabel:
+          getPointLabel(point) ?? station.chargePoints.indexOf(point) + 1,
+      }),
+      detail: joinDetails([
+        t(`station:status.${point.status}`),
+        describeConnector(connector.type, connector.powerKw),
+      ]),
+      status: point.status,
+      command: { type: "openConfirmation", connectorId: connector.id },
+    }),
+  );
+  return { kind: "list", title: t("pointsTitle"), rows };
+}

@@ -1,0 +1,206 @@
+import Feather from "@expo/vector-icons/Feather";
+import { useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Image,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from "react-native";
+
+import { fontFamilies, palettes, radii, spacing } from "@/constants/theme";
+import { STATUS_COLOR_NAMES } from "@/platform/car/statusColors";
+import type { CarInformationTemplate, CarListRow } from "@/platform/car/types";
+
+import { getTemplates, sendCommand, subscribeToTemplates } from "./previewCar";
+
+const APP_ICON = require("../../../assets/icon.png");
+const STATUS_ICON = require("../../../assets/notification-icon.png");
+const colors = palettes.dark;
+
+function ListRow({ title, detail, status, command }: CarListRow) {
+  return (
+    <Pressable
+      role="button"
+      disabled={!command}
+      onPress={() => command && sendCommand(command)}
+      style={({ pressed }) => [styles.listRow, pressed && styles.pressed]}
+    >
+      {status && (
+        <Image
+          source={STATUS_ICON}
+          tintColor={colors[STATUS_COLOR_NAMES[status]]}
+          style={styles.icon}
+        />
+      )}
+      <View style={styles.fill}>
+        <Text numberOfLines={1} style={styles.label}>
+          {title}
+        </Text>
+        <Text style={styles.detail}>{detail}</Text>
+      </View>
+      {command?.type !== "refresh" && (
+        <Feather name="chevron-right" size={26} color={colors.textMuted} />
+      )}
+    </Pressable>
+  );
+}
+
+function Information({ rows, actions }: CarInformationTemplate) {
+  return (
+    <>
+      <ScrollView>
+        {rows
+          .filter((row) => row !== undefined)
+          .map(({ title, detail }) => (
+            <View key={title} style={styles.informationRow}>
+              <Text style={styles.label}>{title}</Text>
+              <Text style={styles.detail}>{detail}</Text>
+            </View>
+          ))}
+      </ScrollView>
+      <View style={styles.actions}>
+        {actions
+          .filter((action) => action !== undefined)
+          .map(({ label, command, isPrimary }) => (
+            <Pressable
+              key={label}
+              role="button"
+              onPress={() => sendCommand(command)}
+              style={({ pressed }) => [
+                styles.action,
+                isPrimary && styles.primaryAction,
+                pressed && styles.pressed,
+              ]}
+            >
+              <Text style={[styles.label, isPrimary && styles.primaryLabel]}>
+                {label}
+              </Text>
+            </Pressable>
+          ))}
+      </View>
+    </>
+  );
+}
+
+/** Draws the topmost template on a head unit of 800 by 480, as CarPlay or Android Auto would. */
+export function Dashboard() {
+  const { t } = useTranslation();
+  const templates = useSyncExternalStore(subscribeToTemplates, getTemplates);
+  const template = templates.at(-1);
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.headUnit}>
+        <View style={styles.dock}>
+          <Image source={APP_ICON} style={styles.appIcon} />
+          <Feather name="grid" size={28} color={colors.textMuted} />
+        </View>
+        <View style={styles.content}>
+          <View style={styles.header}>
+            {templates.length > 1 && (
+              <Pressable
+                role="button"
+                aria-label={t("actions.back")}
+                onPress={() => sendCommand({ type: "back" })}
+                style={styles.backButton}
+              >
+                <Feather name="chevron-left" size={28} color={colors.text} />
+              </Pressable>
+            )}
+            <Text role="heading" numberOfLines={1} style={styles.title}>
+              {template?.title}
+            </Text>
+          </View>
+          {template?.kind === "list" && (
+            <ScrollView key={template.title}>
+              {template.rows.map((row, index) => (
+                <ListRow key={index} {...row} />
+              ))}
+            </ScrollView>
+          )}
+          {template?.kind === "information" && <Information {...template} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: "black",
+  },
+  headUnit: {
+    width: 800,
+    height: 480,
+    flexDirection: "row",
+    overflow: "hidden",
+    borderRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  dock: {
+    alignItems: "center",
+    justifyContent: "space-between",
+    padding: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+  appIcon: { width: 52, height: 52, borderRadius: radii.tile },
+  content: { flex: 1, paddingHorizontal: spacing.xl },
+  header: {
+    height: 72,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+  },
+  backButton: {
+    padding: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+  },
+  title: { fontFamily: fontFamilies.bold, fontSize: 26, color: colors.text },
+  label: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 21,
+    color: colors.text,
+  },
+  detail: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 18,
+    color: colors.textMuted,
+  },
+  listRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  informationRow: {
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  icon: { width: 40, height: 40 },
+  fill: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    gap: spacing.lg,
+    marginVertical: spacing.lg,
+  },
+  action: {
+    flex: 1,
+    alignItems: "center",
+    padding: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceRaised,
+  },
+  primaryAction: { backgroundColor: colors.accent },
+  primaryLabel: { color: colors.onAccent },
+  pressed: { opacity: 0.7 },
+});
