@@ -38,7 +38,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: { LSApplicationQueriesSchemes: ["comgooglemaps", "waze"] },
+    infoPlist: {
+      LSApplicationQueriesSchemes: ["comgooglemaps", "waze"],
+      // Spoken directions continue while the phone is locked.
+      UIBackgroundModes: ["audio"],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -97,7 +101,7 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationWhenInUsePermission:
-          "Ohmward shows charging stations near you.",
+          "Ohmward shows charging stations near you and guides you to them.",
         locationAlwaysAndWhenInUsePermission:
           "Ohmward tells you when a station near you is free, also while the app is closed.",
         locationAlwaysPermission: false,

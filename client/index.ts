@@ -8,6 +8,7 @@ import { createRuntime } from "@/lib/runtime";
 import { nativeBrowser } from "@/platform/browser";
 import { nativeCar, observePhoneScene } from "@/platform/car/nativeCar";
 import { startCrashReports } from "@/platform/crashReports";
+import { nativeDriving } from "@/platform/driving/nativeDriving";
 import { nativeFiles } from "@/platform/files";
 import { nativeLinks } from "@/platform/links";
 import { nativeMapServices } from "@/platform/map";
@@ -25,6 +26,7 @@ const runtime = createRuntime({
     files: nativeFiles,
     browser: nativeBrowser,
     links: nativeLinks,
+    driving: nativeDriving,
   },
 });
 

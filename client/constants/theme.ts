@@ -56,6 +56,13 @@ export const palettes: Record<ColorScheme, Palette> = {
 
 export const heroGradient = ["#063B2E", "#08304A", "#141A4A"] as const;
 
+/** A road sign looks the same in both themes. */
+export const speedSignColors = {
+  ring: "#D61F26",
+  face: "#FFFFFF",
+  text: "#14181C",
+} as const;
+
 export const spacing = {
   xs: 4,
   sm: 8,

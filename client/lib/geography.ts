@@ -114,3 +114,35 @@ export function containsPoint(
     lat <= bounds.north
   );
 }
+
+/** Returns how far east and north of `from` the nearby point `to` is. */
+export function getOffsetKm(
+  from: Coordinates,
+  to: Coordinates,
+): { east: number; north: number } {
+  return {
+    east: (to.lon - from.lon) * getKmPerLongitudeDegree(from.lat),
+    north: (to.lat - from.lat) * KM_PER_LATITUDE_DEGREE,
+  };
+}
+
+/** Returns the direction from `from` to the nearby point `to`, in degrees clockwise from north. */
+export function getBearing(from: Coordinates, to: Coordinates): number {
+  const { east, north } = getOffsetKm(from, to);
+  return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
+}
+
+/** Returns the point that is `distanceKm` from `from` in the direction `bearing`. */
+export function moveBy(
+  from: Coordinates,
+  bearing: number,
+  distanceKm: number,
+): Coordinates {
+  const angle = (bearing * Math.PI) / 180;
+  return {
+    lat: from.lat + (Math.cos(angle) * distanceKm) / KM_PER_LATITUDE_DEGREE,
+    lon:
+      from.lon +
+      (Math.sin(angle) * distanceKm) / getKmPerLongitudeDegree(from.lat),
+  };
+}

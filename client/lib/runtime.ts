@@ -8,6 +8,7 @@ import {
   type PersistOptions,
 } from "@/api/queryClient";
 import { type AuthStore, createAuthStore } from "@/lib/authStore";
+import { GuidanceStore } from "@/lib/guidance/guidanceStore";
 import { reportError } from "@/lib/reportError";
 import { clearPersonalStorage } from "@/lib/storage";
 import { configureValidationMessages } from "@/lib/validation";
@@ -21,6 +22,7 @@ interface RuntimeOptions {
 /** The parts of the app that exist before, and without, a mounted screen. */
 export interface Runtime extends RuntimeOptions {
   authStore: AuthStore;
+  guidance: GuidanceStore;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
 }
@@ -28,6 +30,7 @@ export interface Runtime extends RuntimeOptions {
 export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   const authStore = createAuthStore(services.secureStorage);
   const queryClient = createQueryClient();
+  const guidance = new GuidanceStore(services.driving, queryClient);
 
   configureHttpClient(apiUrl, authStore);
   configureValidationMessages();
@@ -35,6 +38,7 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
 
   authStore.subscribe(() => {
     if (authStore.getState().status !== "signedOut") return;
+    guidance.endGuidance();
     queryClient.clear();
     clearPersonalStorage().catch(reportError);
     services.files.deleteSharedFiles().catch(reportError);
@@ -42,11 +46,13 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     services.notifications.unregister().catch(reportError);
   });
   void authStore.loadToken();
+  guidance.restoreJourney().catch(reportError);
 
   return {
     apiUrl,
     services,
     authStore,
+    guidance,
     queryClient,
     persistOptions: createPersistOptions(),
   };

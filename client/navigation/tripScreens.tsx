@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { RouteRequest } from "@/api/generated";
 import { Stack } from "@/navigation/stack";
+import NavigatorScreen from "@/screens/navigator/NavigatorScreen";
 import TripPlanScreen from "@/screens/trip/TripPlanScreen";
 import VehicleFormScreen from "@/screens/vehicles/VehicleFormScreen";
 import VehiclesScreen from "@/screens/vehicles/VehiclesScreen";
@@ -9,6 +10,8 @@ import VehiclesScreen from "@/screens/vehicles/VehiclesScreen";
 export type TripStackParamList = {
   /** With `isResumed`, `request` is that of the last trip, whose stored plan is shown. */
   TripPlan: { request: RouteRequest; isResumed?: boolean };
+  /** Shows the journey of the guidance store, or free drive if it has none. */
+  Navigator: undefined;
   Vehicles: undefined;
   VehicleForm: { vehicleId: string } | undefined;
 };
@@ -19,6 +22,11 @@ export function renderTripScreens(t: TFunction) {
       <Stack.Screen
         name="TripPlan"
         component={TripPlanScreen}
+        options={{ headerShown: false }}
+      />
+      <Stack.Screen
+        name="Navigator"
+        component={NavigatorScreen}
         options={{ headerShown: false }}
       />
       <Stack.Screen

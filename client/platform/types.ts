@@ -1,3 +1,4 @@
+import type { DrivingService } from "@/platform/driving/types";
 import type { MapPlatformServices } from "@/platform/map/types";
 
 export interface SecureStorage {
@@ -43,4 +44,5 @@ export interface PlatformServices extends MapPlatformServices {
   files: FileService;
   browser: BrowserService;
   links: LinkService;
+  driving: DrivingService;
 }

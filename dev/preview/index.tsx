@@ -12,8 +12,9 @@ import { parseApiUrl } from "@/api/apiUrl";
 import App from "@/App";
 import { startCarScreen } from "@/car/startCarScreen";
 import { fontFamilies } from "@/constants/theme";
-import { createRuntime } from "@/lib/runtime";
+import { createRuntime, type Runtime } from "@/lib/runtime";
 
+import { createPreviewDriving } from "./driving";
 import { previewMapServices } from "./map";
 import { launchWithLink, previewLinks } from "./links";
 import { previewBrowser, previewFiles, previewSecureStorage } from "./services";
@@ -22,7 +23,7 @@ const query = new URLSearchParams(window.location.search);
 
 launchWithLink(query.get("link"));
 
-const runtime = createRuntime({
+const runtime: Runtime = createRuntime({
   apiUrl: parseApiUrl(query.get("api") ?? process.env.EXPO_PUBLIC_API_URL, {
     requireHttps: false,
   }),
@@ -32,6 +33,7 @@ const runtime = createRuntime({
     files: previewFiles,
     browser: previewBrowser,
     links: previewLinks,
+    driving: createPreviewDriving(() => runtime.guidance),
   },
 });
 

@@ -20,6 +20,8 @@ export interface OpenAppOptions {
   deny?: string;
   /** Shows the car's dashboard in place of the phone's screens. */
   screen?: "car";
+  /** The speed in km/h at which the simulated car follows a route. */
+  speed?: string;
 }
 
 interface Fixtures {

@@ -165,7 +165,7 @@ test("acceptance 12: Open in… hands the destination to the chosen navigator", 
 }) => {
   await openApp({ link: await findStationLink("NL*OHM*EUTR2") });
 
-  await page.getByRole("button", { name: "Navigate" }).click();
+  await page.getByRole("button", { name: "Open in…" }).click();
   await page
     .getByRole("dialog", { name: "Open in…" })
     .getByRole("button", { name: "Waze" })

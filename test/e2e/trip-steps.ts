@@ -24,3 +24,10 @@ export async function submitTrip(page: Page): Promise<TripPlan> {
   await page.getByRole("button", { name: "Plan trip" }).click();
   return (await response).json();
 }
+
+export async function chooseCatalogueCar(page: Page): Promise<void> {
+  await page.getByRole("button", { name: /Choose your car/ }).click();
+  await page.getByRole("button", { name: /Pick from the catalogue/ }).click();
+  await page.getByRole("textbox", { name: "Brand or model" }).fill("vw id3");
+  await page.getByRole("button", { name: /ID\.3/ }).first().click();
+}

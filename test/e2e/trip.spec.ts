@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test, urls } from "./fixtures";
-import { choosePlace, submitTrip } from "./trip-steps";
+import { chooseCatalogueCar, choosePlace, submitTrip } from "./trip-steps";
 
 const link = "ohmward://trip";
 
@@ -12,13 +12,6 @@ async function addVehicle(page: Page): Promise<void> {
   await page.getByRole("textbox", { name: "Usable battery" }).fill("60");
   await page.getByRole("textbox", { name: "Consumption" }).fill("18");
   await page.getByRole("button", { name: "Save", exact: true }).click();
-}
-
-async function chooseCatalogueCar(page: Page): Promise<void> {
-  await page.getByRole("button", { name: /Choose your car/ }).click();
-  await page.getByRole("button", { name: /Pick from the catalogue/ }).click();
-  await page.getByRole("textbox", { name: "Brand or model" }).fill("vw id3");
-  await page.getByRole("button", { name: /ID\.3/ }).first().click();
 }
 
 test("acceptance 7: a 400 km trip has a stop and never arrives below 10%", async ({

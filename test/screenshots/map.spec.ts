@@ -80,7 +80,7 @@ test("station", async ({ page, context, openApp, createDriver }) => {
   await waitForMap(page);
   await captureScreen(page, "station");
 
-  await clickButton(page, "Navigate");
+  await clickButton(page, "Open in…");
   await captureScreen(page, "station-open-in");
   await clickButton(page, "Apple Maps");
 

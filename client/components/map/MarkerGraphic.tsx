@@ -7,7 +7,13 @@ import { getToneColor, radii, sizes } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import type { MapMarker } from "@/platform/map/types";
 
-const Z_INDEX_BY_KIND = { position: 0, endpoint: 1, cluster: 2, station: 3 };
+const Z_INDEX_BY_KIND = {
+  position: 0,
+  endpoint: 1,
+  cluster: 2,
+  station: 3,
+  vehicle: 7,
+};
 
 interface MarkerLayout {
   height: number;
@@ -110,11 +116,22 @@ function PointDot({ kind }: MapMarker) {
   );
 }
 
+function VehicleArrow() {
+  const { colors } = useAppTheme();
+
+  return (
+    <View style={[styles.halo, { backgroundColor: colors.text }]}>
+      <Icon name="navigation-2" size={24} color={colors.background} />
+    </View>
+  );
+}
+
 const GRAPHIC_BY_KIND = {
   station: StationPin,
   cluster: ClusterCircle,
   endpoint: PointDot,
   position: PointDot,
+  vehicle: VehicleArrow,
 };
 
 /** The picture of a marker, in a box of at least the minimum touch target. */

@@ -6,6 +6,7 @@ export { default as charging } from "./charging.json";
 export { default as common } from "./common.json";
 export { default as favourites } from "./favourites.json";
 export { default as map } from "./map.json";
+export { default as navigator } from "./navigator.json";
 export { default as station } from "./station.json";
 export { default as trip } from "./trip.json";
 export { default as vehicles } from "./vehicles.json";

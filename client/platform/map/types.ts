@@ -8,8 +8,8 @@ import type { NotificationService } from "@/platform/notifications/types";
 /** Every field is a primitive, so a marker renders again only when one of its values changes. */
 export interface MapMarker extends Coordinates {
   id: string;
-  /** `endpoint` is the start or end of a route, and `position` is the device. */
-  kind: "station" | "cluster" | "endpoint" | "position";
+  /** `endpoint` ends a route, `position` is the device, and `vehicle` is an arrow that points up. */
+  kind: "station" | "cluster" | "endpoint" | "position" | "vehicle";
   accessibilityLabel: string;
   /** The text of a `station` or `cluster` marker. */
   text?: string;

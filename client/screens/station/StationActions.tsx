@@ -5,9 +5,11 @@ import { StyleSheet, View } from "react-native";
 
 import { createDirections, type StationDetail } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
+import { IconButton } from "@/components/IconButton";
 import { OpenInButton } from "@/components/map/OpenInButton";
 import { spacing } from "@/constants/theme";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
+import { useNavigateToStation } from "@/hooks/useGuidance";
 import { useShareRoute } from "@/hooks/useShareRoute";
 import type { Coordinates } from "@/lib/geography";
 import { reportError } from "@/lib/reportError";
@@ -28,6 +30,7 @@ export function StationActions({ station }: { station: StationDetail }) {
   const { t } = useTranslation("station");
   const { position } = useDevicePosition();
   const shareRoute = useShareRoute();
+  const navigateToStation = useNavigateToStation();
   const { name, lat, lon } = station;
   const destination = { name, lat, lon };
   // Without a track the file still holds the station, to which the receiving app finds the way.
@@ -40,27 +43,33 @@ export function StationActions({ station }: { station: StationDetail }) {
 
   return (
     <View style={styles.row}>
-      <OpenInButton
-        itinerary={{ stops: [], destination }}
+      <ActionButton
         label={t("navigate")}
         icon="navigation"
-        size="compact"
-        style={styles.button}
-      />
-      <ActionButton
-        label={t("shareRoute")}
-        icon="share"
         variant="secondary"
         size="compact"
-        isLoading={share.isPending}
-        onPress={share.mutate}
+        onPress={() => navigateToStation(station)}
         style={styles.button}
       />
+      <View style={styles.handoff}>
+        <OpenInButton
+          itinerary={{ stops: [], destination }}
+          size="compact"
+          style={styles.button}
+        />
+        <IconButton
+          label={t("shareRoute")}
+          icon="share"
+          disabled={share.isPending}
+          onPress={share.mutate}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: "45%" },
+  handoff: { flexGrow: 1, flexDirection: "row", gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -57,6 +57,7 @@ export function PercentSlider({
         />
         <Slider
           accessibilityLabel={label}
+          aria-valuenow={value}
           value={value}
           minimumValue={minimum}
           maximumValue={maximum}

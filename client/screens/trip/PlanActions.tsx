@@ -3,16 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "@/api/errors";
+import { ActionButton } from "@/components/ActionButton";
 import { IconButton } from "@/components/IconButton";
 import { OpenInButton } from "@/components/map/OpenInButton";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useToast } from "@/context/ToastContext";
+import { useStartGuidance } from "@/hooks/useGuidance";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSavedRoutes, useSaveRoute } from "@/hooks/useSavedRoutes";
 import { useShareRoute } from "@/hooks/useShareRoute";
 import { useSignInGate } from "@/hooks/useSignInGate";
 import type { PlannedTrip } from "@/hooks/useTripPlan";
+import { createTripJourney } from "@/lib/guidance/journey";
 import {
   decodeLeg,
   isSameRoute,
@@ -22,9 +25,9 @@ import {
 
 import { useTripText } from "./useTripText";
 
-/** Saves, shares and hands off a plan. */
+/** Starts, saves, shares and hands off a plan. */
 export function PlanActions({ request, plan }: PlannedTrip) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation(["trip", "navigator"]);
   const { colors } = useAppTheme();
   const { getPlaceName, getRouteName } = useTripText();
   const insets = useSafeAreaInsets();
@@ -32,6 +35,7 @@ export function PlanActions({ request, plan }: PlannedTrip) {
   const showToast = useToast();
   const runSignedIn = useSignInGate();
   const shareRoute = useShareRoute();
+  const startGuidance = useStartGuidance();
   const save = useSaveRoute();
   const routeRequest = { ...request, chosenStops: listChosenStops(plan.stops) };
   const isSaved =
@@ -80,17 +84,19 @@ export function PlanActions({ request, plan }: PlannedTrip) {
           isActive={isSaved}
           disabled={isSaved || save.isPending || !isOnline}
           onPress={() => runSignedIn(saveRoute)}
-          style={styles.iconButton}
         />
-        <IconButton
-          icon="share"
-          label={t("plan.share")}
-          onPress={sharePlan}
-          style={styles.iconButton}
-        />
+        <IconButton icon="share" label={t("plan.share")} onPress={sharePlan} />
         <OpenInButton
           itinerary={{ stops, destination }}
-          variant="primary"
+          icon={undefined}
+          style={styles.fill}
+        />
+        <ActionButton
+          label={t("navigator:start")}
+          icon="navigation"
+          onPress={() =>
+            startGuidance(createTripJourney(request, plan, t("unnamedPlace")))
+          }
           style={styles.fill}
         />
       </View>
@@ -104,11 +110,11 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: "center",
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
-  iconButton: { width: sizes.button, height: sizes.button },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1 },
 });

@@ -15,6 +15,7 @@ import { useTripDraft } from "@/hooks/useTripDraft";
 import { type PlannedTrip, useLastTrip } from "@/hooks/useTripPlan";
 import type { TabScreenProps } from "@/navigation/types";
 import { joinDetails } from "@/lib/joinDetails";
+import { NavigatorRow } from "@/screens/navigator/NavigatorRow";
 
 import { CarRow } from "./CarRow";
 import { OptionsRow } from "./OptionsRow";
@@ -121,6 +122,7 @@ export default function TripScreen({ navigation }: TabScreenProps<"Trip">) {
           }
         />
       )}
+      <NavigatorRow />
       <PlaceRows draft={draft} position={position} onChange={updateDraft} />
       <RowGroup>
         <CarRow car={car} onChange={(choice) => updateDraft({ car: choice })} />

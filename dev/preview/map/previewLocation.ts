@@ -7,7 +7,7 @@ import { createPreviewPermission } from "./previewPermission";
 const UTRECHT: Coordinates = { lat: 52.0908, lon: 5.1222 };
 
 /** Reads `?position=LAT,LON` from the preview's address. */
-function getPosition(): Coordinates {
+export function getPosition(): Coordinates {
   const [lat, lon] = launchParameters.get("position")?.split(",") ?? [];
   return lat && lon ? { lat: Number(lat), lon: Number(lon) } : UTRECHT;
 }

@@ -25,7 +25,7 @@ beforeEach(() => {
 
 test("opens the chosen navigator with the station's coordinates", async () => {
   const { services } = await renderStation();
-  await press("Navigate");
+  await press("Open in…");
 
   await press("Waze");
 
@@ -37,7 +37,7 @@ test("lists only the installed navigators", async () => {
     services: overrideLinks({ canOpenUrl: async (url) => url === "waze://" }),
   });
 
-  await press("Navigate");
+  await press("Open in…");
 
   expect(await screen.findByText("Waze")).toBeOnTheScreen();
   expect(screen.queryByText("Google Maps")).not.toBeOnTheScreen();
@@ -45,14 +45,14 @@ test("lists only the installed navigators", async () => {
 
 test("opens the remembered navigator in one action after a restart", async () => {
   const { unmount } = await renderStation();
-  await press("Navigate");
+  await press("Open in…");
   await press("Waze");
   unmount();
   const { services, queryClient } = await renderStation();
-  await screen.findByRole("button", { name: "Navigate" });
+  await screen.findByRole("button", { name: "Open in…" });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
-  await press("Navigate");
+  await press("Open in…");
 
   expect(services.links.openUrl).toHaveBeenCalledWith(WAZE_URL);
 });
@@ -63,7 +63,7 @@ test("says when the navigator does not open", async () => {
       openUrl: () => Promise.reject(new Error("no handler")),
     }),
   });
-  await press("Navigate");
+  await press("Open in…");
 
   await press("Waze");
 

@@ -29,6 +29,11 @@ export function createFakeServices({
       shareFile: jest.fn(async () => undefined),
       deleteSharedFiles: jest.fn(async () => undefined),
     },
+    driving: {
+      startTracking: jest.fn(async () => jest.fn(async () => undefined)),
+      speak: jest.fn(),
+      stopSpeaking: jest.fn(),
+    },
     browser: {
       returnUrl: "ohmward://return",
       openHostedPage: jest.fn(async () => "ohmward://return"),

@@ -1,0 +1,98 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { StationSummary } from "@/api/generated";
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
+import { ListRow } from "@/components/ListRow";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { RowGroup } from "@/components/RowGroup";
+import { SkeletonRows } from "@/components/SkeletonRows";
+import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
+import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
+import { spacing } from "@/constants/theme";
+import { useRuntime } from "@/context/RuntimeContext";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { createStationJourney } from "@/lib/guidance/journey";
+import { joinDetails } from "@/lib/joinDetails";
+
+interface FreeDrivePanelProps {
+  /** Undefined until the first list has loaded. */
+  entries: StationSummary[] | undefined;
+  error: Error | null;
+  onEnd: () => void;
+}
+
+function StationAheadRow({
+  station,
+  isOutdated,
+}: {
+  station: StationSummary;
+  isOutdated: boolean;
+}) {
+  const { t } = useTranslation(["navigator", "station"]);
+  const { formatDistance, formatPower } = useFormatter();
+  const { guidance } = useRuntime();
+  const { icon, tone } = STATUS_APPEARANCE[station.status];
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={isOutdated ? "neutral" : tone}
+      title={station.name}
+      subtitle={joinDetails([
+        !station.isOpen && t("station:opening.closed"),
+        station.distanceKm !== null && formatDistance(station.distanceKm),
+        station.maxPowerKw !== null && formatPower(station.maxPowerKw),
+      ])}
+      trailing={<AvailabilityBadge station={station} isOutdated={isOutdated} />}
+      onPress={() => guidance.setJourney(createStationJourney(station))}
+    />
+  );
+}
+
+export function FreeDrivePanel({ entries, error, onEnd }: FreeDrivePanelProps) {
+  const { t } = useTranslation("navigator");
+  const isOnline = useIsOnline();
+  const isOutdated = !isOnline || error !== null;
+
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="subheading" style={styles.fill}>
+          {t("freeDrive.list")}
+        </AppText>
+        <ActionButton
+          label={t("end")}
+          variant="danger"
+          size="compact"
+          onPress={onEnd}
+        />
+      </View>
+      {isOnline ? <ErrorBanner error={error} /> : <OfflineBanner />}
+      {!entries && !isOutdated && <SkeletonRows />}
+      {entries?.length === 0 && (
+        <Banner icon="map-pin" tone="neutral" message={t("freeDrive.empty")} />
+      )}
+      {!!entries?.length && (
+        <RowGroup>
+          {entries.map((entry) => (
+            <StationAheadRow
+              key={entry.id}
+              station={entry}
+              isOutdated={isOutdated}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fill: { flex: 1 },
+});

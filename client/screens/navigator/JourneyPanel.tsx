@@ -1,0 +1,230 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { TripStop } from "@/api/generated";
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { ListRow } from "@/components/ListRow";
+import { RowGroup } from "@/components/RowGroup";
+import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
+import { spacing } from "@/constants/theme";
+import { useRuntime } from "@/context/RuntimeContext";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useNow } from "@/hooks/useNow";
+import { useActiveSession } from "@/hooks/useSessions";
+import {
+  estimateSocPct,
+  getDestination,
+  getJourneyRemainder,
+  type Journey,
+} from "@/lib/guidance/journey";
+import {
+  getSocPct,
+  type GuidanceState,
+  hasEnoughCharge,
+  isAtDestination,
+  isAtStop,
+} from "@/lib/guidance/state";
+import { getRemainder } from "@/lib/guidance/track";
+import { joinDetails } from "@/lib/joinDetails";
+
+import { JourneyNotices } from "./JourneyNotices";
+import { JourneySheet } from "./JourneySheet";
+
+interface JourneyPanelProps {
+  state: GuidanceState;
+  journey: Journey;
+  onEnd: () => void;
+}
+
+function clampPercent(percent: number): number {
+  return Math.round(Math.min(Math.max(percent, 0), 100));
+}
+
+function StopRow({
+  state,
+  journey,
+  stop,
+}: Omit<JourneyPanelProps, "onEnd"> & { stop: TripStop }) {
+  const { t } = useTranslation("navigator");
+  const { formatDistance, formatDuration, formatNumber, formatPercent } =
+    useFormatter();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { track, progress, stopStatus, isStopStatusOutdated, chargedSocPct } =
+    state;
+  const distance =
+    track &&
+    !isAtStop(state) &&
+    formatDistance(getRemainder(track, progress).distanceKm);
+  const charge = t("stop.charge", {
+    from: formatNumber(
+      clampPercent(
+        chargedSocPct ?? estimateSocPct(journey, 0) ?? stop.arrivalSocPct,
+      ),
+    ),
+    to: formatPercent(stop.chargeToPct),
+  });
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="zap"
+        title={
+          distance ? `${stop.station.name} · ${distance}` : stop.station.name
+        }
+        subtitle={joinDetails([
+          !hasEnoughCharge(state) && charge,
+          chargedSocPct === null && formatDuration(stop.chargeMin),
+        ])}
+        // The status is no longer refreshed at the stop.
+        trailing={
+          isAtStop(state) ? undefined : (
+            <AvailabilityBadge
+              station={stopStatus?.station ?? stop.station}
+              isOutdated={!isOnline || isStopStatusOutdated}
+            />
+          )
+        }
+        onPress={() =>
+          navigation.navigate("Station", { stationId: stop.stationId })
+        }
+      />
+    </RowGroup>
+  );
+}
+
+function StopActions({
+  state,
+  stop,
+}: {
+  state: GuidanceState;
+  stop: TripStop;
+}) {
+  const { t } = useTranslation("navigator");
+  const { guidance } = useRuntime();
+  const navigation = useNavigation();
+  const session = useActiveSession();
+  const isReadyToLeave = state.chargedSocPct !== null && !session;
+
+  function openCharge() {
+    if (session)
+      navigation.navigate("ActiveCharging", { sessionId: session.id });
+    else navigation.navigate("Station", { stationId: stop.stationId });
+  }
+
+  return (
+    <View style={styles.actions}>
+      {!isReadyToLeave && (
+        <ActionButton
+          label={t(session ? "stop.viewCharge" : "stop.startCharge")}
+          icon="zap"
+          size="compact"
+          onPress={openCharge}
+          style={styles.action}
+        />
+      )}
+      <ActionButton
+        label={t("stop.resume")}
+        icon="navigation"
+        size="compact"
+        variant={isReadyToLeave ? "primary" : "secondary"}
+        onPress={() => guidance.startNextLeg()}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
+  const { t } = useTranslation("navigator");
+  const { formatDistance, formatDuration, formatPercent, formatTime } =
+    useFormatter();
+  const now = useNow(10_000);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { track, progress } = state;
+  const remainder =
+    track && getJourneyRemainder(journey, getRemainder(track, progress));
+  const estimatePct = getSocPct(state);
+  const socPct = estimatePct === null ? null : clampPercent(estimatePct);
+  const { name } = getDestination(journey);
+
+  return (
+    <View style={styles.arrival}>
+      <View style={styles.summary}>
+        <AppText variant="heading" tabular style={styles.action}>
+          {remainder ? formatTime(now + remainder.durationMin * 60_000) : "–"}
+        </AppText>
+        {socPct !== null && (
+          <ActionButton
+            label={formatPercent(socPct)}
+            accessibilityLabel={t("battery.correct", {
+              percent: formatPercent(socPct),
+            })}
+            icon="battery"
+            variant="secondary"
+            size="compact"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+        <ActionButton
+          label={t("end")}
+          variant="danger"
+          size="compact"
+          onPress={onEnd}
+        />
+      </View>
+      <AppText variant="detail" color="textMuted" tabular>
+        {remainder
+          ? t("remaining", {
+              duration: formatDuration(remainder.durationMin),
+              distance: formatDistance(remainder.distanceKm),
+              name,
+            })
+          : t("route.to", { name })}
+      </AppText>
+      {isSheetOpen && socPct !== null && (
+        <JourneySheet
+          journey={journey}
+          socPct={socPct}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function JourneyPanel(props: JourneyPanelProps) {
+  const { t } = useTranslation("common");
+  const { state, journey, onEnd } = props;
+  const { stop } = journey.leg;
+
+  if (isAtDestination(state))
+    return (
+      <ActionButton label={t("actions.done")} icon="check" onPress={onEnd} />
+    );
+
+  return (
+    <>
+      <JourneyNotices state={state} />
+      {stop && <StopRow state={state} journey={journey} stop={stop} />}
+      {stop && isAtStop(state) && <StopActions state={state} stop={stop} />}
+      <ArrivalSummary {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1 },
+  arrival: { gap: spacing.xs },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,173 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { mockMapStations, mockStation } from "../map/fixtures";
+import { createFakeMapServices, createFakePermission } from "../map/services";
+import { renderStation } from "../station/renderStation";
+import { press } from "../support/actions";
+import { mockApi, mockApiError } from "../support/api";
+import { setOnline } from "../support/network";
+import { getCurrentRoute, renderApp, waitForRoute } from "../support/renderApp";
+import { createFakeServices } from "../support/services";
+import {
+  BACKUP_STATION,
+  createFixes,
+  JOURNEY,
+  mockStopStatuses,
+  PLAN,
+  REQUEST,
+  sendFixes,
+  STATION,
+  TO_STOP,
+} from "./fixtures";
+
+/** Reports the positions that the car has after each of `seconds` on the way to the stop. */
+async function drive({ driving }, ...seconds) {
+  await waitFor(() => expect(driving.startTracking).toHaveBeenCalled());
+  const fixes = createFixes(TO_STOP);
+  await act(() =>
+    sendFixes(
+      driving,
+      seconds.map((second) => fixes.at(second)),
+    ),
+  );
+}
+
+async function renderJourney() {
+  await AsyncStorage.setItem("journey", JSON.stringify(JOURNEY));
+  return (await renderApp({ route: "Navigator" })).services;
+}
+
+beforeEach(() => {
+  mockMapStations([]);
+  mockStation();
+  mockStopStatuses();
+  mockApi("POST", "/directions", TO_STOP);
+});
+
+test("Start guides along the stored plan while offline", async () => {
+  await AsyncStorage.setItem(
+    "lastTrip",
+    JSON.stringify({ request: REQUEST, plan: PLAN }),
+  );
+  const { services } = await renderApp({ route: "Trip" });
+  setOnline(false);
+  await press(/Last plan/);
+
+  await press("Start");
+  await drive(services, 0, 60);
+
+  expect(screen.getByText("800 m")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Turn right onto Brüsseler Straße"),
+  ).toBeOnTheScreen();
+});
+
+test("shows the time and distance to the destination, with the stop", async () => {
+  await drive(await renderJourney(), 50);
+
+  expect(screen.getByText("35 min · 6 km to Munich")).toBeOnTheScreen();
+});
+
+test("shows the speed limit", async () => {
+  await drive(await renderJourney(), 0);
+
+  expect(screen.getByLabelText("Speed limit 70 km/h")).toBeOnTheScreen();
+});
+
+test("the camera returns to the car's heading after Recentre", async () => {
+  const services = await renderJourney();
+  const { moveCamera } = services.MapView.handle;
+  fireEvent(screen.getAllByTestId("map").at(-1), "pan");
+  await drive(services, 110);
+  expect(moveCamera).not.toHaveBeenCalled();
+
+  await press("Recentre");
+
+  expect(moveCamera.mock.lastCall[0].heading).toBeCloseTo(90, 0);
+});
+
+test("a corrected battery level that is too low gets a warning", async () => {
+  await drive(await renderJourney(), 0);
+
+  await press("Battery about 20%. Correct it");
+  fireEvent(screen.getByLabelText("Battery now"), "slidingComplete", 6);
+  await press("Done");
+
+  expect(
+    await screen.findByText(/may not last to Limburg Süd/),
+  ).toBeOnTheScreen();
+});
+
+test("Go to backup replaces the occupied stop", async () => {
+  mockStopStatuses("occupied");
+  await drive(await renderJourney(), 0);
+
+  await press("Go to backup");
+
+  expect(await screen.findByText("Bad Camberg")).toBeOnTheScreen();
+});
+
+test("opens the station on arrival at the stop", async () => {
+  await drive(await renderJourney(), 0, -1);
+
+  await waitForRoute("Station");
+  expect(getCurrentRoute().params).toEqual({ stationId: STATION.id });
+});
+
+test("End stops the tracking", async () => {
+  const { driving } = await renderJourney();
+  await drive({ driving }, 0);
+
+  await press("End");
+
+  const stopTracking = await driving.startTracking.mock.results[0].value;
+  await waitFor(() => expect(stopTracking).toHaveBeenCalledTimes(1));
+});
+
+test("Navigate on a station says why there is no route", async () => {
+  mockApiError("POST", "/directions", 422, "no_route");
+  const { services } = await renderStation();
+
+  await press("Navigate");
+  await drive(services, 0);
+
+  expect(await screen.findByText(/No road or ferry/)).toBeOnTheScreen();
+});
+
+test("one tap in free drive navigates to the station", async () => {
+  mockMapStations([BACKUP_STATION]);
+  const { services } = await renderApp({ route: "Navigator" });
+  await drive(services, 0);
+
+  fireEvent.press(await screen.findByText("Bad Camberg"));
+  await drive(services, 1, 2);
+
+  expect(await screen.findByText(/3 km to Bad Camberg/)).toBeOnTheScreen();
+});
+
+test("with location denied, offers the settings and does not track", async () => {
+  const location = {
+    ...createFakeMapServices().location,
+    permission: createFakePermission("denied"),
+  };
+  const { services } = await renderApp({
+    route: "Navigator",
+    services: { location },
+  });
+
+  await press("Open settings");
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+  expect(services.driving.startTracking).not.toHaveBeenCalled();
+});
+
+test("tracks again after location was turned off", async () => {
+  const { driving } = createFakeServices({});
+  driving.startTracking.mockRejectedValueOnce(new Error("location is off"));
+  await renderApp({ route: "Navigator", services: { driving } });
+
+  await press("Try again");
+
+  await waitFor(() => expect(driving.startTracking).toHaveBeenCalledTimes(2));
+});

@@ -1,0 +1,73 @@
+import { expect, test } from "./fixtures";
+import {
+  clickButton,
+  controlCar,
+  FAST_FORWARD_KMH,
+  listSpokenTexts,
+  planTrip,
+  startCharge,
+} from "./navigator-steps";
+
+const link = "ohmward://trip";
+
+test("a driver plans a trip, drives, charges at the stop and arrives", async ({
+  page,
+  openApp,
+  createDriver,
+}) => {
+  const driver = await createDriver({ hasCard: true });
+  await openApp({ driver, link, speed: String(FAST_FORWARD_KMH) });
+  const { stops } = await planTrip(page, "Frankfurt");
+  expect(stops).toHaveLength(1);
+
+  await clickButton(page, "Start");
+  await startCharge(page);
+  await expect
+    .poll(
+      async () =>
+        (await driver.callApi("GET", "/sessions/active")).session.limit
+          .notifyAtSocPct,
+    )
+    .toBe(Math.ceil(stops[0].chargeToPct));
+  await clickButton(page, "Stop charging");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Stop charging" })
+    .click();
+  await expect(page.getByRole("heading", { name: "Receipt" })).toBeVisible();
+  await clickButton(page, "Close");
+  await clickButton(page, "Close station");
+  await clickButton(page, "Resume trip");
+
+  await expect(page.getByText("You've arrived")).toBeVisible({
+    timeout: 60_000,
+  });
+  expect(
+    (await listSpokenTexts(page)).filter((text) =>
+      text.startsWith("You have arrived"),
+    ),
+  ).toEqual([
+    `You have arrived at ${stops[0].station.name}.`,
+    expect.stringContaining("Frankfurt"),
+  ]);
+});
+
+test("a driver picks a station in free drive, leaves the route and gets a new one", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ link, speed: "50" });
+  await clickButton(page, /Free drive/);
+  await clickButton(page, / km · \d+ kW/);
+  await expect(page.getByText(/ min · .* to /)).toBeVisible();
+  await expect(page.getByText("Head for the route")).toBeHidden();
+  const reroute = page.waitForResponse(
+    (response) => response.url().endsWith("/directions") && response.ok(),
+  );
+
+  await controlCar(page, "leaveRoute");
+
+  expect((await reroute).request().postDataJSON().heading).toEqual(
+    expect.any(Number),
+  );
+});
