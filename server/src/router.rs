@@ -21,9 +21,9 @@ use utoipa_axum::routes;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::state::AppState;
 use crate::{
-    accounts, alerts, billing, favourites, monitoring, ocpi, ocpp, personal_data, places, push,
-    rate_limit, reports, rfid, roads, sessions, stations, subscriptions, support, trips, vehicles,
-    venues,
+    accounts, alerts, billing, favourites, free_drive, monitoring, ocpi, ocpp, personal_data,
+    places, push, rate_limit, reports, rfid, roads, sessions, stations, subscriptions, support,
+    trips, vehicles, venues,
 };
 
 /// Routes that take uploads or partner data set their own limit.
@@ -41,6 +41,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(alerts::create_router())
         .merge(billing::create_router())
         .merge(favourites::create_router())
+        .merge(free_drive::create_router())
         .merge(ocpi::create_router())
         .merge(ocpp::create_router())
         .merge(personal_data::create_router())

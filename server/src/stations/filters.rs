@@ -31,7 +31,7 @@ pub struct StationFilters {
 
 impl StationFilters {
     /// Parses the `filters` query parameter.
-    pub(super) fn parse(json: Option<&str>) -> ApiResult<Self> {
+    pub fn parse(json: Option<&str>) -> ApiResult<Self> {
         match json {
             None | Some("") => Ok(Self::default()),
             Some(json) => parse_json(json.as_bytes(), "filters"),

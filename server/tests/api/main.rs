@@ -6,6 +6,7 @@ mod authorization;
 mod billing;
 mod card_processor;
 mod favourites;
+mod free_drive;
 mod harness;
 mod import;
 mod ocpi;

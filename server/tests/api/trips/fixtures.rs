@@ -39,6 +39,25 @@ pub fn create_motorway() -> OsmFixture {
     osm
 }
 
+/// Two carriageways 80 m apart, with crossings at both ends and at km 195 and km 204.
+pub fn create_divided_motorway() -> OsmFixture {
+    let mut osm = OsmFixture::new();
+    let crossings_km = [0.0, 195.0, 204.0, 400.0];
+    let northbound = crossings_km.map(|north_km| (north_km, 0.0));
+    let mut southbound = crossings_km.map(|north_km| (north_km, -0.08));
+    southbound.reverse();
+    add_road(&mut osm, &northbound, &[("highway", "motorway")]);
+    add_road(&mut osm, &southbound, &[("highway", "motorway")]);
+    for north_km in crossings_km {
+        add_road(
+            &mut osm,
+            &[(north_km, 0.0), (north_km, -0.08)],
+            &[("highway", "motorway_link"), ("oneway", "no")],
+        );
+    }
+    osm
+}
+
 pub async fn start_server(pool: PgPool) -> TestServer {
     start_server_with_roads(pool, create_motorway()).await
 }

@@ -4,27 +4,7 @@ use sqlx::PgPool;
 
 use super::fixtures::*;
 
-const ONE_WAY_TAGS: &[(&str, &str)] = &[("highway", "motorway")];
 const SERVICE_TAGS: &[(&str, &str)] = &[("highway", "service")];
-
-/// Two carriageways 80 m apart, with crossings at both ends and at km 195 and km 204.
-fn create_divided_motorway() -> OsmFixture {
-    let mut osm = OsmFixture::new();
-    let crossings_km = [0.0, 195.0, 204.0, 400.0];
-    let northbound = crossings_km.map(|north_km| (north_km, 0.0));
-    let mut southbound = crossings_km.map(|north_km| (north_km, -0.08));
-    southbound.reverse();
-    add_road(&mut osm, &northbound, ONE_WAY_TAGS);
-    add_road(&mut osm, &southbound, ONE_WAY_TAGS);
-    for north_km in crossings_km {
-        add_road(
-            &mut osm,
-            &[(north_km, 0.0), (north_km, -0.08)],
-            &[("highway", "motorway_link"), ("oneway", "no")],
-        );
-    }
-    osm
-}
 
 #[sqlx::test(migrations = false)]
 async fn prefers_a_station_ahead_to_one_across_the_motorway(pool: PgPool) {
