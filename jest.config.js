@@ -18,6 +18,7 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 30000,
+  // With an empty cache, the first test of a worker also waits for Babel.
+  testTimeout: 240_000,
   projects: ["ios", "android"].map(createProject),
 };
