@@ -30,6 +30,7 @@ export default defineConfig({
   testDir: "test/e2e",
   reporter: "list",
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },

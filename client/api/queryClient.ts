@@ -58,10 +58,15 @@ function serializeNewestQueries(client: PersistedClient): string {
 }
 
 /** Persists every query that has data, except those with `meta: { persist: false }`. */
-export function createPersistOptions(): PersistOptions {
+export function createPersistOptions(
+  storage: Pick<
+    typeof AsyncStorage,
+    "getItem" | "setItem" | "removeItem"
+  > = AsyncStorage,
+): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage,
       serialize: serializeNewestQueries,
     }),
     maxAge: CACHE_LIFETIME_MS,

@@ -27,6 +27,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
+          accessible
+          accessibilityState={{ checked: value }}
           aria-label={rowProps.title}
           value={value}
           disabled={rowProps.disabled}

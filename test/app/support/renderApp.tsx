@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, render, waitFor } from "@testing-library/react-native";
 
+import { createPersistOptions } from "@/api/queryClient";
 import App from "@/App";
 import { createRuntime, type Runtime } from "@/lib/runtime";
 import { PREFERENCES_KEY } from "@/lib/storage";
@@ -73,6 +74,13 @@ export async function renderApp({
   };
   const runtime = createRuntime({ apiUrl: API_URL, services });
   runtimes.push(runtime);
+  // Cache writes are throttled, so one from an earlier app or test could arrive late.
+  runtime.persistOptions = createPersistOptions({
+    ...AsyncStorage,
+    async setItem(key, value) {
+      if (runtimes.at(-1) === runtime) await AsyncStorage.setItem(key, value);
+    },
+  });
   // Garbage collection timers would keep Jest from exiting.
   const { queries, mutations } = runtime.queryClient.getDefaultOptions();
   runtime.queryClient.setDefaultOptions({
