@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { StationSummary } from "@/api/generated";
+import type { StationAhead } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
@@ -21,21 +21,22 @@ import { joinDetails } from "@/lib/joinDetails";
 
 interface FreeDrivePanelProps {
   /** Undefined until the first list has loaded. */
-  entries: StationSummary[] | undefined;
+  entries: StationAhead[] | undefined;
   error: Error | null;
   onEnd: () => void;
 }
 
 function StationAheadRow({
-  station,
+  entry,
   isOutdated,
 }: {
-  station: StationSummary;
+  entry: StationAhead;
   isOutdated: boolean;
 }) {
   const { t } = useTranslation(["navigator", "station"]);
   const { formatDistance, formatPower } = useFormatter();
   const { guidance } = useRuntime();
+  const { station, roadDistanceKm, detourKm } = entry;
   const { icon, tone } = STATUS_APPEARANCE[station.status];
 
   return (
@@ -45,8 +46,10 @@ function StationAheadRow({
       title={station.name}
       subtitle={joinDetails([
         !station.isOpen && t("station:opening.closed"),
-        station.distanceKm !== null && formatDistance(station.distanceKm),
+        formatDistance(roadDistanceKm),
         station.maxPowerKw !== null && formatPower(station.maxPowerKw),
+        detourKm !== null &&
+          t("freeDrive.detour", { distance: formatDistance(detourKm) }),
       ])}
       trailing={<AvailabilityBadge station={station} isOutdated={isOutdated} />}
       onPress={() => guidance.setJourney(createStationJourney(station))}
@@ -81,8 +84,8 @@ export function FreeDrivePanel({ entries, error, onEnd }: FreeDrivePanelProps) {
         <RowGroup>
           {entries.map((entry) => (
             <StationAheadRow
-              key={entry.id}
-              station={entry}
+              key={entry.station.id}
+              entry={entry}
               isOutdated={isOutdated}
             />
           ))}

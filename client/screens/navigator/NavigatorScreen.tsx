@@ -138,7 +138,7 @@ export default function NavigatorScreen({
       <View style={StyleSheet.absoluteFill}>
         <NavigatorMap
           state={state}
-          stations={stationsAhead.data ?? []}
+          stations={stationsAhead.data?.map(({ station }) => station) ?? []}
           padding={{
             top: Math.max(0, height - panelHeight - CAR_STRIP_HEIGHT),
             right: 0,

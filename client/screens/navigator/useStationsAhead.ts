@@ -1,12 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 
-import { listNearbyStations } from "@/api/generated";
+import { listStationsAhead } from "@/api/generated";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useStationFilters } from "@/hooks/useStationFilters";
 
-const RADIUS_KM = 30;
-const STATION_LIMIT = 30;
 const REFRESH_INTERVAL_MS = 10_000;
 
 /** The stations around the car that match the map's filters. */
@@ -19,20 +17,19 @@ export function useStationsAhead(hasFix: boolean) {
   return useQuery({
     queryKey: ["stationsAhead", filters],
     async queryFn({ signal }) {
-      const { fix } = guidance.getState();
+      const { fix, heading } = guidance.getState();
       if (!fix) return [];
-      const { data } = await listNearbyStations({
+      const { data } = await listStationsAhead({
         query: {
           lat: fix.lat,
           lon: fix.lon,
-          radiusKm: RADIUS_KM,
-          limit: STATION_LIMIT,
+          heading: heading ?? undefined,
           filters: JSON.stringify(filters),
         },
         signal,
         throwOnError: true,
       });
-      return data.stations;
+      return data;
     },
     enabled: hasFix && isLoaded && isFocused,
     refetchInterval: REFRESH_INTERVAL_MS,

@@ -5,7 +5,7 @@ import { mockMapStations, mockStation } from "../map/fixtures";
 import { createFakeMapServices, createFakePermission } from "../map/services";
 import { renderStation } from "../station/renderStation";
 import { press } from "../support/actions";
-import { mockApi, mockApiError } from "../support/api";
+import { getRequests, mockApi, mockApiError } from "../support/api";
 import { setOnline } from "../support/network";
 import { getCurrentRoute, renderApp, waitForRoute } from "../support/renderApp";
 import { createFakeServices } from "../support/services";
@@ -20,6 +20,11 @@ import {
   STATION,
   TO_STOP,
 } from "./fixtures";
+
+const STATIONS_AHEAD = [
+  { station: BACKUP_STATION, roadDistanceKm: 12, detourKm: null },
+  { station: STATION, roadDistanceKm: 8, detourKm: 18 },
+];
 
 /** Reports the positions that the car has after each of `seconds` on the way to the stop. */
 async function drive({ driving }, ...seconds) {
@@ -42,6 +47,7 @@ beforeEach(() => {
   mockMapStations([]);
   mockStation();
   mockStopStatuses();
+  mockApi("GET", "/stations/ahead", []);
   mockApi("POST", "/directions", TO_STOP);
 });
 
@@ -135,8 +141,18 @@ test("Navigate on a station says why there is no route", async () => {
   expect(await screen.findByText(/No road or ferry/)).toBeOnTheScreen();
 });
 
+test("free drive shows the detour of a station across the motorway", async () => {
+  mockApi("GET", "/stations/ahead", STATIONS_AHEAD);
+  const { services } = await renderApp({ route: "Navigator" });
+
+  await drive(services, 0);
+
+  expect(await screen.findByText(/18 km detour/)).toBeOnTheScreen();
+  expect(getRequests("GET", "/stations/ahead")[0].query.heading).toBe("0");
+});
+
 test("one tap in free drive navigates to the station", async () => {
-  mockMapStations([BACKUP_STATION]);
+  mockApi("GET", "/stations/ahead", STATIONS_AHEAD);
   const { services } = await renderApp({ route: "Navigator" });
   await drive(services, 0);
 
