@@ -56,6 +56,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon-foreground.png",
     },
   },
+  // Translations of the iOS permission prompts below.
+  locales: Object.fromEntries(
+    ["de", "es", "fr", "it", "nl"].map((language) => [
+      language,
+      `./assets/locales/${language}.json`,
+    ]),
+  ),
   experiments: { reactCompiler: true },
   plugins: [
     [

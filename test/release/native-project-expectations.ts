@@ -6,6 +6,10 @@ interface FileExpectation {
 
 export const NATIVE_PROJECT_EXPECTATIONS: FileExpectation[] = [
   {
+    file: "ios/Ohmward/Supporting/de.lproj/InfoPlist.strings",
+    patterns: [/NSCameraUsageDescription"? = "Ohmward scannt/],
+  },
+  {
     file: "ios/Ohmward/Info.plist",
     patterns: [
       /<string>ohmward<\/string>/,
