@@ -9,7 +9,7 @@ import type { Socket } from "socket.io-client";
 import { useAuth } from "@/context/AuthContext";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { createSocket } from "@/lib/socket";
+import { createSocket, MAX_RECONNECTION_DELAY_MS } from "@/lib/socket";
 
 interface SocketConnection {
   socket: Socket;

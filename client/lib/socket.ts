@@ -1,6 +1,6 @@
 import { io, type Socket } from "socket.io-client";
 
-const MAX_RECONNECTION_DELAY_MS = 10_000;
+export const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 /** Creates a socket.io client for `namespace` that is not connected yet. */
 export function createSocket(

@@ -31,6 +31,9 @@ interface Fixtures {
   controlPoint(evseId: string): PointControl;
 }
 
+/** Without an icon, the browser would ask Expo for one. */
+const BLANK_PAGE = '<link rel="icon" href="data:,">';
+
 export const test = base.extend<Fixtures>({
   openApp: async ({ page }, use) => {
     const pageErrors: Error[] = [];
@@ -39,7 +42,10 @@ export const test = base.extend<Fixtures>({
     await use(async ({ driver, ...parameters } = {}) => {
       if (driver) {
         // The preview's secure storage is the tab's session storage.
-        await page.goto("/status");
+        await page.route("**/blank", (route) =>
+          route.fulfill({ contentType: "text/html", body: BLANK_PAGE }),
+        );
+        await page.goto("/blank");
         await page.evaluate(
           (token) => sessionStorage.setItem("sessionToken", token),
           driver.token,
