@@ -20,5 +20,7 @@ const createProject = (platform) => ({
 module.exports = {
   // With an empty cache, the first test of a worker also waits for Babel.
   testTimeout: 240_000,
+  // Each test file loads the whole app, so a worker is replaced before it grows large.
+  workerIdleMemoryLimit: "1500MB",
   projects: ["ios", "android"].map(createProject),
 };

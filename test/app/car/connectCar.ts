@@ -1,11 +1,11 @@
 import { setImmediate } from "node:timers/promises";
 
 import { startCarScreen } from "@/car/startCarScreen";
-import { createRuntime } from "@/lib/runtime";
 
 import { QUOTE, VEHICLE } from "../charging/fixtures";
 import { createPoint, mockMapStations, mockStation } from "../map/fixtures";
-import { API_URL, mockApi } from "../support/api";
+import { mockApi } from "../support/api";
+import { createTestRuntime } from "../support/runtime";
 import { createFakeServices } from "../support/services";
 import { MASTERCARD, VISA } from "../wallet/fixtures";
 
@@ -35,7 +35,7 @@ export async function connectCar(
 ) {
   let templates = [];
   let sendCommand;
-  const runtime = createRuntime({ apiUrl: API_URL, services });
+  const runtime = createTestRuntime(services);
   startCarScreen(runtime, {
     addConnectionListener(onConnect) {
       disconnect = onConnect({

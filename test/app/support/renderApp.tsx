@@ -4,14 +4,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, render, waitFor } from "@testing-library/react-native";
 
-import { createPersistOptions } from "@/api/queryClient";
 import App from "@/App";
-import { createRuntime, type Runtime } from "@/lib/runtime";
 import { PREFERENCES_KEY } from "@/lib/storage";
 import { navigationRef } from "@/navigation/navigationRef";
 import type { PlatformServices } from "@/platform/types";
 
-import { API_URL, mockApi } from "./api";
+import { mockApi } from "./api";
+import { createTestRuntime } from "./runtime";
 import { createFakeServices } from "./services";
 
 const TAB_TRANSITION_MS = 50;
@@ -40,15 +39,8 @@ interface RenderOptions {
   services?: Partial<PlatformServices>;
 }
 
-let runtimes: Runtime[] = [];
-
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
-
-afterEach(() => {
-  runtimes.forEach(({ queryClient }) => queryClient.clear());
-  runtimes = [];
-});
 
 /** Renders the whole app on fake services. A second call in one test acts as a restart. */
 export async function renderApp({
@@ -72,21 +64,7 @@ export async function renderApp({
     ...createFakeServices({ token: isSignedIn ? TOKEN : undefined, link }),
     ...serviceOverrides,
   };
-  const runtime = createRuntime({ apiUrl: API_URL, services });
-  runtimes.push(runtime);
-  // Cache writes are throttled, so one from an earlier app or test could arrive late.
-  runtime.persistOptions = createPersistOptions({
-    ...AsyncStorage,
-    async setItem(key, value) {
-      if (runtimes.at(-1) === runtime) await AsyncStorage.setItem(key, value);
-    },
-  });
-  // Garbage collection timers would keep Jest from exiting.
-  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
-  runtime.queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
+  const runtime = createTestRuntime(services);
 
   const { unmount } = render(<App runtime={runtime} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
