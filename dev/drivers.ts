@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 
 import { saveTestCard } from "./card-processor/client";
+import { callApi } from "./http";
 import { TEST_LOGIN } from "./test-login";
 
 export interface DriverOptions {
@@ -27,28 +28,6 @@ const VEHICLE = {
   connectorTypes: ["CCS", "Type2"],
   maxDcPowerKw: 175,
 };
-
-export async function callApi<T>(
-  url: string,
-  {
-    method = "GET",
-    token,
-    body,
-  }: { method?: string; token?: string; body?: unknown } = {},
-): Promise<T> {
-  const response = await fetch(url, {
-    method,
-    headers: {
-      "Content-Type": "application/json",
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
-  });
-  const text = await response.text();
-  if (!response.ok)
-    throw new Error(`${method} ${url} answered ${response.status}: ${text}`);
-  return text ? JSON.parse(text) : (undefined as T);
-}
 
 export async function createDriver(
   serverUrl: string,

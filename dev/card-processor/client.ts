@@ -1,18 +1,21 @@
+import { callApi } from "../http";
 import type { FaultKind } from "./faults";
 import type { LedgerSnapshot } from "./ledger";
 import { TEST_CARDS, type TestCard } from "./test-cards";
 
-async function sendRequest(
+const SEE_OTHER = 303;
+
+/** Submits a form of the hosted page, which answers a valid one with a redirect. */
+async function submitForm(
   url: string,
-  options: RequestInit = {},
-): Promise<Response> {
-  const response = await fetch(url, { redirect: "manual", ...options });
-  if (response.status >= 400) {
-    throw new Error(
-      `${url} answered ${response.status}: ${await response.text()}`,
-    );
-  }
-  return response;
+  fields: Record<string, string>,
+): Promise<void> {
+  const { status } = await fetch(url, {
+    method: "POST",
+    body: new URLSearchParams(fields),
+    redirect: "manual",
+  });
+  if (status !== SEE_OTHER) throw new Error(`POST ${url} answered ${status}`);
 }
 
 /** Saves `card` for the driver with bearer `token` as the app does, through the hosted page. */
@@ -21,52 +24,37 @@ export async function saveTestCard(
   token: string,
   card: TestCard = TEST_CARDS.visa,
 ): Promise<void> {
-  const headers = {
-    Authorization: `Bearer ${token}`,
-    "Content-Type": "application/json",
-  };
-  const response = await sendRequest(`${serverUrl}/card-setups`, {
-    method: "POST",
-    headers,
-    body: JSON.stringify({ returnUrl: "ohmward://wallet" }),
+  const setup = await callApi<{ id: string; url: string }>(
+    `${serverUrl}/card-setups`,
+    { method: "POST", token, body: { returnUrl: "ohmward://wallet" } },
+  );
+  await submitForm(setup.url, {
+    number: card.number,
+    expiry: "12/99",
+    securityCode: "123",
   });
-  const setup = (await response.json()) as { id: string; url: string };
-  await sendRequest(setup.url, {
-    method: "POST",
-    body: new URLSearchParams({
-      number: card.number,
-      expiry: "12/99",
-      securityCode: "123",
-    }),
-  });
-  await sendRequest(`${setup.url}/authentication`, {
-    method: "POST",
-    body: new URLSearchParams({ decision: "approve" }),
-  });
-  await sendRequest(`${serverUrl}/card-setups/${setup.id}`, { headers });
+  await submitForm(`${setup.url}/authentication`, { decision: "approve" });
+  await callApi(`${serverUrl}/card-setups/${setup.id}`, { token });
 }
 
-export async function getLedger(processorUrl: string): Promise<LedgerSnapshot> {
-  const response = await sendRequest(`${processorUrl}/control/ledger`);
-  return (await response.json()) as LedgerSnapshot;
+export function getLedger(processorUrl: string): Promise<LedgerSnapshot> {
+  return callApi(`${processorUrl}/control/ledger`);
 }
 
 /** Makes the share `rate` of API requests fail, with every kind of fault. */
-export async function setFaultRate(
+export function setFaultRate(
   processorUrl: string,
   rate: number,
   seed: string,
 ): Promise<void> {
-  await sendRequest(`${processorUrl}/control/faults`, {
+  return callApi(`${processorUrl}/control/faults`, {
     method: "PUT",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify({ rate, seed }),
+    body: { rate, seed },
   });
 }
 
-export async function getFaultCounts(
+export function getFaultCounts(
   processorUrl: string,
 ): Promise<Record<FaultKind, number>> {
-  const response = await sendRequest(`${processorUrl}/control/faults`);
-  return (await response.json()) as Record<FaultKind, number>;
+  return callApi(`${processorUrl}/control/faults`);
 }

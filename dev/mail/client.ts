@@ -1,3 +1,5 @@
+import { callApi } from "../http";
+
 export interface ReceivedMail {
   to: string;
   subject: string;
@@ -5,12 +7,9 @@ export interface ReceivedMail {
 }
 
 /** Returns the mail that the stand-in at `mailUrl` received for `address`, oldest first. */
-export async function listMail(
+export function listMail(
   mailUrl: string,
   address: string,
 ): Promise<ReceivedMail[]> {
-  const response = await fetch(
-    `${mailUrl}/messages?${new URLSearchParams({ to: address })}`,
-  );
-  return (await response.json()) as ReceivedMail[];
+  return callApi(`${mailUrl}/messages?${new URLSearchParams({ to: address })}`);
 }

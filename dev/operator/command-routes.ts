@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { z } from "zod";
 
+import { postJson } from "../http";
 import type { EmspClient } from "./emsp-client";
 import { getSupply, type Inventory } from "./inventory";
 import {
@@ -9,7 +10,6 @@ import {
   type SessionStore,
 } from "./session-store";
 import { settings } from "./settings";
-import { postJson } from "./station-protocol";
 import { sendData, sendError } from "./transport";
 
 const RESULT_TIMEOUT_SECONDS = 30;

@@ -36,18 +36,3 @@ export type StationEvent = z.infer<typeof stationEventSchema>;
 export function normalizeEvseId(evseId: string): string {
   return evseId.toUpperCase().replace(/[^A-Z0-9]/g, "");
 }
-
-/** Sends `body` to `url` and returns the JSON response. Throws on an HTTP error status. */
-export async function postJson(url: string, body: unknown): Promise<unknown> {
-  const response = await fetch(url, {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) {
-    throw new Error(
-      `POST ${url} returned HTTP ${response.status}: ${await response.text()}`,
-    );
-  }
-  return response.json();
-}

@@ -1,11 +1,11 @@
 import { test as base, expect } from "@playwright/test";
 
 import {
-  callApi,
   createDriver,
   type Driver,
   type DriverOptions,
 } from "../../dev/drivers";
+import { callApi } from "../../dev/http";
 import { PointControl } from "../station/control";
 import { urls } from "./addresses";
 

@@ -2,7 +2,7 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
-import { callApi } from "../../dev/drivers";
+import { callApi } from "../../dev/http";
 import { expect, getFromApi, test, urls } from "./fixtures";
 
 const HUB_NAME = "Ohmward Hub Utrecht";

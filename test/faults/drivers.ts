@@ -23,29 +23,6 @@ export interface Driver {
   serverUrl: string;
 }
 
-/** Sends a request as the app does, and rejects unless it succeeds. */
-export async function requestApi<T>(
-  url: string,
-  token: string,
-  body?: object,
-  headers: Record<string, string> = {},
-): Promise<T> {
-  const response = await fetch(url, {
-    method: body ? "POST" : "GET",
-    headers: {
-      Authorization: `Bearer ${token}`,
-      "Content-Type": "application/json",
-      ...headers,
-    },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok)
-    throw new Error(
-      `${url} answered ${response.status}: ${await response.text()}`,
-    );
-  return (await response.json()) as T;
-}
-
 function createStation(index: number): OwnStation {
   const points = Array.from({ length: POINTS_PER_CHARGER }, (_, offset) => ({
     number: offset + 1,

@@ -138,7 +138,7 @@ async function runFaults(
   assert.deepEqual(Object.values(violations).flat(), []);
   assert.ok(
     crossInstanceStarts > 0,
-    "no station obeyed a request to the other instance",
+    "no station received a start request made to the other instance",
   );
 }
 

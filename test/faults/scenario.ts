@@ -1,10 +1,11 @@
-// One session of the fault run, as its driver and its station play it.
+// One session of the fault run, with the actions of its driver and its station.
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Session } from "../../client/api/generated";
+import { callApi } from "../../dev/http";
 import type { Cluster } from "./cluster";
-import { type Driver, requestApi } from "./drivers";
+import type { Driver } from "./drivers";
 import { retryUntilSuccess } from "./retry";
 
 /** The share of each kind, in percent. */
@@ -34,7 +35,7 @@ export interface Scenario {
 export interface Outcome extends Scenario {
   session: Session;
   hasCharged: boolean;
-  /** The station obeyed a start request that was made to the other instance. */
+  /** The station received a start request that was made to the other instance. */
   isCrossInstance: boolean;
 }
 
@@ -54,7 +55,7 @@ export function createScenario(random: () => number): Scenario {
 }
 
 /** Repeats a request until it succeeds, on alternating instances, starting with the one without the charger. */
-function requestSession(
+function callSessionApi(
   driver: Driver,
   path: string,
   body?: object,
@@ -65,12 +66,12 @@ function requestSession(
     const serverUrl =
       attemptCount++ % 2 === 0 ? driver.serverUrl : driver.chargerServerUrl;
     return {
-      session: await requestApi<Session>(
-        `${serverUrl}${path}`,
-        driver.token,
-        body,
+      session: await callApi<Session>(`${serverUrl}${path}`, {
+        method: body ? "POST" : "GET",
+        token: driver.token,
         headers,
-      ),
+        body,
+      }),
       serverUrl,
     };
   });
@@ -82,7 +83,7 @@ function waitForSession(
   predicate: (session: Session) => boolean,
 ): Promise<Session> {
   return retryUntilSuccess(async () => {
-    const { session } = await requestSession(driver, `/sessions/${id}`);
+    const { session } = await callSessionApi(driver, `/sessions/${id}`);
     if (!predicate(session))
       throw new Error(`Session ${id} is stuck in state ${session.state}`);
     return session;
@@ -127,12 +128,12 @@ export async function runScenario(
   const {
     session: { id },
     serverUrl,
-  } = await requestSession(driver, "/sessions", {
+  } = await callSessionApi(driver, "/sessions", {
     connectorId: driver.connectorId,
   });
   await waitForSession(driver, id, ({ state }) => state !== "pending");
   if (kind === "driverStops")
-    await requestSession(driver, `/sessions/${id}/stop`, {});
+    await callSessionApi(driver, `/sessions/${id}/stop`, {});
   await charge;
   const session = await waitForSession(
     driver,
@@ -142,7 +143,7 @@ export async function runScenario(
 
   if (kind === "refunded") {
     await retryUntilSuccess(async () => {
-      const { session: current } = await requestSession(
+      const { session: current } = await callSessionApi(
         driver,
         `/sessions/${id}`,
       );

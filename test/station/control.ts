@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { callApi, postJson } from "../../dev/http";
 import {
   pointStatusSchema,
-  postJson,
   type PointStatus,
 } from "../../dev/operator/station-protocol";
 import type { behaviourSchema } from "./point";
@@ -28,8 +28,7 @@ export class PointControl {
   }
 
   async getState(): Promise<z.infer<typeof pointStateSchema>> {
-    const response = await fetch(this.url);
-    return pointStateSchema.parse(await response.json());
+    return pointStateSchema.parse(await callApi(this.url));
   }
 
   async setBehaviour(

@@ -1,5 +1,5 @@
+import { postJson } from "../../dev/http";
 import {
-  postJson,
   supplySchema,
   type StationEvent,
 } from "../../dev/operator/station-protocol";

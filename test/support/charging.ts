@@ -7,7 +7,8 @@ import type {
   Session,
   StationDetail,
 } from "../../client/api/generated";
-import { callApi, type Driver } from "../../dev/drivers";
+import type { Driver } from "../../dev/drivers";
+import { callApi } from "../../dev/http";
 
 const POLL_INTERVAL_MS = 100;
 const WAIT_TIMEOUT_MS = 60_000;
