@@ -5,14 +5,13 @@ import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import express from "express";
 import { z } from "zod";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
 import { createApiRouter, handleError } from "./api";
 import { createControlRouter } from "./control";
 import { FaultInjector } from "./faults";
 import { createHostedPageRouter } from "./hosted-page";
 import { Ledger } from "./ledger";
 import { registerWebhooks } from "./webhooks";
-
-const LOOPBACK_HOST = "127.0.0.1";
 
 const settingsSchema = z.object({
   PORT: z.coerce.number().int(),

@@ -3,6 +3,8 @@
 import OidcProvider from "oidc-provider";
 import { z } from "zod";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
+
 const settings = z
   .object({
     PORT: z.coerce.number(),
@@ -12,7 +14,7 @@ const settings = z
   })
   .parse(process.env);
 
-const provider = new OidcProvider(`http://127.0.0.1:${settings.PORT}`, {
+const provider = new OidcProvider(`http://${LOOPBACK_HOST}:${settings.PORT}`, {
   clients: [
     {
       client_id: settings.CLIENT_ID,
@@ -39,4 +41,4 @@ provider.use(async (context, next) => {
   await next();
 });
 
-provider.listen(settings.PORT, "127.0.0.1");
+provider.listen(settings.PORT, LOOPBACK_HOST);

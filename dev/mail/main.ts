@@ -6,6 +6,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { z } from "zod";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
 import type { ReceivedMail } from "./client";
 
 const settingsSchema = z.object({
@@ -31,14 +32,14 @@ async function startMailServer(): Promise<void> {
   smtpServer.on("error", (error) =>
     console.error(`SMTP connection failed: ${error.message}`),
   );
-  await once(smtpServer.listen(settings.SMTP_PORT, "127.0.0.1"), "listening");
+  await once(smtpServer.listen(settings.SMTP_PORT, LOOPBACK_HOST), "listening");
 
   const inbox = express().get("/messages", ({ query }, response) => {
     response.json(
       messages.filter(({ to }) => query.to === undefined || to === query.to),
     );
   });
-  await once(inbox.listen(settings.PORT, "127.0.0.1"), "listening");
+  await once(inbox.listen(settings.PORT, LOOPBACK_HOST), "listening");
 }
 
 void startMailServer();

@@ -1,6 +1,7 @@
 /** A charge point operator that speaks OCPI 2.2.1. `settings.ts` lists its environment variables. */
 import express from "express";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
 import { EmspClient } from "./emsp-client";
 import { loadInventory, type Point } from "./inventory";
 import { createOcpiRouter } from "./ocpi-routes";
@@ -37,7 +38,7 @@ async function startOperator(): Promise<void> {
       "/stations",
       createStationRouter(inventory, sessions, emsp, controlledPoints),
     )
-    .listen(settings.OPERATOR_PORT, "127.0.0.1", (error) => {
+    .listen(settings.OPERATOR_PORT, LOOPBACK_HOST, (error) => {
       if (error) throw error;
       console.log(
         `Operator serves ${inventory.points.length} points at ${operatorUrl}`,

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
+
 const fileListSchema = z.string().transform((paths) => paths.split(","));
 
 const environmentSchema = z.object({
@@ -17,4 +19,4 @@ const environmentSchema = z.object({
 
 export const settings = environmentSchema.parse(process.env);
 
-export const operatorUrl = `http://127.0.0.1:${settings.OPERATOR_PORT}`;
+export const operatorUrl = `http://${LOOPBACK_HOST}:${settings.OPERATOR_PORT}`;

@@ -36,7 +36,10 @@ export function createApnsServer(
 ): Http2Server {
   return createServer((request, response) => {
     receiveNotification(request, keys, log)
-      .catch((): Refusal => ({ status: 400, reason: "PayloadEmpty" }))
+      .catch((error: unknown): Refusal => {
+        console.warn(`APNs payload is invalid: ${String(error)}`);
+        return { status: 400, reason: "PayloadEmpty" };
+      })
       .then((refusal) => {
         response
           .writeHead(refusal?.status ?? 200)

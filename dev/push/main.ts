@@ -7,12 +7,11 @@ import { parseArgs } from "node:util";
 import express from "express";
 import { z } from "zod";
 
+import { LOOPBACK_HOST } from "../stack/addresses";
 import { APNS_CREDENTIALS, createApnsServer } from "./apns";
 import { createFcmRouter, createServiceAccount } from "./fcm";
 import { generateSigningKeys } from "./jwt";
 import { NotificationLog } from "./notifications";
-
-const LOOPBACK_HOST = "127.0.0.1";
 
 const optionsSchema = z.object({
   port: z.coerce.number().int(),

@@ -1,16 +1,13 @@
 import { Delaunay } from "d3-delaunay";
 
 import type { City } from "./cities";
-import { getDistanceKm } from "./geometry";
+import { getDistanceKm, LONGITUDE_SCALE } from "./geometry";
 
 export interface CityLink {
   from: City;
   to: City;
   distanceKm: number;
 }
-
-/** Longitude scale at the latitude of central Europe. */
-const LONGITUDE_SCALE = 0.65;
 
 /** Keeps, from largest to smallest, each city that is at least `spacingKm` from those kept. */
 export function selectSpacedCities(cities: City[], spacingKm: number): City[] {

@@ -1,27 +1,37 @@
-/** Longitude and latitude in degrees. */
+import * as geography from "../../client/lib/geography";
+
+/** Longitude and latitude in degrees, in the order of GeoJSON. */
 export type Position = [lon: number, lat: number];
 
-const KM_PER_DEGREE = 111.2;
+/** The length of a degree of longitude, relative to one of latitude, in central Europe. */
+export const LONGITUDE_SCALE = 0.65;
 
-function getLongitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
+const NORTH = 0;
+const EAST = 90;
+
+function convertToCoordinates([lon, lat]: Position): geography.Coordinates {
+  return { lat, lon };
 }
 
-/** Equirectangular distance, which is accurate enough over a few hundred kilometres. */
 export function getDistanceKm(from: Position, to: Position): number {
-  const scale = getLongitudeScale((from[1] + to[1]) / 2);
-  return Math.hypot((to[0] - from[0]) * scale, to[1] - from[1]) * KM_PER_DEGREE;
+  return geography.getDistanceKm(
+    convertToCoordinates(from),
+    convertToCoordinates(to),
+  );
 }
 
 export function offsetPosition(
-  [lon, lat]: Position,
+  position: Position,
   eastKm: number,
   northKm: number,
 ): Position {
-  return [
-    lon + eastKm / KM_PER_DEGREE / getLongitudeScale(lat),
-    lat + northKm / KM_PER_DEGREE,
-  ];
+  const eastPoint = geography.moveBy(
+    convertToCoordinates(position),
+    EAST,
+    eastKm,
+  );
+  const { lat, lon } = geography.moveBy(eastPoint, NORTH, northKm);
+  return [lon, lat];
 }
 
 export function interpolatePosition(

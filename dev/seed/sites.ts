@@ -1,7 +1,7 @@
-// Chooses where the sample stations stand, and adds the places around them.
+// Chooses the positions of the sample stations, and adds the venues around them.
 import type { City } from "./cities";
 import { formatStreetName } from "./countries";
-import { offsetPosition, type Position } from "./geometry";
+import { LONGITUDE_SCALE, offsetPosition, type Position } from "./geometry";
 import type { OsmTags } from "./osm-pbf";
 import {
   type Motorway,
@@ -79,12 +79,12 @@ const NEARBY_TYPES: VenueType[] = [
 export function addSites(context: SeedContext, network: RoadNetwork): Site[] {
   const towns = [...network.centerNodes.keys()];
   const citySites = network.hubs.flatMap((city) => {
-    const namesakes = towns.filter(
+    const streetNameTowns = towns.filter(
       (town) =>
         town.countryCode === city.countryCode && /^\p{L}+$/u.test(town.name),
     );
     return city.population >= MIN_GRID_POPULATION
-      ? addGridSites(context, network, city, namesakes)
+      ? addGridSites(context, network, city, streetNameTowns)
       : [
           createCitySite(
             context,
@@ -108,13 +108,13 @@ function addGridSites(
   context: SeedContext,
   network: RoadNetwork,
   city: City,
-  namesakes: City[],
+  streetNameTowns: City[],
 ): Site[] {
   const streets = addStreetGrid(
     context,
     city,
     network.centerNodes.get(city)!,
-    namesakes,
+    streetNameTowns,
   );
   return streets
     .filter(() => context.random.getBoolean(0.7))
@@ -231,7 +231,7 @@ function addVenue(
 }
 
 function getCompassDirection(from: Position, to: Position): string {
-  const [east, north] = [(to[0] - from[0]) * 0.65, to[1] - from[1]];
+  const [east, north] = [(to[0] - from[0]) * LONGITUDE_SCALE, to[1] - from[1]];
   if (Math.abs(east) > Math.abs(north)) return east > 0 ? "East" : "West";
   return north > 0 ? "North" : "South";
 }

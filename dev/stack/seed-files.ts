@@ -38,6 +38,9 @@ export function prepareSampleDirectory(): string {
   const hash = createHash("sha256");
   for (const name of readdirSync(sourceDirectory).sort())
     hash.update(readFileSync(path.join(sourceDirectory, name)));
+  hash.update(
+    readFileSync(path.join(PROJECT_DIRECTORY, "client/lib/geography.ts")),
+  );
 
   const directory = path.join(
     WORK_DIRECTORY,

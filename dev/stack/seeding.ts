@@ -14,11 +14,29 @@ export interface SeedTarget {
   databaseUrl: string;
   directory: string;
   /** Runs `ohmward-server` with `args` against the stack's database. */
-  runServerCommand(...args: string[]): Promise<void>;
+  runServerCommand(...args: string[]): Promise<unknown>;
 }
 
 export const PARTNER_NAME = "development-operator";
 const OWN_NETWORK = "Ohmward";
+/** The steps that write the road graph, which is a file and not part of the database. */
+const ROAD_GRAPH_STEPS = ["roads", "city streets"];
+
+async function createSeedStepTable(databaseUrl: string): Promise<void> {
+  await runQuery(
+    databaseUrl,
+    "CREATE SCHEMA IF NOT EXISTS development; CREATE TABLE IF NOT EXISTS development.seed_steps (name text)",
+  );
+}
+
+export async function resetRoadGraphSteps(databaseUrl: string): Promise<void> {
+  await createSeedStepTable(databaseUrl);
+  await runQuery(
+    databaseUrl,
+    "DELETE FROM development.seed_steps WHERE name = ANY($1)",
+    [ROAD_GRAPH_STEPS],
+  );
+}
 
 /** Runs `step` unless this database has completed it, and prints how long it took. */
 export async function runSeedStep(
@@ -26,10 +44,7 @@ export async function runSeedStep(
   name: string,
   step: () => Promise<unknown>,
 ): Promise<void> {
-  await runQuery(
-    databaseUrl,
-    "CREATE SCHEMA IF NOT EXISTS development; CREATE TABLE IF NOT EXISTS development.seed_steps (name text)",
-  );
+  await createSeedStepTable(databaseUrl);
   const completions = await runQuery(
     databaseUrl,
     "SELECT FROM development.seed_steps WHERE name = $1",
@@ -74,7 +89,7 @@ export async function importOwnStations(
   importFile: string,
 ): Promise<void> {
   await target.runServerCommand("own-stations", "import", importFile);
-  const setPrice = (...args: string[]): Promise<void> =>
+  const setPrice = (...args: string[]): Promise<unknown> =>
     target.runServerCommand(
       "price-lists",
       "set",

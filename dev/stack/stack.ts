@@ -17,7 +17,7 @@ import {
   LOOPBACK_HOST,
   type StackAddresses,
 } from "./addresses";
-import { createDatabase, dropDatabase, runQuery } from "./database";
+import { createDatabase, dropDatabase } from "./database";
 import { forwardToLoopback } from "./forwarder";
 import { WORK_DIRECTORY } from "./paths";
 import {
@@ -32,6 +32,7 @@ import {
   importOwnStations,
   importReferenceData,
   PARTNER_NAME,
+  resetRoadGraphSteps,
   runSeedStep,
   type SeedTarget,
 } from "./seeding";
@@ -63,7 +64,7 @@ export interface Stack extends SeedTarget, StackAddresses {
   settings: Environment;
 }
 
-const SAMPLE_COMPANY_SETTINGS: Environment = {
+export const SAMPLE_COMPANY_SETTINGS: Environment = {
   SELLER_NAME: "Ohmward (development)",
   SELLER_ADDRESS: "Example Street 1, 1000 AA Example, Netherlands",
   SELLER_VAT_ID: "NL000000000B00",
@@ -173,10 +174,7 @@ async function prepareDirectory(databaseUrl: string): Promise<string> {
   const directory = getStackDirectory(databaseUrl);
   if (!existsSync(directory)) {
     // The road graph was in the directory, so it has to be imported again.
-    await runQuery(
-      databaseUrl,
-      "DO $$ BEGIN DELETE FROM development.seed_steps WHERE name IN ('roads', 'city streets'); EXCEPTION WHEN undefined_table THEN END $$",
-    );
+    await resetRoadGraphSteps(databaseUrl);
     mkdirSync(directory, { recursive: true });
   }
   return directory;

@@ -16,7 +16,7 @@ import {
 import type { Report } from "./report";
 
 type Example = Record<string, unknown>;
-type Check = (example: Example, name: string) => Promise<void>;
+type Check = (example: Example, name: string) => Promise<unknown>;
 
 const SUCCESS = 1000;
 const UNSUPPORTED_VERSION = 3002;
@@ -165,12 +165,9 @@ export async function checkOcpiExamples(
   }
 
   const checks: [RegExp, Check][] = [
-    [/^cdr_/, async (example) => void (await pushObject("cdrs", example))],
-    [/^tariff/, async (example) => void (await pushObject("tariffs", example))],
-    [
-      /^session_example/,
-      async (example) => void (await pushObject("sessions", example)),
-    ],
+    [/^cdr_/, (example) => pushObject("cdrs", example)],
+    [/^tariff/, (example) => pushObject("tariffs", example)],
+    [/^session_example/, (example) => pushObject("sessions", example)],
     [
       /^session_patch/,
       async (example, name) => {
@@ -200,10 +197,7 @@ export async function checkOcpiExamples(
         assertContains(await send("GET", objectPath), example);
       },
     ],
-    [
-      /^location_energymix/,
-      async (example, name) => void (await pushBaseLocation(name, example)),
-    ],
+    [/^location_energymix/, (example, name) => pushBaseLocation(name, example)],
     [/^location_hours/, (example, name) => checkHours(name, example)],
     [
       /^location_regularhours/,

@@ -32,11 +32,7 @@ export async function runPaymentScenario(
     OWN_STATIONS.slice(0, 1),
   );
   await importOwnStations(
-    {
-      ...stack,
-      runServerCommand: async (...args) =>
-        void (await stack.runCommand(...args)),
-    },
+    { ...stack, runServerCommand: stack.runCommand },
     files.importFile,
   );
   await startStation(stack, files.chargersFile);

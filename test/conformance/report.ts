@@ -4,10 +4,7 @@ export class Report {
   private failureCount = 0;
   private skipCount = 0;
 
-  async runCheck(
-    name: string,
-    check: () => Promise<void> | void,
-  ): Promise<void> {
+  async runCheck(name: string, check: () => unknown): Promise<void> {
     try {
       await check();
       this.passCount += 1;

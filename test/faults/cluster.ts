@@ -13,7 +13,10 @@ import {
   type Environment,
   type ProcessGroup,
 } from "../../dev/stack/processes";
-import { getStackDirectory } from "../../dev/stack/stack";
+import {
+  getStackDirectory,
+  SAMPLE_COMPANY_SETTINGS,
+} from "../../dev/stack/stack";
 
 const API_KEY = "cluster-api-key";
 const WEBHOOK_KEY = "cluster-webhook-key-of-32-bytes.";
@@ -106,9 +109,7 @@ export async function startCluster(
     CARD_PROCESSOR_URL: processorUrl,
     CARD_PROCESSOR_API_KEY: API_KEY,
     CARD_PROCESSOR_WEBHOOK_KEY: WEBHOOK_KEY,
-    SELLER_NAME: "Ohmward (test)",
-    SELLER_ADDRESS: "Example Street 1, 1000 AA Example",
-    SELLER_VAT_ID: "NL000000000B00",
+    ...SAMPLE_COMPANY_SETTINGS,
     ...options.settings,
   };
   const runCommand = (...args: string[]): Promise<unknown> =>

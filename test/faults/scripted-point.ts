@@ -1,22 +1,16 @@
 import { once } from "node:events";
 
 import type { RPCClient } from "ocpp-rpc";
-import { z } from "zod";
 
 import { createStrictClient } from "../station/ocpp/client";
+import {
+  remoteStartSchema,
+  remoteStopSchema,
+  startResultSchema,
+} from "../station/ocpp/v16-schemas";
 import { retryUntilSuccess } from "./retry";
 
 export const CHARGER_PASSWORD = "cluster-charger-password";
-
-const startResultSchema = z.object({
-  transactionId: z.number(),
-  idTagInfo: z.object({ status: z.string() }),
-});
-const remoteStartSchema = z.object({
-  connectorId: z.number(),
-  idTag: z.string(),
-});
-const remoteStopSchema = z.object({ transactionId: z.number() });
 
 /** An OCPP 1.6 connector that sends exactly what its caller says, and repeats it until it is answered. */
 export class ScriptedPoint {

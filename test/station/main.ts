@@ -7,6 +7,7 @@ import { readFile } from "node:fs/promises";
 import { z } from "zod";
 
 import { normalizeEvseId } from "../../dev/operator/station-protocol";
+import { LOOPBACK_HOST } from "../../dev/stack/addresses";
 import { chargerSchema, startCharger } from "./ocpp/charger";
 import { createOperatorReporter } from "./operator-reporter";
 import { SimulatedPoint } from "./point";
@@ -49,7 +50,7 @@ async function startStation(): Promise<void> {
     .get("/health", (_request, response) => response.json({}))
     .use("/commands", createCommandRouter(getPoint))
     .use("/points", createControlRouter(getPoint))
-    .listen(settings.STATION_PORT, "127.0.0.1", (error) => {
+    .listen(settings.STATION_PORT, LOOPBACK_HOST, (error) => {
       if (error) throw error;
       console.log(`Station stand-in listens on port ${settings.STATION_PORT}`);
     });

@@ -7,7 +7,7 @@ const environmentSchema = z.object({
   OPERATOR_URL: z.url(),
   /** The path of a JSON array of own-platform chargers to run; see `ocpp/charger.ts`. */
   STATION_CHARGERS_FILE: z.string().optional(),
-  /** Comma-separated OCPP endpoints, such as `ws://127.0.0.1:3000/ocpp`. Chargers take turns. */
+  /** Comma-separated OCPP endpoints, such as `ws://127.0.0.1:3000/ocpp`. Assigned round-robin. */
   STATION_OCPP_URLS: z
     .string()
     .default("")

@@ -12,7 +12,11 @@ import {
   type Environment,
   ProcessGroup,
 } from "../../dev/stack/processes";
-import { deleteStack, getStackDirectory } from "../../dev/stack/stack";
+import {
+  deleteStack,
+  getStackDirectory,
+  SAMPLE_COMPANY_SETTINGS,
+} from "../../dev/stack/stack";
 import type { StandInContext } from "../../dev/stack/stand-ins";
 
 export interface BareStack extends StandInContext {
@@ -40,9 +44,7 @@ export async function runWithBareStack(
     JWT_SECRET: randomBytes(32).toString("hex"),
     LISTEN_ADDRESS: `${LOOPBACK_HOST}:${addresses.ports.server}`,
     STORAGE_DIRECTORY: path.join(directory, "storage"),
-    SELLER_NAME: "Ohmward (test)",
-    SELLER_ADDRESS: "Example Street 1, 1000 AA Example, Netherlands",
-    SELLER_VAT_ID: "NL000000000B00",
+    ...SAMPLE_COMPANY_SETTINGS,
     RUST_LOG: "error",
   };
   const stack: BareStack = {

@@ -50,9 +50,9 @@ export function createDirections(routePoints: RoutePoint[]): Directions {
     currentStep.durationMin = currentStep.distanceKm * MINUTES_PER_KM;
   });
 
-  const sumDistances = (included: DirectionsStep[]) =>
+  const sumDistances = (included: DirectionsStep[]): number =>
     included.reduce((sum, step) => sum + step.distanceKm, 0);
-  const createAccess = (location: Coordinates) => ({
+  const createAccess = (location: Coordinates): Directions["originAccess"] => ({
     location,
     roadLocation: location,
     distanceKm: 0,

@@ -13,6 +13,12 @@ import {
 } from "../point";
 import type { Connection } from "./connection";
 import {
+  authorizeResultSchema,
+  remoteStartSchema,
+  remoteStopSchema,
+  startResultSchema,
+} from "./v16-schemas";
+import {
   formatCommandResult,
   getRegisterWh,
   INITIAL_REGISTER_WH,
@@ -31,18 +37,6 @@ const STOP_REASONS = {
   local: "EVDisconnected",
   fault: "Other",
 };
-
-const authorizeResultSchema = z.object({
-  idTagInfo: z.object({ status: z.string() }),
-});
-const startResultSchema = authorizeResultSchema.extend({
-  transactionId: z.number(),
-});
-const remoteStartSchema = z.object({
-  connectorId: z.number(),
-  idTag: z.string(),
-});
-const remoteStopSchema = z.object({ transactionId: z.number() });
 
 class Ocpp16Reporter implements Reporter {
   transactionId?: number;
