@@ -15,12 +15,13 @@ import type {
   ConfirmationView,
 } from "@/car/state";
 import { loadNavigatorId } from "@/hooks/useNavigatorChoice";
-import { createHandoff, type NamedPoint } from "@/lib/externalNavigators";
+import { createCarUrl } from "@/lib/externalNavigators";
+import type { Coordinates } from "@/lib/geography";
 import { reportError } from "@/lib/reportError";
 import type { Runtime } from "@/lib/runtime";
 import { isRunning } from "@/lib/sessionCache";
 import { createIdempotencyKey, sendStartRequest } from "@/lib/startRequest";
-import type { CarCommand } from "@/platform/car/types";
+import type { CarCommand, CarDisplay } from "@/platform/car/types";
 
 type ViewCommand = Exclude<CarCommand, { type: "refresh" }>;
 
@@ -68,6 +69,7 @@ function addMessage(views: CarView[], message: CarMessage): CarView[] {
 export function createCommandHandler(
   { authStore, services: { links } }: Runtime,
   store: CarStore,
+  display: CarDisplay,
 ): (command: ViewCommand) => Promise<void> {
   const { getState, update } = store;
   let commandCount = 0;
@@ -85,20 +87,23 @@ export function createCommandHandler(
     const summary = stations?.find((station) => station.id === id);
     if (summary && !isOnline)
       return [{ kind: "stationSummary", station: summary }];
-    const { data } = await getStation({ path: { id }, throwOnError: true });
-    if (isLatest()) update({ station: data });
-    return [{ kind: "station" }];
+    try {
+      const { data } = await getStation({ path: { id }, throwOnError: true });
+      if (isLatest()) update({ station: data });
+      return [{ kind: "station" }];
+    } catch (error) {
+      if (!summary || isDefinitiveRefusal(error)) throw error;
+      return [{ kind: "stationSummary", station: summary }];
+    }
   }
 
   async function navigate(
-    destination: NamedPoint,
+    destination: Coordinates,
     views: CarView[],
   ): Promise<CarView[]> {
     try {
       const navigatorId = await loadNavigatorId(links);
-      await links.openUrl(
-        createHandoff(navigatorId, { stops: [], destination }).url,
-      );
+      await display.openUrl(createCarUrl(navigatorId, destination));
       return views;
     } catch (error) {
       reportError(error);

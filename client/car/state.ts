@@ -22,7 +22,7 @@ export interface ConfirmationView {
 
 export type CarView =
   | { kind: "station" }
-  /** A station whose details cannot be loaded offline. */
+  /** A station whose details cannot be loaded. */
   | { kind: "stationSummary"; station: StationSummary }
   /** `connectorTypes` are the default vehicle's. Without one, any plug matches. */
   | { kind: "points"; connectorTypes: ConnectorType[] | undefined }

@@ -1,3 +1,5 @@
+import { focusManager } from "@tanstack/react-query";
+
 import {
   getStation,
   listNearbyStations,
@@ -90,6 +92,16 @@ export function createStationFeed(
     return stopWatching;
   }
 
+  function stopPositionWatch(): void {
+    void positionWatch?.then((stopWatching) => stopWatching?.());
+  }
+
+  // On Android, expo-location pauses the watches that exist when the phone's screens are left.
+  const unsubscribeFromFocus = focusManager.subscribe(() => {
+    stopPositionWatch();
+    positionWatch = watchPosition().catch(reportError);
+  });
+
   socket.on("connect", reloadAll);
   socket.on("refetch", reloadAll);
   socket.on("changes", (changes: StationChanges) => {
@@ -110,7 +122,8 @@ export function createStationFeed(
     stop() {
       isStopped = true;
       socket.disconnect();
-      void positionWatch?.then((stopWatching) => stopWatching?.());
+      unsubscribeFromFocus();
+      stopPositionWatch();
     },
   };
 }

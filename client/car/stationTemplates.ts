@@ -14,7 +14,6 @@ import {
   t,
 } from "@/car/texts";
 import { findFastestConnector, getPointLabel } from "@/lib/chargePoints";
-import type { NamedPoint } from "@/lib/externalNavigators";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { joinDetails } from "@/lib/joinDetails";
 import { isRunning } from "@/lib/sessionCache";
@@ -93,10 +92,10 @@ export function createNearbyTemplate(state: CarState): CarTemplate {
   return { kind: "list", title: t("nearbyTitle"), rows };
 }
 
-function createNavigateAction({ name, lat, lon }: NamedPoint): CarAction {
+function createNavigateAction({ lat, lon }: Coordinates): CarAction {
   return {
     label: t("station:navigate"),
-    command: { type: "navigate", destination: { name, lat, lon } },
+    command: { type: "navigate", destination: { lat, lon } },
   };
 }
 

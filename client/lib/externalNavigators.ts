@@ -25,6 +25,8 @@ interface ExternalNavigator {
   probeUrls: string[];
   getMaxStopCount(): number;
   createUrl(itinerary: Itinerary): string;
+  /** The URL for a car's screen, which has no browser to resolve an HTTPS link. */
+  createCarUrl(point: string): string;
 }
 
 function formatPoint({ lat, lon }: Coordinates): string {
@@ -59,6 +61,7 @@ const NAVIGATORS: Record<NavigatorId, ExternalNavigator> = {
         .join("");
       return `https://maps.apple.com/directions?destination=${formatPoint(destination)}${waypoints}&mode=driving`;
     },
+    createCarUrl: (point) => `maps://?daddr=${point}&dirflg=d`,
   },
   googleMaps: {
     probeUrls: ["comgooglemaps://", "google.navigation:q=0,0"],
@@ -70,18 +73,22 @@ const NAVIGATORS: Record<NavigatorId, ExternalNavigator> = {
           : "";
       return `https://www.google.com/maps/dir/?api=1&destination=${formatPoint(destination)}${waypoints}&travelmode=driving`;
     },
+    createCarUrl: (point) =>
+      `comgooglemaps://?daddr=${point}&directionsmode=driving`,
   },
   waze: {
     probeUrls: ["waze://"],
     getMaxStopCount: () => 0,
     createUrl: ({ destination }) =>
       `https://waze.com/ul?ll=${formatPoint(destination)}&navigate=yes`,
+    createCarUrl: (point) => `waze://?ll=${point}&navigate=yes`,
   },
   geo: {
     probeUrls: ["geo:0,0"],
     getMaxStopCount: () => 0,
     createUrl: ({ destination }) =>
       `geo:0,0?q=${formatPoint(destination)}(${encodeLabel(destination.name)})`,
+    createCarUrl: (point) => `geo:${point}`,
   },
 };
 
@@ -100,6 +107,15 @@ export function createHandoff(
   if (!nextStop || itinerary.stops.length <= getMaxStopCount())
     return { url: createUrl(itinerary) };
   return { url: createUrl({ stops: [], destination: nextStop }), nextStop };
+}
+
+/** Android Auto accepts only `geo:`, and chooses the navigator itself. */
+export function createCarUrl(
+  navigatorId: NavigatorId,
+  destination: Coordinates,
+): string {
+  const navigator = NAVIGATORS[Platform.OS === "android" ? "geo" : navigatorId];
+  return navigator.createCarUrl(formatPoint(destination));
 }
 
 /** Returns the installed navigators, or else Google Maps, whose link also opens in a browser. */

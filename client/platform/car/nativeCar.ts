@@ -4,6 +4,7 @@ import {
   HybridAutoPlay,
 } from "@iternio/react-native-auto-play";
 import { focusManager } from "@tanstack/react-query";
+import { requireNativeModule } from "expo";
 import { Platform } from "react-native";
 
 import { reportError } from "@/lib/reportError";
@@ -77,6 +78,11 @@ function createDisplay(): CarDisplay {
         .catch(handleError);
     },
     addCommandListener: (listener) => void listeners.push(listener),
+    // The library cannot open another app, so `modules/car-handoff` does.
+    openUrl: (url) =>
+      requireNativeModule<Pick<CarDisplay, "openUrl">>("CarHandoff").openUrl(
+        url,
+      ),
   };
 }
 

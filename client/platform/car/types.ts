@@ -1,11 +1,11 @@
 import type { PointStatus } from "@/api/generated";
-import type { NamedPoint } from "@/lib/externalNavigators";
+import type { Coordinates } from "@/lib/geography";
 
 /** What a press asks for. Commands are plain data, so that templates compare by value. */
 export type CarCommand =
   | { type: "openStation"; stationId: string }
   | { type: "openConfirmation"; connectorId: string }
-  | { type: "navigate"; destination: NamedPoint }
+  | { type: "navigate"; destination: Coordinates }
   | { type: "choosePoint" }
   | { type: "startSession" }
   | { type: "openSession" }
@@ -51,6 +51,8 @@ export interface CarDisplay {
   /** Shows `templates` as the navigation stack, root first. All but the root get a back button. */
   showTemplates(templates: CarTemplate[]): void;
   addCommandListener(listener: (command: CarCommand) => void): void;
+  /** Opens a navigation app's `url` on the car's screen. Rejects if no app handles it. */
+  openUrl(url: string): Promise<void>;
 }
 
 export interface CarService {

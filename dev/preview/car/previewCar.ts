@@ -1,5 +1,7 @@
 import type { CarCommand, CarService, CarTemplate } from "@/platform/car/types";
 
+import { previewLinks } from "../links";
+
 const templateListeners = new Set<() => void>();
 const commandListeners = new Set<(command: CarCommand) => void>();
 let templates: CarTemplate[] = [];
@@ -13,6 +15,7 @@ export const previewCar: CarService = {
         templateListeners.forEach((listener) => listener());
       },
       addCommandListener: (listener) => void commandListeners.add(listener),
+      openUrl: previewLinks.openUrl,
     });
   },
 };

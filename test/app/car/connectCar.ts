@@ -35,12 +35,14 @@ export async function connectCar(
 ) {
   let templates = [];
   let sendCommand;
+  const openUrl = jest.fn(async () => undefined);
   const runtime = createTestRuntime(services);
   startCarScreen(runtime, {
     addConnectionListener(onConnect) {
       disconnect = onConnect({
         showTemplates: (nextTemplates) => (templates = nextTemplates),
         addCommandListener: (listener) => (sendCommand = listener),
+        openUrl,
       });
     },
   });
@@ -52,6 +54,7 @@ export async function connectCar(
     services,
     runtime,
     disconnect,
+    openUrl,
     getTemplate,
     getRows: () =>
       getTemplate().rows.map(({ title, detail }) => `${title}: ${detail}`),

@@ -8,6 +8,12 @@ import { nativeCar, observePhoneScene } from "@/platform/car/nativeCar";
 const mockListeners = {};
 const mockCalls = [];
 const mockConfigs = [];
+const mockOpenUrl = jest.fn();
+
+jest.mock("expo", () => ({
+  requireNativeModule: (name) =>
+    ({ CarHandoff: { openUrl: mockOpenUrl } })[name],
+}));
 
 jest.mock("@iternio/react-native-auto-play", () => {
   class Template {
@@ -56,7 +62,7 @@ async function connectAndShow(...stacks) {
     display.showTemplates(stack);
     await setImmediate();
   }
-  return { onCommand, onDisconnect };
+  return { display, onCommand, onDisconnect };
 }
 
 test("the first template becomes the root and the next is pushed", async () => {
@@ -91,6 +97,14 @@ test("a button sends its command", async () => {
   mockConfigs.at(-1).actions[Platform.OS][0].onPress();
 
   expect(onCommand).toHaveBeenCalledWith({ type: "navigate" });
+});
+
+test("a URL goes to the hand-off module", async () => {
+  const { display } = await connectAndShow([LIST]);
+
+  await display.openUrl("geo:50,8");
+
+  expect(mockOpenUrl).toHaveBeenCalledWith("geo:50,8");
 });
 
 test("a disconnection is passed on", async () => {
