@@ -19,7 +19,8 @@ interface SearchWindow {
 
 export interface Match {
   offsetM: number;
-  /** The distance from the track plus the penalty for a different heading. */
+  distanceM: number;
+  /** `distanceM` plus the penalty for a different heading. */
   errorM: number;
 }
 
@@ -27,13 +28,13 @@ export function getReliableHeading(fix: LocationFix): number | null {
   return (fix.speedMps ?? 0) >= MIN_HEADING_SPEED_MPS ? fix.heading : null;
 }
 
-function getHeadingError(
-  heading: number | null,
+/** Returns how far `heading` is clockwise from the segment's direction, from -180 to 180 degrees. */
+export function getHeadingError(
+  heading: number,
   from: Coordinates,
   to: Coordinates,
 ): number {
-  if (heading === null) return 0;
-  return Math.abs(((heading - getBearing(from, to) + 540) % 360) - 180);
+  return ((heading - getBearing(from, to) + 540) % 360) - 180;
 }
 
 /** Returns the position within `window` that explains `fix` best. */
@@ -45,7 +46,9 @@ export function matchFix(
   const { points, offsetsM } = track;
   const heading = getReliableHeading(fix);
   const lastIndex = findSegmentIndex(track, window.maxOffsetM);
-  let best = { offsetM: 0, errorM: Infinity };
+  const getAngle = (from: Coordinates, to: Coordinates) =>
+    heading === null ? 0 : Math.abs(getHeadingError(heading, from, to));
+  let best = { offsetM: 0, distanceM: Infinity, errorM: Infinity };
   let bestCost = Infinity;
 
   let index = findSegmentIndex(track, window.minOffsetM);
@@ -73,15 +76,15 @@ export function matchFix(
       1000;
     // A car beyond the end of a segment should have begun to turn into the next one.
     const nextPoint = projection > 1 ? points[index + 2] : undefined;
-    const ownAngle = getHeadingError(heading, start, end);
+    const ownAngle = getAngle(start, end);
     const angle = nextPoint
-      ? (ownAngle + getHeadingError(heading, end, nextPoint)) / 2
+      ? (ownAngle + getAngle(end, nextPoint)) / 2
       : ownAngle;
     const errorM = distanceM + angle * HEADING_ERROR_M_PER_DEGREE;
     const jumpM = Math.abs(offsetM - window.expectedOffsetM);
     const cost = errorM + Math.min(jumpM * JUMP_COST_PER_M, MAX_JUMP_COST_M);
     if (cost < bestCost) {
-      best = { offsetM, errorM };
+      best = { offsetM, distanceM, errorM };
       bestCost = cost;
     }
 

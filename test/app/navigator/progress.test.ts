@@ -1,7 +1,7 @@
 import { createProgress } from "@/lib/guidance/progress";
 import { createTrack, getRemainder } from "@/lib/guidance/track";
 
-import { createDirections } from "../../support/directions";
+import { createDirections, getCoordinates } from "../../support/directions";
 import {
   createTrace,
   listAnnouncedSteps,
@@ -118,6 +118,99 @@ test("notices a missed turn within 5 s", () => {
   expect((fix.offsetM - 2000) / 10).toBeLessThanOrEqual(5);
 });
 
+/** Returns the seconds from the fork at 1,000 m until guidance notices a drive along `otherPoints`. */
+function measureDelayS(otherPoints, speedMps) {
+  const other = createTrack(
+    createDirections([[0, 0], [0, 1000], ...otherPoints]),
+  );
+  const { events } = replayTrace(
+    TRACK,
+    createTrace(other, () => speedMps),
+  );
+  const { fix } = events.find(({ kind }) => kind === "deviation");
+  return (fix.offsetM - 1000) / speedMps;
+}
+
+test("notices a wrong turn at 18 km/h within 5 s, while the car is still near the route", () => {
+  expect(measureDelayS([[300, 1000]], 5)).toBeLessThanOrEqual(5);
+});
+
+test("notices a fork of 35 degrees within 5 s", () => {
+  expect(measureDelayS([[700, 2000]], 10)).toBeLessThanOrEqual(5);
+});
+
+test("notices a slip road 10 m beside the route within 5 s of its bend", () => {
+  const slipRoad = [
+    [10, 1050],
+    [10, 1300],
+    [300, 1600],
+  ];
+
+  expect(measureDelayS(slipRoad, 15) - 300 / 15).toBeLessThanOrEqual(5);
+});
+
+test.each([
+  {
+    name: "a lane 15 m beside the centre line",
+    changeFix: (fix) => shiftFix(fix, fix.heading + 90, 15),
+  },
+  {
+    name: "a heading that lags by a second",
+    changeFix: (fix, index, fixes) => ({
+      ...fix,
+      heading: (fixes[index - 1] ?? fix).heading,
+    }),
+  },
+  {
+    name: "an error of 40 m at a stated accuracy of 25 m",
+    changeFix: (fix) => ({ ...shiftFix(fix, 45, 40), accuracyM: 25 }),
+  },
+  {
+    name: "two outliers in a row",
+    changeFix: (fix, index) =>
+      index === 10 || index === 11 ? shiftFix(fix, 90, 60) : fix,
+  },
+])("$name is no deviation", ({ changeFix }) => {
+  const fixes = createTrace(TRACK, () => 10).map(changeFix);
+
+  expect(listKinds(TRACK, fixes)).not.toContain("deviation");
+});
+
+test("an outlier at the target does not end guidance before the last turn", () => {
+  const track = createTrack(
+    createDirections([
+      [0, 0],
+      [0, 500, { maneuver: "turn_left" }],
+      [-35, 500],
+    ]),
+  );
+  const fixes = createTrace(track, () => 6).map((fix, index) =>
+    index === 73 ? { ...fix, ...getCoordinates(-30, 490) } : fix,
+  );
+
+  expect(listAnnouncedSteps(track, replayTrace(track, fixes).events)).toEqual([
+    1,
+  ]);
+});
+
+test("reaching the target on a parallel road is an arrival", () => {
+  const other = createTrack(
+    createDirections([
+      [1000, 4800],
+      [1000, 4930],
+      [1018, 4935],
+      [1018, 5100],
+    ]),
+  );
+
+  expect(
+    listKinds(
+      TRACK,
+      createTrace(other, () => 10),
+    ).at(-1),
+  ).toBe("arrival");
+});
+
 test("driving back along the route is a deviation", () => {
   const back = createTrack(
     createDirections([
@@ -199,7 +292,7 @@ test("passing the target on the other carriageway is no arrival", () => {
   ).not.toContain("arrival");
 });
 
-test("a ferry counts as distance but not as driving", () => {
+describe("a ferry", () => {
   const track = createTrack(
     createDirections([
       [0, 0],
@@ -209,8 +302,29 @@ test("a ferry counts as distance but not as driving", () => {
     ]),
   );
 
-  expect(getRemainder(track, createProgress("onRoute"))).toMatchObject({
-    distanceKm: 10,
-    drivenKm: 2,
+  test("counts as distance but not as driving", () => {
+    expect(getRemainder(track, createProgress("onRoute"))).toMatchObject({
+      distanceKm: 10,
+      drivenKm: 2,
+    });
+  });
+
+  test("500 m beside its line is no deviation", () => {
+    const course = createTrack(
+      createDirections([
+        [0, 0],
+        [0, 1100],
+        [500, 5000],
+        [0, 8900],
+        [0, 10_000],
+      ]),
+    );
+
+    expect(
+      listKinds(
+        track,
+        createTrace(course, () => 10),
+      ),
+    ).not.toContain("deviation");
   });
 });
