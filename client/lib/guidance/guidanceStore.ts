@@ -1,75 +1,98 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { QueryClient } from "@tanstack/react-query";
 
-import type { TripStop } from "@/api/generated";
-import { getDistanceKm } from "@/lib/geography";
+import type { Session, TripStop } from "@/api/generated";
 import { i18n } from "@/lib/i18n";
 import { reportError } from "@/lib/reportError";
 import {
   activeSessionIdOptions,
   createSessionOptions,
 } from "@/lib/sessionCache";
-import { readStoredValue } from "@/lib/storage";
 import type { DrivingService, LocationFix } from "@/platform/driving/types";
 
-import { describePrompt, describeUnusableStop } from "./instructions";
+import { type Battery, getSessionSocPct } from "./battery";
 import {
-  correctSocPct,
-  createBackupLeg,
-  type Journey,
-  journeySchema,
-  replaceLeg,
-} from "./journey";
-import { advanceProgress, createProgress } from "./progress";
+  dischargeBattery,
+  findReachableBackup,
+  getBattery,
+  isBatteryLow,
+  needsPlan,
+} from "./estimates";
+import {
+  describeNewStops,
+  describePrompt,
+  describeUnusableStop,
+} from "./instructions";
+import { findNextCharge, type Journey, replaceStop } from "./journey";
+import {
+  loadIsMuted,
+  loadJourneyState,
+  saveCheckpoint,
+  saveIsMuted,
+  saveJourney,
+} from "./persistence";
+import {
+  advanceProgress,
+  createProgress,
+  type GuidanceEvent,
+} from "./progress";
+import { loadReplannedLegs } from "./replanning";
 import {
   loadDirections,
   loadStopStatus,
   requestChargeNotification,
 } from "./requests";
 import {
-  createFixState,
+  createInitialState,
   createLegState,
-  getRemainingDrivenKm,
-  getSocPct,
+  createStartBattery,
+  getCarPosition,
+  getHeading,
   type GuidanceState,
   hasEnoughCharge,
   isAtDestination,
-  isAtStop,
   isUnusable,
+  needsRoute,
 } from "./state";
-import { createTrack, type Track } from "./track";
+import { Tracker } from "./tracker";
+import {
+  acceptEstimate,
+  applyDirections,
+  applyPlan,
+  correctBattery,
+  hasDeparted,
+  startNextLeg,
+} from "./transitions";
 
-const JOURNEY_KEY = "journey";
-const ROUTE_RETRY_INTERVAL_MS = 15_000;
-const STOP_STATUS_INTERVAL_MS = 20_000;
-/** A driver who is this far from the stop, and faster than a runner, has driven on. */
-const DEPARTURE_DISTANCE_KM = 0.2;
-const DEPARTURE_SPEED_MPS = 7;
+const INTERVALS_MS = {
+  route: 15_000,
+  plan: 15_000,
+  stopStatus: 20_000,
+  checkpoint: 30_000,
+};
+/** A new plan waits this long after a correction, which may be one of several. */
+const CORRECTION_DEBOUNCE_MS = 3_000;
+
+type Task = keyof typeof INTERVALS_MS;
 
 /**
  * Runs guidance without a mounted screen. Location fixes drive all periodic work, because timers
  * stop while the phone is locked.
  */
 export class GuidanceStore {
-  private state: GuidanceState = {
-    ...createLegState(null),
-    fix: null,
-    heading: null,
-    hasLocationFailed: false,
-    isMuted: false,
-  };
+  private state = createInitialState();
   private readonly listeners = new Set<() => void>();
-  /** Resolves to the function that stops the tracking, or to undefined if it failed to start. */
-  private tracking: Promise<(() => Promise<void>) | undefined> | null = null;
-  private trackingStopped: Promise<void> = Promise.resolve();
-  private nextRouteRequestAt = 0;
-  private nextStopStatusAt = 0;
+  private readonly tracker: Tracker;
+  /** The earliest time of each task's next run, in epoch milliseconds. */
+  private dueAt: Partial<Record<Task, number>> = {};
+  /** Incremented whenever the response to a pending plan request becomes obsolete. */
+  private planRevision = 0;
   private notifiedSessionId: string | null = null;
 
   constructor(
     private readonly driving: DrivingService,
     private readonly queryClient: QueryClient,
   ) {
+    this.tracker = new Tracker(driving);
     queryClient.getQueryCache().subscribe(({ type }) => {
       if (type === "updated") this.followCharge();
     });
@@ -82,88 +105,79 @@ export class GuidanceStore {
     return () => this.listeners.delete(listener);
   };
 
-  /** Loads the journey that was under way when the app last ran. It does not start the tracking. */
+  /** Loads the mute setting and the journey that was under way. It does not start the tracking. */
   async restoreJourney(): Promise<void> {
-    const journey = await readStoredValue<Journey>(JOURNEY_KEY, journeySchema);
-    if (journey && !this.state.journey) this.setState(createLegState(journey));
+    const [isMuted, journeyState] = await Promise.all([
+      loadIsMuted(),
+      loadJourneyState(),
+    ]);
+    this.setState(
+      this.state.journey ? { isMuted } : { ...journeyState, isMuted },
+    );
   }
 
   /** Replaces the journey. Null selects free drive. */
   setJourney(journey: Journey | null): void {
-    this.nextRouteRequestAt = 0;
-    this.nextStopStatusAt = 0;
-    this.setState(createLegState(journey));
-    this.saveJourney(journey);
+    const startBattery = journey && createStartBattery(journey);
+    this.setJourneyState({
+      ...createLegState(journey),
+      battery: startBattery ?? getBattery(this.state),
+    });
   }
 
   /** Needs the location permission. Does nothing while tracking, and at the destination. */
   startTracking(): void {
-    if (this.tracking || isAtDestination(this.state)) return;
+    if (this.tracker.isActive || isAtDestination(this.state)) return;
     this.setState({ fix: null, heading: null, hasLocationFailed: false });
-    const notice = {
-      title: i18n.t("navigator:notice.title"),
-      body: i18n.t("navigator:notice.body"),
-    };
-    const tracking = this.trackingStopped
-      .then(() =>
-        this.driving.startTracking((fix) => this.handleFix(fix), notice),
-      )
-      .catch((error: unknown) => {
-        if (this.tracking === tracking) {
-          this.tracking = null;
-          this.setState({ hasLocationFailed: true });
-        }
-        return reportError(error);
-      });
-    this.tracking = tracking;
+    this.tracker.start(
+      (fix) => this.handleFix(fix),
+      () => this.setState({ hasLocationFailed: true }),
+    );
   }
 
   endGuidance(): void {
-    this.stopTracking();
+    this.tracker.stop();
     this.driving.stopSpeaking();
-    this.setJourney(null);
+    this.setJourneyState({ ...createLegState(null), battery: null });
   }
 
   setMuted(isMuted: boolean): void {
     if (isMuted) this.driving.stopSpeaking();
     this.setState({ isMuted });
+    saveIsMuted(isMuted);
   }
 
-  correctBattery(socPct: number): void {
-    if (!this.state.journey) return;
-    const journey = correctSocPct(
-      this.state.journey,
-      getRemainingDrivenKm(this.state),
-      socPct,
-    );
-    this.setState({ journey });
-    this.saveJourney(journey);
+  correctBattery(battery: Battery): void {
+    this.planRevision++;
+    this.dueAt.plan = this.getTime() + CORRECTION_DEBOUNCE_MS;
+    this.setState(correctBattery(this.state, battery, this.getTime()));
+    saveCheckpoint(this.state);
   }
 
   /** Continues after a stop or waypoint, or skips it if the car is not there yet. */
   startNextLeg(): void {
-    const { journey, chargedSocPct } = this.state;
-    const [leg, ...laterLegs] = journey?.laterLegs ?? [];
-    if (!journey || !leg) return;
-    // A station that reports no level is assumed to have charged as planned.
-    const plannedSocPct = isAtStop(this.state)
-      ? journey.leg.stop?.chargeToPct
-      : undefined;
-    const socPct = chargedSocPct ?? plannedSocPct ?? getSocPct(this.state);
-    const hasArrived = this.state.progress.status === "arrived";
-    const nextLeg = hasArrived ? leg : { ...leg, directions: null };
-    this.setJourney(replaceLeg({ ...journey, laterLegs }, nextLeg, socPct));
+    this.setJourneyState(startNextLeg(this.state, this.getTime()));
   }
 
   acceptBackup(): void {
-    const { journey, stopStatus } = this.state;
-    if (!journey?.leg.stop || !stopStatus?.backup) return;
-    const leg = createBackupLeg(journey.leg.stop, stopStatus.backup);
-    this.setJourney(replaceLeg(journey, leg, getSocPct(this.state)));
+    const { journey } = this.state;
+    const backup = findReachableBackup(this.state);
+    if (!journey?.leg.stop || !backup) return;
+    const { station, directions } = backup;
+    this.setJourneyState(
+      createLegState(
+        replaceStop(journey, journey.leg.stop, station, directions),
+        createProgress("joining"),
+      ),
+    );
   }
 
   declineBackup(): void {
     this.setState({ isBackupDeclined: true });
+  }
+
+  dismissNewStops(): void {
+    this.setState({ hasNewStops: false });
   }
 
   retryRoute(): void {
@@ -171,24 +185,21 @@ export class GuidanceStore {
     if (journey && fix) void this.requestRoute(journey, fix);
   }
 
+  private getTime(): number {
+    return Math.max(this.state.fix?.timestamp ?? 0, Date.now());
+  }
+
   private setState(changes: Partial<GuidanceState>): void {
     this.state = { ...this.state, ...changes };
     this.listeners.forEach((listener) => listener());
   }
 
-  private saveJourney(journey: Journey | null): void {
-    const write = journey
-      ? AsyncStorage.setItem(JOURNEY_KEY, JSON.stringify(journey))
-      : AsyncStorage.removeItem(JOURNEY_KEY);
-    write.catch(reportError);
-  }
-
-  private stopTracking(): void {
-    if (!this.tracking) return;
-    this.trackingStopped = this.tracking
-      .then((stop) => stop?.())
-      .catch(reportError);
-    this.tracking = null;
+  /** Applies and stores a change of the journey, after which all tasks are due. */
+  private setJourneyState(changes: Partial<GuidanceState>): void {
+    this.dueAt = {};
+    this.planRevision++;
+    this.setState(changes);
+    saveJourney(this.state);
   }
 
   private speak(text: string): void {
@@ -196,86 +207,131 @@ export class GuidanceStore {
   }
 
   private handleFix(fix: LocationFix): void {
-    if (!this.tracking || fix.timestamp <= (this.state.fix?.timestamp ?? 0))
+    const { state } = this;
+    if (!this.tracker.isActive || fix.timestamp <= (state.fix?.timestamp ?? 0))
       return;
-    const { journey, track } = this.state;
-    if (journey && track) this.followTrack(journey, track, fix);
-    else this.setState(createFixState(this.state, fix));
-    this.startDueRequests(fix);
-  }
-
-  private followTrack(journey: Journey, track: Track, fix: LocationFix): void {
-    const { progress, event } = advanceProgress(
-      track,
-      this.state.progress,
+    const { progress, event } = state.track
+      ? advanceProgress(state.track, state.progress, fix)
+      : { progress: state.progress, event: undefined };
+    this.setState({
       fix,
-    );
-    this.setState({ ...createFixState(this.state, fix), progress });
+      heading: getHeading(state, fix),
+      progress,
+      battery: dischargeBattery(state, fix, progress),
+    });
 
-    if (event?.kind === "arrival") this.handleArrival(journey);
-    else if (event?.kind === "deviation") this.driving.stopSpeaking();
-    else if (event)
-      this.speak(describePrompt(track, event, journey.leg.target.name));
-    else if (isAtStop(this.state) && hasDeparted(track, fix))
-      this.startNextLeg();
+    if (event) this.handleEvent(event, fix);
+    else if (hasDeparted(state, fix)) this.startNextLeg();
+    this.runDueTasks(fix);
   }
 
-  private handleArrival({ leg, laterLegs }: Journey): void {
+  private handleEvent(event: GuidanceEvent, fix: LocationFix): void {
+    const { journey, track } = this.state;
+    if (!journey || !track) return;
+    if (event.kind === "arrival") this.handleArrival(journey, fix);
+    else if (event.kind === "deviation") this.driving.stopSpeaking();
+    else this.speak(describePrompt(track, event, journey.leg.target.name));
+  }
+
+  private handleArrival({ leg, laterLegs }: Journey, fix: LocationFix): void {
     this.speak(i18n.t("navigator:speech.arrived", { name: leg.target.name }));
     if (laterLegs.length === 0) {
-      this.stopTracking();
-      this.saveJourney(null);
+      this.tracker.stop();
+      // The car may be charged here, so the estimate does not carry over to another journey.
+      this.setJourneyState({ battery: null });
     } else if (leg.stop) {
+      this.setJourneyState({
+        visit: { estimatedAt: fix.timestamp, chargedSocPct: null },
+      });
       this.followCharge();
     } else {
       this.startNextLeg();
     }
   }
 
-  private startDueRequests(fix: LocationFix): void {
-    const { journey, track, progress } = this.state;
-    if (!journey || progress.status === "arrived") return;
-    const needsRoute = !track || progress.status === "offRoute";
-    if (needsRoute && fix.timestamp >= this.nextRouteRequestAt)
-      void this.requestRoute(journey, fix);
-    if (journey.leg.stop && fix.timestamp >= this.nextStopStatusAt) {
-      this.nextStopStatusAt = fix.timestamp + STOP_STATUS_INTERVAL_MS;
-      void this.refreshStopStatus(journey.leg.stop);
+  /** Returns whether `task` is due at `fix`, and if so schedules its next run. */
+  private claimTask(task: Task, { timestamp }: LocationFix): boolean {
+    if (timestamp < (this.dueAt[task] ?? 0)) return false;
+    this.dueAt[task] = timestamp + INTERVALS_MS[task];
+    return true;
+  }
+
+  private runDueTasks(fix: LocationFix): void {
+    const { state } = this;
+    const { journey } = state;
+    if (!journey || state.progress.status === "arrived") return;
+    if (needsRoute(state)) {
+      if (this.claimTask("route", fix)) void this.requestRoute(journey, fix);
+    } else if (needsPlan(state) && this.claimTask("plan", fix)) {
+      void this.requestPlan();
     }
+    if (journey.leg.stop && this.claimTask("stopStatus", fix))
+      void this.refreshStopStatus(journey, fix, journey.leg.stop);
+    if (this.claimTask("checkpoint", fix)) saveCheckpoint(state);
   }
 
   private async requestRoute(
     requested: Journey,
     fix: LocationFix,
   ): Promise<void> {
+    const { target } = requested.leg;
     const isObsolete = () =>
-      this.state.journey?.leg !== requested.leg ||
+      this.state.journey?.leg.target !== target ||
       this.state.progress.status === "arrived";
-    this.nextRouteRequestAt = fix.timestamp + ROUTE_RETRY_INTERVAL_MS;
     this.setState({ routeError: null });
     try {
-      const directions = await loadDirections(requested, fix);
-      if (!this.state.journey || isObsolete()) return;
-      const journey = replaceLeg(
-        this.state.journey,
-        { ...requested.leg, directions },
-        getSocPct(this.state),
-      );
-      this.nextRouteRequestAt = 0;
-      this.setState({
-        journey,
-        track: createTrack(directions),
-        progress: createProgress("joining"),
-      });
-      this.saveJourney(journey);
+      const directions = await loadDirections(requested, fix, target);
+      const { journey } = this.state;
+      if (journey && !isObsolete())
+        this.setJourneyState(applyDirections(this.state, journey, directions));
     } catch (error) {
       if (!isObsolete()) this.setState({ routeError: error as Error });
     }
   }
 
-  private async refreshStopStatus(stop: TripStop): Promise<void> {
-    const stopStatus = await loadStopStatus(stop).catch(reportError);
-    if (this.state.journey?.leg.stop !== stop || isAtStop(this.state)) return;
+  private async requestPlan(): Promise<void> {
+    const { journey, battery, planError } = this.state;
+    const position = getCarPosition(this.state);
+    if (!journey?.planning || !battery || !position) return;
+    const revision = ++this.planRevision;
+    try {
+      const legs = await loadReplannedLegs(
+        journey,
+        journey.planning,
+        position,
+        battery.socPct,
+      );
+      if (revision !== this.planRevision) return;
+      this.setJourneyState(
+        legs
+          ? applyPlan(this.state, journey, legs)
+          : acceptEstimate(this.state),
+      );
+      if (legs && this.state.journey && this.state.hasNewStops)
+        this.speak(describeNewStops(this.state.journey));
+      if (!legs && !planError) this.warnOfLowBattery(journey);
+    } catch (error) {
+      if (revision !== this.planRevision) return;
+      this.setState({ planError: error as Error });
+      if (!planError) this.warnOfLowBattery(journey);
+    }
+  }
+
+  private warnOfLowBattery(journey: Journey): void {
+    const { name } = findNextCharge(journey).target;
+    if (isBatteryLow(this.state))
+      this.speak(i18n.t("navigator:battery.low", { name }));
+  }
+
+  private async refreshStopStatus(
+    journey: Journey,
+    fix: LocationFix,
+    stop: TripStop,
+  ): Promise<void> {
+    const stopStatus = await loadStopStatus(journey, fix, stop).catch(
+      reportError,
+    );
+    if (this.state.journey?.leg.stop !== stop || this.state.visit) return;
     if (!stopStatus) {
       this.setState({ isStopStatusOutdated: true });
       return;
@@ -284,45 +340,52 @@ export class GuidanceStore {
     const hasBecomeUnusable =
       isUnusable(stopStatus.station) &&
       !(previous && isUnusable(previous.station));
-    const isBackupDeclined = this.state.isBackupDeclined && !hasBecomeUnusable;
     this.setState({
       stopStatus,
       isStopStatusOutdated: false,
-      isBackupDeclined,
+      isBackupDeclined: this.state.isBackupDeclined && !hasBecomeUnusable,
     });
-    if (hasBecomeUnusable) this.speak(describeUnusableStop(stopStatus));
+    if (!hasBecomeUnusable) return;
+    const backup = findReachableBackup(this.state);
+    this.speak(describeUnusableStop(stop.station.name, backup?.station.name));
+  }
+
+  /** Returns the driver's latest session if it is charging, or has been completed at `stop`. */
+  private findSession(stop: TripStop): Session | undefined {
+    const id = this.queryClient.getQueryData(activeSessionIdOptions.queryKey);
+    const session = this.queryClient.getQueryData(
+      createSessionOptions(id ?? "").queryKey,
+    );
+    const isCompletedAtStop =
+      session?.state === "completed" &&
+      session.location.stationId === stop.stationId;
+    return session?.state === "charging" || isCompletedAtStop
+      ? session
+      : undefined;
   }
 
   private followCharge(): void {
-    const stop = this.state.journey?.leg.stop;
-    if (!stop || !isAtStop(this.state)) return;
-    const sessionId = this.queryClient.getQueryData(
-      activeSessionIdOptions.queryKey,
-    );
-    const session = this.queryClient.getQueryData(
-      createSessionOptions(sessionId ?? "").queryKey,
-    );
-    if (session?.state !== "charging") return;
+    const { journey, visit, battery } = this.state;
+    const stop = journey?.leg.stop;
+    const session = stop && visit && this.findSession(stop);
+    if (!session || !battery) return;
 
-    if (this.notifiedSessionId !== session.id) {
+    if (session.state === "charging" && this.notifiedSessionId !== session.id) {
       this.notifiedSessionId = session.id;
       requestChargeNotification(this.queryClient, session, stop).catch(
-        reportError,
+        (error: unknown) => {
+          // The next meter value repeats the request.
+          this.notifiedSessionId = null;
+          reportError(error);
+        },
       );
     }
-    if (session.carSocPct === this.state.chargedSocPct) return;
+    const chargedSocPct = getSessionSocPct(session, stop, battery.socPct);
+    if (chargedSocPct === visit.chargedSocPct) return;
     const hadEnoughCharge = hasEnoughCharge(this.state);
-    this.setState({ chargedSocPct: session.carSocPct });
+    this.setState({ visit: { ...visit, chargedSocPct } });
+    saveCheckpoint(this.state);
     if (!hadEnoughCharge && hasEnoughCharge(this.state))
       this.speak(i18n.t("navigator:stop.enough"));
   }
-}
-
-function hasDeparted({ directions }: Track, fix: LocationFix): boolean {
-  const { location, roadLocation } = directions.destinationAccess;
-  return (
-    (fix.speedMps ?? 0) >= DEPARTURE_SPEED_MPS &&
-    getDistanceKm(fix, location) >=
-      getDistanceKm(roadLocation, location) + DEPARTURE_DISTANCE_KM
-  );
 }

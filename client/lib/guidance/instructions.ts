@@ -1,8 +1,8 @@
 import type { DirectionsStep, Maneuver } from "@/api/generated";
 import { i18n } from "@/lib/i18n";
 
+import { type Journey, listStops } from "./journey";
 import type { Prompt } from "./prompts";
-import type { StopStatus } from "./state";
 import type { Track } from "./track";
 
 const MAX_SPOKEN_METRES = 1_950;
@@ -57,8 +57,18 @@ export function describePrompt(
   return i18n.t("navigator:speech.inMetres", { distance, instruction });
 }
 
-export function describeUnusableStop({ station, backup }: StopStatus): string {
-  const problem = i18n.t("navigator:backup.title", { name: station.name });
-  if (!backup) return problem;
-  return `${problem} ${i18n.t("navigator:speech.backup", { name: backup.station.name })}`;
+export function describeUnusableStop(
+  stopName: string,
+  backupName: string | undefined,
+): string {
+  const problem = i18n.t("navigator:backup.title", { name: stopName });
+  if (backupName === undefined) return problem;
+  return `${problem} ${i18n.t("navigator:speech.backup", { name: backupName })}`;
+}
+
+export function describeNewStops(journey: Journey): string {
+  const [stop] = listStops(journey);
+  return stop
+    ? i18n.t("navigator:plan.changed", { name: stop.station.name })
+    : i18n.t("navigator:plan.noStops");
 }

@@ -1,28 +1,42 @@
-import { z } from "zod";
-
 import type {
-  BackupStation,
   Directions,
   RouteRequest,
   StationPin,
+  StationSummary,
+  TripPlace,
   TripPlan,
   TripStop,
 } from "@/api/generated";
-import { zDirections, zTripStop } from "@/api/generated/zod.gen";
 import type { Coordinates } from "@/lib/geography";
-import { listVisits } from "@/lib/tripPlan";
 
 import type { Remainder } from "./track";
 
 /** The time for parking and plugging in that a plan adds to each stop. */
 const STOP_OVERHEAD_MIN = 5;
 
+export interface Target extends Coordinates {
+  name: string;
+  stationId?: string;
+}
+
 export interface JourneyLeg {
-  target: Coordinates & { name: string; stationId?: string };
+  target: Target;
   /** Null until the server has computed the way. */
   directions: Directions | null;
   /** The planned charge at `target`. */
   stop: TripStop | null;
+  /** Whether the driver chose `stop` in place of an unusable one. */
+  isBackup?: boolean;
+}
+
+/** What is needed to plan the rest of a trip again. */
+export interface Planning {
+  /** The trip's first request, which supplies the car and the options. */
+  request: RouteRequest;
+  /** The planned level at the next stop or the destination. Null once the driver has changed the stops. */
+  expectedSocPct: number | null;
+  /** The stations that the driver has just left, skipped or replaced. */
+  avoidedStationIds: string[];
 }
 
 /** What is left of a trip. */
@@ -31,44 +45,20 @@ export interface Journey {
   laterLegs: JourneyLeg[];
   avoidTolls: boolean;
   avoidFerries: boolean;
-  /** `startSocPct` is the level at the start of `leg.directions`. Null without a plan. */
+  /** The estimate with which guidance begins. Null on the way to a single station. */
   battery: { startSocPct: number; pctPerKm: number } | null;
+  /** Null if the journey cannot be planned again. */
+  planning: Planning | null;
 }
-
-const legSchema = z.object({
-  target: z.object({
-    lat: z.number(),
-    lon: z.number(),
-    name: z.string(),
-    stationId: z.string().optional(),
-  }),
-  directions: zDirections.nullable(),
-  stop: zTripStop.nullable(),
-});
-
-export const journeySchema = z.object({
-  leg: legSchema,
-  laterLegs: z.array(legSchema),
-  avoidTolls: z.boolean(),
-  avoidFerries: z.boolean(),
-  battery: z
-    .object({ startSocPct: z.number(), pctPerKm: z.number() })
-    .nullable(),
-});
 
 export type StationPlace = Pick<StationPin, "id" | "name" | "lat" | "lon">;
 
-function createTarget({
-  id,
-  name,
-  lat,
-  lon,
-}: StationPlace): JourneyLeg["target"] {
+function createTarget({ id, name, lat, lon }: StationPlace): Target {
   return { stationId: id, name, lat, lon };
 }
 
-function getDrivenKm({ distanceKm, ferryDistanceKm }: Directions): number {
-  return distanceKm - ferryDistanceKm;
+export function getDrivenKm(directions: Directions | null): number {
+  return directions ? directions.distanceKm - directions.ferryDistanceKm : 0;
 }
 
 function sumValues(values: number[]): number {
@@ -82,7 +72,22 @@ export function createStationJourney(station: StationPlace): Journey {
     avoidTolls: false,
     avoidFerries: false,
     battery: null,
+    planning: null,
   };
+}
+
+/** `places` are the waypoints of `plan` and then its destination. */
+export function createLegs(
+  plan: TripPlan,
+  places: Target[],
+): Pick<Journey, "leg" | "laterLegs"> {
+  let placeIndex = 0;
+  const legs = plan.legs.map((directions, index): JourneyLeg => {
+    const stop = plan.stops.find(({ legIndex }) => legIndex === index) ?? null;
+    const target = stop ? createTarget(stop.station) : places[placeIndex++]!;
+    return { target, directions, stop };
+  });
+  return { leg: legs[0]!, laterLegs: legs.slice(1) };
 }
 
 /** `unnamedPlace` is the name of a waypoint or destination that has none. */
@@ -91,112 +96,123 @@ export function createTripJourney(
   plan: TripPlan,
   unnamedPlace: string,
 ): Journey {
-  const visits = listVisits(plan, request.waypoints);
-  const legs = plan.legs.map((directions, index): JourneyLeg => {
-    const visit = visits.find(({ legIndex }) => legIndex === index);
-    if (visit?.kind === "stop")
-      return {
-        target: createTarget(visit.stop.station),
-        directions,
-        stop: visit.stop,
-      };
-    const { lat, lon, name } = visit?.place ?? request.destination;
-    return {
-      target: { lat, lon, name: name ?? unnamedPlace },
-      directions,
-      stop: null,
-    };
-  });
+  const places = [...(request.waypoints ?? []), request.destination].map(
+    ({ lat, lon, name }: TripPlace) => ({
+      lat,
+      lon,
+      name: name ?? unnamedPlace,
+    }),
+  );
   const chargedPct = sumValues(
     plan.stops.map((stop) => stop.chargeToPct - stop.arrivalSocPct),
   );
   const usedPct = plan.startSocPct + chargedPct - plan.arrivalSocPct;
   const drivenKm = sumValues(plan.legs.map(getDrivenKm));
   return {
-    leg: legs[0]!,
-    laterLegs: legs.slice(1),
+    ...createLegs(plan, places),
     avoidTolls: request.avoidTolls ?? false,
     avoidFerries: request.avoidFerries ?? false,
     battery: {
       startSocPct: plan.startSocPct,
       pctPerKm: drivenKm > 0 ? usedPct / drivenKm : 0,
     },
+    planning: {
+      request: { ...request, minArrivalSocPct: plan.minArrivalSocPct },
+      expectedSocPct: (plan.stops[0] ?? plan).arrivalSocPct,
+      avoidedStationIds: [],
+    },
   };
 }
 
-export function getDestination({
-  leg,
-  laterLegs,
-}: Journey): JourneyLeg["target"] {
+export function listLegs({ leg, laterLegs }: Journey): JourneyLeg[] {
+  return [leg, ...laterLegs];
+}
+
+export function listStops(journey: Journey): TripStop[] {
+  return listLegs(journey).flatMap(({ stop }) => stop ?? []);
+}
+
+export function getDestination({ leg, laterLegs }: Journey): Target {
   return (laterLegs.at(-1) ?? leg).target;
 }
 
-/** Returns the battery level with `remainingKm` of the current leg to drive. It can be negative. */
-export function estimateSocPct(
-  { leg, battery }: Journey,
-  remainingKm: number,
-): number | null {
-  if (!battery) return null;
-  const drivenKm = leg.directions
-    ? getDrivenKm(leg.directions) - remainingKm
-    : 0;
-  return battery.startSocPct - battery.pctPerKm * drivenKm;
-}
-
-/** Shifts the estimate so that it is `socPct` with `remainingKm` of the current leg to drive. */
-export function correctSocPct(
-  journey: Journey,
-  remainingKm: number,
-  socPct: number,
-): Journey {
-  const { battery } = journey;
-  const estimatePct = estimateSocPct(journey, remainingKm);
-  if (!battery || estimatePct === null) return journey;
-  const startSocPct = battery.startSocPct + socPct - estimatePct;
-  return { ...journey, battery: { ...battery, startSocPct } };
-}
-
-/** Makes `leg` the current one, starting with `socPct`. */
-export function replaceLeg(
-  journey: Journey,
-  leg: JourneyLeg,
-  socPct: number | null,
-): Journey {
-  const battery =
-    journey.battery && socPct !== null
-      ? { ...journey.battery, startSocPct: socPct }
-      : null;
-  return { ...journey, leg, battery };
-}
-
-export function createBackupLeg(
-  stop: TripStop,
-  { station }: BackupStation,
-): JourneyLeg {
+/** Returns the next stop, or else the destination, and its distance beyond the current leg. */
+export function findNextCharge(journey: Journey): {
+  target: Target;
+  laterDrivenKm: number;
+} {
+  const legs = listLegs(journey);
+  const index = legs.findIndex(
+    ({ stop }, legIndex) => stop || legIndex === legs.length - 1,
+  );
   return {
-    target: createTarget(station),
-    directions: null,
-    stop: { ...stop, station, stationId: station.id, backup: null },
+    target: legs[index]!.target,
+    laterDrivenKm: sumValues(
+      legs.slice(1, index + 1).map(({ directions }) => getDrivenKm(directions)),
+    ),
+  };
+}
+
+export function updatePlanning(
+  journey: Journey,
+  changes: Partial<Planning>,
+): Journey {
+  const { planning } = journey;
+  return { ...journey, planning: planning && { ...planning, ...changes } };
+}
+
+/** Marks the plan as outdated, because the driver will not go to the current leg's target. */
+function rejectTarget(journey: Journey): Journey {
+  const { planning, leg } = journey;
+  const stationIds = leg.stop ? [leg.stop.stationId] : [];
+  return updatePlanning(journey, {
+    expectedSocPct: null,
+    avoidedStationIds: [...(planning?.avoidedStationIds ?? []), ...stationIds],
+  });
+}
+
+/** Returns null if the current leg is the last. */
+export function removeLeg(journey: Journey): Journey | null {
+  const [leg, ...laterLegs] = journey.laterLegs;
+  return leg ? { ...journey, leg, laterLegs } : null;
+}
+
+export function skipLeg(journey: Journey): Journey | null {
+  return removeLeg(rejectTarget(journey));
+}
+
+/** Replaces `stop`, at which the current leg ends, with `station`. */
+export function replaceStop(
+  journey: Journey,
+  stop: TripStop,
+  station: StationSummary,
+  directions: Directions,
+): Journey {
+  return {
+    ...rejectTarget(journey),
+    leg: {
+      target: createTarget(station),
+      directions,
+      stop: { ...stop, station, stationId: station.id, backup: null },
+      isBackup: true,
+    },
   };
 }
 
 /** Adds the later legs and the stops to `legRemainder`, which is what is left of the current leg. */
 export function getJourneyRemainder(
-  { leg, laterLegs }: Journey,
+  journey: Journey,
   legRemainder: Remainder,
 ): Pick<Remainder, "distanceKm" | "durationMin"> {
-  const laterDirections = laterLegs.flatMap(
-    ({ directions }) => directions ?? [],
-  );
-  const stopMinutes = [leg, ...laterLegs].map(({ stop }) =>
-    stop ? stop.chargeMin + STOP_OVERHEAD_MIN : 0,
-  );
-  const parts = [legRemainder, ...laterDirections];
+  const parts = [
+    legRemainder,
+    ...journey.laterLegs.flatMap(({ directions }) => directions ?? []),
+  ];
   return {
     distanceKm: sumValues(parts.map((part) => part.distanceKm)),
     durationMin: sumValues([
       ...parts.map((part) => part.durationMin),
-      ...stopMinutes,
+      ...listStops(journey).map((stop) => stop.chargeMin + STOP_OVERHEAD_MIN),
     ]),
   };
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
+import { isDefinitiveRefusal } from "@/api/errors";
 import {
   createDirections,
   type Directions,
@@ -8,6 +9,7 @@ import {
   setSessionLimit,
   type TripStop,
 } from "@/api/generated";
+import type { Coordinates } from "@/lib/geography";
 import { storeSession } from "@/lib/sessionCache";
 import type { LocationFix } from "@/platform/driving/types";
 
@@ -15,10 +17,11 @@ import type { Journey } from "./journey";
 import { getReliableHeading } from "./matching";
 import { isUnusable, type StopStatus } from "./state";
 
-/** Loads the way from `fix` to the target of the current leg. */
+/** Loads the way from `fix` to `target`, with the journey's options. */
 export async function loadDirections(
-  { leg: { target }, avoidTolls, avoidFerries }: Journey,
+  { avoidTolls, avoidFerries }: Journey,
   fix: LocationFix,
+  target: Coordinates,
 ): Promise<Directions> {
   const { data } = await createDirections({
     body: {
@@ -33,11 +36,12 @@ export async function loadDirections(
   return data;
 }
 
-export async function loadStopStatus({
-  station,
-  backup,
-  connectorType,
-}: TripStop): Promise<StopStatus> {
+/** Loads the status of `stop` and, if it is unusable, the way from `fix` to its backup. */
+export async function loadStopStatus(
+  journey: Journey,
+  fix: LocationFix,
+  { station, backup, connectorType }: TripStop,
+): Promise<StopStatus> {
   const stations = backup ? [station, backup.station] : [station];
   const { data } = await listStopStatuses({
     body: {
@@ -45,11 +49,18 @@ export async function loadStopStatus({
     },
     throwOnError: true,
   });
-  const [pin, backupPin] = data;
-  return {
-    station: pin ?? { ...station, status: "out_of_service" },
-    backup: backup && backupPin && !isUnusable(backupPin) ? backup : null,
-  };
+  const pin = data[0] ?? { ...station, status: "out_of_service" };
+  const backupPin = data[1];
+  if (!isUnusable(pin) || !backup || !backupPin || isUnusable(backupPin))
+    return { station: pin, backup: null };
+
+  try {
+    const directions = await loadDirections(journey, fix, backup.station);
+    return { station: pin, backup: { station: backup.station, directions } };
+  } catch (error) {
+    if (isDefinitiveRefusal(error)) return { station: pin, backup: null };
+    throw error;
+  }
 }
 
 /** Makes the server send a push notification at the stop's planned level. */

@@ -1,21 +1,35 @@
-import type { BackupStation, StationPin } from "@/api/generated";
+import type { Directions, StationPin, StationSummary } from "@/api/generated";
 import type { LocationFix } from "@/platform/driving/types";
 
-import { estimateSocPct, type Journey } from "./journey";
+import type { Battery } from "./battery";
+import type { Journey } from "./journey";
 import { getReliableHeading } from "./matching";
 import { createProgress, type Progress } from "./progress";
 import {
   createTrack,
-  getRemainder,
   getTrackPosition,
   type Track,
   type TrackPosition,
 } from "./track";
 
+export interface Backup {
+  station: StationSummary;
+  /** From where the car was when the status was loaded. */
+  directions: Directions;
+}
+
 export interface StopStatus {
   station: StationPin;
-  /** Null if the stop has no backup, or the backup has no usable point either. */
-  backup: BackupStation | null;
+  /** Set while `station` is unusable and its backup is not. */
+  backup: Backup | null;
+}
+
+/** The car's stay at a charging stop. */
+export interface StopVisit {
+  /** When `battery` was last right: at the arrival or at a correction. In epoch milliseconds. */
+  estimatedAt: number;
+  /** The level according to a session in the app. */
+  chargedSocPct: number | null;
 }
 
 /** The state that begins anew with each leg. */
@@ -26,14 +40,18 @@ interface LegState {
   track: Track | null;
   progress: Progress;
   routeError: Error | null;
+  planError: Error | null;
+  /** Whether a new plan has changed the stops, until the driver dismisses the notice. */
+  hasNewStops: boolean;
   stopStatus: StopStatus | null;
   isStopStatusOutdated: boolean;
   isBackupDeclined: boolean;
-  /** The level that the car last reported while charging at the stop. */
-  chargedSocPct: number | null;
+  visit: StopVisit | null;
 }
 
 export interface GuidanceState extends LegState {
+  /** Null until a plan or the driver gives a level. It outlasts a change of the journey. */
+  battery: Battery | null;
   fix: LocationFix | null;
   /** The last reliable heading, which a standing car keeps. */
   heading: number | null;
@@ -41,40 +59,45 @@ export interface GuidanceState extends LegState {
   isMuted: boolean;
 }
 
-export function createLegState(journey: Journey | null): LegState {
+export function createLegState(
+  journey: Journey | null,
+  progress = createProgress("onRoute"),
+): LegState {
   const directions = journey?.leg.directions;
   return {
     journey,
     track: directions ? createTrack(directions) : null,
-    progress: createProgress("onRoute"),
+    progress,
     routeError: null,
+    planError: null,
+    hasNewStops: false,
     stopStatus: null,
     isStopStatusOutdated: false,
     isBackupDeclined: false,
-    chargedSocPct: null,
+    visit: null,
   };
 }
 
-export function createFixState(
+export function createInitialState(): GuidanceState {
+  return {
+    ...createLegState(null),
+    battery: null,
+    fix: null,
+    heading: null,
+    hasLocationFailed: false,
+    isMuted: false,
+  };
+}
+
+export function createStartBattery({ battery }: Journey): Battery | null {
+  return battery && { socPct: battery.startSocPct, pctPerKm: battery.pctPerKm };
+}
+
+export function getHeading(
   state: GuidanceState,
   fix: LocationFix,
-): Pick<GuidanceState, "fix" | "heading"> {
-  return { fix, heading: getReliableHeading(fix) ?? state.heading };
-}
-
-export function getRemainingDrivenKm({
-  track,
-  progress,
-}: GuidanceState): number {
-  return track ? getRemainder(track, progress).drivenKm : 0;
-}
-
-export function getSocPct(state: GuidanceState): number | null {
-  return (
-    state.chargedSocPct ??
-    (state.journey &&
-      estimateSocPct(state.journey, getRemainingDrivenKm(state)))
-  );
+): number | null {
+  return getReliableHeading(fix) ?? state.heading;
 }
 
 /** Returns the position on the road while the car follows the route, and the raw fix otherwise. */
@@ -85,7 +108,7 @@ export function getCarPosition({
   heading,
 }: GuidanceState): TrackPosition | null {
   if (!fix) return null;
-  if (track && progress.matchedAt === fix.timestamp)
+  if (track && progress.status === "onRoute" && progress.matchedAt !== null)
     return getTrackPosition(track, progress.offsetM);
   return { lat: fix.lat, lon: fix.lon, heading: heading ?? 0 };
 }
@@ -94,18 +117,15 @@ export function isUnusable({ status }: Pick<StationPin, "status">): boolean {
   return status === "occupied" || status === "out_of_service";
 }
 
-export function isAtStop({ journey, progress }: GuidanceState): boolean {
-  return progress.status === "arrived" && !!journey?.leg.stop;
+export function needsRoute({ track, progress }: GuidanceState): boolean {
+  return !track || progress.status === "offRoute";
 }
 
 export function isAtDestination({ journey, progress }: GuidanceState): boolean {
   return progress.status === "arrived" && journey?.laterLegs.length === 0;
 }
 
-export function hasEnoughCharge({
-  journey,
-  chargedSocPct,
-}: GuidanceState): boolean {
+export function hasEnoughCharge({ journey, visit }: GuidanceState): boolean {
   const stop = journey?.leg.stop;
-  return !!stop && chargedSocPct !== null && chargedSocPct >= stop.chargeToPct;
+  return !!stop && (visit?.chargedSocPct ?? -Infinity) >= stop.chargeToPct;
 }

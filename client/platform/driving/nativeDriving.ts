@@ -72,9 +72,9 @@ export const nativeDriving: DrivingService = {
 
     return async () => {
       watch.remove();
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(reportError);
       await Location.stopLocationUpdatesAsync(TASK_NAME);
       fixListener = undefined;
-      await deactivateKeepAwake(KEEP_AWAKE_TAG);
     };
   },
 

@@ -21,6 +21,7 @@ import { PowerCard } from "@/screens/charging/PowerCard";
 import { getSessionPhase } from "@/screens/charging/sessionPhase";
 import { SessionRing } from "@/screens/charging/SessionRing";
 import { StopButton } from "@/screens/charging/StopButton";
+import { TripChargeRow } from "@/screens/charging/TripChargeRow";
 
 interface SessionProps {
   session: Session;
@@ -148,6 +149,7 @@ export function RunningSession({ session, receivedAt }: RunningSessionProps) {
           <PowerCard session={session} isLive={isLive} />
         </>
       )}
+      {session.state === "charging" && <TripChargeRow />}
       {session.state === "charging" && <SessionLimitCard session={session} />}
       {session.state === "stopping" && !session.isStopOverdue && (
         <Footnote icon="info" text={t("active.stoppingNote")} />

@@ -7,24 +7,35 @@ import { Banner } from "@/components/Banner";
 import { spacing } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useFormatter } from "@/hooks/useFormatter";
-import { estimateSocPct } from "@/lib/guidance/journey";
+import { roundSocPct } from "@/lib/guidance/battery";
+import {
+  findReachableBackup,
+  isBatteryLow,
+  needsPlan,
+} from "@/lib/guidance/estimates";
+import { describeNewStops } from "@/lib/guidance/instructions";
+import { findNextCharge, type Journey } from "@/lib/guidance/journey";
 import {
   type GuidanceState,
   isUnusable,
-  type StopStatus,
+  needsRoute,
 } from "@/lib/guidance/state";
 
-/** The planner's reserve at a backup station. */
-const LOW_ARRIVAL_SOC_PCT = 3;
+interface JourneyNoticesProps {
+  state: GuidanceState;
+  journey: Journey;
+}
 
-function BackupOffer({ station, backup }: StopStatus) {
+function BackupOffer({ state, journey }: JourneyNoticesProps) {
   const { t } = useTranslation("navigator");
-  const { formatDistance } = useFormatter();
+  const { formatDistance, formatPercent } = useFormatter();
   const { guidance } = useRuntime();
+  const backup = findReachableBackup(state);
   const message = backup
     ? t("backup.offer", {
         name: backup.station.name,
-        distance: formatDistance(backup.distanceKm),
+        distance: formatDistance(backup.directions.distanceKm),
+        percent: formatPercent(roundSocPct(backup.arrivalSocPct)),
       })
     : t("backup.none");
 
@@ -33,38 +44,45 @@ function BackupOffer({ station, backup }: StopStatus) {
       <Banner
         icon="clock"
         tone="warning"
-        title={t("backup.title", { name: station.name })}
+        title={t("backup.title", { name: journey.leg.target.name })}
         message={message}
       />
-      {backup && (
-        <View style={styles.actions}>
-          <ActionButton
-            label={t("backup.decline")}
-            variant="secondary"
-            size="compact"
-            onPress={() => guidance.declineBackup()}
-            style={styles.action}
-          />
+      <View style={styles.actions}>
+        <ActionButton
+          label={t("backup.decline")}
+          variant="secondary"
+          size="compact"
+          onPress={() => guidance.declineBackup()}
+          style={styles.action}
+        />
+        {backup && (
           <ActionButton
             label={t("backup.accept")}
             size="compact"
             onPress={() => guidance.acceptBackup()}
             style={styles.action}
           />
-        </View>
-      )}
+        )}
+        {!backup && journey.planning && (
+          <ActionButton
+            label={t("backup.findOther")}
+            size="compact"
+            onPress={() => guidance.startNextLeg()}
+            style={styles.action}
+          />
+        )}
+      </View>
     </>
   );
 }
 
 /** The most urgent problem of the current leg, if there is one. */
-export function JourneyNotices({ state }: { state: GuidanceState }) {
+export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
   const { t } = useTranslation(["navigator", "common"]);
   const { guidance } = useRuntime();
-  const { journey, track, progress, routeError, stopStatus } = state;
-  const arrivalSocPct = journey && estimateSocPct(journey, 0);
+  const { routeError, planError, stopStatus, visit } = state;
 
-  if (routeError && (!track || progress.status === "offRoute")) {
+  if (routeError && needsRoute(state)) {
     return (
       <Banner
         icon="alert-triangle"
@@ -75,17 +93,18 @@ export function JourneyNotices({ state }: { state: GuidanceState }) {
       />
     );
   }
-  if (
-    journey &&
-    arrivalSocPct !== null &&
-    arrivalSocPct < LOW_ARRIVAL_SOC_PCT &&
-    progress.status !== "arrived"
-  ) {
+  if (needsPlan(state) && !planError)
+    return (
+      <Banner icon="refresh-cw" tone="info" message={t("plan.updating")} />
+    );
+  if (isBatteryLow(state)) {
     return (
       <Banner
         icon="battery"
         tone="danger"
-        message={t("battery.low", { name: journey.leg.target.name })}
+        message={t("battery.low", {
+          name: findNextCharge(journey).target.name,
+        })}
         actionLabel={t("battery.findStation")}
         onAction={() => guidance.setJourney(null)}
       />
@@ -95,9 +114,29 @@ export function JourneyNotices({ state }: { state: GuidanceState }) {
     stopStatus &&
     isUnusable(stopStatus.station) &&
     !state.isBackupDeclined &&
-    state.chargedSocPct === null
+    (visit?.chargedSocPct ?? null) === null
   )
-    return <BackupOffer {...stopStatus} />;
+    return <BackupOffer state={state} journey={journey} />;
+  if (needsPlan(state)) {
+    return (
+      <Banner
+        icon="alert-triangle"
+        title={t("plan.outdated")}
+        message={getErrorMessage(planError)}
+      />
+    );
+  }
+  if (state.hasNewStops) {
+    return (
+      <Banner
+        icon="map"
+        tone="info"
+        message={describeNewStops(journey)}
+        actionLabel={t("common:actions.close")}
+        onAction={() => guidance.dismissNewStops()}
+      />
+    );
+  }
   return null;
 }
 

@@ -15,24 +15,25 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { useActiveSession } from "@/hooks/useSessions";
+import { roundSocPct } from "@/lib/guidance/battery";
+import { estimateArrivalSocPct, getBattery } from "@/lib/guidance/estimates";
 import {
-  estimateSocPct,
   getDestination,
   getJourneyRemainder,
   type Journey,
+  listStops,
 } from "@/lib/guidance/journey";
 import {
-  getSocPct,
   type GuidanceState,
   hasEnoughCharge,
   isAtDestination,
-  isAtStop,
 } from "@/lib/guidance/state";
 import { getRemainder } from "@/lib/guidance/track";
 import { joinDetails } from "@/lib/joinDetails";
 
 import { JourneyNotices } from "./JourneyNotices";
 import { JourneySheet } from "./JourneySheet";
+import { useEditableBattery } from "./useEditableBattery";
 
 interface JourneyPanelProps {
   state: GuidanceState;
@@ -40,33 +41,27 @@ interface JourneyPanelProps {
   onEnd: () => void;
 }
 
-function clampPercent(percent: number): number {
-  return Math.round(Math.min(Math.max(percent, 0), 100));
+interface StopProps {
+  state: GuidanceState;
+  stop: TripStop;
 }
 
-function StopRow({
-  state,
-  journey,
-  stop,
-}: Omit<JourneyPanelProps, "onEnd"> & { stop: TripStop }) {
+function StopRow({ state, stop }: StopProps) {
   const { t } = useTranslation("navigator");
   const { formatDistance, formatDuration, formatNumber, formatPercent } =
     useFormatter();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { track, progress, stopStatus, isStopStatusOutdated, chargedSocPct } =
-    state;
+  const { track, progress, stopStatus, isStopStatusOutdated, visit } = state;
+  const chargedSocPct = visit?.chargedSocPct ?? null;
   const distance =
-    track &&
-    !isAtStop(state) &&
-    formatDistance(getRemainder(track, progress).distanceKm);
+    track && !visit && formatDistance(getRemainder(track, progress).distanceKm);
+  const startSocPct = visit
+    ? getBattery(state)?.socPct
+    : estimateArrivalSocPct(state);
   const charge = t("stop.charge", {
-    from: formatNumber(
-      clampPercent(
-        chargedSocPct ?? estimateSocPct(journey, 0) ?? stop.arrivalSocPct,
-      ),
-    ),
-    to: formatPercent(stop.chargeToPct),
+    from: formatNumber(roundSocPct(startSocPct ?? stop.arrivalSocPct)),
+    to: formatPercent(Math.ceil(stop.chargeToPct)),
   });
 
   return (
@@ -82,7 +77,7 @@ function StopRow({
         ])}
         // The status is no longer refreshed at the stop.
         trailing={
-          isAtStop(state) ? undefined : (
+          visit ? undefined : (
             <AvailabilityBadge
               station={stopStatus?.station ?? stop.station}
               isOutdated={!isOnline || isStopStatusOutdated}
@@ -97,18 +92,13 @@ function StopRow({
   );
 }
 
-function StopActions({
-  state,
-  stop,
-}: {
-  state: GuidanceState;
-  stop: TripStop;
-}) {
+function StopActions({ state, stop }: StopProps) {
   const { t } = useTranslation("navigator");
   const { guidance } = useRuntime();
   const navigation = useNavigation();
   const session = useActiveSession();
-  const isReadyToLeave = state.chargedSocPct !== null && !session;
+  const isReadyToLeave =
+    (state.visit?.chargedSocPct ?? null) !== null && !session;
 
   function openCharge() {
     if (session)
@@ -148,8 +138,11 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
   const { track, progress } = state;
   const remainder =
     track && getJourneyRemainder(journey, getRemainder(track, progress));
-  const estimatePct = getSocPct(state);
-  const socPct = estimatePct === null ? null : clampPercent(estimatePct);
+  const battery = useEditableBattery(state);
+  const percent =
+    battery && state.battery && formatPercent(roundSocPct(battery.socPct));
+  const arrivalSocPct =
+    listStops(journey).length === 0 ? estimateArrivalSocPct(state) : null;
   const { name } = getDestination(journey);
 
   return (
@@ -158,12 +151,12 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
         <AppText variant="heading" tabular style={styles.action}>
           {remainder ? formatTime(now + remainder.durationMin * 60_000) : "–"}
         </AppText>
-        {socPct !== null && (
+        {battery && (
           <ActionButton
-            label={formatPercent(socPct)}
-            accessibilityLabel={t("battery.correct", {
-              percent: formatPercent(socPct),
-            })}
+            label={percent ?? t("battery.label")}
+            accessibilityLabel={
+              percent ? t("battery.correct", { percent }) : t("battery.enter")
+            }
             icon="battery"
             variant="secondary"
             size="compact"
@@ -186,10 +179,18 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
             })
           : t("route.to", { name })}
       </AppText>
-      {isSheetOpen && socPct !== null && (
+      {arrivalSocPct !== null && (
+        <AppText variant="detail" color="textMuted" tabular>
+          {t("battery.arrival", {
+            percent: formatPercent(roundSocPct(arrivalSocPct)),
+          })}
+        </AppText>
+      )}
+      {isSheetOpen && battery && (
         <JourneySheet
           journey={journey}
-          socPct={socPct}
+          battery={battery}
+          hasEstimate={state.battery !== null}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
@@ -209,9 +210,9 @@ export function JourneyPanel(props: JourneyPanelProps) {
 
   return (
     <>
-      <JourneyNotices state={state} />
-      {stop && <StopRow state={state} journey={journey} stop={stop} />}
-      {stop && isAtStop(state) && <StopActions state={state} stop={stop} />}
+      <JourneyNotices state={state} journey={journey} />
+      {stop && <StopRow state={state} stop={stop} />}
+      {stop && state.visit && <StopActions state={state} stop={stop} />}
       <ArrivalSummary {...props} />
     </>
   );

@@ -10,11 +10,7 @@ import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { describeStep } from "@/lib/guidance/instructions";
-import {
-  type GuidanceState,
-  hasEnoughCharge,
-  isAtStop,
-} from "@/lib/guidance/state";
+import { type GuidanceState, hasEnoughCharge } from "@/lib/guidance/state";
 
 const SIGNAL_TIMEOUT_MS = 8_000;
 /** The following manoeuvre is shown if it is at most this far after the next one. */
@@ -75,10 +71,11 @@ function useBannerContent(state: GuidanceState): BannerContent {
   const now = useNow(2_000);
   const { journey, track, progress, fix, routeError } = state;
   const name = journey?.leg.target.name ?? "";
+  const step = track?.steps[progress.stepIndex];
 
   if (hasEnoughCharge(state))
     return { icon: "battery-charging", title: t("stop.enough"), message: name };
-  if (isAtStop(state))
+  if (state.visit)
     return { icon: "zap", title: t("stop.title"), message: name };
   if (progress.status === "arrived")
     return { icon: "flag", title: t("arrived"), message: name };
@@ -86,7 +83,10 @@ function useBannerContent(state: GuidanceState): BannerContent {
     return {
       icon: "radio",
       title: t("signal.title"),
-      message: t("signal.message"),
+      message:
+        fix && step && progress.status === "onRoute"
+          ? `${t("then")}: ${describeStep(step, name)}`
+          : t("signal.message"),
     };
   if (!journey)
     return {
@@ -95,7 +95,6 @@ function useBannerContent(state: GuidanceState): BannerContent {
       message: t("freeDrive.message"),
     };
 
-  const step = track?.steps[progress.stepIndex];
   if (!step || progress.status === "offRoute") {
     return routeError
       ? {

@@ -124,11 +124,11 @@ export default function NavigatorScreen({
   }
 
   if (permission.state === "denied")
-    return <LocationUnavailable onClose={endGuidance} />;
+    return <LocationUnavailable onClose={navigation.goBack} />;
   if (state.hasLocationFailed)
     return (
       <LocationUnavailable
-        onClose={endGuidance}
+        onClose={navigation.goBack}
         onRetry={() => guidance.startTracking()}
       />
     );

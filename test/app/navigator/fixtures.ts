@@ -29,11 +29,17 @@ export const BACKUP_STATION = createSummary({
   name: "Bad Camberg",
 });
 
+export const TO_BACKUP = createDirections([
+  [0, 0],
+  [0, 3000],
+]);
+
 export const REQUEST = {
   origin: getCoordinates(0, 0),
   destination: { ...getCoordinates(0, 5000), name: "Munich" },
   startSocPct: 20,
   avoidTolls: true,
+  vehicleId: "6d1f0c1e-3b7a-4f52-9c11-5a8e2b7d4c90",
 };
 
 /** The car uses 2% a kilometre. */
@@ -83,6 +89,27 @@ export const PLAN = {
 };
 
 export const JOURNEY = createTripJourney(REQUEST, PLAN, "Place");
+
+/** A plan whose only stop is `station`, at the place of the backup. */
+export function createOtherPlan(station = BACKUP_STATION, stopOverrides = {}) {
+  const stop = {
+    ...PLAN.stops[0],
+    station,
+    stationId: station.id,
+    backup: null,
+  };
+  return {
+    ...PLAN,
+    legs: [
+      TO_BACKUP,
+      createDirections([
+        [0, 3000],
+        [0, 5000],
+      ]),
+    ],
+    stops: [{ ...stop, ...stopOverrides }],
+  };
+}
 
 export function createFixes(directions, startTime = Date.now()) {
   return createTrace(createTrack(directions), () => SPEED_MPS, startTime);

@@ -6,7 +6,7 @@ import { nativeDriving } from "@/platform/driving/nativeDriving";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 jest.mock("expo-speech", () => ({}));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));

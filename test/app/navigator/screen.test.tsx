@@ -1,6 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createStationJourney } from "@/lib/guidance/journey";
+import { navigationRef } from "@/navigation/navigationRef";
+
+import { createSession, SESSION_ID, VEHICLE } from "../charging/fixtures";
 import { mockMapStations, mockStation } from "../map/fixtures";
 import { createFakeMapServices, createFakePermission } from "../map/services";
 import { renderStation } from "../station/renderStation";
@@ -12,6 +16,7 @@ import { createFakeServices } from "../support/services";
 import {
   BACKUP_STATION,
   createFixes,
+  createOtherPlan,
   JOURNEY,
   mockStopStatuses,
   PLAN,
@@ -36,6 +41,12 @@ async function drive({ driving }, ...seconds) {
       seconds.map((second) => fixes.at(second)),
     ),
   );
+}
+
+async function enterBatteryLevel(buttonName, socPct) {
+  await press(buttonName);
+  fireEvent(screen.getByLabelText("Battery now"), "slidingComplete", socPct);
+  await press("Done");
 }
 
 async function renderJourney() {
@@ -93,15 +104,70 @@ test("the camera returns to the car's heading after Recentre", async () => {
   expect(moveCamera.mock.lastCall[0].heading).toBeCloseTo(90, 0);
 });
 
-test("a corrected battery level that is too low gets a warning", async () => {
+test("a corrected battery level that no plan fits gets a warning", async () => {
+  mockApiError("POST", "/routes", 422, "no_feasible_plan");
+  const services = await renderJourney();
+  await drive(services, 0);
+
+  await enterBatteryLevel("Battery about 20%. Correct it", 6);
+  await drive(services, 10);
+
+  expect(screen.getByText(/may not last to Limburg Süd/)).toBeOnTheScreen();
+});
+
+test("a change of the stops is shown", async () => {
+  mockApi("POST", "/routes", createOtherPlan());
+  const services = await renderJourney();
+  await drive(services, 0);
+
+  await enterBatteryLevel("Battery about 20%. Correct it", 12);
+  await drive(services, 10);
+
+  expect(screen.getByText(/The next is Bad Camberg/)).toBeOnTheScreen();
+});
+
+test("guidance to a station estimates the arrival level from the default vehicle", async () => {
+  mockApi("GET", "/vehicles", [
+    { ...VEHICLE, batteryKwh: 20, consumptionKwhPer100km: 20 },
+  ]);
+  await AsyncStorage.setItem(
+    "journey",
+    JSON.stringify(createStationJourney(STATION)),
+  );
+  const { services } = await renderApp({
+    route: "Navigator",
+    isSignedIn: true,
+  });
+  await drive(services, 0);
+
+  await enterBatteryLevel("Enter your battery level", 50);
+
+  expect(screen.getByText("Arrive with about 47%")).toBeOnTheScreen();
+});
+
+test("Active charging at a stop shows the level that the trip needs", async () => {
+  mockApi("GET", `/sessions/${SESSION_ID}`, createSession());
+  await AsyncStorage.setItem("journey", JSON.stringify(JOURNEY));
+  const { services } = await renderApp({
+    route: "Navigator",
+    isSignedIn: true,
+  });
+  await drive(services, 0, -1);
+
+  await act(async () =>
+    navigationRef.navigate("ActiveCharging", { sessionId: SESSION_ID }),
+  );
+
+  expect(await screen.findByText("Your trip needs 80%")).toBeOnTheScreen();
+});
+
+test("the backup is offered with its distance and the arrival level", async () => {
+  mockStopStatuses("occupied");
+
   await drive(await renderJourney(), 0);
 
-  await press("Battery about 20%. Correct it");
-  fireEvent(screen.getByLabelText("Battery now"), "slidingComplete", 6);
-  await press("Done");
-
   expect(
-    await screen.findByText(/may not last to Limburg Süd/),
+    screen.getByText(/Bad Camberg, 3 km away. You'd arrive with 14%/),
   ).toBeOnTheScreen();
 });
 
@@ -111,7 +177,7 @@ test("Go to backup replaces the occupied stop", async () => {
 
   await press("Go to backup");
 
-  expect(await screen.findByText("Bad Camberg")).toBeOnTheScreen();
+  expect(await screen.findByText("Bad Camberg · 3 km")).toBeOnTheScreen();
 });
 
 test("opens the station on arrival at the stop", async () => {
