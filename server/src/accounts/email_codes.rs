@@ -104,10 +104,11 @@ pub async fn redeem_code(
 
     let Some(attempt) = attempt.filter(|attempt| attempt.is_correct) else {
         transaction.commit().await?;
-        return Err(
-            ApiError::unprocessable("invalid_code", "code is wrong, expired or used up")
-                .with_field("code"),
-        );
+        return Err(ApiError::unprocessable(
+            "invalid_code",
+            "code is wrong, expired or already used",
+        )
+        .with_field("code"));
     };
     sqlx::query!(
         "WITH code AS (DELETE FROM email_codes WHERE user_id = $1 AND purpose = $2)

@@ -1,4 +1,4 @@
-//! Accounts: sign-in, session tokens, the profile and personal data.
+//! Accounts: sign-in, session tokens and the profile.
 
 mod authentication;
 mod credentials;
@@ -18,7 +18,7 @@ use utoipa_axum::routes;
 pub use self::authentication::{AuthenticatedUser, OptionalUser, authenticate_token};
 pub use self::credentials::EmailAddress;
 pub use self::email_codes::{CodePurpose, redeem_code, send_code};
-pub use self::profile::load_user;
+pub use self::profile::{User, load_user, lock_user};
 pub use self::providers::{IdentityProviderSummary, Settings, list_identity_providers};
 pub use self::rate_limits::AuthRateLimits;
 pub use self::tokens::{TokenKeys, revoke_tokens};

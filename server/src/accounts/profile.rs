@@ -4,7 +4,7 @@ use axum::extract::State;
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -94,4 +94,16 @@ pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Re
     )
     .fetch_one(executor)
     .await
+}
+
+/// Serialises the changes to one user's cards, payments, sessions and vehicles until the
+/// transaction ends.
+pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
+        user_id
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(())
 }

@@ -10,10 +10,10 @@ use uuid::Uuid;
 
 use super::bills::{self, SETTLEMENT_LEASE};
 use super::money::convert_to_euros;
-use super::payment_methods::{lock_customer, select_card};
+use super::payment_methods::select_card;
 use super::plan::{PaymentKind, Step};
 use super::settlement::settle_bill;
-use crate::accounts::AuthenticatedUser;
+use crate::accounts::{AuthenticatedUser, lock_user};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Json;
 use crate::state::AppState;
@@ -71,14 +71,15 @@ pub async fn pay_balance(
     Ok(Json(balance))
 }
 
-/// Adds a charge to each outstanding bill that has none under way, and returns those bills' ids.
+/// Adds a charge to each outstanding bill that has none under way, and returns the ids of all
+/// outstanding bills.
 async fn create_charges(
     state: &AppState,
     user_id: Uuid,
     payment_method_id: Option<Uuid>,
 ) -> ApiResult<Vec<Uuid>> {
     let mut transaction = state.pool.begin().await?;
-    lock_customer(&mut transaction, user_id).await?;
+    lock_user(&mut transaction, user_id).await?;
     let card = select_card(&mut transaction, user_id, payment_method_id).await?;
     let bill_ids = sqlx::query_scalar!(
         "UPDATE bills SET payment_method_id = $2, next_attempt_at = $3, revision = revision + 1

@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use graphile_worker::JobSpec;
 use rust_decimal::{Decimal, dec};
 use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::money::convert_to_cents;
@@ -130,6 +130,11 @@ pub async fn insert_payment(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Reads the bill outside a transaction, so it holds no lock afterwards.
+pub async fn load_bill(pool: &PgPool, bill_id: Uuid) -> sqlx::Result<Bill> {
+    lock_bill(&mut *pool.acquire().await?, bill_id).await
 }
 
 /// Locks the bill until the transaction ends, so that only one caller adds a payment or refund.

@@ -1,18 +1,18 @@
 //! Saving a card on the processor's hosted page.
 
+use std::time::Duration;
+
 use anyhow::Context;
 use axum::extract::State;
 use axum::http::StatusCode;
 use axum::response::Redirect;
-use chrono::TimeDelta;
 use garde::Validate;
 use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::payment_methods::lock_customer;
-use crate::accounts::AuthenticatedUser;
+use crate::accounts::{AuthenticatedUser, lock_user};
 use crate::card_processor::{self, Payment, PaymentStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
@@ -22,7 +22,7 @@ use crate::state::AppState;
 
 /// Limits the use of an account for testing stolen card numbers.
 const MAX_SETUPS_PER_WINDOW: i64 = 20;
-const RATE_LIMIT_WINDOW: TimeDelta = TimeDelta::hours(1);
+const RATE_LIMIT_WINDOW: Duration = Duration::from_secs(3600);
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -109,9 +109,7 @@ pub async fn create_card_setup(
     .execute(&state.pool)
     .await?;
     if insertion.rows_affected() == 0 {
-        return Err(ApiError::rate_limited(
-            RATE_LIMIT_WINDOW.to_std().unwrap_or_default(),
-        ));
+        return Err(ApiError::rate_limited(RATE_LIMIT_WINDOW));
     }
 
     let redirect_url = state
@@ -214,7 +212,7 @@ async fn save_card(
         .and_then(|data| data.card)
         .unwrap_or_default();
     let mut transaction = state.pool.begin().await?;
-    lock_customer(&mut transaction, user_id).await?;
+    lock_user(&mut transaction, user_id).await?;
     // The processor returns the same token when a customer saves one card twice.
     sqlx::query!(
         "WITH card AS (

@@ -2,7 +2,7 @@
 
 use uuid::Uuid;
 
-use super::bills::lock_bill;
+use super::bills::load_bill;
 use super::money::convert_to_euros;
 use super::settlement::settle_bill;
 use crate::state::AppState;
@@ -52,7 +52,7 @@ async fn print_unsettled_bills(state: &AppState) -> anyhow::Result<()> {
 }
 
 async fn print_payments(state: &AppState, bill_id: Uuid) -> anyhow::Result<()> {
-    let bill = match lock_bill(&mut *state.pool.acquire().await?, bill_id).await {
+    let bill = match load_bill(&state.pool, bill_id).await {
         Err(sqlx::Error::RowNotFound) => anyhow::bail!("no bill has the id {bill_id}"),
         result => result?,
     };

@@ -1,3 +1,5 @@
+//! The deletion of a driver's payment data.
+
 use uuid::Uuid;
 
 use crate::error::ApiResult;

@@ -5,9 +5,10 @@ use uuid::Uuid;
 
 use super::bills::{self, SETTLEMENT_LEASE};
 use super::money::convert_to_cents;
-use super::payment_methods::{find_preferred_card, lock_customer};
+use super::payment_methods::find_preferred_card;
 use super::plan::{PaymentKind, PaymentStatus};
 use super::settlement::settle_bill;
+use crate::accounts::lock_user;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -42,11 +43,12 @@ pub async fn charge_off_session(
     };
     settle_bill(state, bill_id).await?;
 
-    let ledger = bills::lock_bill(&mut *state.pool.acquire().await?, bill_id)
-        .await?
-        .ledger;
+    let ledger = bills::load_bill(&state.pool, bill_id).await?.ledger;
+    let is_cancelled = ledger.total_cents == Some(0);
+    if is_cancelled {
+        return Ok(ChargeOutcome::Declined);
+    }
     Ok(match ledger.payments.last().map(|payment| payment.status) {
-        _ if ledger.total_cents == Some(0) => ChargeOutcome::Declined,
         Some(PaymentStatus::Captured) => ChargeOutcome::Paid,
         Some(PaymentStatus::Requested | PaymentStatus::Authorised) => ChargeOutcome::Pending,
         _ => ChargeOutcome::Declined,
@@ -74,7 +76,7 @@ async fn find_or_open_bill(
     charge: &OffSessionCharge<'_>,
 ) -> anyhow::Result<Option<Uuid>> {
     let mut transaction = state.pool.begin().await?;
-    lock_customer(&mut transaction, charge.user_id).await?;
+    lock_user(&mut transaction, charge.user_id).await?;
     let existing_id = sqlx::query_scalar!(
         "SELECT id FROM bills WHERE idempotency_key = $1 AND user_id = $2",
         charge.idempotency_key,
@@ -85,8 +87,7 @@ async fn find_or_open_bill(
     if existing_id.is_some() {
         return Ok(existing_id);
     }
-    let Some(card) = find_preferred_card(&mut transaction, Some(charge.user_id), None).await?
-    else {
+    let Some(card) = find_preferred_card(&mut transaction, charge.user_id, None).await? else {
         return Ok(None);
     };
 

@@ -31,7 +31,7 @@ pub use self::fees::{
     ChargeOutcome, OffSessionCharge, cancel_off_session_charge, charge_off_session,
 };
 pub use self::money::{convert_to_euros, round_to_cents};
-pub use self::payment_methods::{PaymentMethod, lock_customer, select_card};
+pub use self::payment_methods::{PaymentMethod, select_card};
 pub use self::settlement::{place_preauthorisation, reconcile_bills};
 use crate::error::{ApiError, ApiResult};
 use crate::jobs;

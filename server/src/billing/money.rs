@@ -1,3 +1,5 @@
+//! Rounding, and conversion between euros and cents.
+
 use anyhow::Context;
 use rust_decimal::prelude::ToPrimitive;
 use rust_decimal::{Decimal, RoundingStrategy};

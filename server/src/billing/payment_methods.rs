@@ -3,12 +3,13 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use graphile_worker::{IntoTaskHandlerResult, JobSpec, TaskHandler, WorkerContext};
+use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::accounts::AuthenticatedUser;
+use crate::accounts::{AuthenticatedUser, lock_user};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::jobs;
@@ -62,7 +63,7 @@ pub async fn set_default_payment_method(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Vec<PaymentMethod>>> {
     let mut transaction = pool.begin().await?;
-    lock_customer(&mut transaction, user.id).await?;
+    lock_user(&mut transaction, user.id).await?;
     let card = select_card(&mut transaction, user.id, Some(id)).await?;
     sqlx::query!(
         "UPDATE payment_methods SET is_default = false WHERE user_id = $1 AND is_default",
@@ -87,7 +88,7 @@ pub async fn delete_payment_method(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    lock_customer(&mut transaction, user.id).await?;
+    lock_user(&mut transaction, user.id).await?;
     let card = select_card(&mut transaction, user.id, Some(id)).await?;
     let is_in_use = sqlx::query_scalar!(
         r#"SELECT EXISTS (
@@ -107,7 +108,7 @@ pub async fn delete_payment_method(
     sqlx::query!("DELETE FROM payment_methods WHERE id = $1", id)
         .execute(&mut *transaction)
         .await?;
-    if let Some(next_default) = find_preferred_card(&mut transaction, Some(user.id), None).await? {
+    if let Some(next_default) = find_preferred_card(&mut transaction, user.id, None).await? {
         mark_as_default(&mut transaction, next_default.id).await?;
     }
     let job = DeleteProcessorCard {
@@ -121,18 +122,7 @@ pub async fn delete_payment_method(
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Serialises one user's card changes, session starts and payments until the transaction ends.
-pub async fn lock_customer(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
-        user_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(())
-}
-
-pub async fn load_payment_methods(
+async fn load_payment_methods(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
 ) -> sqlx::Result<Vec<PaymentMethod>> {
@@ -152,7 +142,7 @@ pub async fn select_card(
     user_id: Uuid,
     payment_method_id: Option<Uuid>,
 ) -> ApiResult<PaymentMethod> {
-    let card = find_preferred_card(connection, Some(user_id), payment_method_id).await?;
+    let card = find_preferred_card(connection, user_id, payment_method_id).await?;
     match payment_method_id {
         None => card.ok_or_else(|| {
             ApiError::payment_required("payment_method_required", "the user has no saved card")
@@ -170,16 +160,13 @@ pub async fn select_card(
 /// Returns the card `preferred_id` if it still exists, else the default or newest card.
 pub async fn find_preferred_card(
     connection: &mut PgConnection,
-    user_id: Option<Uuid>,
+    user_id: Uuid,
     preferred_id: Option<Uuid>,
 ) -> sqlx::Result<Option<PaymentMethod>> {
-    let Some(user_id) = user_id else {
-        return Ok(None);
-    };
     let cards = load_payment_methods(connection, user_id).await?;
     Ok(cards
         .into_iter()
-        .min_by_key(|card| Some(card.id) != preferred_id))
+        .find_or_first(|card| Some(card.id) == preferred_id))
 }
 
 async fn mark_as_default(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {

@@ -39,7 +39,7 @@ impl TaskHandler for SettleBill {
 /// Sends the bill's pre-authorisation, and returns whether the issuer approved it. Fails with 503
 /// when the outcome stays unknown.
 pub async fn place_preauthorisation(state: &AppState, bill_id: Uuid) -> ApiResult<bool> {
-    let bill = bills::lock_bill(&mut *state.pool.acquire().await?, bill_id).await?;
+    let bill = bills::load_bill(&state.pool, bill_id).await?;
     let payment = bill
         .ledger
         .payments
@@ -58,7 +58,10 @@ pub async fn place_preauthorisation(state: &AppState, bill_id: Uuid) -> ApiResul
             {
                 return Err(ProcessorError::UnknownOutcome(error).into());
             }
-            Err(_) => tokio::time::sleep(PREAUTHORISATION_RETRY_DELAY * attempt_count).await,
+            Err(error) => {
+                tracing::warn!("pre-authorisation of bill {bill_id} will be retried: {error:#}");
+                tokio::time::sleep(PREAUTHORISATION_RETRY_DELAY * attempt_count).await;
+            }
         }
     }
     Ok(status == PaymentStatus::Authorised)
@@ -128,9 +131,13 @@ async fn record_step(
 ) -> sqlx::Result<bool> {
     match *step {
         Step::CreateCharge { amount_cents } => {
-            let Some(card) =
-                find_preferred_card(connection, bill.user_id, bill.payment_method_id).await?
-            else {
+            let card = match bill.user_id {
+                Some(user_id) => {
+                    find_preferred_card(connection, user_id, bill.payment_method_id).await?
+                }
+                None => None,
+            };
+            let Some(card) = card else {
                 finish_settlement(connection, bill, amount_cents).await?;
                 return Ok(true);
             };
@@ -162,7 +169,10 @@ async fn record_step(
             finish_settlement(connection, bill, unpaid_cents).await?;
             return Ok(true);
         }
-        _ => {}
+        Step::SubmitPayment(_)
+        | Step::Capture { .. }
+        | Step::Release(_)
+        | Step::SubmitRefund(_) => {}
     }
     Ok(false)
 }
@@ -181,7 +191,7 @@ async fn send_step(state: &AppState, bill: &Bill, step: &Step<'_>) -> anyhow::Re
             .map(drop),
         Step::Release(payment) => submission::release_payment(state, payment).await.map(drop),
         Step::SubmitRefund(refund) => submission::submit_refund(state, refund).await,
-        _ => Ok(()),
+        Step::CreateCharge { .. } | Step::CreateRefund { .. } | Step::Finish { .. } => Ok(()),
     }
 }
 

@@ -36,7 +36,7 @@ pub async fn receive_webhook(
     };
 
     let mut connection = state.pool.acquire().await?;
-    let waiting = sqlx::query!(
+    let pending = sqlx::query!(
         "SELECT
              (SELECT id FROM card_setups WHERE processor_payment_id = $1 AND status = 'pending') AS setup_id,
              (SELECT bill_id FROM payments JOIN bills ON bills.id = bill_id
@@ -45,7 +45,7 @@ pub async fn receive_webhook(
     )
     .fetch_one(&mut *connection)
     .await?;
-    if let Some(setup_id) = waiting.setup_id {
+    if let Some(setup_id) = pending.setup_id {
         state
             .jobs
             .enqueue(
@@ -55,7 +55,7 @@ pub async fn receive_webhook(
             )
             .await?;
     }
-    if let Some(bill_id) = waiting.bill_id {
+    if let Some(bill_id) = pending.bill_id {
         bills::enqueue_settlement(&state, &mut connection, bill_id).await?;
     }
     Ok(())

@@ -18,7 +18,7 @@ use uuid::Uuid;
 pub use self::types::*;
 use crate::error::ApiError;
 
-/// Below the common keep-alive time of 5 s, so that no request meets a connection that is closing.
+/// Below the common keep-alive time of 5 s, so that no request uses a connection that is closing.
 const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(3);
 const SETUP_EXPIRY_SECONDS: u32 = 900;
 const DUPLICATE_ID_CODE: &str = "HE_01";

@@ -100,7 +100,7 @@ async fn delete_account(
     user_id: Uuid,
     requested_before: DateTime<Utc>,
 ) -> anyhow::Result<()> {
-    // The row lock keeps other instances out, and makes a cancellation wait for the outcome.
+    // The row lock excludes other instances, and makes a cancellation wait for the outcome.
     let mut transaction = state.pool.begin().await?;
     let is_due = sqlx::query!(
         "SELECT id FROM users WHERE id = $1 AND deletion_requested_at <= $2 FOR NO KEY UPDATE SKIP LOCKED",

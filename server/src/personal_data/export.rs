@@ -4,14 +4,15 @@ use axum::extract::State;
 use axum::http::header;
 use axum::response::IntoResponse;
 use heck::ToLowerCamelCase;
+use serde::Serialize;
 use serde_json::{Map, Value};
 use sqlx::{AssertSqlSafe, PgPool};
 use uuid::Uuid;
 
-use crate::accounts::{AuthenticatedUser, load_user};
-use crate::error::{ApiError, ApiResult};
+use crate::accounts::{AuthenticatedUser, User, load_user};
+use crate::error::ApiResult;
 use crate::extract::Json;
-use crate::sessions;
+use crate::sessions::{self, Session};
 use crate::state::AppState;
 
 /// The tables whose rows are exported as they are, by their `user_id` column.
@@ -40,23 +41,27 @@ const OMITTED_COLUMNS: &[&str] = &[
     "photo_path",
 ];
 
+#[derive(Serialize)]
+struct AccountExport {
+    profile: User,
+    sessions: Vec<Session>,
+    #[serde(flatten)]
+    tables: Map<String, Value>,
+}
+
 /// Returns the user's profile, charging sessions and other records as one JSON document.
 #[utoipa::path(get, path = "/account/export", security(("bearer" = [])), responses((status = OK, body = Object)))]
 pub async fn export_account_data(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<impl IntoResponse> {
-    let profile =
-        serde_json::to_value(load_user(&state.pool, user.id).await?).map_err(ApiError::internal)?;
-    let mut document = Map::from_iter([
-        ("profile".to_owned(), profile),
-        (
-            "sessions".to_owned(),
-            sessions::export_sessions(&state, user.id).await?,
-        ),
-    ]);
+    let mut document = AccountExport {
+        profile: load_user(&state.pool, user.id).await?,
+        sessions: sessions::export_sessions(&state, user.id).await?,
+        tables: Map::new(),
+    };
     for table in EXPORTED_TABLES {
-        document.insert(
+        document.tables.insert(
             table.to_lower_camel_case(),
             export_table(&state.pool, table, user.id).await?,
         );

@@ -1,6 +1,6 @@
 //! Problem reports about stations.
 
-mod command;
+mod commands;
 mod form;
 mod photos;
 
@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-pub use self::command::{Command, export_reports, run_command};
+pub use self::commands::{Command, export_reports, run_command};
 pub use self::photos::delete_user_photos;
 
 use self::form::{ProblemCategory, ProblemReportForm};

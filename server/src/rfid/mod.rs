@@ -9,7 +9,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use self::commands::{Command, run_command};
-pub use self::tokens::{ActiveToken, find_active_token};
+pub use self::tokens::find_token_owner;
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {

@@ -13,13 +13,6 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::state::AppState;
 
-/// An activated token that is not blocked.
-#[derive(Debug)]
-pub struct ActiveToken {
-    pub user_id: Uuid,
-    pub uid: String,
-}
-
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ActivateRfidTokenRequest {
@@ -87,17 +80,16 @@ pub async fn block_rfid_token(
     Ok(Json(load_order(&state.pool, user.id, id).await?))
 }
 
-/// Finds the token that a station read. Tokens of an account that awaits deletion do not count.
-pub async fn find_active_token(
+/// Returns the id of the user whose activated, unblocked token has `uid`, unless that account awaits
+/// deletion.
+pub async fn find_token_owner(
     executor: impl PgExecutor<'_>,
     uid: &str,
-) -> sqlx::Result<Option<ActiveToken>> {
-    sqlx::query_as!(
-        ActiveToken,
-        r#"SELECT user_id, token_uid AS "uid!"
-           FROM rfid_orders JOIN users ON users.id = user_id
-           WHERE token_uid = $1 AND status = 'activated' AND blocked_at IS NULL
-             AND deletion_requested_at IS NULL"#,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT user_id FROM rfid_orders JOIN users ON users.id = user_id
+         WHERE token_uid = $1 AND status = 'activated' AND blocked_at IS NULL
+           AND deletion_requested_at IS NULL",
         normalize_uid(uid),
     )
     .fetch_optional(executor)

@@ -4,6 +4,7 @@
 //! translate to `StationEvent`.
 
 mod commands;
+mod estimate;
 mod events;
 mod formatting;
 mod history;
@@ -26,10 +27,9 @@ use utoipa_axum::routes;
 
 pub use self::commands::{Command, run_command};
 pub use self::events::{apply_station_event, process_deadlines};
-pub use self::lifecycle::{FinalValues, MeterReading, SessionState, StationEvent};
-pub use self::queries::{
-    count_recent_starts, export_sessions, find_latest_session, has_unsettled_sessions,
-};
+pub use self::lifecycle::{FinalValues, MeterReading, START_TIMEOUT, SessionState, StationEvent};
+pub use self::queries::{count_recent_starts, export_sessions, has_unsettled_sessions};
+pub use self::resource::Session;
 pub use self::tokens::{TokenRefusal, check_token, start_token_session};
 use crate::jobs;
 use crate::state::AppState;

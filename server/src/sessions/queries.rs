@@ -1,30 +1,14 @@
 //! What other modules need to know about sessions.
 
-use serde_json::{Value, json};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use super::resource::create_resource;
+use super::resource::{Session, create_resources};
 use super::store::load_sessions;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
 const RECENT_START_COUNT: i64 = 50;
-
-/// Returns the user's latest authorised session on the connector, in any state.
-pub async fn find_latest_session(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
-    connector_id: Uuid,
-) -> sqlx::Result<Option<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT id FROM sessions WHERE user_id = $1 AND connector_id = $2 AND is_authorised ORDER BY id DESC LIMIT 1",
-        user_id,
-        connector_id,
-    )
-    .fetch_optional(executor)
-    .await
-}
 
 /// Returns the number of attempts, and of those confirmed in time, among the station's last 50.
 /// Attempts that are still pending or that the driver cancelled do not count.
@@ -63,16 +47,12 @@ pub async fn has_unsettled_sessions(
 }
 
 /// Returns the user's sessions, with their receipts, as the API shows them.
-pub async fn export_sessions(state: &AppState, user_id: Uuid) -> ApiResult<Value> {
+pub async fn export_sessions(state: &AppState, user_id: Uuid) -> ApiResult<Vec<Session>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM sessions WHERE user_id = $1 AND is_authorised",
         user_id
     )
     .fetch_all(&state.pool)
     .await?;
-    let mut sessions = Vec::new();
-    for record in load_sessions(&state.pool, &ids).await? {
-        sessions.push(create_resource(state, record).await?);
-    }
-    Ok(json!(sessions))
+    create_resources(state, load_sessions(&state.pool, &ids).await?).await
 }

@@ -2,11 +2,11 @@
 
 use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
-use rust_decimal::prelude::ToPrimitive;
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::estimate::{SessionEstimate, estimate_remaining_time};
 use super::lifecycle::{PowerSample, SessionFailureReason, SessionLimit, SessionState};
 use super::quote::{ChargingLocation, ChargingPrice};
 use super::receipts::{self, Receipt};
@@ -14,10 +14,6 @@ use super::store::{BillSummary, SessionRecord};
 use crate::billing::{PREAUTHORISATION_EUR, convert_to_euros};
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::stations::CurrentType;
-use crate::vehicles::{self, ChargingProfile};
-
-const DEFAULT_TARGET_SOC_PCT: i32 = 80;
 
 /// Also the payload of the `session` event in the socket.io namespace `/sessions`.
 #[derive(Serialize, ToSchema)]
@@ -70,14 +66,6 @@ pub struct Session {
     /// Present once the session is billed, unless the station never started.
     #[schema(required)]
     receipt: Option<Receipt>,
-}
-
-/// The time until the driver's limit, 80% or 100%, whichever is the next ahead.
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct SessionEstimate {
-    target_soc_pct: i32,
-    remaining_min: i32,
 }
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -138,12 +126,30 @@ impl SessionRecord {
 }
 
 pub async fn create_resource(state: &AppState, record: SessionRecord) -> ApiResult<Session> {
-    let receipt = if record.progress.state.is_final() {
-        receipts::load_receipt(&state.pool, &record).await?
-    } else {
-        None
-    };
-    let estimate = estimate_remaining_time(state, &record).await?;
+    let receipt = receipts::load_receipt(&state.pool, &record).await?;
+    create_resource_with_receipt(state, record, receipt).await
+}
+
+/// Like `create_resource`, with one query for all receipts.
+pub async fn create_resources(
+    state: &AppState,
+    records: Vec<SessionRecord>,
+) -> ApiResult<Vec<Session>> {
+    let mut receipts = receipts::load_receipts(&state.pool, &records).await?;
+    let mut sessions = Vec::with_capacity(records.len());
+    for record in records {
+        let receipt = receipts.remove(&record.id);
+        sessions.push(create_resource_with_receipt(state, record, receipt).await?);
+    }
+    Ok(sessions)
+}
+
+async fn create_resource_with_receipt(
+    state: &AppState,
+    record: SessionRecord,
+    receipt: Option<Receipt>,
+) -> ApiResult<Session> {
+    let estimate = estimate_remaining_time(&state.pool, &record).await?;
     let (started_at, ended_at) = (record.get_started_at(), record.get_ended_at());
     let SessionRecord {
         terms,
@@ -192,57 +198,4 @@ pub async fn create_resource(state: &AppState, record: SessionRecord) -> ApiResu
         preauth_id: bill.preauthorisation_id,
         receipt,
     })
-}
-
-async fn estimate_remaining_time(
-    state: &AppState,
-    record: &SessionRecord,
-) -> ApiResult<Option<SessionEstimate>> {
-    let progress = &record.progress;
-    let power_kw = record
-        .terms
-        .rated_power_kw
-        .or(progress.power_kw)
-        .and_then(|power| power.to_f64());
-    let (SessionState::Charging, Some(soc_pct), Some(power_kw)) = (
-        progress.state,
-        progress.soc_pct,
-        power_kw.filter(|power| *power > 0.0),
-    ) else {
-        return Ok(None);
-    };
-    let limit = progress.limit;
-    let targets = [
-        limit.notify_at_soc_pct,
-        limit.stop_at_soc_pct,
-        Some(DEFAULT_TARGET_SOC_PCT),
-        Some(100),
-    ];
-    let Some(target_soc_pct) = targets
-        .into_iter()
-        .flatten()
-        .find(|target| *target > soc_pct)
-    else {
-        return Ok(None);
-    };
-    let profile = match record.user_id.zip(record.vehicle_id) {
-        Some((user_id, vehicle_id)) => {
-            let vehicle =
-                vehicles::load_vehicle_specification(&state.pool, user_id, vehicle_id).await?;
-            vehicles::load_charging_profile(&state.pool, &vehicle).await?
-        }
-        None => None,
-    };
-    let minutes = profile
-        .unwrap_or_else(ChargingProfile::typical)
-        .estimate_charge_minutes(
-            CurrentType::Dc,
-            power_kw,
-            soc_pct.into(),
-            target_soc_pct.into(),
-        );
-    Ok(Some(SessionEstimate {
-        target_soc_pct,
-        remaining_min: minutes.ceil() as i32,
-    }))
 }

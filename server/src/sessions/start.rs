@@ -16,7 +16,7 @@ use super::quote::{Quote, load_quote};
 use super::resource::{Session, create_resource};
 use super::station_commands::send_start;
 use super::store::{self, SessionRecord};
-use crate::accounts::AuthenticatedUser;
+use crate::accounts::{AuthenticatedUser, lock_user};
 use crate::billing::{self, PaymentMethod};
 use crate::error::{ApiError, ApiResult, ConstraintResult};
 use crate::extract::Json;
@@ -103,7 +103,7 @@ pub async fn open_session(state: &AppState, attempt: StartAttempt) -> ApiResult<
 }
 
 /// Fails with 402 or 409 unless the user may start a session, and returns the card to use.
-pub async fn check_user(
+pub async fn check_start_conditions(
     connection: &mut PgConnection,
     user_id: Uuid,
     payment_method_id: Option<Uuid>,
@@ -134,11 +134,11 @@ pub async fn check_user(
 
 async fn run_attempt(state: &AppState, attempt: &StartAttempt) -> ApiResult<SessionRecord> {
     state.card_processor.require_configuration()?;
-    // Held back until the idempotency key is checked, since a repeat must survive a withdrawn price.
+    // Its error is raised after the idempotency check, so that a repeat succeeds without a price.
     let quote = load_quote(state, attempt.user_id, attempt.request.connector_id).await;
 
     let mut transaction = state.pool.begin().await?;
-    billing::lock_customer(&mut transaction, attempt.user_id).await?;
+    lock_user(&mut transaction, attempt.user_id).await?;
     let (session_id, quote) = match find_repeated_session(&mut transaction, attempt).await? {
         Some(record) if record.progress.is_authorised => return Ok(record),
         Some(record) => (record.id, quote?),
@@ -233,7 +233,7 @@ async fn insert_session(
         tariff,
         plan_name,
     } = quote;
-    let card = check_user(connection, *user_id, request.payment_method_id).await?;
+    let card = check_start_conditions(connection, *user_id, request.payment_method_id).await?;
     // An occupied point is allowed: a station reports that as soon as the driver plugs in.
     if offer.status == PointStatus::OutOfService && !attempt.is_token_start {
         return Err(ApiError::conflict(

@@ -33,6 +33,7 @@ pub struct BillSummary {
     pub preauthorisation_id: String,
     pub card_brand: Option<String>,
     pub card_last4: Option<String>,
+    /// The bill has no total yet.
     pub is_open: bool,
     pub is_settling: bool,
     pub paid_cents: i32,
@@ -40,7 +41,7 @@ pub struct BillSummary {
     pub released_cents: i32,
 }
 
-pub fn create_not_found_error() -> ApiError {
+fn create_not_found_error() -> ApiError {
     ApiError::not_found("session_not_found", "no session has this id").with_field("id")
 }
 

@@ -3,7 +3,7 @@
 use axum::http::StatusCode;
 use uuid::Uuid;
 
-use super::start::{StartAttempt, StartSessionRequest, check_user, open_session};
+use super::start::{StartAttempt, StartSessionRequest, check_start_conditions, open_session};
 use crate::error::{ApiError, ApiResult};
 use crate::rfid;
 use crate::state::AppState;
@@ -21,11 +21,11 @@ pub enum TokenRefusal {
 /// Returns the id of the token's user if they may start a session. Reserves nothing.
 pub async fn check_token(state: &AppState, uid: &str) -> ApiResult<Result<Uuid, TokenRefusal>> {
     let mut connection = state.pool.acquire().await?;
-    let Some(token) = rfid::find_active_token(&mut *connection, uid).await? else {
+    let Some(user_id) = rfid::find_token_owner(&mut *connection, uid).await? else {
         return Ok(Err(TokenRefusal::UnknownToken));
     };
-    match check_user(&mut connection, token.user_id, None).await {
-        Ok(_) => Ok(Ok(token.user_id)),
+    match check_start_conditions(&mut connection, user_id, None).await {
+        Ok(_) => Ok(Ok(user_id)),
         Err(error) => convert_to_refusal(error).map(Err),
     }
 }
@@ -38,11 +38,11 @@ pub async fn start_token_session(
     connector_id: Uuid,
     reference: &str,
 ) -> ApiResult<Result<Uuid, TokenRefusal>> {
-    let Some(token) = rfid::find_active_token(&state.pool, uid).await? else {
+    let Some(user_id) = rfid::find_token_owner(&state.pool, uid).await? else {
         return Ok(Err(TokenRefusal::UnknownToken));
     };
     let attempt = StartAttempt {
-        user_id: token.user_id,
+        user_id,
         request: StartSessionRequest {
             connector_id,
             ..StartSessionRequest::default()
@@ -57,10 +57,10 @@ pub async fn start_token_session(
 }
 
 fn convert_to_refusal(error: ApiError) -> ApiResult<TokenRefusal> {
-    match error.status() {
-        StatusCode::PAYMENT_REQUIRED => Ok(TokenRefusal::NoCredit),
-        _ if error.code() == "session_in_progress" => Ok(TokenRefusal::SessionInProgress),
-        status if status.is_client_error() => Ok(TokenRefusal::NotStartable),
+    match (error.status(), error.code()) {
+        (StatusCode::PAYMENT_REQUIRED, _) => Ok(TokenRefusal::NoCredit),
+        (_, "session_in_progress") => Ok(TokenRefusal::SessionInProgress),
+        (status, _) if status.is_client_error() => Ok(TokenRefusal::NotStartable),
         _ => Err(error),
     }
 }

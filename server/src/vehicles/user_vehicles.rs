@@ -5,12 +5,12 @@ use axum::http::StatusCode;
 use garde::Validate;
 use itertools::Itertools;
 use serde::{Deserialize, Serialize};
-use sqlx::{PgConnection, PgExecutor, PgPool};
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::VehicleSpecification;
-use crate::accounts::AuthenticatedUser;
+use crate::accounts::{AuthenticatedUser, lock_user};
 use crate::error::{ApiError, ApiResult, ConstraintResult};
 use crate::extract::{Json, Path, deserialize_trimmed};
 use crate::state::AppState;
@@ -228,17 +228,6 @@ async fn load_vehicles(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Re
     )
     .fetch_all(executor)
     .await
-}
-
-/// Serialises the changes to one user's vehicle count and default until the transaction ends.
-async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
-        user_id
-    )
-    .fetch_optional(connection)
-    .await?;
-    Ok(())
 }
 
 pub fn create_unknown_vehicle_error(id: Uuid) -> ApiError {

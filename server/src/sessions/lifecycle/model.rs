@@ -177,7 +177,7 @@ pub enum StationEvent {
     MeterValues(MeterReading),
     /// The energy flow has ended, and final values follow.
     Ending,
-    /// The first one counts. A later one with other values is logged as a conflict.
+    /// The first one counts. A later one with other values flags the session.
     Ended(FinalValues),
     /// A station error. Without `final_values`, billing waits for a later `Ended`.
     Faulted {

@@ -96,18 +96,15 @@ async fn write_csv(pool: &PgPool, user_id: Uuid) -> anyhow::Result<Vec<u8>> {
 /// and after each character that some locale takes for a separator.
 fn escape_formulas(text: &str) -> String {
     text.split_inclusive([',', ';', '\t', '\r', '\n'])
-        .flat_map(|segment| {
+        .map(|segment| {
             let content = segment.trim_start_matches(|character: char| {
                 character.is_whitespace() || character == '"'
             });
-            [
-                if content.starts_with(FORMULA_PREFIXES) {
-                    "'"
-                } else {
-                    ""
-                },
-                segment,
-            ]
+            if content.starts_with(FORMULA_PREFIXES) {
+                format!("'{segment}")
+            } else {
+                segment.to_owned()
+            }
         })
         .collect()
 }
@@ -122,7 +119,7 @@ mod tests {
     }
 
     #[test]
-    fn leaves_an_inner_hyphen_alone() {
+    fn does_not_escape_an_inner_hyphen() {
         assert_eq!(escape_formulas("Aix-en-Provence"), "Aix-en-Provence");
     }
 }

@@ -1,20 +1,25 @@
 //! Numbered VAT receipts.
 
 pub mod csv;
+mod issuance;
 pub mod pdf;
 mod pdf_canvas;
 
-use chrono::{DateTime, Datelike, Utc};
+use std::collections::HashMap;
+use std::slice;
+
+use chrono::{DateTime, Utc};
+use itertools::Itertools;
 use rust_decimal::{Decimal, dec};
 use serde::Serialize;
-use sqlx::{PgConnection, PgExecutor};
+use sqlx::PgExecutor;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
-use super::pricing::{Cost, calculate_included_vat};
+pub use self::issuance::{Issuance, issue_receipt};
+use super::pricing::Tariff;
 use super::store::SessionRecord;
 use crate::billing::Seller;
-use crate::state::AppState;
-use crate::stations;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -61,140 +66,116 @@ pub struct ReceiptLine {
     amount_eur: Decimal,
 }
 
-#[derive(Clone, Copy, PartialEq, Eq)]
-pub enum Issuance {
-    Issued,
-    Corrected,
-    /// The current receipt already has this total.
-    Unchanged,
-}
-
-/// Issues the session's receipt, or replaces it when the total has changed. The caller holds the
-/// session's lock.
-pub async fn issue_receipt(
-    state: &AppState,
-    connection: &mut PgConnection,
-    record: &SessionRecord,
-    cost: &Cost,
-) -> anyhow::Result<Issuance> {
-    let current = sqlx::query!(
-        "SELECT number, total_eur FROM receipts WHERE session_id = $1 AND is_current",
-        record.id
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    let replaces_number = match current {
-        Some(receipt) if receipt.total_eur == cost.total_eur => return Ok(Issuance::Unchanged),
-        Some(receipt) => {
-            sqlx::query!(
-                "UPDATE receipts SET is_current = false WHERE number = $1",
-                receipt.number
-            )
-            .execute(&mut *connection)
-            .await?;
-            Some(receipt.number)
-        }
-        None => None,
-    };
-
-    let (seller, now) = (state.settings.billing.get_seller()?, state.clock.now());
-    let vat_pct = stations::get_standard_vat_pct(&record.location.country_code);
-    let number = take_next_number(connection, now.year()).await?;
-    sqlx::query!(
-        "INSERT INTO receipts (
-             number, session_id, replaces_number, issued_at, energy_kwh, duration_seconds, energy_eur, time_eur,
-             discount_eur, refund_eur, total_eur, vat_pct, vat_eur, seller_name, seller_address, seller_vat_id
-         ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)",
-        number, record.id, replaces_number, now, cost.energy_kwh, cost.get_duration_seconds(), cost.energy_eur, cost.time_eur,
-        cost.discount_eur, cost.refund_eur, cost.total_eur, vat_pct,
-        vat_pct.map(|rate_pct| calculate_included_vat(cost.total_eur, rate_pct)),
-        seller.name, seller.address, seller.vat_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(if replaces_number.is_some() {
-        Issuance::Corrected
-    } else {
-        Issuance::Issued
-    })
-}
-
-/// Locks the year's counter until the transaction ends.
-async fn take_next_number(connection: &mut PgConnection, year: i32) -> sqlx::Result<String> {
-    let serial_number = sqlx::query_scalar!(
-        "INSERT INTO receipt_counters (year, last_number) VALUES ($1, 1)
-         ON CONFLICT (year) DO UPDATE SET last_number = receipt_counters.last_number + 1
-         RETURNING last_number",
-        year,
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(format!("{year}-{serial_number:06}"))
-}
-
 /// Returns the session's current receipt.
 pub async fn load_receipt(
     executor: impl PgExecutor<'_>,
     record: &SessionRecord,
 ) -> sqlx::Result<Option<Receipt>> {
-    let row = sqlx::query!(
-        "SELECT number, replaces_number, issued_at, energy_kwh, duration_seconds, energy_eur, time_eur, discount_eur,
-             refund_eur, total_eur, vat_pct, vat_eur, seller_name, seller_address, seller_vat_id
-         FROM receipts WHERE session_id = $1 AND is_current",
-        record.id,
+    let mut receipts = load_receipts(executor, slice::from_ref(record)).await?;
+    Ok(receipts.remove(&record.id))
+}
+
+/// Returns the current receipts of `records`, by session id.
+pub async fn load_receipts(
+    executor: impl PgExecutor<'_>,
+    records: &[SessionRecord],
+) -> sqlx::Result<HashMap<Uuid, Receipt>> {
+    let tariffs: HashMap<Uuid, Tariff> = records
+        .iter()
+        .filter(|record| record.progress.state.is_final())
+        .map(|record| (record.id, record.terms.tariff))
+        .collect();
+    // A running session is loaded for every meter value, and needs no query.
+    if tariffs.is_empty() {
+        return Ok(HashMap::new());
+    }
+    let rows = sqlx::query_as!(
+        ReceiptRow,
+        "SELECT session_id, number, replaces_number, issued_at, energy_kwh, duration_seconds, energy_eur, time_eur,
+             discount_eur, refund_eur, total_eur, vat_pct, vat_eur, seller_name, seller_address, seller_vat_id
+         FROM receipts WHERE session_id = ANY($1) AND is_current",
+        &tariffs.keys().copied().collect_vec(),
     )
-    .fetch_optional(executor)
+    .fetch_all(executor)
     .await?;
-    let Some(row) = row else {
-        return Ok(None);
-    };
+    Ok(rows
+        .into_iter()
+        .map(|row| {
+            let session_id = row.session_id;
+            (session_id, row.into_receipt(&tariffs[&session_id]))
+        })
+        .collect())
+}
 
-    let tariff = record.terms.tariff;
-    let minutes = (Decimal::from(row.duration_seconds) / dec!(60)).round_dp(2);
-    let lines = [
-        (
-            ReceiptLineKind::Energy,
-            Some(row.energy_kwh),
-            Some(tariff.price_per_kwh),
-            row.energy_eur,
-        ),
-        (
-            ReceiptLineKind::Time,
-            Some(minutes),
-            Some(tariff.price_per_min),
-            row.time_eur,
-        ),
-        (
-            ReceiptLineKind::Discount,
-            Some(tariff.discount_pct),
-            None,
-            -row.discount_eur,
-        ),
-        (ReceiptLineKind::Refund, None, None, -row.refund_eur),
-    ]
-    .into_iter()
-    .map(|(kind, quantity, unit_price_eur, amount_eur)| ReceiptLine {
-        kind,
-        quantity,
-        unit_price_eur,
-        amount_eur,
-    })
-    .filter(|line| line.kind == ReceiptLineKind::Energy || !line.amount_eur.is_zero());
+struct ReceiptRow {
+    session_id: Uuid,
+    number: String,
+    replaces_number: Option<String>,
+    issued_at: DateTime<Utc>,
+    energy_kwh: Decimal,
+    duration_seconds: i32,
+    energy_eur: Decimal,
+    time_eur: Decimal,
+    discount_eur: Decimal,
+    refund_eur: Decimal,
+    total_eur: Decimal,
+    vat_pct: Option<Decimal>,
+    vat_eur: Option<Decimal>,
+    seller_name: String,
+    seller_address: String,
+    seller_vat_id: String,
+}
 
-    Ok(Some(Receipt {
-        number: row.number,
-        replaces_number: row.replaces_number,
-        issued_at: row.issued_at,
-        kwh: row.energy_kwh,
-        duration_seconds: row.duration_seconds,
-        lines: lines.collect(),
-        total_eur: row.total_eur,
-        vat_pct: row.vat_pct,
-        vat_eur: row.vat_eur,
-        seller: Seller {
-            name: row.seller_name,
-            address: row.seller_address,
-            vat_id: row.seller_vat_id,
-        },
-    }))
+impl ReceiptRow {
+    fn into_receipt(self, tariff: &Tariff) -> Receipt {
+        Receipt {
+            lines: self.list_lines(tariff),
+            number: self.number,
+            replaces_number: self.replaces_number,
+            issued_at: self.issued_at,
+            kwh: self.energy_kwh,
+            duration_seconds: self.duration_seconds,
+            total_eur: self.total_eur,
+            vat_pct: self.vat_pct,
+            vat_eur: self.vat_eur,
+            seller: Seller {
+                name: self.seller_name,
+                address: self.seller_address,
+                vat_id: self.seller_vat_id,
+            },
+        }
+    }
+
+    /// Returns the energy line, and each other line whose amount is not zero.
+    fn list_lines(&self, tariff: &Tariff) -> Vec<ReceiptLine> {
+        let minutes = (Decimal::from(self.duration_seconds) / dec!(60)).round_dp(2);
+        let mut lines = vec![
+            ReceiptLine {
+                kind: ReceiptLineKind::Energy,
+                quantity: Some(self.energy_kwh),
+                unit_price_eur: Some(tariff.price_per_kwh),
+                amount_eur: self.energy_eur,
+            },
+            ReceiptLine {
+                kind: ReceiptLineKind::Time,
+                quantity: Some(minutes),
+                unit_price_eur: Some(tariff.price_per_min),
+                amount_eur: self.time_eur,
+            },
+            ReceiptLine {
+                kind: ReceiptLineKind::Discount,
+                quantity: Some(tariff.discount_pct),
+                unit_price_eur: None,
+                amount_eur: -self.discount_eur,
+            },
+            ReceiptLine {
+                kind: ReceiptLineKind::Refund,
+                quantity: None,
+                unit_price_eur: None,
+                amount_eur: -self.refund_eur,
+            },
+        ];
+        lines.retain(|line| line.kind == ReceiptLineKind::Energy || !line.amount_eur.is_zero());
+        lines
+    }
 }

@@ -48,12 +48,18 @@ impl Typeface {
     /// Transliterates the characters that the font lacks.
     fn replace_missing_characters(&self, text: &str) -> String {
         text.chars()
-            .map(|character| match self.face.glyph_index(character) {
-                _ if character.is_control() => " ".to_owned(),
-                Some(_) if !GREEK_BLOCK.contains(&character) => character.to_string(),
-                _ => deunicode::deunicode_char(character)
-                    .unwrap_or("?")
-                    .to_owned(),
+            .map(|character| {
+                if character.is_control() {
+                    " ".to_owned()
+                } else if self.face.glyph_index(character).is_some()
+                    && !GREEK_BLOCK.contains(&character)
+                {
+                    character.to_string()
+                } else {
+                    deunicode::deunicode_char(character)
+                        .unwrap_or("?")
+                        .to_owned()
+                }
             })
             .collect()
     }

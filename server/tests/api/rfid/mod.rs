@@ -1,6 +1,6 @@
 pub mod fixtures;
 
-use ohmward_server::rfid::find_active_token;
+use ohmward_server::rfid;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -11,10 +11,9 @@ use crate::harness::{TestInbox, TestServer};
 const UID: &str = "04A22B9C";
 
 async fn find_token_owner(server: &TestServer) -> Option<Uuid> {
-    find_active_token(&server.state.pool, UID)
+    rfid::find_token_owner(&server.state.pool, UID)
         .await
         .unwrap()
-        .map(|token| token.user_id)
 }
 
 #[sqlx::test(migrations = false)]
