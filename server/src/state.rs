@@ -85,7 +85,7 @@ impl AppState {
             place_index: PlaceIndex::new(&settings)?,
             push_sender: PushSender::new(&settings)?,
             road_network: RoadNetwork::new(&settings)?,
-            station_connections: StationConnections::new(&settings)?,
+            station_connections: StationConnections::default(),
             stations: StationService::new(&settings)?,
             trip_planner: TripPlanner::new(&settings)?,
             pool,

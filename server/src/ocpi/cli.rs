@@ -120,7 +120,7 @@ async fn remove_partner(state: &AppState, name: &str) -> anyhow::Result<()> {
     if let Some(partner) = Partner::find(&state.pool, partner_id).await?
         && let Err(error) = credentials::send_deletion(state, &partner).await
     {
-        eprintln!("The partner could not be told: {error:#}");
+        eprintln!("Cannot notify the partner: {error:#}");
     }
     credentials::delete_registration(state, partner_id).await?;
     println!("Removed {name}");

@@ -123,12 +123,13 @@ impl OcpiClient {
     pub(super) async fn fetch_page(&self, partner: &Partner, url: &Url) -> anyhow::Result<Page> {
         let recipient = partner.get_sole_party();
         let request = self.build_request(Method::GET, url.clone(), &partner.token, recipient);
-        let (objects, headers) = exchange::<Option<Vec<_>>>(request.timeout(PAGE_TIMEOUT))
-            .await
-            .with_context(|| format!("cannot pull {url}"))?;
+        let (objects, headers) =
+            fetch_data_and_headers::<Option<Vec<_>>>(request.timeout(PAGE_TIMEOUT))
+                .await
+                .with_context(|| format!("cannot pull {url}"))?;
         let objects = objects.unwrap_or_default();
         // A complete pull removes every location that it did not see.
-        anyhow::ensure!(
+        ensure!(
             !objects.is_empty() || !expects_objects(&headers, url),
             "cannot pull {url}: the page is empty although X-Total-Count announces more objects"
         );
@@ -165,10 +166,12 @@ pub fn build_first_page_url(partner: &Partner, module: &str) -> Option<Url> {
 
 /// Sends `request` and returns the `data` of a successful response.
 pub async fn send_request<T: DeserializeOwned>(request: RequestBuilder) -> anyhow::Result<T> {
-    Ok(exchange(request).await?.0)
+    Ok(fetch_data_and_headers(request).await?.0)
 }
 
-async fn exchange<T: DeserializeOwned>(request: RequestBuilder) -> anyhow::Result<(T, HeaderMap)> {
+async fn fetch_data_and_headers<T: DeserializeOwned>(
+    request: RequestBuilder,
+) -> anyhow::Result<(T, HeaderMap)> {
     // Errors are logged, and the URL of a Token holds its uid, which authorises payments.
     let mut response = request.send().await.map_err(reqwest::Error::without_url)?;
     let status = response.status();

@@ -63,10 +63,9 @@ pub async fn send_start(
     .await
 }
 
-/// Asks the partner to stop charging. Safe to repeat.
-///
-/// Returns `false` if the partner refuses, or has not yet sent the Session that the command names.
-pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<bool> {
+/// Asks the partner to stop charging, if it has sent the Session that the command names. Safe to
+/// repeat.
+pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<()> {
     let row = sqlx::query!(
         "SELECT partner_id, party, partner_session_id FROM ocpi_authorizations
          WHERE session_id = $1 AND partner_session_id IS NOT NULL",
@@ -74,9 +73,9 @@ pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<boo
     )
     .fetch_optional(&state.pool)
     .await?;
-    let Some(row) = row else { return Ok(false) };
+    let Some(row) = row else { return Ok(()) };
     let Some(partner) = Partner::find(&state.pool, row.partner_id).await? else {
-        return Ok(false);
+        return Ok(());
     };
 
     let body = json!({
@@ -90,7 +89,8 @@ pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<boo
         STOP_SESSION,
         &body,
     )
-    .await
+    .await?;
+    Ok(())
 }
 
 /// Receives the station's answer to a command. Only a Session confirms a start or a stop.
@@ -126,6 +126,7 @@ fn build_response_url(state: &AppState, command: &str, session_id: Uuid) -> Stri
     )
 }
 
+/// Returns whether the partner accepted the command.
 async fn send_command(
     state: &AppState,
     partner: &Partner,

@@ -1,9 +1,10 @@
 //! The credentials module: registration in both directions, token rotation and removal.
 
+use std::collections::BTreeMap;
+
 use anyhow::Context;
 use axum::extract::State;
 use axum::http::{Method, StatusCode};
-use itertools::Itertools;
 use serde::de::IgnoredAny;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
@@ -184,37 +185,12 @@ fn check_method(method: &Method, holder: &TokenHolder) -> OcpiResult<()> {
 
 async fn save_registration(state: &AppState, registration: &Registration) -> OcpiResult<()> {
     let credentials = &registration.partner_credentials;
-    let hub_roles = credentials
-        .roles
-        .iter()
-        .filter(|role| role.role == "HUB")
-        .collect_vec();
-    let is_hub = !hub_roles.is_empty();
-    let roles = if is_hub {
-        hub_roles
-    } else {
-        credentials
-            .roles
-            .iter()
-            .filter(|role| role.role == "CPO")
-            .collect()
-    };
-    let (parties, party_names): (Vec<String>, Vec<String>) = roles
-        .into_iter()
-        .map(|role| {
-            let party = Party::new(&role.country_code, &role.party_id)?;
-            Ok((
-                party.as_str().to_owned(),
-                role.business_details.name.clone(),
-            ))
-        })
-        .collect::<OcpiResult<Vec<_>>>()?
-        .into_iter()
-        .unique_by(|(party, _)| party.clone())
-        .unzip();
+    let is_hub = credentials.roles.iter().any(|role| role.role == "HUB");
+    let parties = collect_party_names(credentials, if is_hub { "HUB" } else { "CPO" })?;
     if parties.is_empty() {
         return Err(OcpiError::invalid("roles must include a CPO or a HUB"));
     }
+    let (parties, party_names): (Vec<String>, Vec<String>) = parties.into_iter().unzip();
 
     let mut transaction = state.pool.begin().await?;
     sqlx::query!(
@@ -250,6 +226,25 @@ async fn save_registration(state: &AppState, registration: &Registration) -> Ocp
     transaction.commit().await?;
     state.ocpi_client.partner_cache.clear();
     Ok(())
+}
+
+/// Returns the business name of each party that has the role `role_name`.
+fn collect_party_names(
+    credentials: &Credentials,
+    role_name: &str,
+) -> OcpiResult<BTreeMap<String, String>> {
+    let mut names = BTreeMap::new();
+    for role in credentials
+        .roles
+        .iter()
+        .filter(|role| role.role == role_name)
+    {
+        let party = Party::new(&role.country_code, &role.party_id)?;
+        names
+            .entry(party.as_str().to_owned())
+            .or_insert_with(|| role.business_details.name.clone());
+    }
+    Ok(names)
 }
 
 fn parse_versions_url(credentials: &Credentials) -> OcpiResult<Url> {

@@ -138,7 +138,7 @@ pub async fn reprice_locations(
         .into_iter()
         .map(|location| location.station)
         .collect_vec();
-    // A status without a timestamp leaves the live status as it is.
+    // A status without a timestamp does not replace the live status.
     for point in records.iter_mut().flat_map(|station| &mut station.points) {
         point.status_updated_at = None;
     }

@@ -145,7 +145,7 @@ mod tests {
     }
 
     #[test]
-    fn connector_patch_dates_its_parents() {
+    fn connector_patch_updates_last_updated_of_its_parents() {
         let update = json!({ "tariff_ids": ["T2"], "last_updated": LATER });
 
         let location = update_location(&["a", "1"], UpdateKind::Merge, update).unwrap();
@@ -191,13 +191,17 @@ mod tests {
     fn put_of_a_connector_requires_its_evse() {
         let update = json!({ "id": "1", "last_updated": LATER });
 
-        assert!(update_location(&["C", "1"], UpdateKind::Replace, update).is_err());
+        let error = update_location(&["C", "1"], UpdateKind::Replace, update).unwrap_err();
+
+        assert_eq!(error.to_string(), "unknown Location, EVSE or Connector");
     }
 
     #[test]
     fn patch_cannot_change_the_uid() {
         let update = json!({ "uid": "B", "last_updated": LATER });
 
-        assert!(update_location(&["A"], UpdateKind::Merge, update).is_err());
+        let error = update_location(&["A"], UpdateKind::Merge, update).unwrap_err();
+
+        assert_eq!(error.to_string(), "uid must equal the id in the URL");
     }
 }

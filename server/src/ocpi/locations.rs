@@ -82,9 +82,13 @@ fn read_status_update(
     child_ids: &[String],
     patch: &Object,
 ) -> Option<StatusUpdate> {
-    let ([evse_uid], 2) = (child_ids, patch.len()) else {
+    let [evse_uid] = child_ids else { return None };
+    if patch
+        .keys()
+        .any(|field| field != "status" && field != "last_updated")
+    {
         return None;
-    };
+    }
     Some(StatusUpdate {
         point_id: stations::derive_point_id(station_id, evse_uid),
         status: map_status(get_text(patch, "status")?)?,

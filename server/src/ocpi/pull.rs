@@ -5,6 +5,7 @@ use futures::future::{OptionFuture, join_all};
 use itertools::Itertools;
 use sqlx::postgres::PgAdvisoryLock;
 use url::Url;
+use uuid::Uuid;
 
 use super::client::{Page, build_first_page_url};
 use super::location_store::{ParsedLocation, finish_locations, save_locations};
@@ -42,33 +43,40 @@ struct FetchedPage {
 /// Pulls every partner whose pull is due and is not running on another instance.
 pub async fn pull_due_partners(state: AppState) -> anyhow::Result<()> {
     let now = state.clock.now();
-    let partner_ids = sqlx::query_scalar!(
-        "UPDATE ocpi_partners SET pull_due_at = $2 WHERE pull_due_at <= $1 RETURNING id",
+    let rows = sqlx::query!(
+        "UPDATE ocpi_partners SET pull_due_at = $2 WHERE pull_due_at <= $1 RETURNING id, name",
         now,
         now + RETRY_DELAY,
     )
     .fetch_all(&state.pool)
     .await?;
 
-    let pulls = partner_ids.into_iter().map(async |partner_id| {
-        let Some(partner) = Partner::find(&state.pool, partner_id).await? else {
-            return Ok(());
-        };
-        let connection = state.pool.acquire().await?;
-        let lock = create_pull_lock(&partner);
-        let sqlx::Either::Left(_guard) = lock.try_acquire(connection).await? else {
-            return Ok(());
-        };
-        let report = run_pull(&state, &partner).await?;
-        tracing::info!(
-            partner = partner.name,
-            location_count = report.location_count,
-            rejection_count = report.rejections.len(),
-            "pull finished"
-        );
-        Ok(())
+    let pulls = rows.iter().map(async |row| {
+        if let Err(error) = pull_unless_running(&state, row.id).await {
+            tracing::error!(partner = row.name, "pull failed: {error:#}");
+        }
     });
-    join_all(pulls).await.into_iter().collect()
+    join_all(pulls).await;
+    Ok(())
+}
+
+async fn pull_unless_running(state: &AppState, partner_id: Uuid) -> anyhow::Result<()> {
+    let Some(partner) = Partner::find(&state.pool, partner_id).await? else {
+        return Ok(());
+    };
+    let connection = state.pool.acquire().await?;
+    let lock = create_pull_lock(&partner);
+    let sqlx::Either::Left(_guard) = lock.try_acquire(connection).await? else {
+        return Ok(());
+    };
+    let report = run_pull(state, &partner).await?;
+    tracing::info!(
+        partner = partner.name,
+        location_count = report.location_count,
+        rejection_count = report.rejections.len(),
+        "pull finished"
+    );
+    Ok(())
 }
 
 /// Pulls `partner` now, after any pull of it that is already running.

@@ -226,9 +226,10 @@ async fn choose_offer(
     }
     Ok(offers
         .into_iter()
-        .min_by_key(|offer| offer.status != PointStatus::Available))
+        .find_or_first(|offer| offer.status == PointStatus::Available))
 }
 
+/// Finds a recent authorisation whose session is still pending, and so still has its pre-authorisation.
 async fn find_unused_authorization(
     state: &AppState,
     partner: &Partner,
@@ -239,6 +240,7 @@ async fn find_unused_authorization(
         r#"SELECT session_id, user_id AS "user_id!", point_id FROM ocpi_authorizations
            WHERE partner_id = $1 AND token_uid = upper($2) AND created_at > $3
                AND partner_session_id IS NULL AND user_id IS NOT NULL
+               AND EXISTS (SELECT FROM sessions WHERE sessions.id = session_id AND state = 'pending')
            ORDER BY created_at DESC LIMIT 1"#,
         partner.id,
         token_uid,

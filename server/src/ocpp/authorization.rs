@@ -1,16 +1,11 @@
 //! Decides whether a token may charge, and links a transaction to its session.
 
-use chrono::TimeDelta;
-
 use super::charger::Charger;
 use super::dispatch::{ChargerCommand, publish_command};
 use super::transactions::Transaction;
 use crate::error::ApiResult;
 use crate::sessions::{self, TokenRefusal};
 use crate::state::AppState;
-
-/// Equals the time for which a session waits for its start.
-const REMOTE_START_LIFETIME: TimeDelta = TimeDelta::seconds(60);
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum TokenStatus {
@@ -40,7 +35,7 @@ pub async fn check_id_tag(
         "SELECT id FROM ocpp_remote_starts WHERE identity = $1 AND id_tag = $2 AND created_at > $3",
         charger.identity,
         id_tag,
-        state.clock.now() - REMOTE_START_LIFETIME,
+        state.clock.now() - sessions::START_TIMEOUT,
     )
     .fetch_optional(&state.pool)
     .await?;

@@ -36,6 +36,15 @@ impl Charger {
         .await
     }
 
+    pub async fn list_point_numbers(&self, pool: &PgPool) -> sqlx::Result<Vec<i32>> {
+        sqlx::query_scalar!(
+            "SELECT number FROM ocpp_points WHERE identity = $1",
+            self.identity
+        )
+        .fetch_all(pool)
+        .await
+    }
+
     /// Makes this connection the charger's only one, and restores the last reported statuses.
     pub async fn record_connection(&self, state: &AppState) -> anyhow::Result<()> {
         let mut transaction = state.pool.begin().await?;
@@ -55,7 +64,7 @@ impl Charger {
         Ok(transaction.commit().await?)
     }
 
-    /// Records a sign of life. Returns `false` if the charger has a newer connection or was removed.
+    /// Updates `last_seen_at`. Returns `false` if the charger has a newer connection or was removed.
     pub async fn record_activity(&self, state: &AppState) -> anyhow::Result<bool> {
         let connection_id = sqlx::query_scalar!(
             "UPDATE ocpp_chargers SET last_seen_at = $2 WHERE identity = $1 RETURNING connection_id",
@@ -66,7 +75,7 @@ impl Charger {
         .await?;
         match connection_id {
             Some(Some(connection_id)) => Ok(connection_id == self.connection_id),
-            // The charger had been declared offline for its silence.
+            // `expire_silent_chargers` had marked the charger as offline.
             Some(None) => self.record_connection(state).await.map(|()| true),
             None => Ok(false),
         }
@@ -89,7 +98,8 @@ impl Charger {
     }
 }
 
-/// Declares offline the chargers that have gone silent, or whose instance died without a trace.
+/// Marks as offline each charger without a message for `SILENCE_TIMEOUT`, which also covers the
+/// chargers of an instance that crashed.
 pub async fn expire_silent_chargers(state: AppState) -> anyhow::Result<()> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;

@@ -10,7 +10,6 @@ use uuid::Uuid;
 
 use super::charger::Charger;
 use crate::notifications::{self, Delivery, Event, Subscription};
-use crate::settings::Settings;
 use crate::state::AppState;
 use crate::stations::ConnectorOffer;
 
@@ -46,13 +45,10 @@ impl Event for CommandIssued {
 type Senders = HashMap<String, Vec<UnboundedSender<ChargerCommand>>>;
 
 /// The chargers that are connected to this instance, by identity.
+#[derive(Default)]
 pub struct StationConnections(Mutex<Senders>);
 
 impl StationConnections {
-    pub fn new(_settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self(Mutex::default()))
-    }
-
     /// Delivers the commands for `charger` until the receiver is dropped.
     pub(super) fn subscribe(&self, charger: &Charger) -> UnboundedReceiver<ChargerCommand> {
         let (sender, receiver) = unbounded_channel();
@@ -63,7 +59,7 @@ impl StationConnections {
         receiver
     }
 
-    fn deliver(&self, CommandIssued { identity, command }: CommandIssued) {
+    fn deliver_command(&self, CommandIssued { identity, command }: CommandIssued) {
         if let Some(senders) = self.lock_senders().get_mut(&identity) {
             senders.retain(|sender| sender.send(command.clone()).is_ok());
         }
@@ -78,7 +74,7 @@ impl StationConnections {
 pub async fn forward_commands(state: &AppState, mut subscription: Subscription<CommandIssued>) {
     loop {
         if let Delivery::Event(event) = subscription.receive().await {
-            state.station_connections.deliver(event);
+            state.station_connections.deliver_command(event);
         }
     }
 }
@@ -87,7 +83,6 @@ pub async fn forward_commands(state: &AppState, mut subscription: Subscription<C
 pub async fn send_start(
     state: &AppState,
     session_id: Uuid,
-    _user_id: Uuid,
     offer: &ConnectorOffer,
 ) -> anyhow::Result<bool> {
     let row = sqlx::query!(
@@ -115,10 +110,9 @@ pub async fn send_start(
     Ok(true)
 }
 
-/// Asks the charger to stop charging. Safe to repeat.
-///
-/// Returns `false` if the charger is offline or has no running transaction for the session.
-pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<bool> {
+/// Asks the charger to stop charging, if it is online and the session's transaction is running.
+/// Safe to repeat.
+pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<()> {
     let row = sqlx::query!(
         "SELECT id, identity, charger_key FROM ocpp_transactions JOIN ocpp_chargers USING (identity)
          WHERE session_id = $1 AND ended_at IS NULL AND connection_id IS NOT NULL",
@@ -126,14 +120,13 @@ pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<boo
     )
     .fetch_optional(&state.pool)
     .await?;
-    let Some(row) = row else { return Ok(false) };
+    let Some(row) = row else { return Ok(()) };
 
     let command = ChargerCommand::Stop {
         transaction_id: row.id,
         charger_key: row.charger_key,
     };
-    publish_command(&state.pool, &row.identity, command).await?;
-    Ok(true)
+    Ok(publish_command(&state.pool, &row.identity, command).await?)
 }
 
 pub async fn close_other_connections(

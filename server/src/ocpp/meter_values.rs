@@ -109,7 +109,7 @@ impl MeterValue {
         })
     }
 
-    /// Leaves out the meter at the grid inlet, which includes the charger's own consumption.
+    /// Excludes the meter at the grid inlet, which includes the charger's own consumption.
     fn list_samples(&self, measurand: &str) -> impl Iterator<Item = &Sample> {
         self.sampled_value.iter().filter(move |sample| {
             sample.measurand.as_deref().unwrap_or(ENERGY_REGISTER) == measurand

@@ -1,4 +1,4 @@
-//! Derives the status of each point from the statuses that its charger reports.
+//! Derives the status of each point from the statuses that its charger reports, and handles faults.
 
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
@@ -7,19 +7,61 @@ use sqlx::{PgConnection, PgExecutor};
 
 use super::charger::Charger;
 use super::meter_values::Reading;
+use super::transactions::report_fault;
 use crate::state::AppState;
 use crate::stations::{self, CarReading, PointStatus, StatusUpdate};
 
 const WHOLE_CHARGER: i32 = 0;
 
-pub struct ReportedStatus {
-    pub point_number: i32,
-    pub connector_number: i32,
-    pub status: PointStatus,
+struct ReportedStatus {
+    point_number: i32,
+    connector_number: i32,
+    status: PointStatus,
+}
+
+/// Handles a StatusNotification of either OCPP version. A `point_number` below 1 stands for the
+/// whole charger.
+pub async fn handle_status_notification(
+    state: &AppState,
+    charger: &Charger,
+    point_number: i32,
+    connector_number: i32,
+    status_name: &str,
+) -> anyhow::Result<()> {
+    let report = ReportedStatus {
+        point_number: point_number.max(WHOLE_CHARGER),
+        connector_number,
+        status: map_status(status_name),
+    };
+    record_status(state, charger, &report).await?;
+    if status_name == "Faulted" {
+        fail_affected_sessions(state, charger, report.point_number).await?;
+    }
+    Ok(())
+}
+
+/// Fails the sessions at the points that a fault reported for `faulted_number` puts out of service.
+/// A fault of an unused connector leaves its point occupied, and the session running.
+async fn fail_affected_sessions(
+    state: &AppState,
+    charger: &Charger,
+    faulted_number: i32,
+) -> anyhow::Result<()> {
+    let point_numbers = match faulted_number {
+        WHOLE_CHARGER => charger.list_point_numbers(&state.pool).await?,
+        number => vec![number],
+    };
+    let reports = load_reports(&state.pool, &charger.identity).await?;
+    for number in point_numbers {
+        if derive_point_status(&reports, number) == PointStatus::OutOfService {
+            report_fault(state, charger, number).await?;
+        }
+    }
+    Ok(())
 }
 
 /// Maps the status names of both OCPP versions.
-pub fn map_status(name: &str) -> PointStatus {
+fn map_status(name: &str) -> PointStatus {
     match name {
         "Available" => PointStatus::Available,
         "Preparing" | "Charging" | "SuspendedEV" | "SuspendedEVSE" | "Finishing" | "Occupied"
@@ -29,7 +71,7 @@ pub fn map_status(name: &str) -> PointStatus {
     }
 }
 
-pub async fn record_status(
+async fn record_status(
     state: &AppState,
     charger: &Charger,
     report: &ReportedStatus,
@@ -42,7 +84,7 @@ pub async fn record_status(
          SELECT identity, $2, $3, $4 FROM charger
          ON CONFLICT (identity, point_number, connector_number) DO UPDATE SET status = $4",
         charger.identity,
-        report.point_number.max(WHOLE_CHARGER),
+        report.point_number,
         report.connector_number,
         report.status as PointStatus,
         state.clock.now(),
@@ -125,16 +167,6 @@ pub async fn record_car_reading(
         .await?;
     }
     Ok(())
-}
-
-/// Whether the charger's reports leave the point with no occupied or available connector.
-pub async fn is_point_out_of_service(
-    state: &AppState,
-    charger: &Charger,
-    point_number: i32,
-) -> anyhow::Result<bool> {
-    let reports = load_reports(&state.pool, &charger.identity).await?;
-    Ok(derive_point_status(&reports, point_number) == PointStatus::OutOfService)
 }
 
 async fn load_reports(

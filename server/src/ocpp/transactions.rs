@@ -118,8 +118,9 @@ impl Transaction {
         is_faulted: bool,
     ) {
         if self.ended_at.is_none() {
-            (self.ended_at, self.meter_stop_wh, self.is_faulted) =
-                (Some(ended_at), meter_stop_wh, is_faulted);
+            self.ended_at = Some(ended_at);
+            self.meter_stop_wh = meter_stop_wh;
+            self.is_faulted = is_faulted;
         } else if meter_stop_wh != self.meter_stop_wh {
             tracing::warn!(
                 charger = self.identity,
@@ -186,10 +187,10 @@ impl Transaction {
             ended_at,
             energy_kwh,
         });
-        let event = match final_values {
-            _ if self.is_faulted => StationEvent::Faulted { final_values },
-            Some(final_values) => StationEvent::Ended(final_values),
-            None => StationEvent::Ending,
+        let event = if self.is_faulted {
+            StationEvent::Faulted { final_values }
+        } else {
+            final_values.map_or(StationEvent::Ending, StationEvent::Ended)
         };
         self.apply_event(state, event).await?;
         Ok(())

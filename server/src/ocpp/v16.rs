@@ -9,10 +9,12 @@ use super::charger::Charger;
 use super::fields::{Identifier, Timestamp};
 use super::frame::{Call, CallError, parse_payload};
 use super::meter_values::MeterValues;
-use super::statuses::{ReportedStatus, map_status, record_car_reading, record_status};
-use super::transactions::{Transaction, report_fault};
+use super::statuses::{handle_status_notification, record_car_reading};
+use super::transactions::Transaction;
 use crate::state::AppState;
 
+/// OCPP 1.6 has no EVSE level, so each `connectorId` is a point with this one connector.
+const CONNECTOR_NUMBER: i32 = 1;
 const FAULT_REASONS: [&str; 5] = [
     "EmergencyStop",
     "PowerLoss",
@@ -105,15 +107,15 @@ async fn handle_status(
     charger: &Charger,
     request: StatusNotification,
 ) -> Result<Value, CallError> {
-    let report = ReportedStatus {
-        point_number: request.connector_id.into(),
-        connector_number: 1,
-        status: map_status(&request.status),
-    };
-    record_status(state, charger, &report).await?;
-    if request.status == "Faulted" {
-        report_fault(state, charger, report.point_number).await?;
-    }
+    let point_number = request.connector_id.into();
+    handle_status_notification(
+        state,
+        charger,
+        point_number,
+        CONNECTOR_NUMBER,
+        &request.status,
+    )
+    .await?;
     Ok(json!({}))
 }
 

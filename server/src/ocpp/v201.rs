@@ -9,10 +9,8 @@ use super::charger::Charger;
 use super::fields::{Identifier, Timestamp};
 use super::frame::{Call, CallError, parse_payload};
 use super::meter_values::{MeterValues, Reading};
-use super::statuses::{
-    ReportedStatus, is_point_out_of_service, map_status, record_car_reading, record_status,
-};
-use super::transactions::{Transaction, report_fault};
+use super::statuses::{handle_status_notification, record_car_reading};
+use super::transactions::Transaction;
 use crate::sessions::StationEvent;
 use crate::state::AppState;
 
@@ -128,18 +126,14 @@ pub async fn handle_call(
         }
         "StatusNotification" => {
             let request: StatusNotification = parse_payload(payload)?;
-            let report = ReportedStatus {
-                point_number: request.evse_id.into(),
-                connector_number: request.connector_id.into(),
-                status: map_status(&request.connector_status),
-            };
-            record_status(state, charger, &report).await?;
-            // A fault of an unused connector leaves the EVSE occupied, and its session running.
-            if request.connector_status == "Faulted"
-                && is_point_out_of_service(state, charger, report.point_number).await?
-            {
-                report_fault(state, charger, report.point_number).await?;
-            }
+            handle_status_notification(
+                state,
+                charger,
+                request.evse_id.into(),
+                request.connector_id.into(),
+                &request.connector_status,
+            )
+            .await?;
             Ok(json!({}))
         }
         "MeterValues" => {
@@ -245,7 +239,7 @@ fn merge_event(
         .iter()
         .filter(|reading| reading.is_transaction_begin || event.event_type == EventType::Started)
         .find_map(|reading| reading.register_wh);
-    // Without a begin sample, the first sample stands in for it while the transaction runs.
+    // Without a begin sample, the first sample is the start value while the transaction runs.
     transaction.meter_start_wh = begin_register_wh
         .or(transaction.meter_start_wh)
         .or(first_register_wh.filter(|_| transaction.ended_at.is_none()));

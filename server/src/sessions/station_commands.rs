@@ -12,7 +12,7 @@ use crate::{ocpi, ocpp};
 pub async fn send_start(state: AppState, session_id: Uuid, user_id: Uuid, offer: ConnectorOffer) {
     let result = async {
         let is_accepted = if offer.source_kind == SourceKind::OwnPlatform {
-            ocpp::send_start(&state, session_id, user_id, &offer).await?
+            ocpp::send_start(&state, session_id, &offer).await?
         } else {
             ocpi::send_start(&state, session_id, user_id, &offer).await?
         };
