@@ -58,7 +58,7 @@ async fn the_price_and_discount_are_frozen_at_the_start(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn asks_again_when_the_confirmed_discount_has_ended(pool: PgPool) {
+async fn rejects_a_confirmed_discount_that_has_ended(pool: PgPool) {
     let fixture = ChargingFixture::start(pool).await;
     let confirmed_price = json!({ "pricePerKwh": 0.5, "pricePerMin": 0, "discountPct": 20 });
 

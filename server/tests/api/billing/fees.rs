@@ -91,5 +91,5 @@ async fn cancelling_a_pending_fee_refunds_it(pool: PgPool) {
         .unwrap();
     reconcile_bills(&server).await;
 
-    assert_eq!(processor.list_refunded_cents(), [999]);
+    assert_eq!(processor.list_refunds(), ["succeeded 999"]);
 }

@@ -67,11 +67,7 @@ async fn a_differing_charge_record_replaces_the_receipt(pool: PgPool) {
     let session = fixture.complete_session(dec!(20)).await;
     let original = session.get().await;
 
-    session
-        .report(StationEvent::ChargeRecord(
-            session.create_final_values(60, dec!(21)),
-        ))
-        .await;
+    session.correct_energy(dec!(21)).await;
 
     let receipt = &session.get().await["receipt"];
     assert_eq!(receipt["replacesNumber"], original["receipt"]["number"]);

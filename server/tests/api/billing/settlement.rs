@@ -174,16 +174,52 @@ async fn a_lower_charge_record_refunds_the_difference_once(pool: PgPool) {
     let session = fixture.complete_session(dec!(20)).await;
     fixture.processor.inject_faults(Fault::ErrorAfter, 1);
 
-    session
-        .report(StationEvent::ChargeRecord(
-            session.create_final_values(60, dec!(18)),
-        ))
-        .await;
-    fixture.server.run_jobs().await;
+    session.correct_energy(dec!(18)).await;
     reconcile_bills(&fixture.server).await;
 
-    assert_eq!(fixture.processor.list_refunded_cents(), [100]);
+    assert_eq!(fixture.processor.list_refunds(), ["succeeded 100"]);
     assert_eq!(session.get().await["payment"]["paidEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_failed_refund_does_not_reduce_the_paid_amount(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+    fixture.processor.set_next_refund_status("failed");
+
+    session.correct_energy(dec!(18)).await;
+
+    let payment = &session.get().await["payment"];
+    assert_eq!(payment["status"], "processing");
+    assert_eq!(payment["paidEur"], 10.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_failed_refund_is_replaced_by_a_new_one(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+    fixture.processor.set_next_refund_status("failed");
+    session.correct_energy(dec!(18)).await;
+
+    reconcile_bills(&fixture.server).await;
+
+    assert_eq!(
+        fixture.processor.list_refunds(),
+        ["failed 100", "succeeded 100"]
+    );
+    assert_eq!(session.get().await["payment"]["paidEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_pending_refund_is_not_duplicated(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let session = fixture.complete_session(dec!(20)).await;
+    fixture.processor.set_next_refund_status("pending");
+    session.correct_energy(dec!(18)).await;
+
+    reconcile_bills(&fixture.server).await;
+
+    assert_eq!(fixture.processor.list_refunds(), ["pending 100"]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -204,7 +240,10 @@ async fn an_operator_refund_is_spread_over_both_payments(pool: PgPool) {
         .unwrap();
     fixture.server.run_jobs().await;
 
-    assert_eq!(fixture.processor.list_refunded_cents(), [1000, 250]);
+    assert_eq!(
+        fixture.processor.list_refunds(),
+        ["succeeded 1000", "succeeded 250"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -281,12 +320,7 @@ async fn a_correction_after_the_card_was_removed_becomes_the_balance(pool: PgPoo
         .await
         .expect_success();
 
-    session
-        .report(StationEvent::ChargeRecord(
-            session.create_final_values(60, dec!(22)),
-        ))
-        .await;
-    fixture.server.run_jobs().await;
+    session.correct_energy(dec!(22)).await;
 
     assert_eq!(session.get().await["payment"]["outstandingEur"], 1.0);
 }

@@ -48,7 +48,7 @@ async fn repeated_events_save_the_card_once(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn trusts_the_payment_and_not_the_event(pool: PgPool) {
+async fn saves_no_card_when_only_the_event_reports_success(pool: PgPool) {
     let (processor, server) = FakeProcessor::start_with_server(pool).await;
     let user = server.create_user().await;
     let (_, payment_id) = processor.create_setup(&user).await;

@@ -34,6 +34,8 @@ struct Ledger {
     objects: Vec<(String, Value)>,
     /// Replaces the status of each new off-session payment.
     forced_status: Option<&'static str>,
+    /// The status of the next refund, in place of `succeeded`.
+    next_refund_status: Option<&'static str>,
     faults: VecDeque<Fault>,
 }
 
@@ -121,6 +123,10 @@ impl FakeProcessor {
         self.ledger.lock().unwrap().forced_status = status;
     }
 
+    pub fn set_next_refund_status(&self, status: &'static str) {
+        self.ledger.lock().unwrap().next_refund_status = Some(status);
+    }
+
     /// Makes the next `request_count` requests fail, and all later ones succeed.
     pub fn inject_faults(&self, fault: Fault, request_count: usize) {
         self.ledger.lock().unwrap().faults = vec![fault; request_count].into();
@@ -128,7 +134,7 @@ impl FakeProcessor {
 
     /// Lists the off-session payments, oldest first, as `"STATUS CAPTURED_CENTS/REQUESTED_CENTS"`.
     pub fn list_payments(&self) -> Vec<String> {
-        let describe = |payment: &Value| {
+        let format_payment = |payment: &Value| {
             format!(
                 "{} {}/{}",
                 payment["status"].as_str().unwrap(),
@@ -138,7 +144,7 @@ impl FakeProcessor {
         };
         self.list_objects("/payments/")
             .iter()
-            .map(describe)
+            .map(format_payment)
             .collect()
     }
 
@@ -146,10 +152,17 @@ impl FakeProcessor {
         self.list_objects("/payments/").pop().unwrap()
     }
 
-    pub fn list_refunded_cents(&self) -> Vec<i64> {
+    /// Lists the refunds, oldest first, as `"STATUS CENTS"`.
+    pub fn list_refunds(&self) -> Vec<String> {
         self.list_objects("/refunds/")
             .iter()
-            .map(|refund| refund["amount"].as_i64().unwrap())
+            .map(|refund| {
+                format!(
+                    "{} {}",
+                    refund["status"].as_str().unwrap(),
+                    refund["amount"]
+                )
+            })
             .collect()
     }
 
@@ -201,7 +214,7 @@ impl Ledger {
             ("GET", path) => self.find_object(path).cloned().ok_or((404, "HE_02")),
             (_, "/payments") => self.create_payment(body),
             (_, "/refunds") => {
-                body["status"] = json!("succeeded");
+                body["status"] = json!(self.next_refund_status.take().unwrap_or("succeeded"));
                 self.insert_object(
                     format!("/refunds/{}", body["refund_id"].as_str().unwrap()),
                     body,

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::fixtures::*;
 use crate::card_processor::fixtures::FakeProcessor;
 use crate::harness::{TestResponse, TestServer, TestUser, wait_until};
+use crate::sessions::fixtures::get_flag_reason;
 
 /// A pending session at a partner's station that costs €0.50 per kWh.
 struct Charge {
@@ -72,6 +73,17 @@ impl Charge {
         let cdr = self
             .partner
             .create_cdr(cdr_id, self.id, self.started_at, kwh);
+        self.partner.send(Method::POST, "cdrs", cdr).await
+    }
+
+    /// Cancels the CDR `cdr_id`. A credit CDR negates only `total_cost`.
+    async fn post_credit_cdr(&self, cdr_id: &str, kwh: f64) -> TestResponse {
+        let mut cdr =
+            self.partner
+                .create_cdr(&format!("{cdr_id}-credit"), self.id, self.started_at, kwh);
+        cdr["credit"] = json!(true);
+        cdr["credit_reference_id"] = json!(cdr_id);
+        cdr["total_cost"] = json!({ "excl_vat": -6.0 });
         self.partner.send(Method::POST, "cdrs", cdr).await
     }
 
@@ -292,6 +304,31 @@ async fn repeated_cdr_id_changes_nothing(pool: PgPool) {
     expect_data(charge.post_cdr("c1", 40.0).await);
 
     assert_eq!(charge.get().await["costEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn credit_cdr_flags_the_session_and_keeps_its_bill(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    expect_data(charge.post_cdr("C1", 18.0).await);
+
+    expect_data(charge.post_credit_cdr("C1", 18.0).await);
+
+    assert_eq!(
+        get_flag_reason(&charge.server, charge.id).await.as_deref(),
+        Some("charge_record_credited")
+    );
+    assert_eq!(charge.get().await["costEur"], 9.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn replacement_cdr_applies_when_the_credit_arrives_after_it(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    expect_data(charge.post_cdr("C1", 18.0).await);
+
+    expect_data(charge.post_cdr("C2", 12.0).await);
+    expect_data(charge.post_credit_cdr("C1", 18.0).await);
+
+    assert_eq!(charge.get().await["receipt"]["totalEur"], 6.0);
 }
 
 #[sqlx::test(migrations = false)]

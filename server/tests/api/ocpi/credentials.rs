@@ -84,7 +84,7 @@ async fn registration_revokes_the_registration_token(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn registration_token_opens_no_functional_module(pool: PgPool) {
+async fn registration_token_is_refused_by_functional_modules(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let token = invite_partner(&server).await;
 
@@ -232,7 +232,7 @@ async fn partner_that_unregisters_loses_its_stations(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn removal_command_tells_the_partner_and_revokes_its_token(pool: PgPool) {
+async fn removal_command_notifies_the_partner_and_revokes_its_token(pool: PgPool) {
     let server = TestServer::start(pool).await;
     let partner = FakePartner::register(&server).await;
 

@@ -12,7 +12,7 @@ use uuid::Uuid;
 use wiremock::matchers::{method, path, path_regex};
 use wiremock::{Mock, MockServer, Request, ResponseTemplate};
 
-use crate::harness::{TestClient, TestResponse, TestServer, TestUser, wait_until};
+use crate::harness::{TestClient, TestResponse, TestServer, wait_until};
 use crate::stations::fixtures::StationFixture;
 
 pub const PARTNER_NAME: &str = "CPO";
@@ -91,7 +91,7 @@ impl PartnerApi {
         api
     }
 
-    /// Forgets the overrides and the received requests.
+    /// Clears the overrides and the received requests.
     pub async fn restore_defaults(&self) {
         self.mock.reset().await;
         let url = self.mock.uri();
@@ -200,7 +200,7 @@ impl FakePartner {
     }
 
     /// Makes `station` one of this partner's, so that its commands go to the partner.
-    pub fn adopt_station(&self, station: StationFixture) -> StationFixture {
+    pub fn assign_station(&self, station: StationFixture) -> StationFixture {
         let source = Source {
             id: self.id,
             name: self.api.party_id.clone(),
@@ -374,19 +374,4 @@ impl FakePartner {
 
 pub fn format_partner_session_id(session_id: Uuid) -> String {
     format!("s-{}", session_id.simple())
-}
-
-/// Gives `user` an activated RFID token, and returns the id of its order.
-pub async fn insert_rfid_token(server: &TestServer, user: &TestUser, uid: &str) -> Uuid {
-    let address = json!({
-        "name": "Driver", "street": "Damrak 1", "postalCode": "1012 LG", "city": "Amsterdam", "country": "NL",
-    });
-    let statement = "INSERT INTO rfid_orders (user_id, format, address, status, token_uid, created_at, updated_at)
-         VALUES ($1, 'keyfob', $2, 'activated', $3, $4, $4) RETURNING id";
-    let query = sqlx::query_scalar(statement)
-        .bind(user.id)
-        .bind(address)
-        .bind(uid)
-        .bind(server.state.clock.now());
-    query.fetch_one(&server.state.pool).await.unwrap()
 }

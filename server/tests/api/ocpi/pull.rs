@@ -86,9 +86,9 @@ async fn pull_does_not_follow_a_link_to_another_origin(pool: PgPool) {
     let other_api = PartnerApi::start("OTH").await;
     serve_first_page(&partner, &format!("{}/locations", other_api.mock.uri())).await;
 
-    let result = run_pull(&server).await;
+    let error = run_pull(&server).await.unwrap_err();
 
-    assert!(result.is_err());
+    assert!(error.to_string().contains("unusable next page"), "{error}");
     assert_eq!(other_api.list_requests("/locations").await.len(), 0);
 }
 
@@ -206,7 +206,7 @@ async fn lost_partner_makes_its_points_unknown(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn returning_partner_gets_its_statuses_back(pool: PgPool) {
+async fn contact_after_a_lost_connection_restores_the_statuses(pool: PgPool) {
     let (server, partner) = start_with_partner(pool).await;
     let locations = json!([partner.create_location("L1")]);
     serve_locations(&partner, locations.clone()).await;

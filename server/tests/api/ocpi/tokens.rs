@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use super::fixtures::*;
 use crate::card_processor::fixtures::FakeProcessor;
 use crate::harness::{TestResponse, TestServer, TestUser};
+use crate::rfid::fixtures::create_active_token;
 
 const UID: &str = "04A22B9C";
 
@@ -26,7 +27,7 @@ impl TokenFixture {
         partner.push_station().await;
         let user = server.create_user().await;
         processor.add_card(&user).await;
-        let order_id = insert_rfid_token(&server, &user, UID).await.to_string();
+        let order_id = create_active_token(&server, &user, UID).await;
         Self {
             server,
             processor,
@@ -102,6 +103,26 @@ async fn repeated_request_returns_the_same_authorisation(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn request_after_a_cancelled_session_gets_a_new_preauthorisation(pool: PgPool) {
+    let fixture = TokenFixture::start(pool).await;
+    let info = expect_data(fixture.authorize(UID).await);
+    let session_id = info["authorization_reference"].as_str().unwrap();
+    fixture
+        .user
+        .post(&format!("/sessions/{session_id}/stop"), json!({}))
+        .await
+        .expect_success();
+    fixture.server.run_jobs().await;
+
+    expect_data(fixture.authorize(UID).await);
+
+    assert_eq!(
+        fixture.processor.list_payments(),
+        ["cancelled 0/5000", "requires_capture 0/5000"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn declined_card_means_no_credit(pool: PgPool) {
     let fixture = TokenFixture::start(pool).await;
     fixture.processor.decline_payments();
@@ -165,13 +186,8 @@ async fn token_is_not_allowed_at_a_connector_without_a_price(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn app_token_is_allowed_for_its_start_command(pool: PgPool) {
-    let TokenFixture {
-        partner,
-        user,
-        server: _server,
-        processor: _processor,
-        ..
-    } = TokenFixture::start(pool).await;
+    let fixture = TokenFixture::start(pool).await;
+    let (partner, user) = (&fixture.partner, &fixture.user);
     let body = json!({ "connectorId": partner.derive_connector_id("L1") });
     let session = user.post("/sessions", body).await.expect_success();
     let command = partner
@@ -193,7 +209,7 @@ async fn app_token_is_allowed_for_its_start_command(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn token_list_links_to_its_next_page(pool: PgPool) {
     let fixture = TokenFixture::start(pool).await;
-    insert_rfid_token(&fixture.server, &fixture.user, "FFFFFFFF").await;
+    create_active_token(&fixture.server, &fixture.user, "FFFFFFFF").await;
     let first_page = fixture
         .partner
         .send(

@@ -20,7 +20,7 @@ async fn connect_available_charger(server: &TestServer) -> TestCharger {
     charger
 }
 
-async fn pass_silent_minutes(server: &TestServer, minutes: i64) {
+async fn expire_chargers_after_minutes(server: &TestServer, minutes: i64) {
     server.advance_clock(TimeDelta::minutes(minutes));
     expire_silent_chargers(server.state.clone()).await.unwrap();
 }
@@ -62,7 +62,7 @@ async fn hex_password_is_accepted_as_bytes(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn charger_without_a_subprotocol_speaks_1_6(pool: PgPool) {
+async fn charger_without_a_subprotocol_uses_1_6(pool: PgPool) {
     let server = start_with_station(pool).await;
     let mut charger = TestCharger::try_connect(&server, IDENTITY, PASSWORD.as_bytes(), None)
         .await
@@ -111,7 +111,7 @@ async fn unknown_action_is_not_implemented(pool: PgPool) {
     let mut charger = TestCharger::connect(&server, V16).await;
 
     assert_eq!(
-        charger.exchange("Unknown", json!({})).await[2],
+        charger.send_request("Unknown", json!({})).await[2],
         "NotImplemented"
     );
 }
@@ -122,7 +122,7 @@ async fn invalid_payload_gets_the_error_code_of_its_version(pool: PgPool) {
 
     for (protocol, code) in [(V16, "FormationViolation"), (V201, "FormatViolation")] {
         let mut charger = TestCharger::connect(&server, protocol).await;
-        assert_eq!(charger.exchange("Authorize", json!({})).await[2], code);
+        assert_eq!(charger.send_request("Authorize", json!({})).await[2], code);
     }
 }
 
@@ -174,7 +174,7 @@ async fn one_missed_heartbeat_keeps_the_status(pool: PgPool) {
     let server = start_with_station(pool).await;
     let _charger = connect_available_charger(&server).await;
 
-    pass_silent_minutes(&server, 9).await;
+    expire_chargers_after_minutes(&server, 9).await;
 
     assert_eq!(get_point(&server).await["status"], "available");
 }
@@ -187,7 +187,7 @@ async fn charger_silent_for_15_minutes_is_unknown_with_its_last_seen_time(pool: 
     charger.call("Heartbeat", json!({})).await;
     let last_seen_at = server.state.clock.now();
 
-    pass_silent_minutes(&server, 15).await;
+    expire_chargers_after_minutes(&server, 15).await;
 
     let point = get_point(&server).await;
     let updated_at: DateTime<Utc> = point["statusUpdatedAt"].as_str().unwrap().parse().unwrap();
@@ -211,7 +211,7 @@ async fn silent_charger_is_excluded_by_available_only(pool: PgPool) {
     })
     .await;
 
-    pass_silent_minutes(&server, 15).await;
+    expire_chargers_after_minutes(&server, 15).await;
 
     wait_until("the station is excluded", async || {
         count_available().await == 0
@@ -223,7 +223,7 @@ async fn silent_charger_is_excluded_by_available_only(pool: PgPool) {
 async fn heartbeat_after_a_silence_restores_the_status(pool: PgPool) {
     let server = start_with_station(pool).await;
     let mut charger = connect_available_charger(&server).await;
-    pass_silent_minutes(&server, 15).await;
+    expire_chargers_after_minutes(&server, 15).await;
 
     charger.call("Heartbeat", json!({})).await;
 

@@ -1,4 +1,4 @@
-//! An own-platform station, and a WebSocket client that plays its charger.
+//! An own-platform station, and a WebSocket client that acts as its charger.
 
 use std::collections::VecDeque;
 use std::time::Duration;
@@ -109,7 +109,7 @@ impl TestCharger {
     }
 
     /// Sends a request and returns the whole frame that answers it.
-    pub async fn exchange(&mut self, action: &str, payload: Value) -> Value {
+    pub async fn send_request(&mut self, action: &str, payload: Value) -> Value {
         self.send_text(&json!([2, Uuid::new_v4(), action, payload]).to_string())
             .await;
         loop {
@@ -123,7 +123,7 @@ impl TestCharger {
 
     /// Sends a request and returns its result.
     pub async fn call(&mut self, action: &str, payload: Value) -> Value {
-        let frame = self.exchange(action, payload).await;
+        let frame = self.send_request(action, payload).await;
         assert_eq!(frame[0], 3, "frame: {frame}");
         frame[2].clone()
     }

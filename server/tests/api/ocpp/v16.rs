@@ -4,7 +4,7 @@ use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestServer, wait_until};
-use crate::ocpi::fixtures::insert_rfid_token;
+use crate::rfid::fixtures::create_active_token;
 
 const RFID_UID: &str = "04A22B9C";
 
@@ -99,7 +99,7 @@ async fn rejected_command_fails_the_session(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn charger_on_one_instance_obeys_requests_made_to_another(pool: PgPool) {
+async fn charger_on_one_instance_receives_commands_from_another(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool.clone(), V16).await;
     let other_server =
         TestServer::start_with_settings(pool, |settings| charge.processor.configure(settings))
@@ -191,14 +191,11 @@ async fn repeated_start_returns_the_same_transaction(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn repeated_start_and_conflicting_stop_give_one_capture_of_the_first_values(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
-    let id_tag = accept_start(&mut charge).await;
-    start_transaction(&mut charge, &id_tag, 0).await;
-    let transaction_id = &start_transaction(&mut charge, &id_tag, 0).await["transactionId"];
+async fn conflicting_stops_give_one_capture_of_the_first_values(pool: PgPool) {
+    let (mut charge, transaction_id) = start_charging(pool).await;
 
-    stop_transaction(&mut charge, transaction_id, 21_000, "Local").await;
-    stop_transaction(&mut charge, transaction_id, 25_000, "Local").await;
+    stop_transaction(&mut charge, &transaction_id, 21_000, "Local").await;
+    stop_transaction(&mut charge, &transaction_id, 25_000, "Local").await;
 
     assert_eq!(charge.get_session().await["kwh"], 20.0);
     assert_eq!(
@@ -246,6 +243,16 @@ async fn fault_fails_the_session_and_bills_the_delivered_energy(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
+    let (mut charge, _) = start_charging(pool).await;
+    let status = json!({ "connectorId": 0, "errorCode": "InternalError", "status": "Faulted" });
+
+    charge.charger.call("StatusNotification", status).await;
+
+    assert_eq!(charge.get_session().await["failureReason"], "station_error");
+}
+
+#[sqlx::test(migrations = false)]
 async fn start_after_the_timeout_is_refused_and_stopped(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V16).await;
     let id_tag = accept_start(&mut charge).await;
@@ -264,7 +271,7 @@ async fn start_after_the_timeout_is_refused_and_stopped(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn rfid_token_starts_a_preauthorised_session(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V16).await;
-    insert_rfid_token(&charge.server, &charge.user, RFID_UID).await;
+    create_active_token(&charge.server, &charge.user, RFID_UID).await;
 
     start_transaction(&mut charge, &json!(RFID_UID.to_lowercase()), 0).await;
 
@@ -276,7 +283,7 @@ async fn rfid_token_starts_a_preauthorised_session(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn rfid_token_with_a_declined_card_is_refused_and_stopped(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V16).await;
-    insert_rfid_token(&charge.server, &charge.user, RFID_UID).await;
+    create_active_token(&charge.server, &charge.user, RFID_UID).await;
     charge.processor.decline_payments();
 
     let result = start_transaction(&mut charge, &json!(RFID_UID), 0).await;

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::fixtures::*;
-use crate::ocpi::fixtures::insert_rfid_token;
+use crate::rfid::fixtures::create_active_token;
 
 /// A TransactionEvent of the transaction `T1`, with a register reading.
 fn create_event(
@@ -176,6 +176,17 @@ async fn faulted_connector_fails_the_session(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
+    let mut charge = start_charging(pool).await;
+    charge.charger.report_status("Occupied").await;
+    let status = json!({ "evseId": 0, "connectorId": 0, "connectorStatus": "Faulted" });
+
+    charge.charger.call("StatusNotification", status).await;
+
+    assert_eq!(charge.get_session().await["failureReason"], "station_error");
+}
+
+#[sqlx::test(migrations = false)]
 async fn fault_of_an_unused_connector_leaves_the_session_charging(pool: PgPool) {
     let mut charge = start_charging(pool).await;
     charge.charger.report_status("Occupied").await;
@@ -189,7 +200,7 @@ async fn fault_of_an_unused_connector_leaves_the_session_charging(pool: PgPool) 
 #[sqlx::test(migrations = false)]
 async fn rfid_token_starts_a_session_once_its_evse_is_known(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V201).await;
-    insert_rfid_token(&charge.server, &charge.user, "04A22B9C").await;
+    create_active_token(&charge.server, &charge.user, "04A22B9C").await;
     let mut authorized = create_event(&charge, "Started", "Authorized", 0, 1000);
     authorized["idToken"] = json!({ "idToken": "04a22b9c", "type": "ISO14443" });
     let mut plug_in = create_event(&charge, "Updated", "CablePluggedIn", 0, 1000);

@@ -62,7 +62,7 @@ async fn every_user_id_column_is_deleted_or_detached_with_its_user(pool: PgPool)
 }
 
 #[sqlx::test(migrations = false)]
-async fn leaves_no_trace_of_the_driver_in_any_table(pool: PgPool) {
+async fn removes_the_identifiers_of_the_driver_from_every_table(pool: PgPool) {
     let account = PopulatedAccount::create(pool).await;
     let (server, user) = (&account.charging.server, &account.charging.user);
 

@@ -1,10 +1,12 @@
 use std::collections::BTreeSet;
 
 use ohmward_server::personal_data::EXPORTED_TABLES;
+use rust_decimal::dec;
 use sqlx::PgPool;
 
 use super::fixtures::PopulatedAccount;
 use crate::harness::TestServer;
+use crate::sessions::fixtures::ChargingFixture;
 
 /// `sessions` is exported with its receipts; the others hold only credentials and protocol state.
 const TABLES_NOT_EXPORTED_AS_ROWS: [&str; 5] = [
@@ -53,6 +55,19 @@ async fn holds_the_profile_and_the_records(pool: PgPool) {
             .to_string()
             .contains(&account.private_ids["sessions"])
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn gives_each_session_its_own_receipt(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    fixture.complete_session(dec!(10)).await;
+    fixture.complete_session(dec!(20)).await;
+    fixture.start_charging().await;
+
+    let document = fixture.user.get("/account/export").await.expect_success();
+
+    let totals = [0, 1, 2].map(|index| document["sessions"][index]["receipt"]["totalEur"].as_f64());
+    assert_eq!(totals, [None, Some(10.0), Some(5.0)]);
 }
 
 #[sqlx::test(migrations = false)]

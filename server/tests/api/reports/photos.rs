@@ -124,7 +124,19 @@ async fn rejects_photo_over_8192_pixels_wide(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn deletes_photos_of_one_user_only(pool: PgPool) {
+async fn deletes_the_photos_of_a_user(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+    let path = store_photo(&scenario, encode_camera_photo()).await;
+
+    delete_user_photos(&scenario.server.state, scenario.user.id)
+        .await
+        .unwrap();
+
+    assert!(!path.exists());
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletion_keeps_the_photos_of_other_users(pool: PgPool) {
     let scenario = Scenario::start(pool).await;
     let path = store_photo(&scenario, encode_camera_photo()).await;
     let other_user = scenario.server.create_user().await;
@@ -132,10 +144,6 @@ async fn deletes_photos_of_one_user_only(pool: PgPool) {
     delete_user_photos(&scenario.server.state, other_user.id)
         .await
         .unwrap();
-    assert!(path.exists());
 
-    delete_user_photos(&scenario.server.state, scenario.user.id)
-        .await
-        .unwrap();
-    assert!(!path.exists());
+    assert!(path.exists());
 }

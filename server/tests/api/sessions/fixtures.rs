@@ -49,7 +49,7 @@ impl ChargingFixture {
         })
         .await;
         let partner = FakePartner::register(&server).await;
-        let station = partner.adopt_station(station).insert(&server).await;
+        let station = partner.assign_station(station).insert(&server).await;
         let user = server.create_user().await;
         register_device(&user).await;
         let card_id = processor.add_card(&user).await;
@@ -198,12 +198,22 @@ impl TestSession<'_> {
         self.fixture.server.run_jobs().await;
     }
 
-    pub async fn get_flag_reason(&self) -> Option<String> {
-        let query = sqlx::query_scalar("SELECT flag_reason::text FROM sessions WHERE id = $1")
-            .bind(self.id);
-        query
-            .fetch_one(&self.fixture.server.state.pool)
-            .await
-            .unwrap()
+    /// Reports a CDR of one hour and runs the settlement.
+    pub async fn correct_energy(&self, energy_kwh: Decimal) {
+        self.report(StationEvent::ChargeRecord(
+            self.create_final_values(60, energy_kwh),
+        ))
+        .await;
+        self.fixture.server.run_jobs().await;
     }
+
+    pub async fn get_flag_reason(&self) -> Option<String> {
+        get_flag_reason(&self.fixture.server, self.id).await
+    }
+}
+
+pub async fn get_flag_reason(server: &TestServer, session_id: Uuid) -> Option<String> {
+    let query =
+        sqlx::query_scalar("SELECT flag_reason::text FROM sessions WHERE id = $1").bind(session_id);
+    query.fetch_one(&server.state.pool).await.unwrap()
 }

@@ -190,7 +190,6 @@ async fn another_instance_completes_a_session_whose_final_values_never_arrive(po
 async fn keeps_the_first_of_two_conflicting_final_values(pool: PgPool) {
     let fixture = ChargingFixture::start(pool).await;
     let session = fixture.start_charging().await;
-    session.confirm_start().await;
 
     session.end(30, dec!(20)).await;
     session.end(30, dec!(24)).await;

@@ -166,7 +166,7 @@ async fn names_each_invalid_field(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn asks_again_when_the_confirmed_price_differs(pool: PgPool) {
+async fn rejects_a_confirmed_price_that_differs(pool: PgPool) {
     let fixture = ChargingFixture::start(pool).await;
     let confirm_price = |per_kwh: f64| json!({ "confirmedPrice": { "pricePerKwh": per_kwh, "pricePerMin": 0, "discountPct": 0 } });
 

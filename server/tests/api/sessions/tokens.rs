@@ -3,13 +3,13 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::ChargingFixture;
-use crate::ocpi::fixtures::insert_rfid_token;
+use crate::rfid::fixtures::create_active_token;
 
 const UID: &str = "04A1B2C3";
 
 async fn start_with_token(pool: PgPool) -> ChargingFixture {
     let fixture = ChargingFixture::start(pool).await;
-    insert_rfid_token(&fixture.server, &fixture.user, UID).await;
+    create_active_token(&fixture.server, &fixture.user, UID).await;
     fixture
 }
 

@@ -1,4 +1,5 @@
 pub mod fixtures;
+mod savings;
 
 use chrono::TimeDelta;
 use ohmward_server::subscriptions::{get_discounts, settle_due_subscriptions};
