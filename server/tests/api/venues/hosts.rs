@@ -1,3 +1,4 @@
+use ohmward_routing::fixtures::Member;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -163,4 +164,33 @@ async fn answers_404_for_unknown_venue(pool: PgPool) {
         .await;
 
     response.assert_error(404, "venue_not_found");
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_host_that_is_mapped_as_multipolygon(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let mut map = create_map();
+    let (lat, lon) = move_north(20.0);
+    let outline = map.add_way(
+        &[
+            (lat, lon),
+            (lat + 0.0002, lon),
+            (lat, lon + 0.0002),
+            (lat, lon),
+        ],
+        &[],
+    );
+    map.add_relation(
+        &[("outer", Member::Way(outline))],
+        &[
+            ("type", "multipolygon"),
+            ("tourism", "hotel"),
+            ("name", "Lahnblick"),
+        ],
+    );
+    import_map(&server, &map).await;
+
+    let station = create_station().insert(&server).await;
+
+    assert_eq!(get_host(&server, &station).await["name"], "Lahnblick");
 }

@@ -32,7 +32,7 @@ pub struct Extract {
     pub service_areas: Vec<ServiceArea>,
 }
 
-/// Reads the nodes and ways of the PBF file at `path`. Relations are ignored.
+/// Reads the nodes, ways and multipolygons of the PBF file at `path`.
 pub fn read_extract(path: &Path) -> Result<Extract, osmpbf::Error> {
     let mut street_members = Vec::new();
     let mut settlements = Vec::new();

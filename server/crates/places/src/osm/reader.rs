@@ -1,13 +1,16 @@
-//! Reads a PBF file in two passes: the tagged elements, then the positions of their ways' nodes.
+//! Reads a PBF file in three passes: the tagged elements, the ways of their multipolygons, and
+//! the positions of all those ways' nodes.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 use std::path::Path;
 
 use geo::{BoundingRect, MultiPoint, Point, Rect};
-use osmpbf::{BlobDecode, BlobReader, Element as PbfElement, PrimitiveBlock};
+use osmpbf::{
+    BlobDecode, BlobReader, Element as PbfElement, PrimitiveBlock, RelMemberType, Relation,
+};
 use rayon::prelude::*;
 
-use super::tags::{Element, Feature};
+use super::tags::{Element, ElementType, Feature};
 
 pub(super) struct LocatedFeature {
     pub feature: Feature,
@@ -24,19 +27,27 @@ impl LocatedFeature {
 enum Geometry {
     Position(Point),
     NodeIds(Vec<i64>),
+    /// The members of a multipolygon.
+    WayIds(Vec<i64>),
 }
 
 pub(super) fn read_features(path: &Path) -> Result<Vec<LocatedFeature>, osmpbf::Error> {
     let features = map_blocks(path, list_block_features)?;
 
-    let mut node_ids: Vec<i64> = features
-        .iter()
-        .flat_map(|(_, geometry)| match geometry {
-            Geometry::Position(_) => &[][..],
-            Geometry::NodeIds(ids) => ids,
-        })
-        .copied()
-        .collect();
+    let mut node_ids = Vec::new();
+    let mut way_ids = HashSet::new();
+    for (_, geometry) in &features {
+        match geometry {
+            Geometry::Position(_) => {}
+            Geometry::NodeIds(ids) => node_ids.extend(ids),
+            Geometry::WayIds(ids) => way_ids.extend(ids),
+        }
+    }
+    let node_ids_by_way: HashMap<i64, Vec<i64>> =
+        map_blocks(path, |block| list_way_node_ids(block, &way_ids))?
+            .into_iter()
+            .collect();
+    node_ids.extend(node_ids_by_way.values().flatten());
     node_ids.par_sort_unstable();
     let positions: HashMap<i64, Point> =
         map_blocks(path, |block| list_node_positions(block, &node_ids))?
@@ -50,6 +61,12 @@ pub(super) fn read_features(path: &Path) -> Result<Vec<LocatedFeature>, osmpbf::
                 Geometry::Position(position) => position.into(),
                 Geometry::NodeIds(ids) => ids
                     .iter()
+                    .filter_map(|id| positions.get(id).copied())
+                    .collect(),
+                Geometry::WayIds(ids) => ids
+                    .iter()
+                    .filter_map(|id| node_ids_by_way.get(id))
+                    .flatten()
                     .filter_map(|id| positions.get(id).copied())
                     .collect(),
             };
@@ -93,7 +110,7 @@ fn list_block_features(block: &PrimitiveBlock) -> Vec<(Feature, Geometry)> {
             PbfElement::Way(way) => {
                 let element = Element {
                     id: way.id(),
-                    is_way: true,
+                    element_type: ElementType::Way,
                     tags: way.tags().collect(),
                 };
                 features.extend(element.list_features().map(|feature| {
@@ -102,11 +119,14 @@ fn list_block_features(block: &PrimitiveBlock) -> Vec<(Feature, Geometry)> {
                 }));
                 continue;
             }
-            PbfElement::Relation(_) => continue,
+            PbfElement::Relation(relation) => {
+                features.extend(list_multipolygon_features(relation));
+                continue;
+            }
         };
         let element = Element {
             id,
-            is_way: false,
+            element_type: ElementType::Node,
             tags,
         };
         features.extend(
@@ -116,6 +136,26 @@ fn list_block_features(block: &PrimitiveBlock) -> Vec<(Feature, Geometry)> {
         );
     }
     features
+}
+
+fn list_multipolygon_features(relation: &Relation) -> Vec<(Feature, Geometry)> {
+    if !relation.tags().any(|tag| tag == ("type", "multipolygon")) {
+        return Vec::new();
+    }
+    let way_ids: Vec<i64> = relation
+        .members()
+        .filter(|member| member.member_type == RelMemberType::Way)
+        .map(|member| member.member_id)
+        .collect();
+    let element = Element {
+        id: relation.id(),
+        element_type: ElementType::Relation,
+        tags: relation.tags().collect(),
+    };
+    element
+        .list_features()
+        .map(|feature| (feature, Geometry::WayIds(way_ids.clone())))
+        .collect()
 }
 
 /// Keeps only the nodes that locate `feature`: the middle of a road, and two opposite corners of a
@@ -132,6 +172,15 @@ fn select_node_ids(feature: &Feature, node_ids: Vec<i64>) -> Vec<i64> {
             .collect(),
         _ => node_ids,
     }
+}
+
+fn list_way_node_ids(block: &PrimitiveBlock, way_ids: &HashSet<i64>) -> Vec<(i64, Vec<i64>)> {
+    block
+        .groups()
+        .flat_map(|group| group.ways())
+        .filter(|way| way_ids.contains(&way.id()))
+        .map(|way| (way.id(), way.refs().collect()))
+        .collect()
 }
 
 fn list_node_positions(block: &PrimitiveBlock, sorted_node_ids: &[i64]) -> Vec<(i64, Point)> {

@@ -74,9 +74,16 @@ pub(super) enum Feature {
     ServiceArea,
 }
 
+#[derive(Clone, Copy, PartialEq)]
+pub(super) enum ElementType {
+    Node,
+    Way,
+    Relation,
+}
+
 pub(super) struct Element<'a> {
     pub id: i64,
-    pub is_way: bool,
+    pub element_type: ElementType,
     pub tags: Vec<(&'a str, &'a str)>,
 }
 
@@ -116,7 +123,7 @@ impl Element<'_> {
     fn parse_highway(&self) -> Option<Feature> {
         match self.get_tag("highway")? {
             "services" | "rest_area" => Some(Feature::ServiceArea),
-            _ if !self.is_way => None,
+            _ if self.element_type != ElementType::Way => None,
             "motorway" => {
                 let first_ref = self.get_tag("ref").and_then(|refs| refs.split(';').next());
                 Some(Feature::Motorway {
@@ -163,7 +170,11 @@ impl Element<'_> {
             .get_tag("stars")
             .and_then(|stars| stars.trim_end_matches(['S', 's']).parse().ok())
             .filter(|stars| (1.0..=5.0).contains(stars));
-        let element_type = if self.is_way { "way" } else { "node" };
+        let element_type = match self.element_type {
+            ElementType::Node => "node",
+            ElementType::Way => "way",
+            ElementType::Relation => "relation",
+        };
         Some(Feature::Venue {
             element: format!("{element_type}/{}", self.id),
             tags: VenueTags {
@@ -201,7 +212,7 @@ mod tests {
     fn parse_venue_tags(tags: &[(&str, &str)]) -> Option<VenueTags> {
         let element = Element {
             id: 1,
-            is_way: false,
+            element_type: ElementType::Node,
             tags: tags.to_vec(),
         };
         element.list_features().find_map(|feature| match feature {
