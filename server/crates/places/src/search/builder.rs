@@ -4,7 +4,7 @@ use std::collections::HashMap;
 
 use geo::Point;
 
-use super::ranking::{ALTERNATE_NAME_PENALTY, DocumentKind, MAX_ENTRY_TERMS};
+use super::ranking::{DocumentKind, MAX_ENTRY_TERMS, get_alternate_name_penalty};
 use super::terms::split_terms;
 use super::vocabulary::{TermId, Vocabulary};
 use super::{Entry, SearchIndex};
@@ -34,7 +34,7 @@ impl IndexBuilder {
         let alternate_names = document
             .alternate_names
             .iter()
-            .map(|name| (name.as_str(), importance - ALTERNATE_NAME_PENALTY));
+            .map(|name| (name.as_str(), importance - get_alternate_name_penalty(name)));
 
         let (lon, lat) = document.position.x_y();
         let mut added_names = Vec::new();
@@ -92,7 +92,7 @@ impl IndexBuilder {
         self.entries.shrink_to_fit();
         self.entry_terms.shrink_to_fit();
         SearchIndex {
-            vocabulary: Vocabulary::new(terms.into_iter().map(|(term, _)| term.into()).collect()),
+            vocabulary: Vocabulary::new(terms.iter().map(|(term, _)| term.as_str())),
             maximum_score: self
                 .entries
                 .iter()

@@ -11,15 +11,20 @@ use super::vocabulary::TermId;
 pub(super) const PREFIX_PENALTY: f32 = 2.0;
 pub(super) const TYPO_PENALTY: f32 = 3.0;
 pub(super) const EXTRA_SPACE_PENALTY: f32 = 0.3;
-pub(super) const ALTERNATE_NAME_PENALTY: f32 = 1.0;
+const ALTERNATE_NAME_PENALTY: f32 = 1.0;
+const TRANSLITERATED_NAME_PENALTY: f32 = 2.8;
 const CONTEXT_TERM_PENALTY: f32 = 0.2;
 const CONTEXT_ONLY_PENALTY: f32 = 2.0;
 const TERM_ORDER_PENALTY: f32 = 0.3;
 const UNMATCHED_TERM_PENALTY: f32 = 0.4;
+/// After a prefix or a typo, the rest of the name is probably just not typed yet.
+const UNTYPED_TERM_PENALTY: f32 = 0.1;
 const MAX_PENALIZED_UNMATCHED_TERMS: usize = 3;
 const PENALTY_PER_TENFOLD_DISTANCE: f32 = 0.6;
 const IMPORTANCE_PER_TENFOLD_POPULATION: f32 = 0.7;
 const KM_PER_DEGREE: f32 = 111.2;
+/// The end of Unicode's Latin Extended-B block.
+const LAST_LATIN_LETTER: char = '\u{24f}';
 /// GeoNames gives 0 for an unknown population.
 const MIN_POPULATION: u32 = 500;
 
@@ -55,6 +60,17 @@ pub struct Match {
     pub score: f32,
 }
 
+/// A name without a Latin capital is in another script, or is its romanisation, as in "klrmwn fran".
+/// Its terms match Latin queries only by chance.
+pub(super) fn get_alternate_name_penalty(name: &str) -> f32 {
+    let is_latin_capital = |letter: char| letter.is_uppercase() && letter <= LAST_LATIN_LETTER;
+    if name.chars().any(is_latin_capital) {
+        ALTERNATE_NAME_PENALTY
+    } else {
+        TRANSLITERATED_NAME_PENALTY
+    }
+}
+
 /// Assigns each matcher its best unused term, or returns `None` if one of them has none. The
 /// first `name_term_count` of `entry_terms` are the name, and the rest are context.
 pub(super) fn calculate_text_penalty(
@@ -87,7 +103,12 @@ pub(super) fn calculate_text_penalty(
         return Some(total + CONTEXT_ONLY_PENALTY);
     }
     let unmatched_count = name_term_count - matched_name_term_count;
-    Some(total + unmatched_count.min(MAX_PENALIZED_UNMATCHED_TERMS) as f32 * UNMATCHED_TERM_PENALTY)
+    let penalty_per_term = if total < PREFIX_PENALTY {
+        UNMATCHED_TERM_PENALTY
+    } else {
+        UNTYPED_TERM_PENALTY
+    };
+    Some(total + unmatched_count.min(MAX_PENALIZED_UNMATCHED_TERMS) as f32 * penalty_per_term)
 }
 
 /// The driver's position, with a flat projection around it, which is exact enough for ranking.

@@ -11,7 +11,7 @@ const fn city(population: u32) -> DocumentKind {
 }
 
 /// Kind, comma-separated names, context and latitude.
-const DOCUMENTS: [(DocumentKind, &str, &str, f64); 13] = [
+const DOCUMENTS: [(DocumentKind, &str, &str, f64); 15] = [
     (
         city(1_260_000),
         "Munich,München,Monaco di Baviera,Мюнхен",
@@ -23,6 +23,13 @@ const DOCUMENTS: [(DocumentKind, &str, &str, f64); 13] = [
     (city(470_000), "The Hague,Den Haag", "Netherlands", 52.1),
     (city(3_400_000), "Berlin", "Germany", 52.5),
     (city(600), "Berlon", "France", 47.0),
+    (city(650_000), "Frankfurt am Main", "Germany", 50.1),
+    (
+        city(140_000),
+        "Clermont-Ferrand,klrmwn fran",
+        "France",
+        45.8,
+    ),
     (city(680_000), "Łódź", "Poland", 51.8),
     (STREET, "Hauptstraße", "Berlin 10827", 52.5),
     (STREET, "Hauptstraße", "Bremen 28199", 53.1),
@@ -88,6 +95,11 @@ fn matches_names_in_other_languages() {
     for query in ["München", "Monaco di Baviera", "Мюнхен"] {
         assert_eq!(search(query), ["Munich, Germany"], "{query}");
     }
+}
+
+#[test]
+fn ranks_prefix_above_term_of_romanised_name() {
+    assert_eq!(search("fran")[0], "Frankfurt am Main, Germany");
 }
 
 #[test]
