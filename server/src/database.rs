@@ -4,9 +4,9 @@ use std::time::Duration;
 
 use anyhow::{Context, ensure};
 use secrecy::ExposeSecret;
-use sqlx::PgPool;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
+use sqlx::{Connection, Executor, PgPool};
 
 use crate::jobs::JobQueue;
 use crate::outbound::is_loopback_host;
@@ -15,11 +15,26 @@ use crate::settings::Settings;
 static MIGRATOR: Migrator = sqlx::migrate!();
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
+/// The pool tests a connection on release, so testing a busy one again only adds a round trip.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_millis(500);
 
 pub async fn connect(settings: &Settings) -> anyhow::Result<PgPool> {
     PgPoolOptions::new()
         .max_connections(settings.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        // No query runs long enough to repay its compilation.
+        .after_connect(|connection, _| {
+            Box::pin(async move { connection.execute("SET jit = off").await.map(drop) })
+        })
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_with(parse_database_url(settings.database_url.expose_secret())?)
         .await
         .context("cannot connect to the database at DATABASE_URL")

@@ -8,7 +8,8 @@ use axum::response::{IntoResponse, Response};
 use axum::{Router, middleware};
 use sqlx::PgPool;
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::compression::{CompressionLayer, CompressionLevel};
+use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::{CompressionLayer, CompressionLevel, DefaultPredicate, Predicate};
 use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tower_http::timeout::TimeoutLayer;
 use tower_http::trace::TraceLayer;
@@ -28,6 +29,8 @@ use crate::{
 
 /// Routes that take uploads or partner data set their own limit.
 const MAX_BODY_BYTES: usize = 64 * 1024;
+/// A smaller body saves less time on the network than it takes to set up the encoder.
+const MIN_COMPRESSED_BYTES: u64 = 4096;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(OpenApi)]
@@ -66,6 +69,24 @@ pub fn create_router(state: &AppState) -> Router {
         .allow_headers(AllowHeaders::mirror_request())
         .expose_headers([header::CONTENT_DISPOSITION, header::RETRY_AFTER])
         .max_age(Duration::from_secs(3600));
+    let compression = CompressionLayer::new()
+        .quality(CompressionLevel::Fastest)
+        .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES)));
+    // Outermost first. Each further call of `Router::layer` would box every request once more.
+    let layers = (
+        cors,
+        middleware::from_fn_with_state(state.clone(), rate_limit::limit_requests),
+        state.socket_layer.clone(),
+        middleware::from_fn(monitoring::record_request),
+        TraceLayer::new_for_http().make_span_with(create_request_span),
+        compression,
+        middleware::map_response(add_timeout_body),
+        TimeoutLayer::with_status_code(StatusCode::GATEWAY_TIMEOUT, REQUEST_TIMEOUT),
+        CatchPanicLayer::custom(|_| {
+            ApiError::internal(anyhow::anyhow!("handler panicked")).into_response()
+        }),
+        DefaultBodyLimit::max(MAX_BODY_BYTES),
+    );
 
     Router::from(collect_routes())
         .fallback(async || ApiError::not_found("route_not_found", "no route has this path"))
@@ -76,24 +97,7 @@ pub fn create_router(state: &AppState) -> Router {
                 "the route does not take this method",
             )
         })
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(CatchPanicLayer::custom(|_| {
-            ApiError::internal(anyhow::anyhow!("handler panicked")).into_response()
-        }))
-        .layer(TimeoutLayer::with_status_code(
-            StatusCode::GATEWAY_TIMEOUT,
-            REQUEST_TIMEOUT,
-        ))
-        .layer(middleware::map_response(add_timeout_body))
-        .layer(middleware::from_fn(monitoring::record_request))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
-        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
-        .layer(state.socket_layer.clone())
-        .layer(middleware::from_fn_with_state(
-            state.clone(),
-            rate_limit::limit_requests,
-        ))
-        .layer(cors)
+        .layer(layers)
         .with_state(state.clone())
 }
 
@@ -142,7 +146,8 @@ async fn get_health(State(pool): State<PgPool>) -> ApiResult<()> {
     Ok(())
 }
 
-async fn add_timeout_body(response: Response) -> Response {
+async fn add_timeout_body(response: impl IntoResponse) -> Response {
+    let response = response.into_response();
     if response.status() != StatusCode::GATEWAY_TIMEOUT {
         return response;
     }
