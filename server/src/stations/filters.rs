@@ -11,7 +11,7 @@ use crate::error::ApiResult;
 use crate::extract::parse_json;
 
 /// An absent or empty filter matches everything. The connector filters must all hold for one connector.
-#[derive(Clone, Debug, Default, Deserialize, Validate, ToSchema)]
+#[derive(Clone, Debug, Default, PartialEq, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase", default, deny_unknown_fields)]
 #[garde(allow_unvalidated)]
 pub struct StationFilters {
@@ -94,6 +94,10 @@ impl BoundingBox {
 
     pub fn contains(&self, lat: f64, lon: f64) -> bool {
         lat >= self.south && lat <= self.north && lon >= self.west && lon <= self.east
+    }
+
+    pub fn contains_box(&self, other: &Self) -> bool {
+        self.contains(other.south, other.west) && self.contains(other.north, other.east)
     }
 
     pub fn include(&mut self, lat: f64, lon: f64) {

@@ -98,6 +98,7 @@ impl<'a> EntryFilter<'a> {
         }
     }
 
+    #[inline]
     pub fn matches(&self, entry: &Entry) -> bool {
         let filters = self.filters;
         if (filters.highway_only && !entry.on_highway)

@@ -1,5 +1,6 @@
 //! The in-memory spatial index of visible stations. PostgreSQL remains the source of truth.
 
+mod cell;
 mod entry;
 pub(super) mod load;
 mod station;
@@ -13,6 +14,7 @@ use std::sync::Arc;
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
+use self::cell::Cell;
 use self::entry::{Entry, EntryFilter};
 pub use self::station::{IndexedConnector, IndexedPoint, IndexedStation};
 use super::networks::normalize_network_name;
@@ -26,7 +28,7 @@ type CellKey = (i16, i16);
 
 #[derive(Default)]
 pub struct StationIndex {
-    cells: BTreeMap<CellKey, Vec<Entry>>,
+    cells: BTreeMap<CellKey, Cell>,
     /// The cell of each station and its index in that cell.
     slots: HashMap<Uuid, (CellKey, u32)>,
     /// The visible station of each merged station.
@@ -48,7 +50,7 @@ impl StationIndex {
     /// Returns the station, or the one into which it was merged.
     pub fn get_station(&self, id: Uuid) -> Option<&Arc<IndexedStation>> {
         let (key, index) = self.slots.get(self.primary_ids.get(&id).unwrap_or(&id))?;
-        Some(&self.cells[key][*index as usize].station)
+        Some(&self.cells[key].entries[*index as usize].station)
     }
 
     pub fn list_within(
@@ -130,25 +132,30 @@ impl StationIndex {
         filters: &StationFilters,
         mut visit: impl FnMut(&'a Entry),
     ) {
+        let filter = self.create_filter(filters);
+        for entry in self.iter_cells(area).flat_map(|cell| &cell.entries) {
+            if area.contains(entry.lat, entry.lon) && filter.matches(entry) {
+                visit(entry);
+            }
+        }
+    }
+
+    fn create_filter<'a>(&self, filters: &'a StationFilters) -> EntryFilter<'a> {
         let networks = filters
             .network_ids
             .iter()
             .filter_map(|id| self.networks.get(id));
-        let filter = EntryFilter::new(filters, networks.map(|network| network.number).collect());
+        EntryFilter::new(filters, networks.map(|network| network.number).collect())
+    }
+
+    /// Iterates over the cells that overlap `area`.
+    fn iter_cells(&self, area: &BoundingBox) -> impl Iterator<Item = &Cell> {
         let (first_row, first_column) = get_cell_key(area.south, area.west);
         let (last_row, last_column) = get_cell_key(area.north, area.east);
-        if first_column > last_column {
-            return;
-        }
-        for row in first_row..=last_row {
-            for (_, entries) in self.cells.range((row, first_column)..=(row, last_column)) {
-                for entry in entries {
-                    if area.contains(entry.lat, entry.lon) && filter.matches(entry) {
-                        visit(entry);
-                    }
-                }
-            }
-        }
+        (first_row..=last_row)
+            .filter(move |_| first_column <= last_column)
+            .flat_map(move |row| self.cells.range((row, first_column)..=(row, last_column)))
+            .map(|(_, cell)| cell)
     }
 
     /// Returns false if the index has no such point.
@@ -163,17 +170,18 @@ impl StationIndex {
         };
         self.cells
             .get_mut(key)
-            .is_some_and(|entries| entries[*index as usize].set_point_status(point_id, status))
+            .is_some_and(|cell| cell.entries[*index as usize].set_point_status(point_id, status))
     }
 
     /// The caller removes any previous version of `station` first.
     fn insert_station(&mut self, station: IndexedStation) {
         self.update_counts(&station, 1);
         let key = get_cell_key(station.lat, station.lon);
-        let entries = self.cells.entry(key).or_default();
-        self.slots.insert(station.id, (key, entries.len() as u32));
+        let cell = self.cells.entry(key).or_default();
+        self.slots
+            .insert(station.id, (key, cell.entries.len() as u32));
         let network = station.network_id.and_then(|id| self.networks.get(&id));
-        entries.push(Entry::new(
+        cell.push_entry(Entry::new(
             Arc::new(station),
             network.map_or(0, |network| network.number),
         ));
@@ -182,9 +190,9 @@ impl StationIndex {
     fn remove_station(&mut self, id: Uuid) -> Option<Arc<IndexedStation>> {
         self.primary_ids.remove(&id);
         let (key, index) = self.slots.remove(&id)?;
-        let entries = self.cells.get_mut(&key)?;
-        let station = entries.swap_remove(index as usize).station;
-        if let Some(moved) = entries.get(index as usize) {
+        let cell = self.cells.get_mut(&key)?;
+        let station = cell.remove_entry(index as usize).station;
+        if let Some(moved) = cell.entries.get(index as usize) {
             self.slots.insert(moved.station.id, (key, index));
         }
         self.update_counts(&station, -1);

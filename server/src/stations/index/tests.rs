@@ -125,6 +125,27 @@ proptest! {
         prop_assert_eq!(viewport.stations.len() + clustered_count as usize, expected_count);
         prop_assert!(viewport.stations.len() + viewport.clusters.len() <= 300);
     }
+
+    #[test]
+    fn unfiltered_clusters_equal_those_of_a_filter_that_matches_all(
+        stations in prop::collection::vec(generate_station(), 600),
+        (south, west) in (40.0..49.0, -10.0..-1.0),
+    ) {
+        let area = BoundingBox { west, south, east: west + 11.0, north: south + 11.0 };
+        let mut index = create_index(&stations);
+        for station in &stations[..100] {
+            index.remove_station(station.id);
+        }
+        let list_clusters = |filters| {
+            let clusters = index.get_viewport(&area, &filters).clusters.into_iter();
+            clusters.map(|cluster| (cluster.id, cluster.station_count, cluster.bounds)).collect::<Vec<_>>()
+        };
+
+        prop_assert_eq!(
+            list_clusters(StationFilters::default()),
+            list_clusters(StationFilters { min_power_kw: Some(0.0), ..StationFilters::default() })
+        );
+    }
 }
 
 #[test]

@@ -5,6 +5,7 @@ use std::sync::Arc;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use super::cell::PositionSummary;
 use super::entry::Entry;
 use super::{IndexedStation, StationIndex};
 use crate::stations::{BoundingBox, StationFilters};
@@ -65,45 +66,104 @@ impl GridAxis {
     }
 
     fn format_cell(&self, index: usize) -> String {
-        format!("{}:{}", self.level, self.first_cell + index as f64)
+        format!("{}:{}", self.level, self.first_cell as i64 + index as i64)
     }
 }
 
-#[derive(Clone)]
-struct Cell<'a> {
+/// The stations of one cell of the cluster grid.
+#[derive(Clone, Copy)]
+struct Group<'a> {
     first_entry: &'a Entry,
-    station_count: u32,
-    lat_sum: f64,
-    lon_sum: f64,
-    bounds: BoundingBox,
+    summary: PositionSummary,
 }
 
-impl<'a> Cell<'a> {
-    fn new(first_entry: &'a Entry) -> Self {
-        let bounds = BoundingBox::from_position(first_entry.lat, first_entry.lon);
+struct ClusterGrid<'a> {
+    columns: GridAxis,
+    rows: GridAxis,
+    groups: Vec<Option<Group<'a>>>,
+    last_index: usize,
+}
+
+impl<'a> ClusterGrid<'a> {
+    fn new(area: &BoundingBox) -> Self {
+        let columns = GridAxis::new(area.west, area.east, MAX_COLUMN_COUNT);
+        let rows = GridAxis::new(area.south, area.north, MAX_ROW_COUNT);
+        let groups = vec![None; columns.cell_count * rows.cell_count];
         Self {
-            first_entry,
-            station_count: 0,
-            lat_sum: 0.0,
-            lon_sum: 0.0,
-            bounds,
+            columns,
+            rows,
+            groups,
+            last_index: 0,
         }
     }
 
-    fn add(&mut self, entry: &Entry) {
-        self.station_count += 1;
-        self.lat_sum += entry.lat;
-        self.lon_sum += entry.lon;
+    fn get_index(&self, lat: f64, lon: f64) -> usize {
+        self.rows.get_index(lat) * self.columns.cell_count + self.columns.get_index(lon)
     }
 
-    fn to_cluster(&self, id: String) -> StationCluster {
-        let get_mean = |sum: f64| (sum / f64::from(self.station_count) * 1e6).round() / 1e6;
+    /// Whether all of `bounds`, which lies within the grid, belongs to one group.
+    fn is_within_one_group(&self, bounds: &BoundingBox) -> bool {
+        self.get_index(bounds.south, bounds.west) == self.get_index(bounds.north, bounds.east)
+    }
+
+    fn add_entry(&mut self, entry: &'a Entry) {
+        // Consecutive entries are close together, so most lie among the last group's stations.
+        match &mut self.groups[self.last_index] {
+            Some(Group { summary, .. }) if summary.bounds.contains(entry.lat, entry.lon) => {
+                summary.station_count += 1;
+                summary.lat_sum += entry.lat;
+                summary.lon_sum += entry.lon;
+            }
+            _ => self.add_stations(entry, PositionSummary::from_entry(entry)),
+        }
+    }
+
+    /// Adds the stations of `summary` to the group of `entry`, which is one of them.
+    fn add_stations(&mut self, entry: &'a Entry, summary: PositionSummary) {
+        self.last_index = self.get_index(summary.bounds.south, summary.bounds.west);
+        match &mut self.groups[self.last_index] {
+            Some(group) => group.summary = group.summary.merge(summary),
+            empty => {
+                *empty = Some(Group {
+                    first_entry: entry,
+                    summary,
+                })
+            }
+        }
+    }
+
+    fn to_viewport(&self) -> Viewport {
+        let mut viewport = Viewport {
+            stations: Vec::new(),
+            clusters: Vec::new(),
+        };
+        for (index, group) in self.groups.iter().enumerate() {
+            match group {
+                Some(group) if group.summary.station_count == 1 => {
+                    viewport.stations.push(group.first_entry.station.clone())
+                }
+                Some(group) => viewport
+                    .clusters
+                    .push(self.create_cluster(index, &group.summary)),
+                None => {}
+            }
+        }
+        viewport
+    }
+
+    fn create_cluster(&self, index: usize, summary: &PositionSummary) -> StationCluster {
+        let column_count = self.columns.cell_count;
+        let get_mean = |sum: f64| (sum / f64::from(summary.station_count) * 1e6).round() / 1e6;
         StationCluster {
-            id,
-            lat: get_mean(self.lat_sum),
-            lon: get_mean(self.lon_sum),
-            station_count: self.station_count,
-            bounds: self.bounds,
+            id: format!(
+                "{}:{}",
+                self.rows.format_cell(index / column_count),
+                self.columns.format_cell(index % column_count)
+            ),
+            lat: get_mean(summary.lat_sum),
+            lon: get_mean(summary.lon_sum),
+            station_count: summary.station_count,
+            bounds: summary.bounds,
         }
     }
 }
@@ -120,52 +180,40 @@ impl StationIndex {
         } else {
             MAX_PIN_COUNT
         };
-        let columns = GridAxis::new(area.west, area.east, MAX_COLUMN_COUNT);
-        let rows = GridAxis::new(area.south, area.north, MAX_ROW_COUNT);
+        let filter = self.create_filter(filters);
+        let is_unfiltered = *filters == StationFilters::default();
 
-        let mut cells: Vec<Option<Cell>> = vec![None; columns.cell_count * rows.cell_count];
-        let mut cell_index = 0;
+        let mut grid = ClusterGrid::new(area);
         let mut first_entries = Vec::with_capacity(max_pin_count + 1);
-        self.visit_entries(area, filters, |entry| {
-            if first_entries.len() <= max_pin_count {
-                first_entries.push(entry);
+        for cell in self.iter_cells(area) {
+            if let Some(summary) = cell.summary
+                && is_unfiltered
+                && first_entries.len() > max_pin_count
+                && area.contains_box(&summary.bounds)
+                && grid.is_within_one_group(&summary.bounds)
+            {
+                grid.add_stations(&cell.entries[0], summary);
+                continue;
             }
-            // Consecutive entries are close together, so most lie among the previous cell's stations.
-            match &mut cells[cell_index] {
-                Some(cell) if cell.bounds.contains(entry.lat, entry.lon) => cell.add(entry),
-                _ => {
-                    cell_index = rows.get_index(entry.lat) * columns.cell_count
-                        + columns.get_index(entry.lon);
-                    let cell = cells[cell_index].get_or_insert_with(|| Cell::new(entry));
-                    cell.bounds.include(entry.lat, entry.lon);
-                    cell.add(entry);
+            for entry in &cell.entries {
+                if area.contains(entry.lat, entry.lon) && filter.matches(entry) {
+                    if first_entries.len() <= max_pin_count {
+                        first_entries.push(entry);
+                    }
+                    grid.add_entry(entry);
                 }
             }
-        });
+        }
 
-        let mut viewport = Viewport {
-            stations: Vec::new(),
+        if first_entries.len() > max_pin_count {
+            return grid.to_viewport();
+        }
+        Viewport {
+            stations: first_entries
+                .iter()
+                .map(|entry| entry.station.clone())
+                .collect(),
             clusters: Vec::new(),
-        };
-        if first_entries.len() <= max_pin_count {
-            viewport
-                .stations
-                .extend(first_entries.iter().map(|entry| entry.station.clone()));
-            return viewport;
         }
-        for (index, cell) in cells.iter().enumerate() {
-            match cell {
-                Some(cell) if cell.station_count == 1 => {
-                    viewport.stations.push(cell.first_entry.station.clone())
-                }
-                Some(cell) => {
-                    let (row, column) = (index / columns.cell_count, index % columns.cell_count);
-                    let id = format!("{}:{}", rows.format_cell(row), columns.format_cell(column));
-                    viewport.clusters.push(cell.to_cluster(id));
-                }
-                None => {}
-            }
-        }
-        viewport
     }
 }
