@@ -1,5 +1,10 @@
-//! The languages of push notifications, mail, receipts and web pages. Texts are in `locales/`.
+//! The languages of push notifications, mail, receipts, places and web pages. Texts are in `locales/`.
 
+use std::convert::Infallible;
+
+use axum::extract::FromRequestParts;
+use axum::http::header::ACCEPT_LANGUAGE;
+use axum::http::request::Parts;
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
 use utoipa::ToSchema;
@@ -45,6 +50,16 @@ impl Language {
                     .find(|language| range.trim_start().starts_with(language.code()))
             })
             .unwrap_or_default()
+    }
+}
+
+impl<S: Sync> FromRequestParts<S> for Language {
+    type Rejection = Infallible;
+
+    async fn from_request_parts(parts: &mut Parts, _state: &S) -> Result<Self, Infallible> {
+        let header = parts.headers.get(ACCEPT_LANGUAGE);
+        let text = header.and_then(|value| value.to_str().ok());
+        Ok(Self::from_accept_language(text.unwrap_or_default()))
     }
 }
 

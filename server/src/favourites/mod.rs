@@ -36,7 +36,7 @@ async fn list_favourites(
     )
     .fetch_all(&state.pool)
     .await?;
-    let discounts = subscriptions::get_discounts(&state.pool, user.id, now).await?;
+    let discounts = subscriptions::get_discounts(&state.pool, Some(user.id), now).await?;
 
     // Two saved stations may have been merged since, and a source may have dropped one.
     let index = state.stations.read_index();

@@ -17,7 +17,7 @@ use crate::geography::check_finite;
 use crate::roads::convert_routing_error;
 use crate::state::AppState;
 use crate::stations::{StationFilters, StationSummary};
-use crate::subscriptions::{Discounts, get_discounts};
+use crate::subscriptions::get_discounts;
 
 const RADIUS_M: f64 = 30_000.0;
 
@@ -70,10 +70,7 @@ pub async fn list_stations_ahead(
     let filters = StationFilters::parse(query.filters.as_deref())?;
     let graph = state.road_network.get_graph()?;
     let now = state.clock.now();
-    let discounts = match user {
-        Some(user) => get_discounts(&state.pool, user.id, now).await?,
-        None => Discounts::default(),
-    };
+    let discounts = get_discounts(&state.pool, user.map(|user| user.id), now).await?;
     let car = Location {
         coordinate: Coordinate::new(query.lat, query.lon),
         heading: query.heading,

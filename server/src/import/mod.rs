@@ -37,6 +37,10 @@ use crate::venues::update_station_surroundings;
 const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
 const MAX_UNCONFIRMED_REMOVAL_PCT: usize = 20;
 
+/// Keeps batches and joins in memory, and lets `ANALYZE` read a small sample.
+const BEGIN_IMPORT: &str =
+    "BEGIN; SET LOCAL work_mem = '64MB'; SET LOCAL default_statistics_target = 10";
+
 #[derive(Clone, Debug, clap::Args)]
 pub struct ImportStationsArguments {
     #[arg(long)]
@@ -96,7 +100,7 @@ pub async fn import_station_file(
     let now = state.clock.now();
     let source = Source::for_file(arguments.source.trim(), arguments.format.get_source_kind());
     let graph = load_graph(&state.settings.storage_directory)?;
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = state.pool.begin_with(BEGIN_IMPORT).await?;
     lock_source(&mut transaction, &source).await?;
 
     let (sender, batches) = mpsc::channel(2);
@@ -124,11 +128,10 @@ pub async fn import_station_file(
     ]
     .concat();
     update_statistics(&mut transaction, changed_ids.len()).await?;
-    let merge_changes =
-        merge_stations(&mut transaction, graph.as_ref(), &source_station_ids).await?;
-    changed_ids.extend(merge_changes);
+    let merge = merge_stations(&mut transaction, graph.as_ref(), &source_station_ids).await?;
+    changed_ids.extend(merge.changed_ids);
     publish_station_changes(&mut transaction, &changed_ids).await?;
-    report.merged_count = count_merged_stations(&mut transaction, &source).await?;
+    report.merged_count = merge.merged_counts.get(&source.id).copied().unwrap_or(0);
     transaction.commit().await?;
 
     update_station_surroundings(&state.pool, graph.as_ref(), Some(&station_ids))
@@ -247,19 +250,4 @@ async fn update_statistics(
         .await?;
     }
     Ok(())
-}
-
-async fn count_merged_stations(
-    connection: &mut PgConnection,
-    source: &Source,
-) -> sqlx::Result<usize> {
-    let count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!"
-           FROM stations AS merged JOIN stations AS target ON target.id = merged.merged_into_id
-           WHERE merged.is_listed AND $1 IN (merged.source_id, target.source_id)"#,
-        source.id,
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(count as usize)
 }

@@ -9,7 +9,8 @@ use uuid::Uuid;
 use super::report::RowNote;
 use crate::stations::{SourceStation, VerifiedPosition, verify_position};
 
-const BATCH_POINT_COUNT: usize = 10_000;
+/// A batch is written in id order, so a larger one visits each index page less often.
+const BATCH_POINT_COUNT: usize = 30_000;
 
 /// What a reader found besides the stations themselves.
 #[derive(Default)]

@@ -17,6 +17,7 @@ use crate::state::AppState;
 
 const COLUMN_COUNT: usize = 19;
 const BATCH_SIZE: usize = 10_000;
+const MIN_LARGE_CITY_POPULATION: i32 = 50_000;
 /// Feature codes of historical, abandoned and destroyed places.
 const UNINHABITED_FEATURE_CODES: [&str; 3] = ["PPLH", "PPLQ", "PPLW"];
 
@@ -91,6 +92,7 @@ pub async fn import_places(
             .map_or("it has no populated place", String::as_str);
         bail!("{file_name} is not a GeoNames file of cities: {cause}");
     }
+    set_nearest_large_cities(&mut transaction).await?;
     notifications::publish(&mut *transaction, &IndexOutdated::Places).await?;
     transaction.commit().await?;
 
@@ -219,6 +221,27 @@ async fn upsert_cities(connection: &mut PgConnection, cities: Vec<City>) -> sqlx
     .execute(connection)
     .await?;
     Ok(ids.len())
+}
+
+/// Tells apart the small cities of one country that share a name.
+async fn set_nearest_large_cities(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH large_cities AS MATERIALIZED (
+             SELECT name, country_code, lat, lon FROM places WHERE kind = 'city' AND population >= $1
+         )
+         UPDATE places SET locality = (
+             SELECT large.name FROM large_cities AS large
+             WHERE large.country_code = places.country_code AND large.name <> places.name
+             ORDER BY get_distance_m(large.lat, large.lon, places.lat, places.lon) LIMIT 1
+         )
+         WHERE kind = 'city' AND population < $1 AND (country_code, name) IN (
+             SELECT country_code, name FROM places WHERE kind = 'city' GROUP BY 1, 2 HAVING count(*) > 1
+         )",
+        MIN_LARGE_CITY_POPULATION,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 #[cfg(test)]

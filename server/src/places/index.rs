@@ -13,6 +13,7 @@ use tokio::sync::Notify;
 use uuid::Uuid;
 
 use super::place::{PlaceKind, get_country_name};
+use crate::i18n::Language;
 use crate::notifications::{Delivery, Event, Subscription};
 use crate::state::AppState;
 
@@ -51,10 +52,6 @@ pub struct ScoredId {
 }
 
 impl PlaceIndex {
-    pub fn new(_settings: &crate::settings::Settings) -> anyhow::Result<Self> {
-        Ok(Self::default())
-    }
-
     /// Returns up to `options.limit` places, and as many stations that can rank among them.
     pub(super) fn search(&self, terms: &[String], options: SearchOptions) -> Vec<ScoredId> {
         let mut matches = self.places.load().search(terms, options);
@@ -159,7 +156,7 @@ async fn read_places(pool: &PgPool) -> sqlx::Result<(IndexBuilder, Vec<Uuid>)> {
 
     let (mut builder, mut ids) = (IndexBuilder::default(), Vec::new());
     while let Some(row) = rows.try_next().await? {
-        let country_name = row.country_code.as_deref().map_or("", get_country_name);
+        let country_name = get_country_name(&row.country_code.unwrap_or_default(), Language::En);
         builder.add_document(&Document {
             kind: match row.kind {
                 PlaceKind::City => DocumentKind::City {

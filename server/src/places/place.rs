@@ -1,10 +1,12 @@
 //! The result type of the place search and of reverse geocoding.
 
 use itertools::Itertools;
-use opening_hours::localization::Country;
+use rust_i18n::t;
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
+
+use crate::i18n::Language;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -22,7 +24,7 @@ pub enum PlaceKind {
 pub struct Place {
     kind: PlaceKind,
     name: String,
-    /// Where the place is, such as "10117 Berlin, Germany".
+    /// Where the place is, such as "10117 Berlin, Germany", in the language of `Accept-Language`.
     description: String,
     lat: f64,
     lon: f64,
@@ -37,16 +39,24 @@ pub struct PlaceRow {
     pub kind: PlaceKind,
     pub name: String,
     pub house_number: Option<String>,
+    /// For a city that shares its name, the nearest large city.
     pub locality: Option<String>,
     pub country_code: Option<String>,
     pub lat: f64,
     pub lon: f64,
 }
 
-impl From<PlaceRow> for Place {
-    fn from(row: PlaceRow) -> Self {
+impl Place {
+    pub fn new(row: PlaceRow, language: Language) -> Self {
+        let locality = match (row.kind, row.locality) {
+            (PlaceKind::City, Some(city)) if !city.is_empty() => {
+                Some(t!("places.near_city", locale = language.code(), city = city).into_owned())
+            }
+            (_, locality) => locality,
+        };
         let country_code = row.country_code.as_deref();
-        let description = [row.locality.as_deref(), country_code.map(get_country_name)]
+        let country_name = country_code.map(|code| get_country_name(code, language));
+        let description = [locality, country_name]
             .into_iter()
             .flatten()
             .filter(|part| !part.is_empty())
@@ -69,9 +79,13 @@ impl From<PlaceRow> for Place {
     }
 }
 
-/// Returns the English name of the country, or else `country_code` itself.
-pub fn get_country_name(country_code: &str) -> &str {
-    country_code
-        .parse()
-        .map_or(country_code, |country: Country| country.name())
+/// Returns `country_code` itself for a country outside Europe.
+pub fn get_country_name(country_code: &str, language: Language) -> String {
+    let key = format!("places.countries.{country_code}");
+    let name = t!(key.as_str(), locale = language.code());
+    if name == key {
+        country_code.to_owned()
+    } else {
+        name.into_owned()
+    }
 }

@@ -10,6 +10,7 @@ use super::place::{Place, PlaceKind, PlaceRow};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::geography::check_finite;
+use crate::i18n::Language;
 
 /// Less than the height of one latitude band of `addresses_position_index`.
 const ADDRESS_RADIUS_M: f64 = 100.0;
@@ -31,14 +32,15 @@ pub struct ReverseParameters {
 #[utoipa::path(get, path = "/places/reverse", params(ReverseParameters), responses((status = OK, body = Place)))]
 pub async fn reverse_geocode(
     State(pool): State<PgPool>,
+    language: Language,
     Query(position): Query<ReverseParameters>,
 ) -> ApiResult<Json<Place>> {
     if let Some(address) = find_nearest_address(&pool, &position).await? {
-        return Ok(Json(address.into()));
+        return Ok(Json(Place::new(address, language)));
     }
     for (kind, radius_m) in FALLBACK_RADII_M {
         if let Some(place) = find_nearest_place(&pool, &position, kind, radius_m).await? {
-            return Ok(Json(place.into()));
+            return Ok(Json(Place::new(place, language)));
         }
     }
     Err(ApiError::not_found(

@@ -17,6 +17,7 @@ use super::place::{Place, PlaceKind, PlaceRow};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::geography::check_finite;
+use crate::i18n::Language;
 use crate::state::AppState;
 
 const MAX_RESULTS: usize = 10;
@@ -53,6 +54,7 @@ struct Candidate {
 #[utoipa::path(get, path = "/places", params(SearchParameters), responses((status = OK, body = Vec<Place>)))]
 pub async fn search_places(
     State(state): State<AppState>,
+    language: Language,
     Query(parameters): Query<SearchParameters>,
 ) -> ApiResult<Json<Vec<Place>>> {
     let origin = match (parameters.lat, parameters.lon) {
@@ -73,7 +75,12 @@ pub async fn search_places(
         }
     })
     .await?;
-    Ok(Json(load_best_places(&state.pool, &candidates).await?))
+    let rows = load_best_rows(&state.pool, &candidates).await?;
+    Ok(Json(
+        rows.into_iter()
+            .map(|row| Place::new(row, language))
+            .collect(),
+    ))
 }
 
 fn find_candidates(index: &PlaceIndex, query: &str, origin: Option<Point>) -> Vec<Candidate> {
@@ -115,7 +122,7 @@ fn find_candidates(index: &PlaceIndex, query: &str, origin: Option<Point>) -> Ve
     candidates
 }
 
-async fn load_best_places(pool: &PgPool, candidates: &[Candidate]) -> sqlx::Result<Vec<Place>> {
+async fn load_best_rows(pool: &PgPool, candidates: &[Candidate]) -> sqlx::Result<Vec<PlaceRow>> {
     let mut rows = load_rows(pool, candidates).await?;
     let scored_rows = candidates
         .iter()
@@ -133,7 +140,7 @@ async fn load_best_places(pool: &PgPool, candidates: &[Candidate]) -> sqlx::Resu
         .sorted_by(|left, right| right.0.total_cmp(&left.0))
         .unique_by(|(_, row)| (row.id, row.house_number.clone()))
         .take(MAX_RESULTS)
-        .map(|(_, row)| row.into())
+        .map(|(_, row)| row)
         .collect())
 }
 

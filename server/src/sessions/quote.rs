@@ -118,7 +118,7 @@ pub async fn load_quote(state: &AppState, user_id: Uuid, connector_id: Uuid) -> 
         );
     };
     let discounts =
-        subscriptions::get_discounts(&mut *connection, user_id, state.clock.now()).await?;
+        subscriptions::get_discounts(&mut *connection, Some(user_id), state.clock.now()).await?;
     let discount = offer
         .network_id
         .and_then(|network_id| discounts.get(&network_id));

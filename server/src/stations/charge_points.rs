@@ -71,21 +71,18 @@ pub(super) async fn load_charge_points(
 ) -> sqlx::Result<Vec<ChargePoint>> {
     let rows = sqlx::query!(
         r#"SELECT
-               point.id AS "point_id!", point.evse_id, point.label, point.status AS "status!: PointStatus",
-               point.status_updated_at, connector.id AS "id!", connector.source_kind AS "source_kind!: SourceKind",
-               connector.connector_type AS "connector_type: ConnectorType",
-               connector.current_type AS "current_type: CurrentType",
-               connector.power_kw, connector.price_per_kwh, connector.price_per_min,
+               connector.charge_point_id AS "point_id!", evse_id, label, status AS "status!: PointStatus",
+               status_updated_at, id AS "id!", source_kind AS "source_kind!: SourceKind",
+               connector_type AS "connector_type: ConnectorType", current_type AS "current_type: CurrentType",
+               connector.power_kw, price_per_kwh, price_per_min,
                reading.soc_pct AS "soc_pct?", reading.power_kw AS "reading_power_kw?", reading.read_at AS "read_at?"
            FROM visible_connectors AS connector
-           JOIN charge_points AS point ON point.id = connector.charge_point_id
-           LEFT JOIN car_readings AS reading ON reading.charge_point_id = point.id
-               AND point.status = 'occupied' AND connector.source_kind = 'own_platform' AND reading.read_at > $2
-           WHERE connector.station_id = $1
+           LEFT JOIN car_readings AS reading ON reading.charge_point_id = connector.charge_point_id
+               AND status = 'occupied' AND source_kind = 'own_platform' AND reading.read_at > $2
+           WHERE station_id = $1
            ORDER BY
-               length(coalesce(point.label, point.evse_id, point.reference)),
-               coalesce(point.label, point.evse_id, point.reference), point.id,
-               connector.power_kw DESC NULLS LAST, connector.reference"#,
+               length(coalesce(label, evse_id, point_reference)), coalesce(label, evse_id, point_reference),
+               connector.charge_point_id, connector.power_kw DESC NULLS LAST, reference"#,
         station_id,
         now - MAX_READING_AGE,
     )

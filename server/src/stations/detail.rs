@@ -117,12 +117,9 @@ pub async fn get_station(
     .await?
     .ok_or_else(|| create_not_found_error(id))?;
 
-    let discount = match (user, station.network_id) {
-        (Some(user), Some(network_id)) => get_discounts(&mut *connection, user.id, now)
-            .await?
-            .remove(&network_id),
-        _ => None,
-    };
+    let user_id = user.map(|user| user.id);
+    let mut discounts = get_discounts(&mut *connection, user_id, now).await?;
+    let discount = station.network_id.and_then(|id| discounts.remove(&id));
     let discount_pct = discount
         .as_ref()
         .map_or(Decimal::ZERO, |discount| discount.discount_pct);
@@ -134,7 +131,6 @@ pub async fn get_station(
         .any(|connector| connector.is_startable);
     let (attempt_count, confirmed_count) =
         count_recent_starts(&mut *connection, station.id).await?;
-    let user_id = user.map(|user| user.id);
     let expected_charge =
         estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
 

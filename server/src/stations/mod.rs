@@ -3,6 +3,7 @@
 mod charge_points;
 mod charge_time;
 mod detail;
+mod display_name;
 mod events;
 mod filters;
 mod index;
@@ -34,7 +35,7 @@ pub use self::detail::resolve_station_id;
 pub use self::events::publish_station_changes;
 pub use self::filters::{BoundingBox, StationFilters};
 pub use self::index::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
-pub use self::merge::{finish_update, merge_stations};
+pub use self::merge::{MergeOutcome, finish_update, merge_stations};
 pub use self::networks::{derive_network_id, find_network_id};
 pub use self::offer::{ConnectorOffer, format_address, get_connector_offer};
 pub use self::pricing::{Price, get_standard_vat_pct};
@@ -56,9 +57,9 @@ pub use self::upsert::{
     UpsertOutcome, remove_stations, retain_stations, upsert_stations, write_stations,
 };
 use crate::error::ApiResult;
-use crate::settings::Settings;
 use crate::state::AppState;
 
+#[derive(Default)]
 pub struct StationService {
     index: RwLock<StationIndex>,
     status_writer: status_writer::StatusWriter,
@@ -66,14 +67,6 @@ pub struct StationService {
 }
 
 impl StationService {
-    pub fn new(_settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self {
-            index: RwLock::default(),
-            status_writer: status_writer::StatusWriter::new(),
-            watchers: live::Watchers::default(),
-        })
-    }
-
     /// Status updates wait for the guard, so collect what is needed and drop it before long work.
     pub fn read_index(&self) -> RwLockReadGuard<'_, StationIndex> {
         self.index.read().unwrap_or_else(PoisonError::into_inner)

@@ -17,7 +17,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::geography::{Coordinates, check_finite};
 use crate::state::AppState;
-use crate::subscriptions::{Discounts, get_discounts};
+use crate::subscriptions::get_discounts;
 
 const DEFAULT_RADIUS_KM: f64 = 10.0;
 const DEFAULT_LIMIT: u32 = 50;
@@ -107,10 +107,7 @@ pub async fn list_nearby_stations(
 ) -> ApiResult<Json<NearbyStations>> {
     let filters = StationFilters::parse(query.filters.as_deref())?;
     let now = state.clock.now();
-    let discounts = match user {
-        Some(user) => get_discounts(&state.pool, user.id, now).await?,
-        None => Discounts::default(),
-    };
+    let discounts = get_discounts(&state.pool, user.map(|user| user.id), now).await?;
     let (matches, total_count) = state.stations.read_index().list_nearest(
         Coordinates {
             lat: query.lat,

@@ -94,19 +94,6 @@ impl SourceStation {
     pub(super) fn get_update_time(&self, now: DateTime<Utc>) -> DateTime<Utc> {
         self.revised_at.map_or(now, |time| time.min(now))
     }
-
-    pub(super) fn get_display_name(&self) -> &str {
-        [
-            self.name.as_deref(),
-            Some(&self.address),
-            self.operator.as_deref(),
-            self.city.as_deref(),
-        ]
-        .into_iter()
-        .flatten()
-        .find(|name| !name.is_empty())
-        .unwrap_or(&self.reference)
-    }
 }
 
 #[derive(Clone, Debug, Default, PartialEq)]

@@ -26,15 +26,17 @@ pub(super) struct StatusWriter {
     receiver: Mutex<mpsc::Receiver<Request>>,
 }
 
-impl StatusWriter {
-    pub fn new() -> Self {
+impl Default for StatusWriter {
+    fn default() -> Self {
         let (sender, receiver) = mpsc::channel(QUEUE_CAPACITY);
         Self {
             sender,
             receiver: Mutex::new(receiver),
         }
     }
+}
 
+impl StatusWriter {
     pub async fn write(&self, update: StatusUpdate) -> ApiResult<bool> {
         let create_error =
             || ApiError::unavailable("database_unavailable", "the status could not be stored");

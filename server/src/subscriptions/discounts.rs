@@ -19,9 +19,12 @@ pub type Discounts = HashMap<Uuid, Discount>;
 /// Returns the user's discounts. A subscription keeps its discount while a renewal is retried.
 pub async fn get_discounts(
     executor: impl PgExecutor<'_>,
-    user_id: Uuid,
+    user_id: Option<Uuid>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Discounts> {
+    let Some(user_id) = user_id else {
+        return Ok(Discounts::default());
+    };
     let rows = sqlx::query!(
         "SELECT subscriptions.network_id, subscriptions.discount_pct, plans.name
          FROM subscriptions JOIN subscription_plans AS plans ON plans.id = plan_id

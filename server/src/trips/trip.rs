@@ -38,12 +38,7 @@ impl Trip {
         let profile = vehicles::load_charging_profile(&state.pool, &vehicle)
             .await?
             .ok_or_else(|| vehicles::create_unknown_model_error("vehicle.modelId"))?;
-        let discounts = match user_id {
-            Some(user_id) => {
-                subscriptions::get_discounts(&state.pool, user_id, departure_at).await?
-            }
-            None => Discounts::default(),
-        };
+        let discounts = subscriptions::get_discounts(&state.pool, user_id, departure_at).await?;
         let [ac_price, dc_price] = [CurrentType::Ac, CurrentType::Dc].map(|current_type| {
             state
                 .stations

@@ -1,5 +1,6 @@
 //! Derives each station's highway flag, road number and host venue.
 
+use futures::{StreamExt, TryStreamExt, stream};
 use itertools::Itertools;
 use ohmward_places::station_text::find_motorway_mention;
 use ohmward_routing::{Coordinate, RoadGraph};
@@ -14,7 +15,8 @@ use crate::places::IndexOutdated;
 use crate::stations::publish_station_changes;
 
 const MAX_EXIT_DISTANCE_M: f64 = 2_000.0;
-const BATCH_SIZE: usize = 5_000;
+const BATCH_SIZE: usize = 20_000;
+const CONCURRENT_BATCH_COUNT: usize = 3;
 
 pub(super) struct StationRow {
     pub id: Uuid,
@@ -44,38 +46,53 @@ pub async fn update_station_surroundings(
     graph: Option<&RoadGraph>,
     station_ids: Option<&[Uuid]>,
 ) -> anyhow::Result<()> {
-    let mut transaction = pool.begin().await?;
     // In id order, so that concurrent updates lock rows in the same order.
-    let ids = match station_ids {
+    let ids: Vec<Uuid> = match station_ids {
         Some(ids) => ids.iter().copied().sorted().dedup().collect(),
         None => {
             sqlx::query_scalar!("SELECT id FROM stations WHERE is_listed ORDER BY id")
-                .fetch_all(&mut *transaction)
+                .fetch_all(pool)
                 .await?
         }
     };
+    let derivations = ids
+        .chunks(BATCH_SIZE)
+        .map(|batch| derive_batch(pool, graph, batch))
+        .collect_vec();
+    let batches: Vec<_> = stream::iter(derivations)
+        .buffered(CONCURRENT_BATCH_COUNT)
+        .try_collect()
+        .await?;
 
+    let mut transaction = pool.begin().await?;
     let mut changed_ids = Vec::new();
-    for batch in ids.chunks(BATCH_SIZE) {
-        let stations = load_stations(&mut transaction, batch).await?;
-        let businesses = load_nearby_businesses(&mut transaction, &stations).await?;
-        let surroundings = stations
-            .par_iter()
-            .map(|station| {
-                let host = find_host(
-                    station,
-                    businesses.get(&station.id).map_or(&[], Vec::as_slice),
-                );
-                derive_surroundings(station, graph, host)
-            })
-            .collect();
-        changed_ids.extend(save_surroundings(&mut transaction, surroundings).await?);
+    for batch in batches {
+        changed_ids.extend(save_surroundings(&mut transaction, batch).await?);
     }
-
     publish_station_changes(&mut transaction, &changed_ids).await?;
     notifications::publish(&mut *transaction, &IndexOutdated::Stations).await?;
     transaction.commit().await?;
     Ok(())
+}
+
+async fn derive_batch(
+    pool: &PgPool,
+    graph: Option<&RoadGraph>,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<Surroundings>> {
+    let mut connection = pool.acquire().await?;
+    let stations = load_stations(&mut connection, ids).await?;
+    let businesses = load_nearby_businesses(&mut connection, &stations).await?;
+    Ok(stations
+        .par_iter()
+        .map(|station| {
+            let host = find_host(
+                station,
+                businesses.get(&station.id).map_or(&[], Vec::as_slice),
+            );
+            derive_surroundings(station, graph, host)
+        })
+        .collect())
 }
 
 fn derive_surroundings(

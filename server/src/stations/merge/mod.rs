@@ -29,6 +29,13 @@ struct StoredState {
     points: Vec<(Uuid, bool)>,
 }
 
+#[derive(Default)]
+pub struct MergeOutcome {
+    pub changed_ids: Vec<Uuid>,
+    /// By source: its stations in the area that have joined another, and those that have joined them.
+    pub merged_counts: HashMap<Uuid, usize>,
+}
+
 /// Derives what depends on other data, after changes to `station_ids` have been committed.
 pub async fn finish_update(
     pool: &PgPool,
@@ -36,20 +43,20 @@ pub async fn finish_update(
     station_ids: &[Uuid],
 ) -> anyhow::Result<()> {
     let mut transaction = pool.begin().await?;
-    let changed_ids = merge_stations(&mut transaction, graph, station_ids).await?;
-    publish_station_changes(&mut transaction, &changed_ids).await?;
+    let outcome = merge_stations(&mut transaction, graph, station_ids).await?;
+    publish_station_changes(&mut transaction, &outcome.changed_ids).await?;
     transaction.commit().await?;
     update_station_surroundings(pool, graph, Some(station_ids)).await
 }
 
-/// Updates the merges in the area of `station_ids`, and returns the ids of the stations that changed.
+/// Updates the merges in the area of `station_ids`.
 pub async fn merge_stations(
     connection: &mut PgConnection,
     graph: Option<&RoadGraph>,
     station_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
+) -> sqlx::Result<MergeOutcome> {
     let Some(area) = find_extent(connection, station_ids).await? else {
-        return Ok(Vec::new());
+        return Ok(MergeOutcome::default());
     };
     sqlx::query!("SELECT pg_advisory_xact_lock($1)", MERGE_LOCK_KEY)
         .execute(&mut *connection)
@@ -63,9 +70,18 @@ pub async fn merge_stations(
     let mut station_changes = Vec::new();
     let mut point_changes = Vec::new();
     let mut changed_ids = Vec::new();
+    let mut merged_counts = HashMap::new();
     for ((record, state), decision) in records.iter().zip(&states).zip(&decisions) {
         if !area.contains(record.position.lat, record.position.lon) {
             continue;
+        }
+        if let Some(index) = decision.primary_index {
+            for source_id in [record.source_id, records[index].source_id]
+                .into_iter()
+                .dedup()
+            {
+                *merged_counts.entry(source_id).or_default() += 1;
+            }
         }
         let merged_into_id = decision.primary_index.map(|index| records[index].id);
         if merged_into_id != state.merged_into_id {
@@ -84,7 +100,10 @@ pub async fn merge_stations(
         }
     }
     write_changes(connection, station_changes, point_changes).await?;
-    Ok(changed_ids.into_iter().unique().collect())
+    Ok(MergeOutcome {
+        changed_ids: changed_ids.into_iter().unique().collect(),
+        merged_counts,
+    })
 }
 
 /// Includes the stations merged into `station_ids`, which stay behind when their target moves.

@@ -5,7 +5,7 @@ mod rows;
 use std::collections::{BTreeMap, HashMap, HashSet};
 
 use chrono::{DateTime, Utc};
-use itertools::Itertools;
+use itertools::{Either, Itertools};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -57,28 +57,64 @@ pub async fn write_stations(
         .iter()
         .map(|station| (station.derive_id(source.id), station))
         .collect();
-    let stored: HashMap<Uuid, Option<DateTime<Utc>>> = sqlx::query!(
-        "SELECT id, is_listed, updated_at FROM stations WHERE id = ANY($1)",
-        &stations_by_id.keys().copied().collect_vec(),
+    let revised_ids = stations_by_id
+        .iter()
+        .filter_map(|(&id, record)| record.revised_at.map(|_| id));
+    let stored_times: HashMap<Uuid, DateTime<Utc>> = sqlx::query!(
+        "SELECT id, updated_at FROM stations WHERE id = ANY($1) AND is_listed",
+        &revised_ids.collect_vec(),
     )
-    .map(|row| (row.id, row.is_listed.then_some(row.updated_at)))
+    .map(|row| (row.id, row.updated_at))
     .fetch_all(&mut *connection)
     .await?
     .into_iter()
     .collect();
     let (stations, unlisted): (Vec<_>, Vec<_>) = stations_by_id
         .into_iter()
-        .filter(|(id, record)| {
-            record.revised_at.is_none() || record.revised_at >= stored.get(id).copied().flatten()
-        })
+        .filter(|(id, record)| record.revised_at >= stored_times.get(id).copied())
         .map(|(id, record)| Row {
             id,
             parent_id: source.id,
             record,
         })
         .partition(|row| row.record.is_listed());
+
+    let written = write_station_rows(connection, source.id, &stations, now).await?;
+    let (added_ids, mut updated_ids): (Vec<_>, Vec<_>) = written.iter().partition_map(|station| {
+        if station.is_inserted {
+            Either::Left(station.id)
+        } else {
+            Either::Right(station.id)
+        }
+    });
+    let added_id_set: HashSet<&Uuid> = added_ids.iter().collect();
+    let (added, existing): (Vec<_>, Vec<_>) = stations
+        .into_iter()
+        .partition(|row| added_id_set.contains(&row.id));
+
+    if !added.is_empty() {
+        let (points, connectors) = list_points_and_connectors(&added);
+        write_point_rows(connection, &points, true, now).await?;
+        write_connector_rows(connection, &connectors, true).await?;
+    }
+    if !existing.is_empty() {
+        updated_ids.extend(update_children(connection, source, &existing, now).await?);
+        updated_ids = updated_ids.into_iter().unique().collect();
+        set_update_times(connection, &existing, &updated_ids, now).await?;
+    }
+    let removed_ids = unlist_stations(connection, &collect_ids(&unlisted)).await?;
+    Ok(UpsertOutcome {
+        added_ids,
+        updated_ids,
+        removed_ids,
+    })
+}
+
+fn list_points_and_connectors<'a>(
+    stations: &[Row<'a, SourceStation>],
+) -> (Vec<Row<'a, SourcePoint>>, Vec<Row<'a, SourceConnector>>) {
     let points = list_children(
-        &stations,
+        stations,
         |station| &station.points,
         |id, point| derive_point_id(id, &point.reference),
     );
@@ -87,16 +123,20 @@ pub async fn write_stations(
         |point| &point.connectors,
         |id, connector| derive_connector_id(id, &connector.reference),
     );
+    (points, connectors)
+}
 
-    let existing_ids: HashSet<Uuid> = stations
-        .iter()
-        .map(|row| row.id)
-        .filter(|id| stored.contains_key(id))
-        .collect();
-
-    let mut changed_ids = write_station_rows(connection, source.id, &stations, now).await?;
-    changed_ids.extend(write_point_rows(connection, &points, now).await?);
-    let changed_point_ids = write_connector_rows(connection, &connectors).await?;
+/// Updates the points and connectors of existing `stations`. Returns the ids of the stations that
+/// changed in more than a status, with repetitions.
+async fn update_children(
+    connection: &mut PgConnection,
+    source: &Source,
+    stations: &[Row<'_, SourceStation>],
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<Uuid>> {
+    let (points, connectors) = list_points_and_connectors(stations);
+    let mut changed_ids = write_point_rows(connection, &points, false, now).await?;
+    let changed_point_ids = write_connector_rows(connection, &connectors, false).await?;
     let station_ids_by_point: HashMap<Uuid, Uuid> =
         points.iter().map(|row| (row.id, row.parent_id)).collect();
     changed_ids.extend(
@@ -104,37 +144,23 @@ pub async fn write_stations(
             .iter()
             .map(|point_id| station_ids_by_point[point_id]),
     );
+    changed_ids.extend(
+        remove_dropped_children(connection, &collect_ids(stations), &points, &connectors).await?,
+    );
 
-    if !existing_ids.is_empty() {
-        let station_ids = existing_ids.iter().copied().collect_vec();
-        changed_ids
-            .extend(remove_dropped_children(connection, &station_ids, &points, &connectors).await?);
-        let updates = points
-            .iter()
-            .filter(|row| existing_ids.contains(&row.parent_id))
-            .filter_map(|row| {
-                Some(StatusUpdate {
-                    point_id: row.id,
-                    status: row.record.status,
-                    updated_at: row.record.status_updated_at?,
-                })
+    let updates = points
+        .iter()
+        .filter_map(|row| {
+            Some(StatusUpdate {
+                point_id: row.id,
+                status: row.record.status,
+                updated_at: row.record.status_updated_at?,
             })
-            .collect_vec();
-        let is_live = matches!(source.kind, SourceKind::OwnPlatform | SourceKind::Partner);
-        apply_status_updates(connection, &updates, is_live, now).await?;
-    }
-
-    let (updated_ids, added_ids): (Vec<_>, Vec<_>) = changed_ids
-        .into_iter()
-        .unique()
-        .partition(|id| existing_ids.contains(id));
-    set_update_times(connection, &stations, &updated_ids, now).await?;
-    let removed_ids = unlist_stations(connection, &collect_ids(&unlisted)).await?;
-    Ok(UpsertOutcome {
-        added_ids,
-        updated_ids,
-        removed_ids,
-    })
+        })
+        .collect_vec();
+    let is_live = matches!(source.kind, SourceKind::OwnPlatform | SourceKind::Partner);
+    apply_status_updates(connection, &updates, is_live, now).await?;
+    Ok(changed_ids)
 }
 
 /// Hides the stations and returns the ids of those that were listed.

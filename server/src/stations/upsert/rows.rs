@@ -1,9 +1,13 @@
 //! The statements that insert or update the rows of stations, points and connectors.
+//!
+//! The children of a station that was just inserted cannot exist. With `are_new` they skip the
+//! conflict check, which takes a quarter of an insert's time.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::stations::display_name::get_display_name;
 use crate::stations::networks::insert_networks;
 use crate::stations::{
     SourceConnector, SourcePoint, SourceStation, find_time_zone, normalize_evse_id,
@@ -49,17 +53,24 @@ fn collect_column<'a, T, V>(rows: &[Row<'a, T>], get_value: impl Fn(&'a T) -> V)
     rows.iter().map(|row| get_value(row.record)).collect()
 }
 
-/// Returns the ids of the stations that were inserted or changed.
+pub struct WrittenStation {
+    pub id: Uuid,
+    pub is_inserted: bool,
+}
+
+/// Returns the stations that were inserted or changed.
 pub async fn write_station_rows(
     connection: &mut PgConnection,
     source_id: Uuid,
     rows: &[Row<'_, SourceStation>],
     now: DateTime<Utc>,
-) -> sqlx::Result<Vec<Uuid>> {
+) -> sqlx::Result<Vec<WrittenStation>> {
     let operators = collect_column(rows, |station| station.operator.as_deref());
     let network_ids = insert_networks(connection, &operators).await?;
-    sqlx::query_scalar!(
-        "INSERT INTO stations AS old (
+    // `xmax` is 0 in a row that the statement inserted, and not in one that it updated.
+    sqlx::query_as!(
+        WrittenStation,
+        r#"INSERT INTO stations AS old (
              id, party, reference, name, operator, network_id, address, postal_code, city, country_code,
              time_zone, lat, lon, opening_hours, on_highway, host_name, facilities, source_id, updated_at
          )
@@ -91,11 +102,11 @@ pub async fn write_station_rows(
              excluded.postal_code, excluded.city, excluded.country_code, excluded.lat, excluded.lon,
              excluded.opening_hours, excluded.on_highway, excluded.host_name, excluded.facilities, true
          )
-         RETURNING id",
+         RETURNING id, xmax = 0 AS "is_inserted!""#,
         &collect_ids(rows),
         collect_column(rows, |station| station.party.as_str()) as _,
         collect_column(rows, |station| station.reference.as_str()) as _,
-        collect_column(rows, SourceStation::get_display_name) as _,
+        collect_column(rows, get_display_name) as _,
         operators as _,
         network_ids as _,
         collect_column(rows, |station| station.address.as_str()) as _,
@@ -116,21 +127,30 @@ pub async fn write_station_rows(
     .await
 }
 
-/// Returns the station ids of the points that were inserted or changed. A status that has a
-/// timestamp is left to `apply_status_updates`.
+/// Returns the station ids of the points that were inserted or changed, or none if `are_new`. A
+/// status that has a timestamp is left to `apply_status_updates`.
 pub async fn write_point_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourcePoint>],
+    are_new: bool,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "INSERT INTO charge_points AS old (
+        "WITH input AS NOT MATERIALIZED (
+             SELECT * FROM unnest(
+                 $1::uuid[], $2::uuid[], $3::text[], $4::text[], $5::text[], $6::text[], $7::bool[],
+                 $8::point_status[], $9::timestamptz[]
+             )
+         ), inserted AS (
+             INSERT INTO charge_points (
+                 id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
+             )
+             SELECT * FROM input WHERE $10
+         )
+         INSERT INTO charge_points AS old (
              id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
          )
-         SELECT * FROM unnest(
-             $1::uuid[], $2::uuid[], $3::text[], $4::text[], $5::text[], $6::text[], $7::bool[],
-             $8::point_status[], $9::timestamptz[]
-         )
+         SELECT * FROM input WHERE NOT $10
          ON CONFLICT (id) DO UPDATE SET
              reference = excluded.reference, evse_id = excluded.evse_id, evse_key = excluded.evse_key,
              label = excluded.label, is_listed = excluded.is_listed,
@@ -149,24 +169,34 @@ pub async fn write_point_rows(
         &collect_column(rows, SourcePoint::is_visible),
         collect_column(rows, |point| point.status) as _,
         collect_column(rows, |point| point.status_updated_at.map(|time| time.min(now))) as _,
+        are_new,
     )
     .fetch_all(connection)
     .await
 }
 
-/// Returns the point ids of the connectors that were inserted or changed.
+/// Returns the point ids of the connectors that were inserted or changed, or none if `are_new`.
 pub async fn write_connector_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourceConnector>],
+    are_new: bool,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "INSERT INTO connectors AS old (
+        "WITH input AS NOT MATERIALIZED (
+             SELECT * FROM unnest(
+                 $1::uuid[], $2::uuid[], $3::text[], $4::connector_type[], $5::current_type[], $6::float8[],
+                 $7::numeric[], $8::numeric[]
+             )
+         ), inserted AS (
+             INSERT INTO connectors (
+                 id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
+             )
+             SELECT * FROM input WHERE $9
+         )
+         INSERT INTO connectors AS old (
              id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
          )
-         SELECT * FROM unnest(
-             $1::uuid[], $2::uuid[], $3::text[], $4::connector_type[], $5::current_type[], $6::float8[],
-             $7::numeric[], $8::numeric[]
-         )
+         SELECT * FROM input WHERE NOT $9
          ON CONFLICT (id) DO UPDATE SET
              reference = excluded.reference, connector_type = excluded.connector_type,
              current_type = excluded.current_type, power_kw = excluded.power_kw,
@@ -181,6 +211,7 @@ pub async fn write_connector_rows(
         collect_column(rows, |connector| connector.power_kw) as _,
         collect_column(rows, |connector| connector.price.map(|price| price.per_kwh)) as _,
         collect_column(rows, |connector| connector.price.map(|price| price.per_min)) as _,
+        are_new,
     )
     .fetch_all(connection)
     .await

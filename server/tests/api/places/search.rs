@@ -1,8 +1,9 @@
+use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 
 use super::fixtures::*;
-use crate::harness::TestServer;
+use crate::harness::{TestResponse, TestServer};
 use crate::stations::fixtures::StationFixture;
 
 async fn start_with_munich(pool: PgPool) -> TestServer {
@@ -70,6 +71,35 @@ async fn puts_nearer_of_two_equal_cities_first(pool: PgPool) {
         wait_for_place(&server, "neustadt&lat=48&lon=11").await["lat"],
         MUNICH.0
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn describes_city_with_shared_name_by_nearest_large_city(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let rows = [
+        create_city_row(1, "Neustadt", (52.8, 12.4), 5000),
+        create_city_row(2, "Neustadt", (48.8, 11.8), 4000),
+        create_city_row(3, "Berlin", BERLIN, 3_400_000),
+        create_city_row(4, "Munich", MUNICH, 1_260_000),
+    ];
+    import_geonames(&server, rows.concat()).await.unwrap();
+
+    let place = wait_for_place(&server, "neustadt munich").await;
+
+    assert_eq!(place["description"], "near Munich, Germany");
+}
+
+#[sqlx::test(migrations = false)]
+async fn describes_place_in_accepted_language(pool: PgPool) {
+    let server = start_with_munich(pool).await;
+    wait_for_place(&server, "munich").await;
+
+    let request = server
+        .guest()
+        .build_request(Method::GET, "/places?query=munich");
+    let response = TestResponse::receive(request.header("accept-language", "fr")).await;
+
+    assert_eq!(response.body[0]["description"], "Allemagne");
 }
 
 #[sqlx::test(migrations = false)]

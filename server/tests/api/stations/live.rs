@@ -5,7 +5,7 @@ use sqlx::PgPool;
 
 use super::collect_field;
 use super::fixtures::StationFixture;
-use crate::harness::{TestServer, TestSocket};
+use crate::harness::{TestServer, TestSocket, wait_until};
 
 const UTRECHT: &str = "5.0,52.0,5.2,52.2";
 
@@ -135,4 +135,29 @@ async fn answers_an_invalid_watch_with_the_field(pool: PgPool) {
         reply["error"].as_str().unwrap().starts_with("bbox:"),
         "{reply}"
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn makes_a_client_with_a_full_buffer_refetch(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+    let mut slow_socket = watch(&server, json!({ "bbox": UTRECHT })).await;
+    let namespace = server.state.io.of("/stations").unwrap();
+    let server_socket = namespace.sockets().remove(0);
+    let mut fast_socket = watch(&server, json!({ "bbox": UTRECHT })).await;
+    let padding = "x".repeat(100_000);
+    // The buffer stays full only once the TCP connection takes no more.
+    wait_until("the socket's buffer stays full", async || {
+        let mut sent_count = 0;
+        while server_socket.emit("padding", &padding).is_ok() {
+            sent_count += 1;
+        }
+        sent_count == 0
+    })
+    .await;
+
+    station.set_status(&server, 0, Occupied).await;
+    fast_socket.receive_event("changes").await;
+
+    assert_eq!(slow_socket.receive_event("refetch").await, Value::Null);
 }

@@ -69,7 +69,7 @@ impl Scenario {
 
     async fn has_discount(&self) -> bool {
         let state = &self.server.state;
-        !get_discounts(&state.pool, self.user.id, state.clock.now())
+        !get_discounts(&state.pool, Some(self.user.id), state.clock.now())
             .await
             .unwrap()
             .is_empty()
