@@ -1,10 +1,18 @@
 import type { Page } from "@playwright/test";
 
-import type { TripPlan } from "../../client/api/generated";
+import type {
+  Session,
+  StationDetail,
+  TripPlan,
+} from "../../client/api/generated";
+import type { Driver } from "../../dev/drivers";
+import { getFromApi } from "./fixtures";
 import { chooseCatalogueCar, choosePlace, submitTrip } from "./trip-steps";
 
 /** 20 km a second. */
 export const FAST_FORWARD_KMH = 72_000;
+/** Takes the stand-in car from its arrival level to about 90%. */
+export const FULL_CHARGE_KWH = 50;
 
 /** Calls a method of the preview's simulated car. */
 export async function controlCar(
@@ -44,4 +52,31 @@ export async function startCharge(page: Page): Promise<void> {
     .click({ timeout: 90_000 });
   await clickButton(page, "Start charging");
   await page.getByRole("button", { name: "Stop charging" }).waitFor();
+}
+
+/** Presses the battery slider at `fraction` of its width. */
+export async function enterBatteryLevel(
+  page: Page,
+  fraction: number,
+): Promise<void> {
+  await clickButton(page, /^(Battery about|Enter your battery level)/);
+  const slider = page.getByRole("dialog").getByRole("slider");
+  await slider.hover();
+  const { width, height } = (await slider.boundingBox())!;
+  await slider.click({ position: { x: width * fraction, y: height / 2 } });
+  await clickButton(page, "Done");
+}
+
+/** Returns the id of the point at which `driver` is charging. */
+export async function getChargingEvseId(driver: Driver): Promise<string> {
+  const { session } = await driver.callApi<{ session: Session }>(
+    "GET",
+    "/sessions/active",
+  );
+  const { chargePoints } = await getFromApi<StationDetail>(
+    `/stations/${session.location.stationId}`,
+  );
+  return chargePoints.find(({ connectors }) =>
+    connectors.some(({ id }) => id === session.connectorId),
+  )!.evseId!;
 }

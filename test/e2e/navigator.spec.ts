@@ -2,7 +2,10 @@ import { expect, test } from "./fixtures";
 import {
   clickButton,
   controlCar,
+  enterBatteryLevel,
   FAST_FORWARD_KMH,
+  FULL_CHARGE_KWH,
+  getChargingEvseId,
   listSpokenTexts,
   planTrip,
   startCharge,
@@ -14,6 +17,7 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
   page,
   openApp,
   createDriver,
+  controlPoint,
 }) => {
   const driver = await createDriver({ hasCard: true });
   await openApp({ driver, link, speed: String(FAST_FORWARD_KMH) });
@@ -29,14 +33,14 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
           .notifyAtSocPct,
     )
     .toBe(Math.ceil(stops[0].chargeToPct));
-  await clickButton(page, "Stop charging");
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Stop charging" })
-    .click();
+  await expect(page.getByText(/^Your trip needs \d+%$/)).toBeVisible();
+  await controlPoint(await getChargingEvseId(driver)).endCharge({
+    kwh: FULL_CHARGE_KWH,
+  });
   await expect(page.getByRole("heading", { name: "Receipt" })).toBeVisible();
   await clickButton(page, "Close");
   await clickButton(page, "Close station");
+  await expect(page.getByText("Enough charge to go on")).toBeVisible();
   await clickButton(page, "Resume trip");
 
   await expect(page.getByText("You've arrived")).toBeVisible({
@@ -50,6 +54,37 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
     `You have arrived at ${stops[0].station.name}.`,
     expect.stringContaining("Frankfurt"),
   ]);
+});
+
+test("a battery level that does not last to the stop leads to an earlier one", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ link });
+  const [stop] = (await planTrip(page, "Frankfurt")).stops;
+  await clickButton(page, "Start");
+
+  await enterBatteryLevel(page, 0.3);
+
+  const notice = page.getByText("Your stops have changed");
+  await expect(notice).toBeVisible();
+  await expect(notice).not.toContainText(stop.station.name);
+});
+
+test("a skipped stop is replaced with another station", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ link });
+  const [stop] = (await planTrip(page, "Frankfurt")).stops;
+  await clickButton(page, "Start");
+
+  await clickButton(page, /^Battery about/);
+  await clickButton(page, /Skip /);
+
+  const notice = page.getByText("Your stops have changed");
+  await expect(notice).toBeVisible();
+  await expect(notice).not.toContainText(stop.station.name);
 });
 
 test("a driver picks a station in free drive, leaves the route and gets a new one", async ({

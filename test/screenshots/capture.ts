@@ -32,7 +32,10 @@ function setBrowserLocale(locale: string): void {
   window.dispatchEvent(new Event("languagechange"));
 }
 
-async function checkAccessibility(page: Page, name: string): Promise<void> {
+export async function checkAccessibility(
+  page: Page,
+  name: string,
+): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
     // These concern a web page's title and keyboard focus, which a phone does not have.

@@ -8,7 +8,11 @@ import {
   SESSION_ID,
 } from "../app/charging/fixtures";
 import { expect, test } from "../e2e/fixtures";
-import { OUTPUT_DIRECTORY, overrideResponse } from "./capture";
+import {
+  checkAccessibility,
+  OUTPUT_DIRECTORY,
+  overrideResponse,
+} from "./capture";
 
 test.use({ viewport: { width: 832, height: 512 } });
 
@@ -23,6 +27,7 @@ async function captureDashboard(
     path: path.join(OUTPUT_DIRECTORY, `car-${name}.png`),
     style: ".__expo_fast_refresh { display: none !important }",
   });
+  await checkAccessibility(page, `car-${name}`);
 }
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -77,4 +82,20 @@ test("Car screen: session", async ({ page, openApp, createDriver }) => {
   await captureDashboard(page, "session", /^Charging ·/);
   await pressButton(page, "Stop charging");
   await captureDashboard(page, "completed", "Charging finished");
+});
+
+test("Car screen: signed out", async ({ page, openApp }) => {
+  await openApp({ screen: "car" });
+
+  await pressButton(page, /[2-9] of \d+ free/);
+  await pressButton(page, "Start charge");
+  await captureDashboard(page, "signed-out", "Sign in to charge");
+});
+
+test("Car screen: no card", async ({ page, openApp, createDriver }) => {
+  await openApp({ driver: await createDriver(), screen: "car" });
+
+  await pressButton(page, /[2-9] of \d+ free/);
+  await pressButton(page, "Start charge");
+  await captureDashboard(page, "no-card", "No card yet");
 });

@@ -2,7 +2,10 @@ import { expect, test } from "../e2e/fixtures";
 import {
   clickButton,
   controlCar,
+  enterBatteryLevel,
   FAST_FORWARD_KMH,
+  FULL_CHARGE_KWH,
+  getChargingEvseId,
   planTrip,
   startCharge,
 } from "../e2e/navigator-steps";
@@ -10,15 +13,20 @@ import { captureScreen, overrideResponse } from "./capture";
 
 const link = "ohmward://trip";
 
-test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
+test("Navigator on a trip", async ({
+  page,
+  openApp,
+  createDriver,
+  controlPoint,
+}) => {
   test.slow();
+  const driver = await createDriver({ hasCard: true });
   await openApp({
-    driver: await createDriver({ hasCard: true }),
+    driver,
     link,
     speed: "20",
   });
   const [stop] = (await planTrip(page, "Frankfurt")).stops;
-  await captureScreen(page, "navigator-plan");
 
   await clickButton(page, "Start");
   await expect(
@@ -47,18 +55,50 @@ test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
   await clickButton(page, "Keep this stop");
   await controlCar(page, "setSpeed", FAST_FORWARD_KMH);
   await startCharge(page);
+  await page.getByText(/^Your trip needs/).waitFor();
+  await captureScreen(page, "navigator-charging");
   await clickButton(page, "Close");
-  await captureScreen(page, "navigator-station");
   await clickButton(page, "Close station");
   await captureScreen(page, "navigator-stop");
+
+  await controlPoint(await getChargingEvseId(driver)).endCharge({
+    kwh: FULL_CHARGE_KWH,
+  });
+  await page.getByText("Enough charge to go on").waitFor();
+  await captureScreen(page, "navigator-charged");
 
   await clickButton(page, "Resume trip");
   await page.getByText("You've arrived").waitFor({ timeout: 60_000 });
   await captureScreen(page, "navigator-arrived");
 });
 
-test("Free drive", async ({ page, openApp }) => {
-  await openApp({ link });
+test("Navigator with a changing plan", async ({ page, openApp }) => {
+  test.slow();
+  await openApp({ link, speed: "20" });
+  await planTrip(page, "Frankfurt");
+  await clickButton(page, "Start");
+
+  await enterBatteryLevel(page, 0.3);
+  await page.getByText("Your stops have changed").waitFor();
+  await captureScreen(page, "navigator-new-stops");
+
+  await page.route("**/routes", (route) => route.abort());
+  await enterBatteryLevel(page, 0.7);
+  await page.getByText("Your stops may be out of date").waitFor();
+  await captureScreen(page, "navigator-outdated-plan");
+
+  await enterBatteryLevel(page, 0.03);
+  await page.getByText("Your battery may not last").waitFor();
+  await captureScreen(page, "navigator-low-battery");
+});
+
+test("Free drive", async ({ page, openApp, createDriver }) => {
+  test.slow();
+  await openApp({
+    driver: await createDriver({ hasVehicle: true }),
+    link,
+    speed: "20",
+  });
   await clickButton(page, /Free drive/);
   await page
     .getByRole("button", { name: / km · \d+ kW/ })
@@ -75,6 +115,11 @@ test("Free drive", async ({ page, openApp }) => {
   await clickButton(page, / km · \d+ kW/);
   await page.getByText("No route yet").waitFor();
   await captureScreen(page, "navigator-no-route");
+
+  await page.unrouteAll();
+  await enterBatteryLevel(page, 0.5);
+  await page.getByText(/^Arrive with about/).waitFor();
+  await captureScreen(page, "navigator-to-station");
 });
 
 test("Navigator without location", async ({ page, openApp }) => {
