@@ -4,6 +4,14 @@ import { Resvg } from "@resvg/resvg-js";
 
 import { brandMark } from "../client/constants/brand";
 
+/** On a 100 by 100 canvas. */
+const STATUS_PATHS = {
+  available: "M54 10 14 58H50L46 90 86 42H50Z",
+  occupied: "M50 10a40 40 0 1 0 .01 0M50 27V50L66 58",
+  "out-of-service": "M24 24 76 76M76 24 24 76",
+  unknown: "M50 10a40 40 0 1 0 .01 0M38 38a12 12 0 1 1 18 11L50 54M50 70v.1",
+};
+
 function drawBackground(cornerRadius: number): string {
   const [startColor, endColor] = brandMark.gradient;
   return `<linearGradient id="brand" x2="1" y2="1"><stop stop-color="${startColor}"/><stop offset="1" stop-color="${endColor}"/></linearGradient><rect width="100" height="100" rx="${cornerRadius}" fill="url(#brand)"/>`;
@@ -31,3 +39,10 @@ writeImage("adaptive-icon-foreground", 1024, drawMark(0.62));
 writeImage("adaptive-icon-background", 1024, drawBackground(0));
 // Android uses only the alpha channel of a notification icon.
 writeImage("notification-icon", 96, drawMark(1.35, "#FFFFFF"));
+// The car's screen tints these.
+for (const [status, path] of Object.entries(STATUS_PATHS))
+  writeImage(
+    `car-status-${status}`,
+    96,
+    `<path d="${path}" fill="none" stroke="#FFFFFF" stroke-width="8" stroke-linecap="round" stroke-linejoin="round"/>`,
+  );

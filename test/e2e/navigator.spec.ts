@@ -4,11 +4,10 @@ import {
   controlCar,
   enterBatteryLevel,
   FAST_FORWARD_KMH,
-  FULL_CHARGE_KWH,
-  getChargingEvseId,
   listSpokenTexts,
   planTrip,
   startCharge,
+  stopCharge,
 } from "./navigator-steps";
 
 const link = "ohmward://trip";
@@ -17,7 +16,6 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
   page,
   openApp,
   createDriver,
-  controlPoint,
 }) => {
   const driver = await createDriver({ hasCard: true });
   await openApp({ driver, link, speed: String(FAST_FORWARD_KMH) });
@@ -34,12 +32,10 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
     )
     .toBe(Math.ceil(stops[0].chargeToPct));
   await expect(page.getByText(/^Your trip needs \d+%$/)).toBeVisible();
-  await controlPoint(await getChargingEvseId(driver)).endCharge({
-    kwh: FULL_CHARGE_KWH,
-  });
-  await expect(page.getByRole("heading", { name: "Receipt" })).toBeVisible();
-  await clickButton(page, "Close");
+  await stopCharge(page);
   await clickButton(page, "Close station");
+  // The stand-in charges in real time, so the driver enters the planned level.
+  await enterBatteryLevel(page, 0.92);
   await expect(page.getByText("Enough charge to go on")).toBeVisible();
   await clickButton(page, "Resume trip");
 

@@ -72,6 +72,8 @@ const INTERVALS_MS = {
 /** A new plan waits this long after a correction, which may be one of several. */
 const CORRECTION_DEBOUNCE_MS = 3_000;
 
+const t = i18n.getFixedT(null, "navigator");
+
 type Task = keyof typeof INTERVALS_MS;
 
 /**
@@ -86,6 +88,8 @@ export class GuidanceStore {
   private dueAt: Partial<Record<Task, number>> = {};
   /** Incremented whenever the response to a pending plan request becomes obsolete. */
   private planRevision = 0;
+  /** The last session whose level was applied. Applying it again would undo a correction. */
+  private appliedSession: Session | null = null;
   private notifiedSessionId: string | null = null;
 
   constructor(
@@ -230,11 +234,11 @@ export class GuidanceStore {
     if (!journey || !track) return;
     if (event.kind === "arrival") this.handleArrival(journey, fix);
     else if (event.kind === "deviation") this.driving.stopSpeaking();
-    else this.speak(describePrompt(track, event, journey.leg.target.name));
+    else this.speak(describePrompt(t, track, event, journey.leg.target.name));
   }
 
   private handleArrival({ leg, laterLegs }: Journey, fix: LocationFix): void {
-    this.speak(i18n.t("navigator:speech.arrived", { name: leg.target.name }));
+    this.speak(t("speech.arrived", { name: leg.target.name }));
     if (laterLegs.length === 0) {
       this.tracker.stop();
       // The car may be charged here, so the estimate does not carry over to another journey.
@@ -308,7 +312,7 @@ export class GuidanceStore {
           : acceptEstimate(this.state),
       );
       if (legs && this.state.journey && this.state.hasNewStops)
-        this.speak(describeNewStops(this.state.journey));
+        this.speak(describeNewStops(t, this.state.journey));
       if (!legs && !planError) this.warnOfLowBattery(journey);
     } catch (error) {
       if (revision !== this.planRevision) return;
@@ -319,8 +323,7 @@ export class GuidanceStore {
 
   private warnOfLowBattery(journey: Journey): void {
     const { name } = findNextCharge(journey).target;
-    if (isBatteryLow(this.state))
-      this.speak(i18n.t("navigator:battery.low", { name }));
+    if (isBatteryLow(this.state)) this.speak(t("battery.low", { name }));
   }
 
   private async refreshStopStatus(
@@ -347,7 +350,9 @@ export class GuidanceStore {
     });
     if (!hasBecomeUnusable) return;
     const backup = findReachableBackup(this.state);
-    this.speak(describeUnusableStop(stop.station.name, backup?.station.name));
+    this.speak(
+      describeUnusableStop(t, stop.station.name, backup?.station.name),
+    );
   }
 
   /** Returns the driver's latest session if it is charging, or has been completed at `stop`. */
@@ -368,7 +373,8 @@ export class GuidanceStore {
     const { journey, visit, battery } = this.state;
     const stop = journey?.leg.stop;
     const session = stop && visit && this.findSession(stop);
-    if (!session || !battery) return;
+    if (!session || !battery || session === this.appliedSession) return;
+    this.appliedSession = session;
 
     if (session.state === "charging" && this.notifiedSessionId !== session.id) {
       this.notifiedSessionId = session.id;
@@ -381,11 +387,10 @@ export class GuidanceStore {
       );
     }
     const chargedSocPct = getSessionSocPct(session, stop, battery.socPct);
-    if (chargedSocPct === visit.chargedSocPct) return;
     const hadEnoughCharge = hasEnoughCharge(this.state);
     this.setState({ visit: { ...visit, chargedSocPct } });
     saveCheckpoint(this.state);
     if (!hadEnoughCharge && hasEnoughCharge(this.state))
-      this.speak(i18n.t("navigator:stop.enough"));
+      this.speak(t("stop.enough"));
   }
 }

@@ -117,6 +117,21 @@ export function isUnusable({ status }: Pick<StationPin, "status">): boolean {
   return status === "occupied" || status === "out_of_service";
 }
 
+export function hasCharged({ visit }: GuidanceState): boolean {
+  return !!visit && visit.chargedSocPct !== null;
+}
+
+/** Whether the driver has yet to decide what to do about an unusable stop. */
+export function isBackupOffered(state: GuidanceState): boolean {
+  const { stopStatus, isBackupDeclined } = state;
+  return (
+    !!stopStatus &&
+    isUnusable(stopStatus.station) &&
+    !isBackupDeclined &&
+    !hasCharged(state)
+  );
+}
+
 export function needsRoute({ track, progress }: GuidanceState): boolean {
   return !track || progress.status === "offRoute";
 }

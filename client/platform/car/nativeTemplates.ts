@@ -10,7 +10,7 @@ import {
 
 import { palettes } from "@/constants/theme";
 
-import { STATUS_COLOR_NAMES } from "./statusColors";
+import { STATUS_ICONS } from "./statusIcons";
 import type {
   CarAction,
   CarCommand,
@@ -23,8 +23,6 @@ import type {
 type SendCommand = (command: CarCommand) => void;
 
 export type NativeTemplate = ListTemplate | InformationTemplate;
-
-const STATUS_ICON = require("../../../assets/notification-icon.png");
 
 function createTextRow({ title, detail }: CarRow): TextRow {
   return {
@@ -45,10 +43,10 @@ function createListRow(
     browsable: command.type !== "refresh",
     image: status && {
       type: "asset",
-      image: STATUS_ICON,
+      image: STATUS_ICONS[status].image,
       color: {
-        lightColor: palettes.light[STATUS_COLOR_NAMES[status]],
-        darkColor: palettes.dark[STATUS_COLOR_NAMES[status]],
+        lightColor: palettes.light[STATUS_ICONS[status].colorName],
+        darkColor: palettes.dark[STATUS_ICONS[status].colorName],
       },
     },
     onPress: () => sendCommand(command),

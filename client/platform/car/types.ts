@@ -19,7 +19,7 @@ export interface CarRow {
 }
 
 export interface CarListRow extends CarRow {
-  /** The colour of the row's icon. */
+  /** Selects the row's icon. */
   status?: PointStatus;
   command?: CarCommand;
 }

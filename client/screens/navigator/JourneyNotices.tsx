@@ -17,7 +17,7 @@ import { describeNewStops } from "@/lib/guidance/instructions";
 import { findNextCharge, type Journey } from "@/lib/guidance/journey";
 import {
   type GuidanceState,
-  isUnusable,
+  isBackupOffered,
   needsRoute,
 } from "@/lib/guidance/state";
 
@@ -80,7 +80,7 @@ function BackupOffer({ state, journey }: JourneyNoticesProps) {
 export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
   const { t } = useTranslation(["navigator", "common"]);
   const { guidance } = useRuntime();
-  const { routeError, planError, stopStatus, visit } = state;
+  const { routeError, planError } = state;
 
   if (routeError && needsRoute(state)) {
     return (
@@ -110,12 +110,7 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
       />
     );
   }
-  if (
-    stopStatus &&
-    isUnusable(stopStatus.station) &&
-    !state.isBackupDeclined &&
-    (visit?.chargedSocPct ?? null) === null
-  )
+  if (isBackupOffered(state))
     return <BackupOffer state={state} journey={journey} />;
   if (needsPlan(state)) {
     return (
@@ -131,7 +126,7 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
       <Banner
         icon="map"
         tone="info"
-        message={describeNewStops(journey)}
+        message={describeNewStops(t, journey)}
         actionLabel={t("common:actions.close")}
         onAction={() => guidance.dismissNewStops()}
       />

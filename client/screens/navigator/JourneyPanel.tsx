@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { TripStop } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
@@ -25,8 +25,10 @@ import {
 } from "@/lib/guidance/journey";
 import {
   type GuidanceState,
+  hasCharged,
   hasEnoughCharge,
   isAtDestination,
+  isBackupOffered,
 } from "@/lib/guidance/state";
 import { getRemainder } from "@/lib/guidance/track";
 import { joinDetails } from "@/lib/joinDetails";
@@ -34,6 +36,9 @@ import { joinDetails } from "@/lib/joinDetails";
 import { JourneyNotices } from "./JourneyNotices";
 import { JourneySheet } from "./JourneySheet";
 import { useEditableBattery } from "./useEditableBattery";
+
+/** On a narrower screen, the stop's texts need the room of its icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface JourneyPanelProps {
   state: GuidanceState;
@@ -52,8 +57,8 @@ function StopRow({ state, stop }: StopProps) {
     useFormatter();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { width } = useWindowDimensions();
   const { track, progress, stopStatus, isStopStatusOutdated, visit } = state;
-  const chargedSocPct = visit?.chargedSocPct ?? null;
   const distance =
     track && !visit && formatDistance(getRemainder(track, progress).distanceKm);
   const startSocPct = visit
@@ -67,13 +72,13 @@ function StopRow({ state, stop }: StopProps) {
   return (
     <RowGroup>
       <ListRow
-        icon="zap"
+        icon={width >= MIN_WIDTH_FOR_ICON ? "zap" : undefined}
         title={
           distance ? `${stop.station.name} · ${distance}` : stop.station.name
         }
         subtitle={joinDetails([
           !hasEnoughCharge(state) && charge,
-          chargedSocPct === null && formatDuration(stop.chargeMin),
+          !hasCharged(state) && formatDuration(stop.chargeMin),
         ])}
         // The status is no longer refreshed at the stop.
         trailing={
@@ -97,8 +102,7 @@ function StopActions({ state, stop }: StopProps) {
   const { guidance } = useRuntime();
   const navigation = useNavigation();
   const session = useActiveSession();
-  const isReadyToLeave =
-    (state.visit?.chargedSocPct ?? null) !== null && !session;
+  const isReadyToLeave = hasCharged(state) && !session;
 
   function openCharge() {
     if (session)
@@ -148,9 +152,15 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
   return (
     <View style={styles.arrival}>
       <View style={styles.summary}>
-        <AppText variant="heading" tabular style={styles.action}>
-          {remainder ? formatTime(now + remainder.durationMin * 60_000) : "–"}
-        </AppText>
+        {remainder ? (
+          <AppText variant="heading" tabular style={styles.action}>
+            {formatTime(now + remainder.durationMin * 60_000)}
+          </AppText>
+        ) : (
+          <AppText variant="bodyStrong" style={styles.fill}>
+            {name}
+          </AppText>
+        )}
         {battery && (
           <ActionButton
             label={percent ?? t("battery.label")}
@@ -170,15 +180,15 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
           onPress={onEnd}
         />
       </View>
-      <AppText variant="detail" color="textMuted" tabular>
-        {remainder
-          ? t("remaining", {
-              duration: formatDuration(remainder.durationMin),
-              distance: formatDistance(remainder.distanceKm),
-              name,
-            })
-          : t("route.to", { name })}
-      </AppText>
+      {remainder && (
+        <AppText variant="detail" color="textMuted" tabular>
+          {t("remaining", {
+            duration: formatDuration(remainder.durationMin),
+            distance: formatDistance(remainder.distanceKm),
+            name,
+          })}
+        </AppText>
+      )}
       {arrivalSocPct !== null && (
         <AppText variant="detail" color="textMuted" tabular>
           {t("battery.arrival", {
@@ -211,7 +221,7 @@ export function JourneyPanel(props: JourneyPanelProps) {
   return (
     <>
       <JourneyNotices state={state} journey={journey} />
-      {stop && <StopRow state={state} stop={stop} />}
+      {stop && !isBackupOffered(state) && <StopRow state={state} stop={stop} />}
       {stop && state.visit && <StopActions state={state} stop={stop} />}
       <ArrivalSummary {...props} />
     </>
@@ -221,6 +231,7 @@ export function JourneyPanel(props: JourneyPanelProps) {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1 },
+  fill: { flex: 1 },
   arrival: { gap: spacing.xs },
   summary: {
     flexDirection: "row",

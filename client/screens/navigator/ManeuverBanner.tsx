@@ -9,6 +9,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
+import { useActiveSession } from "@/hooks/useSessions";
 import { describeStep } from "@/lib/guidance/instructions";
 import { type GuidanceState, hasEnoughCharge } from "@/lib/guidance/state";
 
@@ -68,6 +69,7 @@ function getStepIcon({
 function useBannerContent(state: GuidanceState): BannerContent {
   const { t } = useTranslation("navigator");
   const { formatDistance } = useFormatter();
+  const session = useActiveSession();
   const now = useNow(2_000);
   const { journey, track, progress, fix, routeError } = state;
   const name = journey?.leg.target.name ?? "";
@@ -76,7 +78,11 @@ function useBannerContent(state: GuidanceState): BannerContent {
   if (hasEnoughCharge(state))
     return { icon: "battery-charging", title: t("stop.enough"), message: name };
   if (state.visit)
-    return { icon: "zap", title: t("stop.title"), message: name };
+    return {
+      icon: "zap",
+      title: t(session ? "stop.charging" : "stop.title"),
+      message: name,
+    };
   if (progress.status === "arrived")
     return { icon: "flag", title: t("arrived"), message: name };
   if (!fix || now - fix.timestamp > SIGNAL_TIMEOUT_MS)
@@ -85,7 +91,7 @@ function useBannerContent(state: GuidanceState): BannerContent {
       title: t("signal.title"),
       message:
         fix && step && progress.status === "onRoute"
-          ? `${t("then")}: ${describeStep(step, name)}`
+          ? `${t("then")}: ${describeStep(t, step, name)}`
           : t("signal.message"),
     };
   if (!journey)
@@ -117,7 +123,7 @@ function useBannerContent(state: GuidanceState): BannerContent {
   return {
     icon: getStepIcon(step),
     title: formatDistance(Math.max(0, step.offsetM - progress.offsetM) / 1000),
-    message: describeStep(step, name),
+    message: describeStep(t, step, name),
     isManeuver: true,
     followingStep:
       step.distanceKm <= MAX_PREVIEW_DISTANCE_KM
@@ -144,7 +150,7 @@ function FollowingStep({
     <View
       accessible
       role="group"
-      aria-label={`${t("then")}: ${describeStep(step, targetName)}`}
+      aria-label={`${t("then")}: ${describeStep(t, step, targetName)}`}
       style={[
         styles.following,
         { backgroundColor: colors.surface, borderColor: colors.border },

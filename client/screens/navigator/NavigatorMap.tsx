@@ -79,7 +79,10 @@ export function NavigatorMap({
       accessibilityLabel: name,
     });
   }
-  if (car) {
+  // At a station, the car would cover its pin.
+  const isAtStation =
+    state.progress.status === "arrived" && !!leg?.target.stationId;
+  if (car && !isAtStation) {
     // The arrow points up, which is the car's heading only while the camera follows it.
     const kind = isFollowing ? "vehicle" : "position";
     markers.push({

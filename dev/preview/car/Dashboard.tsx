@@ -11,13 +11,12 @@ import {
 } from "react-native";
 
 import { fontFamilies, palettes, radii, spacing } from "@/constants/theme";
-import { STATUS_COLOR_NAMES } from "@/platform/car/statusColors";
+import { STATUS_ICONS } from "@/platform/car/statusIcons";
 import type { CarInformationTemplate, CarListRow } from "@/platform/car/types";
 
 import { getTemplates, sendCommand, subscribeToTemplates } from "./previewCar";
 
 const APP_ICON = require("../../../assets/icon.png");
-const STATUS_ICON = require("../../../assets/notification-icon.png");
 const colors = palettes.dark;
 
 function ListRow({ title, detail, status, command }: CarListRow) {
@@ -30,8 +29,8 @@ function ListRow({ title, detail, status, command }: CarListRow) {
     >
       {status && (
         <Image
-          source={STATUS_ICON}
-          tintColor={colors[STATUS_COLOR_NAMES[status]]}
+          source={STATUS_ICONS[status].image}
+          tintColor={colors[STATUS_ICONS[status].colorName]}
           style={styles.icon}
         />
       )}

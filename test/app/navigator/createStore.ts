@@ -40,6 +40,7 @@ function createStore() {
   return {
     store,
     driving,
+    queryClient,
     drive: (fixes) => sendFixes(driving, fixes),
     getSocPct: () => getBattery(store.getState()).socPct,
     getTargetName: () => store.getState().journey.leg.target.name,

@@ -271,6 +271,17 @@ describe("at the stop", () => {
     expect(getSocPct()).toBeCloseTo(55);
   });
 
+  test("a correction outlasts a cache update that leaves the session unchanged", async () => {
+    const { queryClient, reportSession, getSocPct, setSocPct } =
+      await driveToStop();
+    await reportSession({ carSocPct: 60 });
+
+    setSocPct(70);
+    queryClient.setQueryData(["unrelated"], 1);
+
+    expect(getSocPct()).toBeCloseTo(70);
+  });
+
   test.each([
     { stayMin: 1, expectedPct: 14 },
     { stayMin: 30, expectedPct: 80 },
