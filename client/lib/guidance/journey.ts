@@ -199,20 +199,39 @@ export function replaceStop(
   };
 }
 
-/** Adds the later legs and the stops to `legRemainder`, which is what is left of the current leg. */
+function getRemainingStopMin(
+  stop: TripStop | null,
+  chargedSocPct: number | null,
+): number {
+  if (!stop) return 0;
+  if (chargedSocPct === null) return stop.chargeMin + STOP_OVERHEAD_MIN;
+  const missingPct = stop.chargeToPct - chargedSocPct;
+  if (missingPct <= 0) return 0;
+  return (
+    stop.chargeMin *
+    Math.min(missingPct / (stop.chargeToPct - stop.arrivalSocPct), 1)
+  );
+}
+
+/**
+ * Adds the later legs and the stops to `legRemainder`, which is what is left of the current leg.
+ * `chargedSocPct` is the level of a charge that has begun at the current leg's stop.
+ */
 export function getJourneyRemainder(
-  journey: Journey,
+  { leg, laterLegs }: Journey,
   legRemainder: Remainder,
+  chargedSocPct: number | null,
 ): Pick<Remainder, "distanceKm" | "durationMin"> {
   const parts = [
     legRemainder,
-    ...journey.laterLegs.flatMap(({ directions }) => directions ?? []),
+    ...laterLegs.flatMap(({ directions }) => directions ?? []),
   ];
   return {
     distanceKm: sumValues(parts.map((part) => part.distanceKm)),
     durationMin: sumValues([
       ...parts.map((part) => part.durationMin),
-      ...listStops(journey).map((stop) => stop.chargeMin + STOP_OVERHEAD_MIN),
+      getRemainingStopMin(leg.stop, chargedSocPct),
+      ...laterLegs.map(({ stop }) => getRemainingStopMin(stop, null)),
     ]),
   };
 }

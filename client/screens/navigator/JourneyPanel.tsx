@@ -141,7 +141,12 @@ function ArrivalSummary({ state, journey, onEnd }: JourneyPanelProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { track, progress } = state;
   const remainder =
-    track && getJourneyRemainder(journey, getRemainder(track, progress));
+    track &&
+    getJourneyRemainder(
+      journey,
+      getRemainder(track, progress),
+      state.visit?.chargedSocPct ?? null,
+    );
   const battery = useEditableBattery(state);
   const percent =
     battery && state.battery && formatPercent(roundSocPct(battery.socPct));

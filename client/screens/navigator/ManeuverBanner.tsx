@@ -16,6 +16,7 @@ import { type GuidanceState, hasEnoughCharge } from "@/lib/guidance/state";
 const SIGNAL_TIMEOUT_MS = 8_000;
 /** The following manoeuvre is shown if it is at most this far after the next one. */
 const MAX_PREVIEW_DISTANCE_KM = 2;
+const MIN_SHOWN_DISTANCE_M = 15;
 const MAX_FONT_SCALE = 1.3;
 
 const MANEUVER_ICONS: Record<Maneuver, IconName> = {
@@ -120,9 +121,13 @@ function useBannerContent(state: GuidanceState): BannerContent {
       title: t("route.join"),
       message: t("route.to", { name }),
     };
+  const distanceM = step.offsetM - progress.offsetM;
   return {
     icon: getStepIcon(step),
-    title: formatDistance(Math.max(0, step.offsetM - progress.offsetM) / 1000),
+    title:
+      distanceM < MIN_SHOWN_DISTANCE_M
+        ? t("now")
+        : formatDistance(distanceM / 1000),
     message: describeStep(t, step, name),
     isManeuver: true,
     followingStep:

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { radii, spacing, speedSignColors } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
-import type { GuidanceState } from "@/lib/guidance/state";
+import { type GuidanceState, isAtDestination } from "@/lib/guidance/state";
 import { getSpeedLimitKmh } from "@/lib/guidance/track";
 
 const SIGN_SIZE = 56;
@@ -66,7 +66,7 @@ export function MapControls({
         />
       )}
       <View style={[styles.slot, styles.trailingSlot]}>
-        {journey && (
+        {journey && !isAtDestination(state) && (
           <IconButton
             icon={isMuted ? "volume-x" : "volume-2"}
             label={t(isMuted ? "unmute" : "mute")}
