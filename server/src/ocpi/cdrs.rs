@@ -48,6 +48,7 @@ impl Cdr {
             started_at: Some(self.start_date_time.0),
             ended_at: self.end_date_time.0,
             energy_kwh: self.total_energy,
+            soc_pct: None,
         })
     }
 }

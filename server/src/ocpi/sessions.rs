@@ -80,6 +80,7 @@ impl Session {
             started_at: Some(self.start_date_time.0),
             ended_at: self.end_date_time.unwrap_or(self.last_updated).0,
             energy_kwh: self.kwh,
+            soc_pct: self.get_latest_volume("STATE_OF_CHARGE"),
         }
     }
 }

@@ -165,7 +165,8 @@ impl Transaction {
         Ok(())
     }
 
-    pub async fn report_end(&self, state: &AppState) -> ApiResult<()> {
+    /// `readings` are those of the message that is being handled.
+    pub async fn report_end(&self, state: &AppState, readings: &[Reading]) -> ApiResult<()> {
         let Some(ended_at) = self.ended_at else {
             return Ok(());
         };
@@ -186,6 +187,7 @@ impl Transaction {
             started_at: self.started_at,
             ended_at,
             energy_kwh,
+            soc_pct: readings.iter().rev().find_map(|reading| reading.soc_pct),
         });
         let event = if self.is_faulted {
             StationEvent::Faulted { final_values }

@@ -63,6 +63,8 @@ struct StopTransaction {
     #[serde(default)]
     timestamp: Timestamp,
     reason: Option<String>,
+    #[serde(default)]
+    transaction_data: MeterValues,
 }
 
 pub fn create_start_call(point_number: i32, id_tag: &str) -> Call {
@@ -192,7 +194,8 @@ async fn handle_stop(
             .is_some_and(|reason| FAULT_REASONS.contains(&reason.as_str())),
     );
     transaction.save(&state.pool).await?;
-    transaction.report_end(state).await?;
+    let readings = request.transaction_data.to_readings(state.clock.now());
+    transaction.report_end(state, &readings).await?;
     Ok(json!({}))
 }
 

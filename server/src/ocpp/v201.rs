@@ -181,7 +181,7 @@ async fn handle_transaction_event(
     }
     transaction.report_readings(state, &readings).await?;
     if transaction.ended_at.is_some() {
-        transaction.report_end(state).await?;
+        transaction.report_end(state, &readings).await?;
     } else if transaction.started_at.is_some()
         && STOP_TRIGGERS.contains(&event.trigger_reason.as_str())
     {

@@ -181,24 +181,28 @@ impl Transition<'_> {
         if previous_values != (progress.metered_at, progress.energy_kwh) {
             self.record_activity();
         }
-        if let Some(soc_pct) = reading
-            .soc_pct
-            .filter(|soc| (Decimal::ZERO..=Decimal::ONE_HUNDRED).contains(soc))
-            && self.terms.is_dc
-        {
-            self.record_soc(soc_pct.floor().to_i32());
+        if let Some(soc_pct) = self.validate_soc(reading.soc_pct) {
+            self.record_soc(soc_pct);
         }
         self.enforce_limit();
     }
 
-    fn record_soc(&mut self, soc_pct: Option<i32>) {
+    /// Returns `soc_pct` in whole percent, or `None` on an AC connector or outside 0 to 100.
+    fn validate_soc(&self, soc_pct: Option<Decimal>) -> Option<i32> {
+        let is_valid = |soc: &Decimal| {
+            self.terms.is_dc && (Decimal::ZERO..=Decimal::ONE_HUNDRED).contains(soc)
+        };
+        soc_pct.filter(is_valid)?.floor().to_i32()
+    }
+
+    fn record_soc(&mut self, soc_pct: i32) {
         let progress = &mut self.progress;
-        let previous_soc_pct = std::mem::replace(&mut progress.soc_pct, soc_pct);
-        progress.start_soc_pct = progress.start_soc_pct.or(soc_pct);
+        let previous_soc_pct = progress.soc_pct.replace(soc_pct);
+        progress.start_soc_pct.get_or_insert(soc_pct);
         if let Some(threshold) = progress.limit.notify_at_soc_pct
             && progress.state == SessionState::Charging
             && previous_soc_pct < Some(threshold)
-            && soc_pct >= Some(threshold)
+            && soc_pct >= threshold
         {
             self.notify_driver(DriverNotice::SocReached);
         }
@@ -246,6 +250,7 @@ impl Transition<'_> {
     }
 
     fn record_final_values(&mut self, values: FinalValues, source: MeterSource) {
+        let soc_pct = self.validate_soc(values.soc_pct);
         let progress = &mut self.progress;
         if source == MeterSource::FinalValues && progress.meter_source >= source {
             if progress.meter_source == source && progress.energy_kwh != values.energy_kwh {
@@ -257,6 +262,8 @@ impl Transition<'_> {
         progress.meter_source = source;
         progress.started_at = values.started_at.or(progress.started_at);
         progress.metered_at = Some(values.ended_at);
+        // A final message can hold only the sample from the start.
+        progress.soc_pct = progress.soc_pct.max(soc_pct);
         // Negative energy means that the meter was reset, so the last known value stands.
         if values.energy_kwh < Decimal::ZERO {
             self.effects

@@ -163,6 +163,7 @@ pub struct FinalValues {
     pub started_at: Option<DateTime<Utc>>,
     pub ended_at: DateTime<Utc>,
     pub energy_kwh: Decimal,
+    pub soc_pct: Option<Decimal>,
 }
 
 /// A message from a station or its operator, with the station's own timestamps. Events may be

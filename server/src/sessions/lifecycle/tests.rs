@@ -102,6 +102,7 @@ pub(super) fn create_final_values(minute: i64, energy_kwh: Decimal) -> FinalValu
         started_at: None,
         ended_at: START + TimeDelta::minutes(minute),
         energy_kwh,
+        soc_pct: None,
     }
 }
 
@@ -224,6 +225,19 @@ fn ignores_an_older_reading() {
         (session.progress.energy_kwh, session.progress.soc_pct),
         (dec!(8), Some(40))
     );
+}
+
+#[test]
+fn final_values_do_not_lower_the_battery_level() {
+    let mut session = Simulation::create_charging();
+    session.report(create_reading(10, dec!(8), Some(dec!(40))));
+
+    session.report(StationEvent::Ended(FinalValues {
+        soc_pct: Some(dec!(24)),
+        ..create_final_values(11, dec!(9))
+    }));
+
+    assert_eq!(session.progress.soc_pct, Some(40));
 }
 
 #[test]

@@ -230,6 +230,18 @@ async fn completed_session_is_captured(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn completed_session_sets_the_final_battery_level(pool: PgPool) {
+    let charge = Charge::start(pool).await;
+    let mut session = charge.create_session("COMPLETED", 60, 20.0);
+    session["charging_periods"] =
+        json!([{ "dimensions": [{ "type": "STATE_OF_CHARGE", "volume": 81 }] }]);
+
+    expect_data(charge.partner.put_object("sessions", session).await);
+
+    assert_eq!(charge.get().await["carSocPct"], 81);
+}
+
+#[sqlx::test(migrations = false)]
 async fn session_that_ends_at_a_faulted_evse_fails_with_its_energy(pool: PgPool) {
     let charge = Charge::start(pool).await;
     expect_data(charge.partner.push_status("OUTOFORDER").await);

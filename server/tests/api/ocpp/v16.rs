@@ -220,6 +220,20 @@ async fn stop_queued_during_a_disconnection_completes_the_session(pool: PgPool) 
 }
 
 #[sqlx::test(migrations = false)]
+async fn transaction_data_sets_the_final_battery_level(pool: PgPool) {
+    let (mut charge, transaction_id) = start_charging(pool).await;
+    let timestamp = charge.get_time(60);
+    let payload = json!({
+        "transactionId": transaction_id, "meterStop": 21_000, "timestamp": timestamp,
+        "transactionData": [{ "timestamp": timestamp, "sampledValue": [{ "value": "81", "measurand": "SoC" }] }],
+    });
+
+    charge.charger.call("StopTransaction", payload).await;
+
+    assert_eq!(charge.get_session().await["carSocPct"], 81);
+}
+
+#[sqlx::test(migrations = false)]
 async fn stop_of_an_unknown_transaction_is_acknowledged_and_ignored(pool: PgPool) {
     let (mut charge, _) = start_charging(pool).await;
 

@@ -139,6 +139,18 @@ async fn repeated_and_late_events_give_one_capture(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn ended_event_sets_the_final_battery_level(pool: PgPool) {
+    let mut charge = start_charging(pool).await;
+    let mut event = create_event(&charge, "Ended", "EVDeparted", 60, 21_000);
+    event["meterValue"][0]["sampledValue"] =
+        json!([{ "value": 21_000 }, { "value": 81, "measurand": "SoC" }]);
+
+    charge.charger.call("TransactionEvent", event).await;
+
+    assert_eq!(charge.get_session().await["carSocPct"], 81);
+}
+
+#[sqlx::test(migrations = false)]
 async fn end_that_overtakes_the_start_is_billed_in_full(pool: PgPool) {
     let mut charge = OwnCharge::prepare(pool, V201).await;
     let started = accept_start(&mut charge, "Charging").await;

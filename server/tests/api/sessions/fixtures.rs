@@ -186,6 +186,7 @@ impl TestSession<'_> {
             started_at: None,
             ended_at: self.started_at + TimeDelta::minutes(minute),
             energy_kwh,
+            soc_pct: None,
         }
     }
 
