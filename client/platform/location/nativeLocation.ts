@@ -18,7 +18,10 @@ const FOREGROUND_OPTIONS: Location.LocationOptions = {
 
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Balanced,
-  distanceInterval: 500,
+  // A device at rest must report too, because the server discards a position after 2 hours.
+  distanceInterval: 0,
+  // iOS does not resume paused updates until the app is opened.
+  pausesUpdatesAutomatically: false,
   timeInterval: 120_000,
   deferredUpdatesInterval: 120_000,
 };

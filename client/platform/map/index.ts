@@ -1,5 +1,4 @@
-import { uploadAlertPosition } from "@/lib/alertPosition";
-import { reportError } from "@/lib/reportError";
+import { createPositionUploader } from "@/lib/alertPosition";
 import { nativeCamera } from "@/platform/camera/nativeCamera";
 import {
   defineBackgroundPositionTask,
@@ -9,8 +8,9 @@ import { NativeMapView } from "@/platform/map/NativeMapView";
 import type { MapPlatformServices } from "@/platform/map/types";
 import { nativeNotifications } from "@/platform/notifications/nativeNotifications";
 
+const uploadPosition = createPositionUploader();
 defineBackgroundPositionTask((position) =>
-  uploadAlertPosition(position).catch(reportError),
+  uploadPosition(position, Date.now()),
 );
 
 export const nativeMapServices: MapPlatformServices = {

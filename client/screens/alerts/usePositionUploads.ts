@@ -7,39 +7,26 @@ import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { usePermission } from "@/hooks/usePermission";
-import { uploadAlertPosition } from "@/lib/alertPosition";
-import { type Coordinates, getDistanceKm } from "@/lib/geography";
+import {
+  createPositionUploader,
+  type UploadPosition,
+} from "@/lib/alertPosition";
 import { reportError } from "@/lib/reportError";
 
-const MIN_UPLOAD_DISTANCE_KM = 0.3;
-/** Well below the 2 hours after which the server discards a position. */
-const MAX_UPLOAD_INTERVAL_MS = 20 * 60_000;
 const CHECK_INTERVAL_MS = 60_000;
 
 function useForegroundUploads(areAlertsEnabled: boolean): void {
   const { position } = useDevicePosition(areAlertsEnabled);
   const isOnline = useIsOnline();
   const now = useNow(CHECK_INTERVAL_MS);
-  const lastUpload = useRef<{ position: Coordinates; uploadedAt: number }>(
-    undefined,
-  );
+  const uploadPosition = useRef<UploadPosition>(undefined);
 
   useEffect(() => {
     // The server deletes the position when alerts are turned off.
-    if (!areAlertsEnabled) lastUpload.current = undefined;
+    if (!areAlertsEnabled) uploadPosition.current = undefined;
     if (!areAlertsEnabled || !isOnline || !position) return;
-    const isCurrent =
-      lastUpload.current &&
-      now - lastUpload.current.uploadedAt < MAX_UPLOAD_INTERVAL_MS &&
-      getDistanceKm(lastUpload.current.position, position) <
-        MIN_UPLOAD_DISTANCE_KM;
-    if (isCurrent) return;
-
-    lastUpload.current = { position, uploadedAt: now };
-    uploadAlertPosition(position).catch((error: unknown) => {
-      lastUpload.current = undefined;
-      reportError(error);
-    });
+    uploadPosition.current = uploadPosition.current ?? createPositionUploader();
+    void uploadPosition.current(position, now);
   }, [areAlertsEnabled, isOnline, position, now]);
 }
 

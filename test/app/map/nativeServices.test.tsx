@@ -117,6 +117,15 @@ describe("location", () => {
     );
   });
 
+  test("keeps background updates coming from a device at rest", async () => {
+    await nativeLocation.setBackgroundUpdatesEnabled(true);
+
+    expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+    });
+  });
+
   test.each([true, false])(
     "stops background updates only if they run (%s)",
     async (isRegistered) => {
