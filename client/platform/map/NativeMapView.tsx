@@ -65,7 +65,13 @@ export function NativeMapView({
   useImperativeHandle(ref, () => ({
     showBounds(bounds) {
       requestedBounds.current = bounds;
-      if (isReady) mapRef.current?.animateToRegion(convertBounds(bounds));
+      // On iOS, `animateToRegion` mutes region events until an animated change ends. MapKit makes
+      // a long move without animation, which would therefore never be reported.
+      if (isReady)
+        mapRef.current?.fitToCoordinates([
+          { latitude: bounds.south, longitude: bounds.west },
+          { latitude: bounds.north, longitude: bounds.east },
+        ]);
     },
     moveCamera({ center, heading, zoom }) {
       const altitude = ALTITUDE_AT_ZOOM_0_METRES / 2 ** zoom;

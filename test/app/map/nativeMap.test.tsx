@@ -14,7 +14,7 @@ import { createPin, emitStationChanges, mockMapStations } from "./fixtures";
 
 const mockMap = {
   setRegion: jest.fn(),
-  animateToRegion: jest.fn(),
+  fitToCoordinates: jest.fn(),
   animateCamera: jest.fn(),
 };
 const mockOnMarkerRender = jest.fn();
@@ -86,7 +86,10 @@ test("animates to bounds once the map is ready", () => {
 
   ref.current.showBounds(BOUNDS);
 
-  expect(mockMap.animateToRegion).toHaveBeenCalledWith(REGION);
+  expect(mockMap.fitToCoordinates).toHaveBeenCalledWith([
+    { latitude: 50, longitude: 8 },
+    { latitude: 51, longitude: 10 },
+  ]);
 });
 
 test("gives a camera both the zoom for Google Maps and the altitude for Apple Maps", () => {
