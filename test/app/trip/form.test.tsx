@@ -69,6 +69,21 @@ test("plans from the device's position with the default vehicle", async () => {
   });
 });
 
+test("saves a route under the address of the device's position", async () => {
+  mockApi("GET", "/places/reverse", { name: "Bahnhofstraße 1" });
+  mockApi("POST", "/saved-routes", SAVED_ROUTE);
+  await openFilledForm();
+  await submitForm();
+
+  await press("Save route");
+
+  await screen.findByText("Route saved");
+  expect(getRequests("POST", "/saved-routes")[0].body.origin).toEqual({
+    ...DEVICE_POSITION,
+    name: "Bahnhofstraße 1",
+  });
+});
+
 test("asks for a start when the location permission is denied", async () => {
   const location = {
     ...createFakeMapServices().location,
