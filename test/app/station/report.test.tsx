@@ -74,6 +74,7 @@ test("sends the chosen photo", async () => {
 
   await press("Send report");
 
+  await screen.findByText("Thank you. We've got your report.");
   expect(await getSentFields()).toMatchObject({ photo: "image bytes" });
 });
 

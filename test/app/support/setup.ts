@@ -5,6 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { resetApi } from "./api";
 import { resetNetwork } from "./network";
 import { resetSockets } from "./socket";
+import { wrapTimersInAct } from "./timers";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
@@ -54,6 +55,8 @@ console.warn = (message, ...details) => {
   if (message !== "Couldn't find the scrollable node handle id!")
     warn(message, ...details);
 };
+
+wrapTimersInAct();
 
 beforeEach(async () => {
   resetApi();
