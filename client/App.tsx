@@ -10,7 +10,7 @@ import { AuthProvider } from "@/context/AuthContext";
 import { PreferencesProvider } from "@/context/PreferencesContext";
 import { RuntimeContext } from "@/context/RuntimeContext";
 import { SessionUpdatesProvider } from "@/context/SessionUpdatesContext";
-import { ThemeProvider } from "@/context/ThemeContext";
+import { SchemeProvider, ThemeProvider } from "@/context/ThemeContext";
 import { ToastProvider } from "@/context/ToastContext";
 import { reportError } from "@/lib/reportError";
 import type { Runtime } from "@/lib/runtime";
@@ -31,7 +31,11 @@ export default function App({ runtime }: AppProps) {
 
   return (
     <ErrorBoundary
-      FallbackComponent={CrashScreen}
+      fallbackRender={(props) => (
+        <SchemeProvider>
+          <CrashScreen {...props} />
+        </SchemeProvider>
+      )}
       onError={reportError}
       onReset={handleRestart}
     >

@@ -5,6 +5,7 @@ import { parseApiUrl } from "@/api/apiUrl";
 import App from "@/App";
 import { startCarScreen } from "@/car/startCarScreen";
 import { createRuntime } from "@/lib/runtime";
+import { nativeAppearance } from "@/platform/appearance";
 import { nativeBrowser } from "@/platform/browser";
 import { nativeCar, observePhoneScene } from "@/platform/car/nativeCar";
 import { startCrashReports } from "@/platform/crashReports";
@@ -22,6 +23,7 @@ const runtime = createRuntime({
   }),
   services: {
     ...nativeMapServices,
+    appearance: nativeAppearance,
     secureStorage: nativeSecureStorage,
     files: nativeFiles,
     browser: nativeBrowser,

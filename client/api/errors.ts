@@ -22,10 +22,14 @@ export function getErrorCode(error: unknown): string | undefined {
 }
 
 /** Returns the driver's words for `error`. The server's `message` is never shown. */
-export function getErrorMessage(error: unknown): string {
+export function getErrorMessage(
+  error: unknown,
+  language: string = i18n.language,
+): string {
   const code = getErrorCode(error);
   return i18n.t(code && isKnownErrorCode(code) ? code : "unknown", {
     ns: "errors",
+    lng: language,
   });
 }
 

@@ -2,10 +2,11 @@ import { isAxiosError } from "axios";
 
 import { client } from "@/api/generated/client.gen";
 import type { AuthStore } from "@/lib/authStore";
+import { i18n } from "@/lib/i18n";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** Sets the address, the timeout, the bearer header and 401 handling on the generated client. */
+/** Sets the address, the timeout, the headers and 401 handling on the generated client. */
 export function configureHttpClient(
   apiUrl: string,
   authStore: AuthStore,
@@ -19,6 +20,7 @@ export function configureHttpClient(
   request.use(async (config) => {
     const token = await authStore.loadToken();
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    config.headers.set("Accept-Language", i18n.language, false);
     return config;
   });
 

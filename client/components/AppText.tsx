@@ -7,7 +7,8 @@ import {
 } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 
-const LARGE_FONT_SIZE = 24;
+/** Body text doubles at most. Larger text grows by the same amount, and so stays larger. */
+const MAX_FONT_SIZE_INCREASE = 16;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -30,7 +31,10 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(
+        2,
+        1 + MAX_FONT_SIZE_INCREASE / variantStyle.fontSize,
+      )}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },

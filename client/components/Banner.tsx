@@ -12,6 +12,7 @@ import {
   type Tone,
 } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 interface BannerProps {
   icon: IconName;
@@ -31,9 +32,10 @@ export function Banner({
   onAction,
 }: BannerProps) {
   const { colors } = useAppTheme();
+  const { hasLargeText } = useScreenSize();
 
   return (
-    <Surface style={styles.banner}>
+    <Surface style={[styles.banner, hasLargeText && styles.wrappingBanner]}>
       <Icon name={icon} color={getToneColor(colors, tone)} />
       <View accessible role="alert" style={styles.texts}>
         <AppText variant="detail" color={title ? "textMuted" : "text"}>
@@ -45,7 +47,7 @@ export function Banner({
         </AppText>
       </View>
       {actionLabel !== undefined && onAction && (
-        <View style={styles.action}>
+        <View style={hasLargeText ? styles.actionBelow : styles.action}>
           <TextLink label={actionLabel} onPress={onAction} />
         </View>
       )}
@@ -62,6 +64,8 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     borderRadius: radii.input,
   },
+  wrappingBanner: { flexWrap: "wrap", rowGap: 0 },
   action: { maxWidth: "36%" },
+  actionBelow: { width: "100%", paddingBottom: spacing.sm },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

@@ -59,7 +59,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,

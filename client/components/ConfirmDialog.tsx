@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
@@ -36,6 +37,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
 
   if (!visible) return null;
 
@@ -50,7 +52,13 @@ export function ConfirmDialog({
     >
       <ScrollView
         style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={styles.backdrop}
+        contentContainerStyle={[
+          styles.backdrop,
+          {
+            paddingTop: insets.top + spacing.lg,
+            paddingBottom: insets.bottom + spacing.lg,
+          },
+        ]}
       >
         <Surface testID="confirm-dialog" style={styles.dialog}>
           <AppText role="heading" variant="heading" align="center">
@@ -82,7 +90,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
   dialog: {
     width: "100%",

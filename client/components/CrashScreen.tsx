@@ -1,6 +1,6 @@
 import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { StateMessage } from "@/components/StateMessage";
 import { useAppTheme } from "@/context/ThemeContext";
@@ -10,7 +10,10 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { colors } = useAppTheme();
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={styles.content}
+    >
       <StateMessage
         icon="alert-triangle"
         tone="danger"
@@ -20,10 +23,10 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         actionIcon="refresh-cw"
         onAction={resetErrorBoundary}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  content: { flexGrow: 1 },
 });

@@ -9,14 +9,14 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
 
   return (
     <StateMessage
       icon="alert-triangle"
       tone="danger"
       title={t("loadFailed")}
-      message={getErrorMessage(error)}
+      message={getErrorMessage(error, i18n.language)}
       actionLabel={t("actions.retry")}
       actionIcon="refresh-cw"
       onAction={onRetry}

@@ -7,12 +7,15 @@ import { IconTile } from "@/components/IconTile";
 import { PressableScale } from "@/components/PressableScale";
 import { spacing, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Stands beside the title, in place of the chevron, so that the subtitle has the full width. */
+  badge?: ReactNode;
   /** Text at the trailing edge. */
   value?: string;
   /** Replaces the chevron of a pressable row; `null` removes it. */
@@ -21,6 +24,7 @@ interface ListRowProps {
   isSelected?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   onPress?: () => void;
 }
 
@@ -38,26 +42,37 @@ export function ListRow({
   subtitle,
   icon,
   tone = "accent",
+  badge,
   value,
   trailing,
   isSelected,
   disabled = false,
   accessibilityLabel,
+  accessibilityHint,
   onPress,
 }: ListRowProps) {
+  const { hasLargeText } = useScreenSize();
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const hasIndicator =
-    onPress !== undefined && trailing === undefined && value === undefined;
+    onPress !== undefined &&
+    [badge, value, trailing].every((part) => part === undefined);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={disabled ? "neutral" : tone} />}
-      <View style={styles.texts}>
-        <AppText
-          variant="bodyStrong"
-          color={disabled ? "textMuted" : "text"}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
+      {icon && !hasLargeText && (
+        <IconTile icon={icon} tone={disabled ? "neutral" : tone} />
+      )}
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
+        <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
+          <AppText
+            variant="bodyStrong"
+            color={disabled ? "textMuted" : "text"}
+            numberOfLines={hasLargeText ? undefined : 2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="detail" color="textMuted">
             {subtitle}
@@ -74,16 +89,17 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
 
   return (
     <PressableScale
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </PressableScale>
@@ -96,7 +112,17 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    paddingVertical: 10,
+    paddingVertical: 9,
   },
+  wrappingRow: { flexWrap: "wrap", rowGap: spacing.xs },
   texts: { flex: 1 },
+  wideTexts: { minWidth: "75%" },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  titleColumn: { alignItems: "flex-start", gap: spacing.xs },
+  title: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -29,6 +29,8 @@ import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 
+import { FooterFade } from "./FooterFade";
+
 const DISMISS_DISTANCE = 80;
 
 interface ModalSheetProps {
@@ -49,6 +51,7 @@ function SheetPanel({
   const { t } = useTranslation();
   const { backgroundStyle } = useSheetAppearance();
   const insets = useSafeAreaInsets();
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
@@ -72,7 +75,7 @@ function SheetPanel({
         backgroundStyle,
         {
           marginTop: insets.top + spacing.lg,
-          paddingBottom: Math.max(insets.bottom, spacing.lg),
+          paddingBottom: footer ? bottomPadding : 0,
         },
         offsetStyle,
       ]}
@@ -95,11 +98,19 @@ function SheetPanel({
       </GestureDetector>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? spacing.md : bottomPadding },
+        ]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <FooterFade />
+          {footer}
+        </View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -153,6 +164,6 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xs,
   },
 });

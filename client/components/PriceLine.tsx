@@ -48,5 +48,5 @@ export function PriceLine({ label, amount, kind = "item" }: PriceLineProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: spacing.md },
   label: { flexGrow: 1, flexShrink: 1 },
-  amount: { maxWidth: "65%" },
+  amount: { flexShrink: 0, maxWidth: "65%" },
 });

@@ -13,7 +13,7 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-interface QueryContentProps<Data> {
+export interface QueryContentProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;

@@ -20,7 +20,7 @@ export function QuerySection<Data>({
   query,
   children,
 }: QuerySectionProps<Data>) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
 
   if (query.data !== undefined) return children(query.data);
   if (!query.isPaused && !query.isError)
@@ -40,7 +40,7 @@ export function QuerySection<Data>({
           icon="alert-triangle"
           tone="danger"
           title={t("loadFailed")}
-          subtitle={getErrorMessage(query.error)}
+          subtitle={getErrorMessage(query.error, i18n.language)}
           trailing={
             <IconButton
               icon="refresh-cw"

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, use, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -8,9 +7,12 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
-import { sizes, spacing } from "@/constants/theme";
+import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useBarInsets } from "@/hooks/useBarInsets";
 import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { FooterFade } from "./FooterFade";
 
 interface ScreenLayoutProps {
   /** The large title of a tab screen. Stack screens get theirs from the navigator's header. */
@@ -37,10 +39,13 @@ export function ScreenLayout({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const bars = useBarInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const footerBottomPadding = bars.hasTabBar
+    ? bars.bottom + spacing.md
+    : Math.max(bars.bottom, spacing.md);
+  const paddingTop = bars.top + spacing.sm;
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -63,23 +68,32 @@ export function ScreenLayout({
   );
 
   return (
-    <View
-      style={[styles.fill, title !== undefined && { paddingTop: insets.top }]}
-    >
+    <View style={[styles.fill, bars.top === 0 && { paddingTop: insets.top }]}>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xl}
+          bottomOffset={
+            Math.max(footerHeight - footerBottomPadding, 0) + spacing.xxl
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,
             styles.content,
-            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+            {
+              paddingTop,
+              paddingBottom: spacing.lg + (footer ? 0 : bars.bottom),
+            },
           ]}
+          automaticallyAdjustsScrollIndicatorInsets={false}
+          scrollIndicatorInsets={{
+            top: bars.top,
+            bottom: footer ? 0 : bars.bottom,
+          }}
           refreshControl={
             onRefresh && (
               <RefreshControl
                 // While offline, a refetch is paused and its promise stays pending.
                 refreshing={isRefreshing && isOnline}
+                progressViewOffset={bars.top}
                 tintColor={colors.textMuted}
                 onRefresh={handleRefresh}
               />
@@ -89,15 +103,15 @@ export function ScreenLayout({
           {content}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.column, styles.content, styles.fill]}>
+        <View
+          style={[styles.column, styles.content, styles.fill, { paddingTop }]}
+        >
           {content}
         </View>
       )}
       {footer ? (
         <KeyboardStickyView
-          offset={{
-            opened: tabBarHeight ?? Math.max(insets.bottom - spacing.md, 0),
-          }}
+          offset={{ opened: footerBottomPadding - spacing.md }}
         >
           <View
             onLayout={(event) =>
@@ -108,10 +122,11 @@ export function ScreenLayout({
               styles.footer,
               {
                 backgroundColor: colors.background,
-                paddingBottom: Math.max(bottomInset, spacing.md),
+                paddingBottom: footerBottomPadding,
               },
             ]}
           >
+            <FooterFade />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -123,17 +138,15 @@ export function ScreenLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
   },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md },
   titleRow: {
     minHeight: 48,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
   },
-  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import type { IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { spacing, type Tone } from "@/constants/theme";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 interface StateMessageProps {
   icon: IconName;
@@ -26,9 +27,15 @@ export function StateMessage({
   actionIcon,
   onAction,
 }: StateMessageProps) {
+  const { isShort, hasLargeText } = useScreenSize();
+
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={88} />
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isShort || hasLargeText ? 56 : 88}
+      />
       <AppText
         role="heading"
         variant="heading"

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { fontFamilies, radii, sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 export interface TextInputBoxProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -30,6 +31,7 @@ export function TextInputBox({
   ...inputProps
 }: TextInputBoxProps) {
   const { colors, scheme } = useAppTheme();
+  const { hasLargeText } = useScreenSize();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const note = error ?? hint;
@@ -53,7 +55,7 @@ export function TextInputBox({
           },
         ]}
       >
-        {icon && <Icon name={icon} color={colors.textMuted} />}
+        {icon && !hasLargeText && <Icon name={icon} color={colors.textMuted} />}
         <TextInput
           aria-label={label}
           keyboardAppearance={scheme}

@@ -42,6 +42,7 @@ export function Toast({ message, tone }: ToastContent) {
       <View style={[styles.container, { top: insets.top + spacing.sm }]}>
         <Animated.View
           role="status"
+          testID="toast"
           entering={FadeInUp}
           style={[
             styles.toast,

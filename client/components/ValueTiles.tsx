@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Surface } from "@/components/Surface";
 import { spacing } from "@/constants/theme";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 const MIN_TILE_WIDTH = 84;
-const NARROW_SCREEN_WIDTH = 360;
 
 export interface ValueTile {
   value: string;
@@ -18,7 +18,8 @@ interface ValueTilesProps {
 
 /** A row of equally wide figures, which wraps at large font sizes. */
 export function ValueTiles({ tiles }: ValueTilesProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
 
   return (
     <View style={styles.row}>
@@ -29,7 +30,7 @@ export function ValueTiles({ tiles }: ValueTilesProps) {
           style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
         >
           <AppText
-            variant={width < NARROW_SCREEN_WIDTH ? "bodyStrong" : "subheading"}
+            variant={isNarrow ? "bodyStrong" : "subheading"}
             align="center"
             tabular
           >
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: {
     flex: 1,
-    justifyContent: "center",
+
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },

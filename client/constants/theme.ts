@@ -87,6 +87,13 @@ export const sizes = {
   maxContentWidth: 680,
 } as const;
 
+/** Centres content on a tablet. */
+export const contentColumn = {
+  width: "100%",
+  maxWidth: sizes.maxContentWidth,
+  alignSelf: "center",
+} as const;
+
 /** PostScript names of the fonts that `app.config.ts` embeds. */
 export const fontFamilies = {
   regular: "Exo2-Regular",

@@ -45,14 +45,14 @@ export function SessionUpdatesProvider({ children }: { children: ReactNode }) {
   }
 
   useSocketEvent<Session>(socket, "session", (session) => {
-    const held = queryClient.getQueryData(
+    const cached = queryClient.getQueryData(
       createSessionOptions(session.id).queryKey,
     );
     const isTransition =
-      held &&
-      isRunning(held) &&
-      held.revision < session.revision &&
-      held.state !== session.state;
+      cached &&
+      isRunning(cached) &&
+      cached.revision < session.revision &&
+      cached.state !== session.state;
     if (isTransition) announceTransition(session);
     storeSession(queryClient, session);
   });

@@ -1,8 +1,10 @@
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, use, useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 
 import { type ColorScheme, type Palette, palettes } from "@/constants/theme";
 import { usePreferences } from "@/context/PreferencesContext";
+
+import { usePlatform } from "./RuntimeContext";
 
 interface AppTheme {
   scheme: ColorScheme;
@@ -16,12 +18,34 @@ const themes: Record<ColorScheme, AppTheme> = {
 
 const ThemeContext = createContext(themes.dark);
 
-export function ThemeProvider({ children }: { children: ReactNode }) {
-  const preference = usePreferences().preferences.theme;
-  const systemScheme = useColorScheme() === "light" ? "light" : "dark";
-  const scheme = preference === "system" ? systemScheme : preference;
+interface SchemeProviderProps {
+  /** Defaults to the scheme of the system. */
+  scheme?: ColorScheme;
+  children: ReactNode;
+}
 
-  return <ThemeContext value={themes[scheme]}>{children}</ThemeContext>;
+export function SchemeProvider({ scheme, children }: SchemeProviderProps) {
+  const systemScheme = useColorScheme() === "light" ? "light" : "dark";
+
+  return (
+    <ThemeContext value={themes[scheme ?? systemScheme]}>
+      {children}
+    </ThemeContext>
+  );
+}
+
+/** Applies the driver's theme to the app and to the system's dialogs and keyboard. */
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { appearance } = usePlatform();
+  const { theme } = usePreferences().preferences;
+
+  useLayoutEffect(() => appearance.setTheme(theme), [appearance, theme]);
+
+  return (
+    <SchemeProvider scheme={theme === "system" ? undefined : theme}>
+      {children}
+    </SchemeProvider>
+  );
 }
 
 export function useAppTheme(): AppTheme {

@@ -29,6 +29,7 @@ import {
 import { hasLastFetchFailed } from "@/lib/hasLastFetchFailed";
 import {
   type ListedStation,
+  matchesFilters,
   SAVED_STATIONS_KEY,
   saveStations,
 } from "@/lib/savedStations";
@@ -42,8 +43,10 @@ import {
 const VIEWPORT_MARGIN_RATIO = 0.25;
 const NEARBY_LIMIT = 50;
 const NEARBY_RADIUS_KM = { min: 10, max: 100 };
-/** Updates the cluster counts, which get no live events, and retries an unreachable server. */
+/** Picks up added and removed stations, and retries an unreachable server. */
 const REFRESH_INTERVAL_MS = 30_000;
+/** Clusters get no live events, and under `availableOnly` each status change can alter a count. */
+const AVAILABLE_CLUSTERS_REFRESH_INTERVAL_MS = 5_000;
 
 /** Each pan has its own key, so these queries are short-lived, and `saveStations` persists them. */
 const QUERY_OPTIONS = {
@@ -125,7 +128,7 @@ export function useMapStations(area: MapArea): MapStations {
   // Rows show the driver's own price, which changes with sign-in.
   const nearbyKey = ["mapStations", "nearby", nearbyParameters, isSignedIn];
 
-  const viewportQuery = useQuery({
+  const viewportQuery = useQuery<StationViewport>({
     ...QUERY_OPTIONS,
     enabled: isFocused,
     queryKey: viewportKey,
@@ -135,9 +138,13 @@ export function useMapStations(area: MapArea): MapStations {
         signal,
         throwOnError: true,
       });
-      saveStations(queryClient, data.stations);
+      saveStations(queryClient, data.stations, area.filters);
       return data;
     },
+    refetchInterval: ({ state }) =>
+      area.filters.availableOnly && state.data?.clusters.length
+        ? AVAILABLE_CLUSTERS_REFRESH_INTERVAL_MS
+        : REFRESH_INTERVAL_MS,
   });
   const nearbyQuery = useQuery({
     ...QUERY_OPTIONS,
@@ -149,7 +156,7 @@ export function useMapStations(area: MapArea): MapStations {
         signal,
         throwOnError: true,
       });
-      saveStations(queryClient, data.stations);
+      saveStations(queryClient, data.stations, area.filters);
       return data;
     },
   });
@@ -185,6 +192,9 @@ export function useMapStations(area: MapArea): MapStations {
     },
   );
 
+  const savedMatches = savedStations.filter((station) =>
+    matchesFilters(station, area.filters),
+  );
   const isUnreachable =
     !isOnline || [viewportQuery, nearbyQuery].some(hasLastFetchFailed);
   const viewport =
@@ -195,12 +205,12 @@ export function useMapStations(area: MapArea): MapStations {
   return {
     pins:
       viewport?.stations ??
-      savedStations
+      savedMatches
         .filter((station) => containsPoint(bounds, station))
         .slice(-MAX_MARKER_COUNT),
     clusters: viewport?.clusters ?? [],
     nearby: isUnreachable
-      ? findNearby(savedStations, area.origin, nearbyParameters.radiusKm)
+      ? findNearby(savedMatches, area.origin, nearbyParameters.radiusKm)
       : nearbyQuery.data,
     isOutdated: isUnreachable || !viewport,
     isUnreachable,

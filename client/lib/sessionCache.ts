@@ -13,8 +13,8 @@ export function isRunning({ state }: Pick<Session, "state">): boolean {
 }
 
 /** Responses and socket events can arrive in any order. */
-function selectNewest(held: Session | undefined, received: Session): Session {
-  return held && held.revision > received.revision ? held : received;
+function selectNewest(cached: Session | undefined, received: Session): Session {
+  return cached && cached.revision > received.revision ? cached : received;
 }
 
 export function createSessionOptions(id: string) {
@@ -32,8 +32,9 @@ export function createSessionOptions(id: string) {
 }
 
 function writeSession(queryClient: QueryClient, session: Session): void {
-  queryClient.setQueryData(createSessionOptions(session.id).queryKey, (held) =>
-    selectNewest(held, session),
+  queryClient.setQueryData(
+    createSessionOptions(session.id).queryKey,
+    (cached) => selectNewest(cached, session),
   );
 }
 

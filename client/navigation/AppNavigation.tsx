@@ -24,6 +24,8 @@ import { renderTripScreens } from "@/navigation/tripScreens";
 import { renderWalletScreens } from "@/navigation/walletScreens";
 import { AlertsRuntime } from "@/screens/alerts/AlertsRuntime";
 
+import { BarBackground } from "./BarBackground";
+
 function useNavigationTheme(): Theme {
   const { colors, scheme } = useAppTheme();
 
@@ -72,6 +74,7 @@ export default function AppNavigation() {
         initialRouteName={opensOnMap ? "Tabs" : "SignIn"}
         screenOptions={{
           headerBackButtonDisplayMode: "minimal",
+          headerBackground: () => <BarBackground />,
           headerShadowVisible: false,
           headerTintColor: colors.text,
           headerTitleAlign: "center",
@@ -80,6 +83,7 @@ export default function AppNavigation() {
             fontSize: 18,
             fontWeight: "600",
           },
+          headerTransparent: true,
         }}
       >
         <Stack.Screen

@@ -9,10 +9,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
-import { sizes, spacing } from "@/constants/theme";
+import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import type { TabParamList } from "@/navigation/types";
 import { SessionBar } from "@/screens/charging/SessionBar";
+
+import { BarBackground } from "./BarBackground";
 
 const TABS = [
   { name: "Trip", icon: "navigation", labelKey: "tabs.trip" },
@@ -39,14 +41,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[
         styles.bar,
         {
-          backgroundColor: colors.background,
           borderColor: colors.border,
-          paddingBottom: insets.bottom,
         },
       ]}
     >
+      <BarBackground />
       <SessionBar />
-      <View role="tablist" style={styles.tabs}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { marginBottom: insets.bottom }]}
+      >
         {TABS.map(({ name, icon, labelKey }) => {
           const color = name === selectedName ? "accent" : "textMuted";
           return (
@@ -78,11 +82,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1 },
+  bar: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+  },
   tabs: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     flexDirection: "row",
   },
   tab: {

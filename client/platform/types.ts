@@ -38,8 +38,14 @@ export interface LinkService {
   subscribe: (listener: (url: string) => void) => () => void;
 }
 
+export interface AppearanceService {
+  /** Sets the theme of what the system draws for the app, such as dialogs and the keyboard. */
+  setTheme: (theme: "system" | "light" | "dark") => void;
+}
+
 /** Everything that only a phone provides. The entry point passes the implementations in. */
 export interface PlatformServices extends MapPlatformServices {
+  appearance: AppearanceService;
   secureStorage: SecureStorage;
   files: FileService;
   browser: BrowserService;

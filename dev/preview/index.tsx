@@ -15,6 +15,7 @@ import { fontFamilies } from "@/constants/theme";
 import { createRuntime, type Runtime } from "@/lib/runtime";
 
 import { createPreviewDriving } from "./driving";
+import { installFontScale } from "./fontScale";
 import { previewMapServices } from "./map";
 import { launchWithLink, previewLinks } from "./links";
 import { previewBrowser, previewFiles, previewSecureStorage } from "./services";
@@ -22,6 +23,7 @@ import { previewBrowser, previewFiles, previewSecureStorage } from "./services";
 const query = new URLSearchParams(window.location.search);
 
 launchWithLink(query.get("link"));
+installFontScale();
 
 const runtime: Runtime = createRuntime({
   apiUrl: parseApiUrl(query.get("api") ?? process.env.EXPO_PUBLIC_API_URL, {
@@ -29,6 +31,8 @@ const runtime: Runtime = createRuntime({
   }),
   services: {
     ...previewMapServices,
+    // A page has no system dialogs or keyboard to theme.
+    appearance: { setTheme: () => undefined },
     secureStorage: previewSecureStorage,
     files: previewFiles,
     browser: previewBrowser,

@@ -27,7 +27,15 @@ export function getMarkerLayout({
   kind,
   status,
   isSelected,
+  isCompact,
 }: MapMarker): MarkerLayout {
+  if (isCompact)
+    return {
+      height: sizes.touchTarget,
+      anchorY: 0.5,
+      zIndex: Z_INDEX_BY_KIND.endpoint,
+    };
+
   return {
     height: sizes.touchTarget,
     anchorY: kind === "station" ? 1 : 0.5,
@@ -38,11 +46,26 @@ export function getMarkerLayout({
   };
 }
 
-function StationPin({ status = "unknown", text, isSelected }: MapMarker) {
+/** A live pin is filled with the colour of its status, and an outdated one is only outlined in it. */
+function usePinAppearance({ status = "unknown", isOutdated }: MapMarker) {
   const { colors } = useAppTheme();
   const { icon, tone } = STATUS_APPEARANCE[status];
-  const backgroundColor = getToneColor(colors, tone);
-  const borderColor = isSelected ? colors.text : colors.background;
+  const statusColor = getToneColor(colors, tone);
+
+  return {
+    icon,
+    statusColor,
+    color: isOutdated ? statusColor : colors.onAccent,
+    backgroundColor: isOutdated ? colors.surface : statusColor,
+    borderColor: isOutdated ? statusColor : colors.background,
+  };
+}
+
+function StationPin(marker: MapMarker) {
+  const { colors } = useAppTheme();
+  const { icon, statusColor, color, backgroundColor, borderColor } =
+    usePinAppearance(marker);
+  const { text, isSelected } = marker;
 
   return (
     <View style={styles.pin}>
@@ -50,15 +73,18 @@ function StationPin({ status = "unknown", text, isSelected }: MapMarker) {
         style={[
           styles.pill,
           isSelected && styles.selectedPill,
-          { backgroundColor, borderColor },
+          {
+            backgroundColor,
+            borderColor: isSelected ? colors.text : borderColor,
+          },
         ]}
       >
-        <Icon name={icon} size={isSelected ? 15 : 13} color={colors.onAccent} />
+        <Icon name={icon} size={isSelected ? 15 : 13} color={color} />
         {text !== undefined && (
           <AppText
             variant={isSelected ? "bodyStrong" : "detailStrong"}
-            color="onAccent"
             allowFontScaling={false}
+            style={{ color }}
           >
             {text}
           </AppText>
@@ -67,21 +93,35 @@ function StationPin({ status = "unknown", text, isSelected }: MapMarker) {
       <View
         style={[
           styles.tip,
-          { borderTopColor: isSelected ? borderColor : backgroundColor },
+          { borderTopColor: isSelected ? colors.text : statusColor },
         ]}
       />
     </View>
   );
 }
 
-function ClusterCircle({ text }: MapMarker) {
+function CompactPin(marker: MapMarker) {
+  const { icon, color, backgroundColor, borderColor } =
+    usePinAppearance(marker);
+
+  return (
+    <View style={[styles.compactPin, { backgroundColor, borderColor }]}>
+      <Icon name={icon} size={11} color={color} />
+    </View>
+  );
+}
+
+function ClusterCircle({ text, isOutdated }: MapMarker) {
   const { colors } = useAppTheme();
 
   return (
     <View
       style={[
         styles.cluster,
-        { backgroundColor: colors.surface, borderColor: colors.accent },
+        {
+          backgroundColor: colors.surface,
+          borderColor: isOutdated ? colors.textMuted : colors.accent,
+        },
       ]}
     >
       <AppText variant="captionStrong" allowFontScaling={false}>
@@ -136,13 +176,10 @@ const GRAPHIC_BY_KIND = {
 
 /** The picture of a marker, in a box of at least the minimum touch target. */
 export function MarkerGraphic(marker: MapMarker) {
-  const Graphic = GRAPHIC_BY_KIND[marker.kind];
+  const Graphic = marker.isCompact ? CompactPin : GRAPHIC_BY_KIND[marker.kind];
 
   return (
-    <View
-      collapsable={false}
-      style={[styles.box, marker.isOutdated && styles.outdated]}
-    >
+    <View collapsable={false} style={styles.box}>
       <Graphic {...marker} />
     </View>
   );
@@ -155,8 +192,16 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  outdated: { opacity: 0.65 },
+
   pin: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  compactPin: {
+    width: 20,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+    borderWidth: 1,
+  },
   pill: {
     height: 26,
     flexDirection: "row",

@@ -14,7 +14,7 @@ import { ListRow } from "@/components/ListRow";
 import { QueryContent } from "@/components/QueryContent";
 import { RowGroup } from "@/components/RowGroup";
 import { StateMessage } from "@/components/StateMessage";
-import { fontFamilies, radii, sizes, spacing } from "@/constants/theme";
+import { contentColumn, fontFamilies, radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useRecentPlaces } from "@/hooks/useRecentPlaces";
@@ -50,7 +50,7 @@ function SearchPage({
   onSelect,
   onClose,
 }: PlaceSearchProps) {
-  const { t } = useTranslation(["map", "common"]);
+  const { t, i18n } = useTranslation(["map", "common"]);
   const { colors, scheme } = useAppTheme();
   const { formatDistance } = useFormatter();
   const insets = useSafeAreaInsets();
@@ -63,6 +63,8 @@ function SearchPage({
   const results = useQuery({
     ...searchPlacesOptions({
       query: { query, lat: origin?.lat, lon: origin?.lon },
+      // Puts the language of the descriptions into the query key.
+      headers: { "Accept-Language": i18n.language },
     }),
     enabled: isSearching,
     placeholderData: (places) =>
@@ -220,9 +222,7 @@ export function PlaceSearch(props: PlaceSearchProps) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   column: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
   },
   header: {

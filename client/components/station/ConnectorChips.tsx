@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ConnectorType } from "@/api/generated";
 import { Chip } from "@/components/Chip";
-import { ChipGroup } from "@/components/station/ChipGroup";
+import { ChipGroup } from "@/components/ChipGroup";
 import { SELECTABLE_CONNECTOR_TYPES, toggleItem } from "@/lib/stationFilters";
 
 interface ConnectorChipsProps {

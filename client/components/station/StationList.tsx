@@ -1,10 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
 
-import { Divider } from "@/components/Divider";
+import { RowGroupSlice } from "@/components/RowGroupSlice";
 import { StationRow } from "@/components/station/StationRow";
-import { radii, spacing } from "@/constants/theme";
-import { useAppTheme } from "@/context/ThemeContext";
 import type { Coordinates } from "@/lib/geography";
 import type { ListedStation } from "@/lib/savedStations";
 
@@ -24,8 +21,6 @@ export function StationList({
   onStationPress,
   ...listProps
 }: StationListProps) {
-  const { colors } = useAppTheme();
-
   return (
     <FlashList
       data={stations}
@@ -34,37 +29,15 @@ export function StationList({
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.segment,
-            index === 0 && styles.first,
-            index === stations.length - 1 && styles.last,
-            { backgroundColor: colors.surface, borderColor: colors.border },
-          ]}
+        <RowGroupSlice
+          index={index}
+          isFirst={index === 0}
+          isLast={index === stations.length - 1}
         >
-          {index > 0 && <Divider />}
           <StationRow station={item} origin={origin} onPress={onStationPress} />
-        </View>
+        </RowGroupSlice>
       )}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  segment: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-});

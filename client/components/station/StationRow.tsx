@@ -1,15 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
-import { IconTile } from "@/components/IconTile";
-import { PressableScale } from "@/components/PressableScale";
+import { ListRow } from "@/components/ListRow";
 import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
 import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
-import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { joinDetails } from "@/lib/joinDetails";
 import type { ListedStation } from "@/lib/savedStations";
@@ -28,10 +25,10 @@ function AgeBadge({ savedAt }: { savedAt: number }) {
   return <Badge tone="neutral" label={formatAge(savedAt, now)} />;
 }
 
-/** Unlike in `ListRow`, the details extend below the badge, so that they fit on one line. */
 export function StationRow({ station, origin, onPress }: StationRowProps) {
   const { t } = useTranslation(["station", "common"]);
-  const { formatDistance, formatPower, formatUnitPrice } = useFormatter();
+  const { formatDistance, formatMoney, formatPower } = useFormatter();
+  const { isNarrow } = useScreenSize();
   const { icon, tone } = STATUS_APPEARANCE[station.status];
   const { maxPowerKw, pricePerKwh, savedAt } = station;
   const details = joinDetails([
@@ -39,39 +36,23 @@ export function StationRow({ station, origin, onPress }: StationRowProps) {
     origin && formatDistance(getDistanceKm(origin, station)),
     maxPowerKw !== null && formatPower(maxPowerKw),
     typeof pricePerKwh === "number" &&
-      t("common:units.perKwh", { price: formatUnitPrice(pricePerKwh) }),
+      t("common:units.perKwh", { price: formatMoney(pricePerKwh) }),
   ]);
 
   return (
-    <PressableScale onPress={() => onPress(station.id)} style={styles.row}>
-      <IconTile icon={icon} tone={savedAt === undefined ? tone : "neutral"} />
-      <View style={styles.fill}>
-        <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {station.name}
-          </AppText>
-          {savedAt === undefined ? (
-            <AvailabilityBadge station={station} />
-          ) : (
-            <AgeBadge savedAt={savedAt} />
-          )}
-        </View>
-        <AppText variant="detail" color="textMuted">
-          {details}
-        </AppText>
-      </View>
-    </PressableScale>
+    <ListRow
+      icon={isNarrow ? undefined : icon}
+      tone={savedAt === undefined ? tone : "neutral"}
+      title={station.name}
+      subtitle={details}
+      badge={
+        savedAt === undefined ? (
+          <AvailabilityBadge station={station} />
+        ) : (
+          <AgeBadge savedAt={savedAt} />
+        )
+      }
+      onPress={() => onPress(station.id)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 62,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingVertical: 9,
-  },
-  fill: { flex: 1 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-});

@@ -12,12 +12,12 @@ import type { MapMarker } from "@/platform/map/types";
 export const NativeMarker = memo(function NativeMarker(marker: MapMarker) {
   const { scheme } = useAppTheme();
   const markerRef = useRef<MarkerInstance>(null);
-  const { text, status, isSelected, isOutdated } = marker;
+  const { text, status, isSelected, isCompact, isOutdated } = marker;
   const { height, anchorY, zIndex } = getMarkerLayout(marker);
 
   useEffect(() => {
     markerRef.current?.redraw();
-  }, [scheme, text, status, isSelected, isOutdated]);
+  }, [scheme, text, status, isSelected, isCompact, isOutdated]);
 
   return (
     <Marker

@@ -15,7 +15,9 @@ export interface MapMarker extends Coordinates {
   text?: string;
   status?: "available" | "occupied" | "out_of_service" | "unknown";
   isSelected?: boolean;
-  /** Fades the marker, to show that `status` may be outdated. */
+  /** Shrinks a `station` marker to its status icon, below the full-size pins. */
+  isCompact?: boolean;
+  /** Leaves the marker unfilled, to show that `status` may be outdated. */
   isOutdated?: boolean;
 }
 

@@ -13,9 +13,10 @@ import { useToast } from "@/context/ToastContext";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
+import { NewPasswordField } from "@/screens/auth/NewPasswordField";
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(["account", "auth"]);
+  const { t } = useTranslation("account");
   const showToast = useToast();
   const offlineReason = useOfflineReason();
   const newPasswordInput = useRef<TextInput>(null);
@@ -64,14 +65,10 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
         )}
       </form.AppField>
       <form.AppField name="newPassword">
-        {(field) => (
-          <field.PasswordField
+        {() => (
+          <NewPasswordField
             ref={newPasswordInput}
-            label={t("auth:newPassword")}
-            placeholder={t("auth:signUp.passwordPlaceholder")}
             hint={t("password.hint")}
-            autoComplete="new-password"
-            returnKeyType="done"
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}

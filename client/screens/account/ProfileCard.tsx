@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "@/api/errors";
 import { AppText } from "@/components/AppText";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
 import { HeroCard } from "@/components/HeroCard";
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
@@ -14,21 +13,13 @@ import { useAppTheme } from "@/context/ThemeContext";
 import { useAccount } from "@/hooks/useAccount";
 
 export function ProfileCard() {
-  const { t } = useTranslation(["account", "common"]);
+  const { t } = useTranslation("account");
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { data: user, error, isPaused, refetch } = useAccount();
 
   if (!user && error) {
-    return (
-      <Banner
-        icon="alert-circle"
-        tone="danger"
-        message={getErrorMessage(error)}
-        actionLabel={t("common:actions.retry")}
-        onAction={refetch}
-      />
-    );
+    return <ErrorBanner error={error} onRetry={refetch} />;
   }
   if (!user)
     return isPaused ? null : <Skeleton height={96} radius={radii.sheet} />;

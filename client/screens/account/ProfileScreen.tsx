@@ -8,7 +8,7 @@ import { zUpdateAccountRequest } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { DiscardGuard } from "@/components/DiscardGuard";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
-import { QueryContent } from "@/components/QueryContent";
+import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useToast } from "@/context/ToastContext";
 import { useAccount, useUpdateAccount } from "@/hooks/useAccount";
@@ -79,8 +79,8 @@ function ProfileForm({ user }: { user: User }) {
 
 export default function ProfileScreen() {
   return (
-    <QueryContent query={useAccount()}>
+    <QueryScreen query={useAccount()}>
       {(user) => <ProfileForm user={user} />}
-    </QueryContent>
+    </QueryScreen>
   );
 }

@@ -18,15 +18,15 @@ export function SignInDetails({ user }: { user: User }) {
         {user.isEmailVerified ? (
           <ListRow
             icon="check-circle"
-            title={user.email}
-            subtitle={t("verification.verified")}
+            title={t("verification.verified")}
+            subtitle={user.email}
           />
         ) : (
           <ListRow
             icon="mail"
             tone="warning"
-            title={user.email}
-            subtitle={t("verification.unverified")}
+            title={t("verification.unverified")}
+            subtitle={user.email}
             onPress={() => setOpenSheet("verification")}
           />
         )}

@@ -11,10 +11,12 @@ import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryContent } from "@/components/QueryContent";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { Skeleton } from "@/components/Skeleton";
+import { SkeletonRows } from "@/components/SkeletonRows";
 import { StateMessage } from "@/components/StateMessage";
 import { ConnectorChips } from "@/components/station/ConnectorChips";
 import { SwitchRow } from "@/components/SwitchRow";
-import { spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
 import { usePlatform } from "@/context/RuntimeContext";
 import {
@@ -22,6 +24,7 @@ import {
   useUpdateAlertSettings,
 } from "@/hooks/useAlertSettings";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
 import { reportError } from "@/lib/reportError";
 import { NotificationsOffBanner } from "@/screens/alerts/NotificationsOffBanner";
@@ -42,24 +45,24 @@ function BackgroundLocationRow() {
   }
 
   return (
-    <ListRow
-      icon="navigation"
-      tone="info"
-      title={t("background.title")}
-      subtitle={t(isGranted ? "background.on" : "background.off")}
-      trailing={
-        isGranted ? (
-          <Badge label={t("background.allowed")} />
-        ) : (
-          <ActionButton
-            label={t("background.allow")}
-            variant="secondary"
-            size="compact"
-            onPress={() => requestPermission().catch(reportError)}
-          />
-        )
-      }
-    />
+    <>
+      <ListRow
+        icon="navigation"
+        tone="info"
+        title={t("background.title")}
+        subtitle={t(isGranted ? "background.on" : "background.off")}
+        trailing={isGranted && <Badge label={t("background.allowed")} />}
+      />
+      {!isGranted && (
+        <ActionButton
+          label={t("background.allow")}
+          variant="secondary"
+          size="compact"
+          onPress={() => requestPermission().catch(reportError)}
+          style={styles.allowButton}
+        />
+      )}
+    </>
   );
 }
 
@@ -69,7 +72,7 @@ function AlertSettingsForm({
   storedSettings: AlertSettings;
 }) {
   const { t } = useTranslation(["alerts", "common"]);
-  const { links } = usePlatform();
+  const openSettings = useOpenSettings();
   const isOnline = useIsOnline();
   const location = usePermission("location");
   const enableNotifications = useEnableNotifications();
@@ -93,7 +96,7 @@ function AlertSettingsForm({
         message={t("locationOffMessage")}
         actionLabel={t("common:actions.openSettings")}
         actionIcon="settings"
-        onAction={() => links.openSettings().catch(reportError)}
+        onAction={openSettings}
       />
     );
   }
@@ -132,6 +135,16 @@ function AlertSettingsForm({
   );
 }
 
+function AlertsSkeleton() {
+  return (
+    <>
+      <SkeletonRows rowCount={1} />
+      <Skeleton height={168} radius={radii.card} />
+      <Skeleton width="80%" height={36} radius={radii.full} />
+    </>
+  );
+}
+
 export default function AlertsScreen() {
   const { t } = useTranslation("alerts");
   const { isSignedIn } = useAuth();
@@ -140,7 +153,7 @@ export default function AlertsScreen() {
   return (
     <ScreenLayout>
       {isSignedIn ? (
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<AlertsSkeleton />}>
           {(settings) => <AlertSettingsForm storedSettings={settings} />}
         </QueryContent>
       ) : (
@@ -155,5 +168,6 @@ export default function AlertsScreen() {
 }
 
 const styles = StyleSheet.create({
+  allowButton: { paddingBottom: spacing.lg },
   note: { paddingHorizontal: spacing.xs },
 });

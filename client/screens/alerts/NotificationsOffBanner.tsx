@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/Banner";
-import { usePlatform } from "@/context/RuntimeContext";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
-import { reportError } from "@/lib/reportError";
 
 /** Renders nothing unless the notification permission is denied. */
 export function NotificationsOffBanner() {
   const { t } = useTranslation(["alerts", "map"]);
-  const { links } = usePlatform();
+  const openSettings = useOpenSettings();
 
   if (usePermission("notifications").state !== "denied") return null;
 
@@ -18,7 +17,7 @@ export function NotificationsOffBanner() {
       title={t("notificationsOff")}
       message={t("notificationsOffMessage")}
       actionLabel={t("map:banners.settings")}
-      onAction={() => links.openSettings().catch(reportError)}
+      onAction={openSettings}
     />
   );
 }

@@ -72,6 +72,7 @@ export function RadiusCard({ radiusKm, disabled, onChange }: RadiusCardProps) {
         </View>
         <Slider
           aria-label={t("radiusLabel")}
+          aria-valuenow={radiusKm}
           minimumValue={MIN_RADIUS_KM}
           maximumValue={MAX_RADIUS_KM}
           step={1}

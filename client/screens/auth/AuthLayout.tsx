@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,10 +12,9 @@ import { IconButton } from "@/components/IconButton";
 import { TextLink } from "@/components/TextLink";
 import { sizes, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { ProviderButtons } from "@/screens/auth/ProviderButtons";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 interface AuthLayoutProps {
   mode: "signIn" | "signUp" | "resetPassword";
@@ -27,7 +26,7 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
   const { t } = useTranslation(["auth", "common"]);
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { isShort } = useScreenSize();
   const { continueAsGuest } = useAuthFlow();
 
   return (

@@ -2,7 +2,7 @@ import { revalidateLogic } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { type TextInput } from "react-native";
 
 import {
   requestPasswordResetMutation,
@@ -12,18 +12,17 @@ import {
   zPasswordResetCodeRequest,
   zResetPasswordRequest,
 } from "@/api/generated/zod.gen";
-import { ActionButton } from "@/components/ActionButton";
-import { FormErrorBanner } from "@/components/form/FormErrorBanner";
 import { TextLink } from "@/components/TextLink";
-import { spacing } from "@/constants/theme";
 import { useAppForm } from "@/hooks/useAppForm";
-import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
 import type { StackScreenProps } from "@/navigation/types";
 import { AuthLayout } from "@/screens/auth/AuthLayout";
 import { CodeField } from "@/screens/auth/CodeField";
 import { EmailField } from "@/screens/auth/EmailField";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
+
+import { AuthSubmit } from "./AuthSubmit";
+import { NewPasswordField } from "./NewPasswordField";
 
 interface RequestCodeFormProps {
   email: string;
@@ -32,7 +31,6 @@ interface RequestCodeFormProps {
 
 function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
   const { t } = useTranslation("auth");
-  const offlineReason = useOfflineReason();
   const requestCode = useMutation(requestPasswordResetMutation());
   const form = useAppForm({
     defaultValues: { email },
@@ -53,13 +51,10 @@ function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
       <form.AppField name="email">
         {() => <EmailField onSubmitEditing={() => form.handleSubmit()} />}
       </form.AppField>
-      <FormErrorBanner error={requestCode.error} />
-      <ActionButton
+      <AuthSubmit
         label={t("code.send")}
-        isLoading={requestCode.isPending}
-        disabledReason={offlineReason}
+        mutation={requestCode}
         onPress={form.handleSubmit}
-        style={styles.submit}
       />
     </>
   );
@@ -72,7 +67,6 @@ interface NewPasswordFormProps {
 
 function NewPasswordForm({ email, onRequestNewCode }: NewPasswordFormProps) {
   const { t } = useTranslation("auth");
-  const offlineReason = useOfflineReason();
   const passwordInput = useRef<TextInput>(null);
   const { completeSignIn } = useAuthFlow();
   const reset = useMutation({
@@ -102,24 +96,17 @@ function NewPasswordForm({ email, onRequestNewCode }: NewPasswordFormProps) {
         )}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.PasswordField
+        {() => (
+          <NewPasswordField
             ref={passwordInput}
-            label={t("newPassword")}
-            placeholder={t("signUp.passwordPlaceholder")}
-            autoComplete="new-password"
-            returnKeyType="go"
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}
       </form.AppField>
-      <FormErrorBanner error={reset.error} />
-      <ActionButton
+      <AuthSubmit
         label={t("resetPassword.submit")}
-        isLoading={reset.isPending}
-        disabledReason={offlineReason}
+        mutation={reset}
         onPress={form.handleSubmit}
-        style={styles.submit}
       />
       <TextLink label={t("code.resend")} onPress={onRequestNewCode} />
     </>
@@ -154,7 +141,3 @@ export default function ResetPasswordScreen({
     </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  submit: { marginTop: spacing.md },
-});

@@ -6,26 +6,24 @@ import { StyleSheet, type TextInput, View } from "react-native";
 
 import { logInMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { zLoginRequest } from "@/api/generated/zod.gen";
-import { ActionButton } from "@/components/ActionButton";
 import { Banner } from "@/components/Banner";
-import { FormErrorBanner } from "@/components/form/FormErrorBanner";
 import { TextLink } from "@/components/TextLink";
 import { spacing } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
 import { useAppForm } from "@/hooks/useAppForm";
-import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
 import type { StackScreenProps } from "@/navigation/types";
 import { AuthLayout } from "@/screens/auth/AuthLayout";
 import { EmailField } from "@/screens/auth/EmailField";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
+import { AuthSubmit } from "./AuthSubmit";
+
 export default function SignInScreen({
   navigation,
 }: StackScreenProps<"SignIn">) {
   const { t } = useTranslation("auth");
   const { state } = useAuth();
-  const offlineReason = useOfflineReason();
   const passwordInput = useRef<TextInput>(null);
   const { completeSignIn } = useAuthFlow();
   const logIn = useMutation({
@@ -80,11 +78,9 @@ export default function SignInScreen({
           }
         />
       </View>
-      <FormErrorBanner error={logIn.error} />
-      <ActionButton
+      <AuthSubmit
         label={t("signIn.submit")}
-        isLoading={logIn.isPending}
-        disabledReason={offlineReason}
+        mutation={logIn}
         onPress={form.handleSubmit}
       />
     </AuthLayout>
@@ -92,5 +88,9 @@ export default function SignInScreen({
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignItems: "flex-end", marginVertical: -spacing.sm },
+  forgotPassword: {
+    alignItems: "flex-end",
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.lg,
+  },
 });

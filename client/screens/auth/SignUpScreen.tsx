@@ -2,27 +2,25 @@ import { revalidateLogic } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { type TextInput } from "react-native";
 
 import { signUpMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { zSignUpRequest } from "@/api/generated/zod.gen";
-import { ActionButton } from "@/components/ActionButton";
-import { FormErrorBanner } from "@/components/form/FormErrorBanner";
-import { spacing } from "@/constants/theme";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useLanguage } from "@/hooks/useLanguage";
-import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
 import type { StackScreenProps } from "@/navigation/types";
 import { AuthLayout } from "@/screens/auth/AuthLayout";
 import { EmailField } from "@/screens/auth/EmailField";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
+import { AuthSubmit } from "./AuthSubmit";
+import { NewPasswordField } from "./NewPasswordField";
+
 export default function SignUpScreen({
   navigation,
 }: StackScreenProps<"SignUp">) {
   const { t } = useTranslation("auth");
-  const offlineReason = useOfflineReason();
   const language = useLanguage();
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
@@ -68,29 +66,19 @@ export default function SignUpScreen({
         )}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.PasswordField
+        {() => (
+          <NewPasswordField
             ref={passwordInput}
             label={t("password")}
-            placeholder={t("signUp.passwordPlaceholder")}
-            autoComplete="new-password"
-            returnKeyType="go"
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}
       </form.AppField>
-      <FormErrorBanner error={signUp.error} />
-      <ActionButton
+      <AuthSubmit
         label={t("signUp.submit")}
-        isLoading={signUp.isPending}
-        disabledReason={offlineReason}
+        mutation={signUp}
         onPress={form.handleSubmit}
-        style={styles.submit}
       />
     </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  submit: { marginTop: spacing.md },
-});

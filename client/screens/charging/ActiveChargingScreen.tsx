@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { ScreenLayout } from "@/components/ScreenLayout";
 import { useSession } from "@/hooks/useSessions";
 import type { StackScreenProps } from "@/navigation/types";
 import { FailedSession } from "@/screens/charging/FailedSession";
@@ -29,7 +30,12 @@ export default function ActiveChargingScreen({
   return (
     <SessionContent query={query}>
       {(session) => {
-        if (session.state === "completed") return <SessionSkeleton />;
+        if (session.state === "completed")
+          return (
+            <ScreenLayout>
+              <SessionSkeleton />
+            </ScreenLayout>
+          );
         if (session.state === "failed")
           return <FailedSession session={session} />;
         return (

@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
   ring: {
     width: SIZE,
     height: SIZE,
+    marginBottom: spacing.xs,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",

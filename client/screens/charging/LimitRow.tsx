@@ -1,15 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { SessionLimit } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { Footnote } from "@/components/Footnote";
 import { ListRow } from "@/components/ListRow";
 import { ModalSheet } from "@/components/ModalSheet";
-import { SectionHeading } from "@/components/SectionHeading";
-import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 
 const BATTERY_LIMITS_PCT = [60, 70, 80, 90];
@@ -34,8 +33,7 @@ function LimitOptions({
 
   return (
     <View role="radiogroup" aria-label={title}>
-      <SectionHeading title={title} />
-      <View style={styles.options}>
+      <ChipGroup title={title}>
         <Chip
           role="radio"
           label={t("limit.off")}
@@ -51,7 +49,7 @@ function LimitOptions({
             onPress={() => onChange(option)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
@@ -145,7 +143,3 @@ export function LimitRow({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-});

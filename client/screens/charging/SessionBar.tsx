@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
-import { heroGradient, sizes, spacing } from "@/constants/theme";
+import { contentColumn, heroGradient, spacing } from "@/constants/theme";
 import { useAreSessionsLive } from "@/context/SessionUpdatesContext";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -15,6 +15,9 @@ import {
   getSessionPhase,
   PHASE_APPEARANCES,
 } from "@/screens/charging/sessionPhase";
+
+/** The bar has two lines, and is on every tab. */
+const MAX_FONT_SCALE = 1.4;
 
 /** Shows the running session above the tabs. Renders nothing without one. */
 export function SessionBar() {
@@ -56,6 +59,7 @@ export function SessionBar() {
           />
           <View style={styles.texts}>
             <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               variant="detailStrong"
               color="onHero"
               numberOfLines={1}
@@ -63,12 +67,22 @@ export function SessionBar() {
             >
               {status}
             </AppText>
-            <AppText variant="caption" color="onHeroMuted" numberOfLines={1}>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+              color="onHeroMuted"
+              numberOfLines={1}
+            >
               {session.location.stationName}
             </AppText>
           </View>
           {hasStarted && (
-            <AppText variant="bodyStrong" color="onHero" tabular>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="bodyStrong"
+              color="onHero"
+              tabular
+            >
               {formatMoney(session.costEur)}
             </AppText>
           )}
@@ -90,9 +104,7 @@ export function SessionBar() {
 
 const styles = StyleSheet.create({
   content: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

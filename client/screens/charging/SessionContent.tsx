@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Session } from "@/api/generated";
 import { GuestState } from "@/components/GuestState";
-import { QueryContent } from "@/components/QueryContent";
+import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -14,13 +14,13 @@ import { useAuth } from "@/context/AuthContext";
 
 export function SessionSkeleton() {
   return (
-    <ScreenLayout>
+    <>
       <View style={styles.centred}>
         <Skeleton width={200} height={200} radius={radii.full} />
       </View>
       <Skeleton height={66} radius={radii.card} />
       <SkeletonRows rowCount={2} />
-    </ScreenLayout>
+    </>
   );
 }
 
@@ -29,24 +29,26 @@ interface SessionContentProps {
   children: (session: Session) => ReactNode;
 }
 
-/** `QueryContent` for a session, which a guest can reach through a link. */
+/** `QueryScreen` for a session, which a guest can reach through a link. */
 export function SessionContent({ query, children }: SessionContentProps) {
   const { t } = useTranslation("charging");
   const { isSignedIn } = useAuth();
 
   if (!isSignedIn)
     return (
-      <GuestState
-        icon="zap"
-        title={t("guest.title")}
-        message={t("guest.message")}
-      />
+      <ScreenLayout>
+        <GuestState
+          icon="zap"
+          title={t("guest.title")}
+          message={t("guest.message")}
+        />
+      </ScreenLayout>
     );
 
   return (
-    <QueryContent query={query} skeleton={<SessionSkeleton />}>
+    <QueryScreen query={query} skeleton={<SessionSkeleton />}>
       {children}
-    </QueryContent>
+    </QueryScreen>
   );
 }
 

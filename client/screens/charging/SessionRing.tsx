@@ -44,7 +44,7 @@ function RingValue({ phase, fraction, value, unit, caption }: RingValueProps) {
         variant="detail"
         color="textMuted"
         align="center"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {caption}
       </AppText>

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GuestState } from "@/components/GuestState";
-import { QueryContent } from "@/components/QueryContent";
+import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -15,11 +15,11 @@ import { StartChargeForm } from "@/screens/charging/StartChargeForm";
 
 function StartChargeSkeleton() {
   return (
-    <ScreenLayout>
+    <>
       <Skeleton height={126} radius={radii.sheet} />
       <Skeleton height={160} radius={radii.card} />
       <SkeletonRows rowCount={2} />
-    </ScreenLayout>
+    </>
   );
 }
 
@@ -39,12 +39,17 @@ function StartChargeContent({
   }, [needsFirstCard, navigation, connectorId]);
 
   return (
-    <QueryContent query={quoteQuery} skeleton={<StartChargeSkeleton />}>
+    <QueryScreen query={quoteQuery} skeleton={<StartChargeSkeleton />}>
       {(quote) => (
-        <QueryContent query={cardsQuery} skeleton={<StartChargeSkeleton />}>
+        <QueryScreen query={cardsQuery} skeleton={<StartChargeSkeleton />}>
           {(cards) => {
             const defaultCard = cards.find((card) => card.isDefault);
-            if (!defaultCard) return <StartChargeSkeleton />;
+            if (!defaultCard)
+              return (
+                <ScreenLayout>
+                  <StartChargeSkeleton />
+                </ScreenLayout>
+              );
             return (
               <StartChargeForm
                 quote={quote}
@@ -55,9 +60,9 @@ function StartChargeContent({
               />
             );
           }}
-        </QueryContent>
+        </QueryScreen>
       )}
-    </QueryContent>
+    </QueryScreen>
   );
 }
 
@@ -70,11 +75,13 @@ export default function StartChargeScreen(
   // A link can bring a guest here.
   if (!isSignedIn)
     return (
-      <GuestState
-        icon="zap"
-        title={t("guest.title")}
-        message={t("guest.message")}
-      />
+      <ScreenLayout>
+        <GuestState
+          icon="zap"
+          title={t("guest.title")}
+          message={t("guest.message")}
+        />
+      </ScreenLayout>
     );
 
   return <StartChargeContent {...props} />;

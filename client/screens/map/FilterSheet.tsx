@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { ModalSheet } from "@/components/ModalSheet";
 import { RowGroup } from "@/components/RowGroup";
-import { ChipGroup } from "@/components/station/ChipGroup";
 import { ConnectorChips } from "@/components/station/ConnectorChips";
 import { SwitchRow } from "@/components/SwitchRow";
 import { spacing } from "@/constants/theme";

@@ -15,19 +15,22 @@ import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { PlaceSearch } from "@/components/map/PlaceSearch";
 import { OutdatedBanner } from "@/components/station/OutdatedBanner";
-import { sizes, spacing } from "@/constants/theme";
+import { contentColumn, spacing } from "@/constants/theme";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useBarInsets } from "@/hooks/useBarInsets";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useMapStations } from "@/hooks/useMapStations";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
 import { useRecentPlaces } from "@/hooks/useRecentPlaces";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useStationPin } from "@/hooks/useStationDetail";
 import {
   type FilterControl,
   useStationFilters,
 } from "@/hooks/useStationFilters";
-import { containsPoint, getCenter } from "@/lib/geography";
+import { containsPoint, getCenter, getWidthKm } from "@/lib/geography";
 import { reportError } from "@/lib/reportError";
 import {
   countActiveFilters,
@@ -46,9 +49,9 @@ import {
 } from "@/screens/station/StationSheet";
 
 const CONTROLS_HEIGHT = 110;
-const SMALL_SCREEN_HEIGHT = 700;
+
 /** The nearby sheet's collapsed heights, which show one and two rows. */
-const COLLAPSED_SHEET_HEIGHT = { small: 140, regular: 196 };
+const COLLAPSED_SHEET_HEIGHT = { short: 140, regular: 196 };
 
 interface MapContentProps extends TabScreenProps<"Map"> {
   filterControl: FilterControl;
@@ -62,12 +65,15 @@ function MapContent({
   lastPlace,
 }: MapContentProps) {
   const { t } = useTranslation("map");
-  const { MapView, links } = usePlatform();
+  const { MapView } = usePlatform();
+  const openSettings = useOpenSettings();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const { isShort } = useScreenSize();
+  const barInsets = useBarInsets();
   const [size, setSize] =
-    useState<Pick<LayoutRectangle, "width" | "height">>(window);
+    useState<Pick<LayoutRectangle, "width" | "height">>(windowSize);
   const [overlay, setOverlay] = useState<"search" | "filters">();
   const [searchedPlace, setSearchedPlace] = useState<Place>();
   const { position, isUnavailable } = useDevicePosition();
@@ -90,13 +96,11 @@ function MapContent({
     selectedStation,
     position,
     searchedPlace,
+    pointsPerKm: size.width / getWidthKm(viewport),
   });
   const activeFilterCount = countActiveFilters(filterControl.selection);
 
-  const sheetHeight =
-    COLLAPSED_SHEET_HEIGHT[
-      window.height < SMALL_SCREEN_HEIGHT ? "small" : "regular"
-    ];
+  const sheetHeight = COLLAPSED_SHEET_HEIGHT[isShort ? "short" : "regular"];
   const padding = {
     top: insets.top + CONTROLS_HEIGHT,
     right: 0,
@@ -150,7 +154,10 @@ function MapContent({
 
   return (
     <View
-      style={styles.screen}
+      style={[
+        styles.screen,
+        stationId === undefined && { marginBottom: barInsets.bottom },
+      ]}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.height > 0 && setSize(layout)
       }
@@ -188,9 +195,7 @@ function MapContent({
             activeFilterCount={activeFilterCount}
             onSearchPress={() => setOverlay("search")}
             onClearPress={() => setSearchedPlace(undefined)}
-            onFiltersPress={
-              stations.isUnreachable ? undefined : () => setOverlay("filters")
-            }
+            onFiltersPress={() => setOverlay("filters")}
           />
           {!stations.isUnreachable && (
             <FilterChips
@@ -208,7 +213,7 @@ function MapContent({
                 tone="info"
                 title={t("banners.locationOff")}
                 actionLabel={t("banners.settings")}
-                onAction={() => links.openSettings().catch(reportError)}
+                onAction={openSettings}
               />
             )}
           </View>
@@ -298,9 +303,7 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", top: 0, left: 0, right: 0 },
   hidden: { display: "none" },
   controls: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     gap: spacing.xs,
   },
   banners: {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -7,8 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { PressableScale } from "@/components/PressableScale";
 import { radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
-
-const NARROW_SCREEN_WIDTH = 360;
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 interface MapSearchBarProps {
   /** The name of the place that the map was last moved to. */
@@ -16,8 +15,7 @@ interface MapSearchBarProps {
   activeFilterCount: number;
   onSearchPress: () => void;
   onClearPress: () => void;
-  /** Undefined while filters cannot be applied. */
-  onFiltersPress: (() => void) | undefined;
+  onFiltersPress: () => void;
 }
 
 export function MapSearchBar({
@@ -29,9 +27,8 @@ export function MapSearchBar({
 }: MapSearchBarProps) {
   const { t } = useTranslation("map");
   const { colors } = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_SCREEN_WIDTH;
-  const hasFilters = activeFilterCount > 0 && onFiltersPress !== undefined;
+  const { isNarrow } = useScreenSize();
+  const hasFilters = activeFilterCount > 0;
 
   return (
     <View pointerEvents="box-none" style={styles.row}>
@@ -74,8 +71,7 @@ export function MapSearchBar({
               ? t("filters.activeCount", { count: activeFilterCount })
               : t("filters.title")
           }
-          disabled={!onFiltersPress}
-          onPress={() => onFiltersPress?.()}
+          onPress={onFiltersPress}
         />
         {hasFilters && (
           <View

@@ -34,7 +34,7 @@ function EmptyRow({
 }: Pick<NearbySheetProps, "stations" | "onClearFilters">) {
   const { t } = useTranslation("map");
 
-  if (stations.isUnreachable) {
+  if (stations.isUnreachable && !onClearFilters) {
     return (
       <ListRow
         icon="wifi-off"

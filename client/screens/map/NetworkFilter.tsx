@@ -7,8 +7,8 @@ import {
   listSubscriptionPlansOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { ErrorBanner } from "@/components/ErrorBanner";
-import { ChipGroup } from "@/components/station/ChipGroup";
 import { TextInputBox } from "@/components/TextInputBox";
 import type { FilterSelection } from "@/lib/stationFilters";
 

@@ -15,6 +15,7 @@ import { radii, spacing } from "@/constants/theme";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
 import { playHaptic } from "@/lib/haptics";
 import { reportError } from "@/lib/reportError";
@@ -27,7 +28,8 @@ const RESCAN_DELAY_MS = 4_000;
 function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
   const { t } = useTranslation(["map", "common"]);
   const { colors } = useAppTheme();
-  const { camera, links } = usePlatform();
+  const { camera } = usePlatform();
+  const openSettings = useOpenSettings();
   const permission = usePermission("camera");
   const isFocused = useIsFocused();
 
@@ -44,7 +46,7 @@ function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
         title={t("scan.cameraOffTitle")}
         message={t("scan.cameraOffMessage")}
         actionLabel={t("common:actions.openSettings")}
-        onAction={() => links.openSettings().catch(reportError)}
+        onAction={openSettings}
       />
     );
   }

@@ -8,6 +8,7 @@ import {
 import { useFormatter } from "@/hooks/useFormatter";
 import type { MapStations } from "@/hooks/useMapStations";
 import type { Coordinates } from "@/lib/geography";
+import { findOverlappedPinIds } from "@/lib/pinOverlap";
 import type { MapMarker } from "@/platform/map/types";
 
 interface MarkerSources {
@@ -15,6 +16,8 @@ interface MarkerSources {
   selectedStation: StationPin | undefined;
   position: Coordinates | undefined;
   searchedPlace: Place | undefined;
+  /** The scale of the map. */
+  pointsPerKm: number;
 }
 
 /** The selected station always has a pin, even inside a cluster or outside the filters. */
@@ -23,17 +26,23 @@ export function useMapMarkers({
   selectedStation,
   position,
   searchedPlace,
+  pointsPerKm,
 }: MarkerSources): MapMarker[] {
   const { t } = useTranslation("map");
   const formatter = useFormatter();
   const { clusters, pins, isOutdated } = stations;
+  const overlappedIds = findOverlappedPinIds(pins, pointsPerKm);
 
   const markers: MapMarker[] = [
     ...clusters.map((cluster) => createClusterMarker(cluster, formatter)),
     ...pins
       .filter(({ id }) => id !== selectedStation?.id)
       .map((pin) => createStationMarker(pin, formatter)),
-  ].map((marker) => ({ ...marker, isOutdated }));
+  ].map((marker) => ({
+    ...marker,
+    isOutdated,
+    isCompact: overlappedIds.has(marker.id),
+  }));
 
   if (selectedStation)
     markers.push({

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import type { ChargePoint, Connector } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
@@ -7,6 +6,7 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import {
   getBatteryReading,
   getOldStatusTime,
@@ -15,7 +15,6 @@ import {
 import { joinDetails } from "@/lib/joinDetails";
 
 const DONE_SOC_PCT = 80;
-const MIN_WIDTH_WITH_ICON = 360;
 
 interface ConnectorRowProps {
   point: ChargePoint;
@@ -77,7 +76,7 @@ export function ConnectorRow(props: ConnectorRowProps) {
   const { point, connector, now, isScanned, isOutdated, onCharge } = props;
   const { t } = useTranslation("station");
   const { formatPower } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
   const { status } = point;
   const { icon, tone } = STATUS_APPEARANCE[status];
   const power =
@@ -93,23 +92,26 @@ export function ConnectorRow(props: ConnectorRowProps) {
 
   return (
     <ListRow
-      icon={width / fontScale < MIN_WIDTH_WITH_ICON ? undefined : statusIcon}
+      icon={isNarrow ? undefined : statusIcon}
       tone={isOutdated ? "neutral" : tone}
       title={title}
       subtitle={description}
+      badge={
+        !hasButton && (
+          <Badge
+            label={t(`status.${status}`)}
+            tone={isOutdated ? "neutral" : tone}
+          />
+        )
+      }
       trailing={
-        hasButton ? (
+        hasButton && (
           <ActionButton
             label={t("points.charge")}
             accessibilityLabel={t("points.chargeAt", { name: title })}
             size="compact"
             disabled={isOutdated}
             onPress={onCharge}
-          />
-        ) : (
-          <Badge
-            label={t(`status.${status}`)}
-            tone={isOutdated ? "neutral" : tone}
           />
         )
       }

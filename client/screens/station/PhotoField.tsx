@@ -10,8 +10,8 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { radii, spacing } from "@/constants/theme";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useToast } from "@/context/ToastContext";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
-import { reportError } from "@/lib/reportError";
 import type { Photo } from "@/platform/camera/types";
 
 interface PhotoFieldProps {
@@ -21,7 +21,8 @@ interface PhotoFieldProps {
 
 export function PhotoField({ value, onChange }: PhotoFieldProps) {
   const { t } = useTranslation(["station", "map"]);
-  const { camera, links } = usePlatform();
+  const { camera } = usePlatform();
+  const openSettings = useOpenSettings();
   const permission = usePermission("camera");
   const showToast = useToast();
 
@@ -82,7 +83,7 @@ export function PhotoField({ value, onChange }: PhotoFieldProps) {
             tone="neutral"
             message={t("report.cameraOff")}
             actionLabel={t("map:banners.settings")}
-            onAction={() => links.openSettings().catch(reportError)}
+            onAction={openSettings}
           />
         )}
         <AppText variant="detail" color="textMuted" style={styles.hint}>

@@ -7,13 +7,20 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSignInGate } from "@/hooks/useSignInGate";
-import { formatOpeningHours } from "@/screens/station/describeOpening";
+import { formatOpeningHours } from "@/screens/station/formatOpeningHours";
 
 export function StationAbout({ station }: { station: StationDetail }) {
-  const { t } = useTranslation("station");
+  const { t, i18n } = useTranslation("station");
   const navigation = useNavigation();
   const runSignedIn = useSignInGate();
   const { formatDate } = useFormatter();
+
+  function describeHours(): string {
+    if (station.opening.isAlwaysOpen) return t("opening.always");
+    return station.openingHours === null
+      ? t("opening.unknown")
+      : formatOpeningHours(station.openingHours, i18n.language, t);
+  }
 
   return (
     <>
@@ -22,10 +29,7 @@ export function StationAbout({ station }: { station: StationDetail }) {
           icon="clock"
           tone="info"
           title={t("about.hours")}
-          subtitle={
-            formatOpeningHours(station.openingHours, station.opening, t) ??
-            t("opening.unknown")
-          }
+          subtitle={describeHours()}
         />
         <ListRow
           icon="flag"

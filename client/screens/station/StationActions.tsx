@@ -1,4 +1,3 @@
-import { decode } from "@mapbox/polyline";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,9 +9,11 @@ import { OpenInButton } from "@/components/map/OpenInButton";
 import { spacing } from "@/constants/theme";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useNavigateToStation } from "@/hooks/useGuidance";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useShareRoute } from "@/hooks/useShareRoute";
 import type { Coordinates } from "@/lib/geography";
 import { reportError } from "@/lib/reportError";
+import { decodeLeg } from "@/lib/tripPlan";
 
 /** Returns the road from `origin` to `destination`, or no points if the server has none. */
 async function loadTrack(
@@ -23,12 +24,13 @@ async function loadTrack(
     body: { origin, destination },
   });
   if (!data) reportError(`POST /directions failed with code ${error?.code}`);
-  return decode(data?.polyline ?? "").map(([lat, lon]) => ({ lat, lon }));
+  return data ? decodeLeg(data) : [];
 }
 
 export function StationActions({ station }: { station: StationDetail }) {
   const { t } = useTranslation("station");
   const { position } = useDevicePosition();
+  const { isNarrow } = useScreenSize();
   const shareRoute = useShareRoute();
   const navigateToStation = useNavigateToStation();
   const { name, lat, lon } = station;
@@ -45,7 +47,7 @@ export function StationActions({ station }: { station: StationDetail }) {
     <View style={styles.row}>
       <ActionButton
         label={t("navigate")}
-        icon="navigation"
+        icon={isNarrow ? undefined : "navigation"}
         variant="secondary"
         size="compact"
         onPress={() => navigateToStation(station)}
@@ -54,6 +56,7 @@ export function StationActions({ station }: { station: StationDetail }) {
       <View style={styles.handoff}>
         <OpenInButton
           itinerary={{ stops: [], destination }}
+          icon={isNarrow ? undefined : "external-link"}
           size="compact"
           style={styles.button}
         />
@@ -69,7 +72,17 @@ export function StationActions({ station }: { station: StationDetail }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  handoff: { flexGrow: 1, flexDirection: "row", gap: spacing.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+  },
+  handoff: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   button: { flexGrow: 1 },
 });

@@ -29,7 +29,7 @@ export function StationHeader({ station, isOutdated }: StationHeaderProps) {
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={3}>
+          <AppText role="heading" variant="heading">
             {station.name}
           </AppText>
           <AppText variant="detail" color="textMuted" selectable>

@@ -6,7 +6,7 @@ import { BackHandler, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
-import { sizes, spacing } from "@/constants/theme";
+import { contentColumn, spacing } from "@/constants/theme";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { StationContent } from "@/screens/station/StationContent";
 
@@ -80,9 +80,7 @@ const styles = StyleSheet.create({
   closeButton: { position: "absolute", right: spacing.lg },
   content: {
     flexGrow: 1,
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     gap: spacing.md,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,

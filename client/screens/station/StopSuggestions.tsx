@@ -2,7 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { StationDetail, StopKind, VenueCategory } from "@/api/generated";
+import type {
+  StationDetail,
+  StopKind,
+  StopSuggestion,
+  Venue,
+  VenueCategory,
+} from "@/api/generated";
 import {
   getStopSuggestionsOptions,
   getVenueOptions,
@@ -15,8 +21,11 @@ import { SkeletonRows } from "@/components/SkeletonRows";
 import { spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useNavigatorChoice } from "@/hooks/useNavigatorChoice";
 import { useNow } from "@/hooks/useNow";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { joinDetails } from "@/lib/joinDetails";
+import { createWalkingUrl } from "@/lib/walkingDirections";
 import { describeOpening } from "@/screens/station/describeOpening";
 
 /** The length of a stop at a station whose power, and therefore charge time, is unknown. */
@@ -34,12 +43,10 @@ const ICON_BY_KIND: Record<StopKind | VenueCategory, IconName> = {
   other: "home",
 };
 
-function Rating({ rating }: { rating: number | null }) {
+function Rating({ rating }: { rating: number }) {
   const { t } = useTranslation("station");
   const { colors } = useAppTheme();
   const { formatNumber } = useFormatter();
-
-  if (rating === null) return null;
 
   return (
     <View
@@ -58,6 +65,8 @@ function Rating({ rating }: { rating: number | null }) {
 export function StopSuggestions({ station }: { station: StationDetail }) {
   const { t } = useTranslation("station");
   const { formatDuration } = useFormatter();
+  const openUrl = useOpenUrl();
+  const { chosenId } = useNavigatorChoice();
   const now = useNow(60_000);
   const { id, venueId, expectedCharge } = station;
   const chargeMinutes = expectedCharge?.minutes ?? DEFAULT_STOP_MINUTES;
@@ -82,6 +91,15 @@ export function StopSuggestions({ station }: { station: StationDetail }) {
     (query) => query.isLoadingError,
   );
 
+  function getWalkProps(place: Venue | StopSuggestion) {
+    return {
+      trailing:
+        place.rating === null ? undefined : <Rating rating={place.rating} />,
+      accessibilityHint: t("stop.walkHint"),
+      onPress: () => openUrl(createWalkingUrl(station, place, chosenId)),
+    };
+  }
+
   if (venueQuery.isLoading || suggestionQuery.isLoading)
     return <SkeletonRows title={title} rowCount={2} />;
   if (!venue && suggestions.length === 0 && failedQueries.length === 0)
@@ -99,7 +117,7 @@ export function StopSuggestions({ station }: { station: StationDetail }) {
             t(`stop.venueCategories.${venue.category}`),
             describeOpening(venue.openingStatus, now, t),
           ])}
-          trailing={<Rating rating={venue.rating} />}
+          {...getWalkProps(venue)}
         />
       )}
       {suggestions.map((suggestion) => (
@@ -114,7 +132,7 @@ export function StopSuggestions({ station }: { station: StationDetail }) {
               duration: formatDuration(Math.max(suggestion.walkMinutes, 1)),
             }),
           ])}
-          trailing={<Rating rating={suggestion.rating} />}
+          {...getWalkProps(suggestion)}
         />
       ))}
       {failedQueries.length > 0 && (

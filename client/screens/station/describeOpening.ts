@@ -22,13 +22,3 @@ export function describeOpening(
     ? t(`opening.${opening.state}Until`, { time })
     : t(`opening.${opening.state}`);
 }
-
-/** Puts each rule of `hours`, which is in OpenStreetMap syntax, on its own line. */
-export function formatOpeningHours(
-  hours: string | null,
-  opening: OpeningStatus,
-  t: TFunction<"station">,
-): string | undefined {
-  if (opening.isAlwaysOpen) return t("opening.always");
-  return hours?.replace(/\s*;\s*/g, "\n").replaceAll("-", "–");
-}

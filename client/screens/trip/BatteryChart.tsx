@@ -28,9 +28,9 @@ export function BatteryChart({ plan }: { plan: TripPlan }) {
     plan.distanceKm > 0 ? (distanceKm / plan.distanceKm) * width : 0;
   const getY = (socPct: number) =>
     LABEL_HEIGHT + (1 - socPct / maxSocPct) * PLOT_HEIGHT;
-  const toSvgPoint = ({ distanceKm, socPct }: BatteryPoint) =>
+  const formatSvgPoint = ({ distanceKm, socPct }: BatteryPoint) =>
     `${getX(distanceKm)},${getY(socPct)}`;
-  const curve = points.map(toSvgPoint).join(" ");
+  const curve = points.map(formatSvgPoint).join(" ");
   const { fontFamily, fontSize } = textVariants.captionStrong;
   const labelStyle = { fontFamily, fontSize, fill: colors.textMuted };
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/ActionButton";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { ModalSheet } from "@/components/ModalSheet";
 import { RowGroup } from "@/components/RowGroup";
-import { ChipGroup } from "@/components/station/ChipGroup";
 import { SwitchRow } from "@/components/SwitchRow";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";

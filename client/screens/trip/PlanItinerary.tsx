@@ -66,7 +66,7 @@ export function PlanItinerary({
               name: visit.stop.station.name,
             })}
             subtitle={describeStop(visit.stop)}
-            trailing={
+            badge={
               <AvailabilityBadge
                 station={visit.stop.station}
                 isOutdated={isOutdated}

@@ -105,7 +105,7 @@ export function StopSheet({
             station.operator,
             t(stop.isStartable ? "stop.startInApp" : "stop.payAtStation"),
           ])}
-          trailing={
+          badge={
             <AvailabilityBadge station={station} isOutdated={isOutdated} />
           }
         />

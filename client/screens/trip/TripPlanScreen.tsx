@@ -12,7 +12,7 @@ import { QueryContent } from "@/components/QueryContent";
 import { Skeleton } from "@/components/Skeleton";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { OutdatedBanner } from "@/components/station/OutdatedBanner";
-import { radii, sizes, spacing } from "@/constants/theme";
+import { contentColumn, radii, sizes, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLiveStops } from "@/hooks/useLiveStops";
 import { useNow } from "@/hooks/useNow";
@@ -27,11 +27,12 @@ import { PlanFailure } from "./PlanFailure";
 import { PlanItinerary } from "./PlanItinerary";
 import { PlanMap } from "./PlanMap";
 import { PlanSummary } from "./PlanSummary";
+import { PlanTools } from "./PlanTools";
 import { StopSheet } from "./StopSheet";
 
 const COLLAPSED_SHEET_HEIGHT = 88;
 /** The share of the space between the controls and the actions that the half-open sheet covers. */
-const HALF_OPEN_SHEET_PCT = 72;
+const HALF_OPEN_SHEET_PCT = 74;
 /** After this time the plan's clock times are off, so the screen offers to plan again. */
 const PLAN_LIFETIME_MS = 15 * 60_000;
 
@@ -122,7 +123,7 @@ export default function TripPlanScreen({
           isOutdated={isOutdated}
           padding={{
             top: insets.top + spacing.xl,
-            right: spacing.xl,
+            right: sizes.touchTarget + spacing.xl,
             bottom: sheetHeight + actionsHeight + spacing.sm,
             left: sizes.touchTarget + spacing.xl,
           }}
@@ -135,11 +136,10 @@ export default function TripPlanScreen({
         onPress={navigation.goBack}
         style={[styles.backButton, { top: insets.top + spacing.sm }]}
       />
-      <View
-        pointerEvents="box-none"
-
-        style={styles.fill}
-      >
+      <View style={[styles.tools, { top: insets.top + spacing.sm }]}>
+        {trip && <PlanTools {...trip} />}
+      </View>
+      <View pointerEvents="box-none" style={styles.fill}>
         <BottomSheet
           {...sheetAppearance}
           enableDynamicSizing={false}
@@ -218,10 +218,9 @@ export default function TripPlanScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backButton: { position: "absolute", left: spacing.lg },
+  tools: { position: "absolute", right: spacing.lg, gap: spacing.sm },
   content: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

@@ -7,6 +7,9 @@ import type {
   TripStop,
 } from "@/api/generated";
 import { useFormatter } from "@/hooks/useFormatter";
+import type { PlannedTrip } from "@/hooks/useTripPlan";
+import type { Itinerary } from "@/lib/externalNavigators";
+import { listVisits } from "@/lib/tripPlan";
 
 /** The wording that the Trip screens share. */
 export function useTripText() {
@@ -21,7 +24,22 @@ export function useTripText() {
     return place.name ?? t("yourLocation");
   }
 
+  /** Returns the plan's stops, waypoints and destination, each with a name. */
+  function createItinerary({ request, plan }: PlannedTrip): Itinerary {
+    const addName = (place: TripPlace) => ({
+      ...place,
+      name: getPlaceName(place),
+    });
+    return {
+      stops: listVisits(plan, request.waypoints).map((visit) =>
+        visit.kind === "stop" ? visit.stop.station : addName(visit.place),
+      ),
+      destination: addName(request.destination),
+    };
+  }
+
   return {
+    createItinerary,
     getPlaceName,
     getOriginName,
     getRouteName: ({ origin, destination }: RouteRequest): string =>

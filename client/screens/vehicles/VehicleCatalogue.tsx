@@ -15,9 +15,10 @@ import { RowGroup } from "@/components/RowGroup";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { StateMessage } from "@/components/StateMessage";
 import { TextInputBox } from "@/components/TextInputBox";
-import { sizes, spacing } from "@/constants/theme";
+import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
+import { joinDetails } from "@/lib/joinDetails";
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -44,13 +45,12 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
     releaseYear,
     batteryKwh,
     maxDcPowerKw,
-  }: VehicleModel): string {
-    const parts = [
-      releaseYear,
+  }: VehicleModel): string | undefined {
+    return joinDetails([
+      releaseYear?.toString(),
       formatEnergy(batteryKwh),
-      maxDcPowerKw && formatPower(maxDcPowerKw),
-    ];
-    return parts.filter(Boolean).join(" · ");
+      maxDcPowerKw !== null && formatPower(maxDcPowerKw),
+    ]);
   }
 
   return (
@@ -139,9 +139,7 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: {
-    width: "100%",
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: "center",
+    ...contentColumn,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -72,7 +72,7 @@ export default function VehiclesScreen({
                     tone={vehicle.isDefault ? "accent" : "neutral"}
                     title={vehicle.model}
                     subtitle={describeVehicle(vehicle)}
-                    trailing={
+                    badge={
                       vehicle.isDefault ? (
                         <Badge label={t("list.default")} />
                       ) : undefined

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Vehicle } from "@/api/generated";
 import { useFormatter } from "@/hooks/useFormatter";
+import { joinDetails } from "@/lib/joinDetails";
 
 type VehicleFigures = Pick<Vehicle, "batteryKwh" | "consumptionKwhPer100km">;
 
@@ -11,8 +12,8 @@ export function useDescribeVehicle(): (vehicle: VehicleFigures) => string {
   const { formatEnergy, formatNumber } = useFormatter();
 
   return ({ batteryKwh, consumptionKwhPer100km }) =>
-    [
+    joinDetails([
       formatEnergy(batteryKwh),
       t("consumption", { value: formatNumber(consumptionKwhPer100km, 1) }),
-    ].join(" · ");
+    ]);
 }

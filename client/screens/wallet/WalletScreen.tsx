@@ -2,12 +2,11 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
 import { GuestState } from "@/components/GuestState";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { Skeleton } from "@/components/Skeleton";
-import { getErrorMessage } from "@/api/errors";
 import { radii } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
 import { usePaymentMethods } from "@/hooks/usePaymentMethods";
@@ -21,7 +20,6 @@ import { MonthSummary } from "@/screens/wallet/MonthSummary";
 import { SubscriptionsAndTokensSection } from "@/screens/wallet/SubscriptionsAndTokensSection";
 
 function WalletSummary() {
-  const { t } = useTranslation();
   const {
     data: summary,
     dataUpdatedAt,
@@ -42,15 +40,7 @@ function WalletSummary() {
   }
   if (isPaused) return null;
   if (!error) return <Skeleton height={138} radius={radii.sheet} />;
-  return (
-    <Banner
-      icon="alert-circle"
-      tone="danger"
-      message={getErrorMessage(error)}
-      actionLabel={t("actions.retry")}
-      onAction={refetch}
-    />
-  );
+  return <ErrorBanner error={error} onRetry={refetch} />;
 }
 
 export default function WalletScreen({
@@ -65,9 +55,10 @@ export default function WalletScreen({
 
   useEffect(() => {
     if (connectorId === undefined) return;
-    const forgetCharge = () => navigation.setParams({ connectorId: undefined });
-    if (!hasCard) return navigation.addListener("blur", forgetCharge);
-    forgetCharge();
+    const clearConnectorId = () =>
+      navigation.setParams({ connectorId: undefined });
+    if (!hasCard) return navigation.addListener("blur", clearConnectorId);
+    clearConnectorId();
     navigation.navigate("StartCharge", { connectorId });
   }, [connectorId, hasCard, navigation]);
 

@@ -54,6 +54,15 @@ test.each([
   });
 });
 
+test("passes the chosen theme to the system", async () => {
+  const { services } = await renderApp({ route: "Account" });
+  await press(/Appearance/);
+
+  await press("Light", "radio");
+
+  expect(services.appearance.setTheme).toHaveBeenLastCalledWith("light");
+});
+
 test("shows the cached profile after an offline restart", async () => {
   const { unmount } = await renderApp({ route: "Account", isSignedIn: true });
   await waitForCacheWrite(USER.email);

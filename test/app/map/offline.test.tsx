@@ -4,8 +4,13 @@ import { press } from "../support/actions";
 import { mockApiTimeout } from "../support/api";
 import { setOnline } from "../support/network";
 import { renderApp, waitForCacheWrite } from "../support/renderApp";
-import { moveMap } from "./actions";
-import { mockMapStations, mockStation, STATION_ID } from "./fixtures";
+import { moveMap, setSwitch } from "./actions";
+import {
+  createSummary,
+  mockMapStations,
+  mockStation,
+  STATION_ID,
+} from "./fixtures";
 
 const PIN_NAME = "Limburg Süd, Available, up to 300 kW";
 
@@ -84,4 +89,21 @@ test("returns to live status when a retry succeeds", async () => {
 
   expect(await screen.findByText("5/8 free")).toBeOnTheScreen();
   expect(screen.queryByText("Can't reach Ohmward.")).not.toBeOnTheScreen();
+});
+
+test("applies a filter to the saved stations", async () => {
+  mockMapStations([
+    createSummary(),
+    createSummary({ id: "town", name: "Altstadt", onHighway: false }),
+  ]);
+  await renderApp();
+  await moveMap();
+  await screen.findByText("Altstadt");
+  setOnline(false);
+
+  await press("Filters");
+  await setSwitch("Highway only", true);
+
+  await waitFor(() => expect(screen.queryByTestId("marker-town")).toBeNull());
+  expect(screen.getByTestId(`marker-${STATION_ID}`)).toBeOnTheScreen();
 });

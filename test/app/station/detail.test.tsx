@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import {
   getTimeFromNow,
@@ -25,6 +26,15 @@ const OPEN_UNTIL_22 = {
   isAlwaysOpen: false,
   nextChangeAt: getTimeFromNow(90),
   nextChangeLocalTime: "22:00",
+};
+
+const PARK = {
+  id: "park",
+  kind: "park",
+  name: "Tal Josaphat",
+  walkMinutes: 18,
+  isHost: false,
+  rating: null,
 };
 
 beforeEach(() => {
@@ -113,16 +123,7 @@ describe("while you charge", () => {
   });
 
   test("suggests places for the expected charge time", async () => {
-    mockApi("GET", SUGGESTIONS_PATH, [
-      {
-        id: "park",
-        kind: "park",
-        name: "Tal Josaphat",
-        walkMinutes: 18,
-        isHost: false,
-        rating: null,
-      },
-    ]);
+    mockApi("GET", SUGGESTIONS_PATH, [PARK]);
     await renderStation();
 
     expect(
@@ -130,6 +131,21 @@ describe("while you charge", () => {
     ).toBeOnTheScreen();
     expect(getRequests("GET", SUGGESTIONS_PATH)[0].query.chargeMinutes).toBe(
       "24",
+    );
+  });
+
+  test("opens the walk to a place in a map app", async () => {
+    mockApi("GET", SUGGESTIONS_PATH, [{ ...PARK, lat: 50.41, lon: 8.1 }]);
+    const { services } = await renderStation();
+
+    await press(/Tal Josaphat/);
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(
+      Platform.select({
+        ios: "https://maps.apple.com/?saddr=50.4,8.09&daddr=50.41,8.1&dirflg=w",
+        android:
+          "https://www.google.com/maps/dir/?api=1&origin=50.4,8.09&destination=50.41,8.1&travelmode=walking",
+      }),
     );
   });
 

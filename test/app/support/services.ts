@@ -22,6 +22,7 @@ export function createFakeServices({
 }) {
   return {
     ...createFakeMapServices(),
+    appearance: { setTheme: jest.fn() },
     secureStorage: createFakeSecureStorage(
       token ? { sessionToken: token } : {},
     ),

@@ -191,7 +191,7 @@ describe("a stop", () => {
     await openPlan();
     await press(/1 · Königsforst West/);
 
-    await press("150 kW · +4 min · −€2.50");
+    await press("150 kW · +\u20604 min · −\u2060€2.50");
 
     expect((await getSecondRequest()).chosenStops).toEqual([
       { stationId: OTHER_STATION.id, sectionIndex: 0 },

@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { SessionSummary } from "@/api/generated";
-import { Divider } from "@/components/Divider";
+import { RowGroupSlice } from "@/components/RowGroupSlice";
 import { SectionHeading } from "@/components/SectionHeading";
-import { Surface } from "@/components/Surface";
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { SessionRow } from "@/screens/wallet/history/SessionRow";
 
@@ -23,29 +22,6 @@ function isSameMonth(
   );
 }
 
-interface MonthCardSliceProps {
-  session: SessionSummary;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-/** One row with its part of the month's card, so that the list can recycle single rows. */
-function MonthCardSlice({ session, isFirst, isLast }: MonthCardSliceProps) {
-  const { formatMonth } = useFormatter();
-
-  return (
-    <View>
-      {isFirst && <SectionHeading title={formatMonth(session.startedAt)} />}
-      <Surface
-        style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
-      >
-        {!isFirst && <Divider />}
-        <SessionRow session={session} />
-      </Surface>
-    </View>
-  );
-}
-
 interface HistoryListProps {
   sessions: SessionSummary[];
   footer: ReactElement | null;
@@ -57,17 +33,24 @@ export function HistoryList({
   footer,
   onEndReached,
 }: HistoryListProps) {
+  const { formatMonth } = useFormatter();
+
   return (
     <FlashList
       data={sessions}
       keyExtractor={(session) => session.id}
-      renderItem={({ item, index }) => (
-        <MonthCardSlice
-          session={item}
-          isFirst={!isSameMonth(item, sessions[index - 1])}
-          isLast={!isSameMonth(item, sessions[index + 1])}
-        />
-      )}
+      renderItem={({ item, index }) => {
+        const isFirst = !isSameMonth(item, sessions[index - 1]);
+        const isLast = !isSameMonth(item, sessions[index + 1]);
+        return (
+          <View style={isLast && styles.monthEnd}>
+            {isFirst && <SectionHeading title={formatMonth(item.startedAt)} />}
+            <RowGroupSlice index={index} isFirst={isFirst} isLast={isLast}>
+              <SessionRow session={item} />
+            </RowGroupSlice>
+          </View>
+        );
+      }}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
@@ -77,21 +60,5 @@ export function HistoryList({
 }
 
 const styles = StyleSheet.create({
-  slice: {
-    paddingVertical: 0,
-    borderRadius: 0,
-    borderTopWidth: 0,
-    borderBottomWidth: 0,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    marginBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  monthEnd: { paddingBottom: spacing.md },
 });

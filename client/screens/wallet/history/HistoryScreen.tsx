@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/api/errors";
 import { ActionButton } from "@/components/ActionButton";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/ErrorBanner";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryContent } from "@/components/QueryContent";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -17,7 +16,7 @@ import { HistoryList } from "@/screens/wallet/history/HistoryList";
 export default function HistoryScreen({
   navigation,
 }: StackScreenProps<"History">) {
-  const { t } = useTranslation(["wallet", "common"]);
+  const { t } = useTranslation("wallet");
   const offlineReason = useOfflineReason();
   const query = useSessionHistory();
   const share = useShareHistory();
@@ -30,15 +29,7 @@ export default function HistoryScreen({
   function renderListFooter() {
     if (query.isFetchingNextPage) return <SkeletonRows rowCount={2} />;
     if (!query.isFetchNextPageError) return null;
-    return (
-      <Banner
-        icon="alert-circle"
-        tone="danger"
-        message={getErrorMessage(query.error)}
-        actionLabel={t("common:actions.retry")}
-        onAction={loadNextPage}
-      />
-    );
+    return <ErrorBanner error={query.error} onRetry={loadNextPage} />;
   }
 
   return (

@@ -4,6 +4,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryContent } from "@/components/QueryContent";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { SkeletonCards } from "@/components/SkeletonCards";
 import { StateMessage } from "@/components/StateMessage";
 import { useRfidOrders } from "@/hooks/useRfidOrders";
 import type { StackScreenProps } from "@/navigation/types";
@@ -30,7 +31,7 @@ export default function RfidTokensScreen({
         )
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonCards />}>
         {(orders) =>
           orders.length === 0 ? (
             <StateMessage

@@ -8,6 +8,7 @@ import { QueryContent } from "@/components/QueryContent";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SectionHeading } from "@/components/SectionHeading";
+import { SkeletonCards } from "@/components/SkeletonCards";
 import { StateMessage } from "@/components/StateMessage";
 import { spacing } from "@/constants/theme";
 import {
@@ -95,9 +96,9 @@ export default function SubscriptionsScreen() {
         Promise.all([subscriptionsQuery.refetch(), plansQuery.refetch()])
       }
     >
-      <QueryContent query={subscriptionsQuery}>
+      <QueryContent query={subscriptionsQuery} skeleton={<SkeletonCards />}>
         {(subscriptions) => (
-          <QueryContent query={plansQuery}>
+          <QueryContent query={plansQuery} skeleton={<SkeletonCards />}>
             {(plans) => (
               <SubscriptionList subscriptions={subscriptions} plans={plans} />
             )}

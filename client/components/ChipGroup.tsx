@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SectionHeading } from "@/components/SectionHeading";
+import { SectionHeading } from "./SectionHeading";
 import { spacing } from "@/constants/theme";
 
 interface ChipGroupProps {
