@@ -24,7 +24,14 @@ export interface OpenAppOptions {
   speed?: string;
 }
 
-interface Fixtures {
+export interface PreviewOptions {
+  /** Loads the bundle without development checks and overlays, as a release build runs. */
+  isReleaseBundle: boolean;
+  /** When false, the app waits for an unanswered request, so its loading state stays on screen. */
+  hasRequestTimeout: boolean;
+}
+
+interface Fixtures extends PreviewOptions {
   openApp(options?: OpenAppOptions): Promise<void>;
   createDriver(options?: DriverOptions): Promise<Driver>;
   /** Controls the stand-in point with this EVSE id, and resets it after the test. */
@@ -35,9 +42,26 @@ interface Fixtures {
 const BLANK_PAGE = '<link rel="icon" href="data:,">';
 
 export const test = base.extend<Fixtures>({
-  openApp: async ({ page }, use) => {
+  isReleaseBundle: [false, { option: true }],
+  hasRequestTimeout: [true, { option: true }],
+
+  openApp: async ({ page, isReleaseBundle, hasRequestTimeout }, use) => {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
+    if (isReleaseBundle) {
+      await page.route("**/index.bundle?*", (route) =>
+        route.continue({
+          url: route.request().url().replace("dev=true", "dev=false"),
+        }),
+      );
+    }
+    if (!hasRequestTimeout) {
+      await page.addInitScript(() =>
+        Object.defineProperty(XMLHttpRequest.prototype, "timeout", {
+          set() {},
+        }),
+      );
+    }
 
     await use(async ({ driver, ...parameters } = {}) => {
       if (driver) {
