@@ -1,7 +1,12 @@
 use rkyv::{Archive, Deserialize, Serialize};
 
 use crate::{
-    hierarchy::Hierarchy, motorway_exits::MotorwayExits, network::Network, snap::SnapIndex,
+    Maneuver,
+    hierarchy::Hierarchy,
+    maneuver::classify_turns,
+    motorway_exits::MotorwayExits,
+    network::Network,
+    snap::{SnapCache, SnapIndex},
 };
 
 /// The part of a [`RoadGraph`] that the graph file holds.
@@ -12,10 +17,13 @@ pub(crate) struct GraphData {
     pub motorway_exits: MotorwayExits,
 }
 
-/// An immutable road network that any number of threads can query at once.
+/// A road network that any number of threads can query at once.
 pub struct RoadGraph {
     pub(crate) data: GraphData,
     pub(crate) snap_index: SnapIndex,
+    pub(crate) snap_cache: SnapCache,
+    /// By turn index.
+    pub(crate) maneuvers: Vec<Option<Maneuver>>,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -32,6 +40,8 @@ impl RoadGraph {
     pub(crate) fn new(data: GraphData) -> Self {
         Self {
             snap_index: SnapIndex::build(&data.network),
+            snap_cache: SnapCache::default(),
+            maneuvers: classify_turns(&data.network),
             data,
         }
     }

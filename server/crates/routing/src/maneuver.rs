@@ -1,12 +1,10 @@
 //! Decides what, if anything, a driver is told at a junction.
 
+use rayon::prelude::*;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::{
-    network::{Network, Road, RoadClass},
-    route::Traversal,
-};
+use crate::network::{DirectedEdge, Network, Road, RoadClass};
 
 // Upper bounds of the change of direction, in degrees.
 const STRAIGHT_ANGLE: i32 = 30;
@@ -54,21 +52,35 @@ pub(crate) struct Alternative<'a> {
     angle: i32,
 }
 
+/// The manoeuvre of each turn of `network`, by turn index. Classifying a turn reads every road of
+/// its junction, which is too slow to repeat for each junction of each route.
+pub(crate) fn classify_turns(network: &Network) -> Vec<Option<Maneuver>> {
+    (0..network.vertices.len() as u32)
+        .into_par_iter()
+        .flat_map_iter(|vertex| {
+            network.get_turns(vertex).iter().map(move |turn| {
+                classify_turn(network, vertex, network.get_directed_edge(turn.to_vertex))
+            })
+        })
+        .collect()
+}
+
 /// Leaves out U-turns, and service roads unless the route itself continues on one.
-pub(crate) fn list_alternatives<'a>(
-    network: &'a Network,
-    from: &Traversal,
-    to: &Traversal,
-) -> impl Iterator<Item = Alternative<'a>> {
-    let is_route_on_service_road = network.get_road(to.edge).class == RoadClass::Service;
+pub(crate) fn list_alternatives(
+    network: &Network,
+    from_vertex: u32,
+    to: DirectedEdge,
+) -> impl Iterator<Item = Alternative<'_>> {
+    let from = network.get_directed_edge(from_vertex);
+    let is_route_on_service_road = network.get_road(to).class == RoadClass::Service;
     network
-        .get_turns(from.vertex)
+        .get_turns(from_vertex)
         .iter()
         .map(|turn| network.get_directed_edge(turn.to_vertex))
-        .filter(|&edge| edge != to.edge && edge != from.edge.reversed())
-        .map(|edge| Alternative {
+        .filter(move |&edge| edge != to && edge != from.reversed())
+        .map(move |edge| Alternative {
             road: network.get_road(edge),
-            angle: network.get_turn_angle(from.edge, edge),
+            angle: network.get_turn_angle(from, edge),
         })
         .filter(move |alternative| {
             is_route_on_service_road || alternative.road.class != RoadClass::Service
@@ -76,13 +88,10 @@ pub(crate) fn list_alternatives<'a>(
 }
 
 /// Returns `None` where a driver who follows the road stays on the route.
-pub(crate) fn classify_maneuver(
-    network: &Network,
-    from: &Traversal,
-    to: &Traversal,
-) -> Option<Maneuver> {
-    let (from_road, to_road) = (network.get_road(from.edge), network.get_road(to.edge));
-    if to.edge == from.edge.reversed() {
+fn classify_turn(network: &Network, from_vertex: u32, to: DirectedEdge) -> Option<Maneuver> {
+    let from = network.get_directed_edge(from_vertex);
+    let (from_road, to_road) = (network.get_road(from), network.get_road(to));
+    if to == from.reversed() {
         return Some(Maneuver::UTurn);
     }
     match (from_road.is_ferry(), to_road.is_ferry()) {
@@ -97,12 +106,12 @@ pub(crate) fn classify_maneuver(
         (true, true) => return None,
         (false, false) => {}
     }
-    if !network.get_edge(to.edge).starts_at_intersection[to.edge.direction()] {
+    if !network.get_edge(to).starts_at_intersection[to.direction()] {
         return None;
     }
 
-    let angle = network.get_turn_angle(from.edge, to.edge);
-    let alternatives = || list_alternatives(network, from, to);
+    let angle = network.get_turn_angle(from, to);
+    let alternatives = || list_alternatives(network, from_vertex, to);
     let has_alternative = || alternatives().next().is_some();
     let fork = alternatives()
         .filter(|alternative| {

@@ -241,6 +241,13 @@ impl Network {
         &self.turns[self.first_turn[vertex] as usize..self.first_turn[vertex + 1] as usize]
     }
 
+    /// The index in `turns` of the turn from `from_vertex` to `to_vertex`.
+    pub fn find_turn_index(&self, from_vertex: u32, to_vertex: u32) -> Option<usize> {
+        let mut turns = self.get_turns(from_vertex).iter();
+        let offset = turns.position(|turn| turn.to_vertex == to_vertex)?;
+        Some(self.first_turn[from_vertex as usize] as usize + offset)
+    }
+
     /// Change of direction in degrees between the end of `from` and the start of `to`; negative is left.
     pub fn get_turn_angle(&self, from: DirectedEdge, to: DirectedEdge) -> i32 {
         let reverse_bearing = self.get_edge(from).entry_bearings[from.reversed().direction()];

@@ -1,7 +1,9 @@
+use std::iter;
+
 use crate::{
-    Avoid, Coordinate, RoadGraph, RoadPoint, RoutingError, Step, Travel,
+    Avoid, Coordinate, Maneuver, RoadGraph, RoadPoint, RoutingError, Step, Travel,
     matrix::get_cost_before,
-    network::{Cost, DirectedEdge, Network, Totals},
+    network::{Cost, DirectedEdge, Network, Road, Totals},
     steps::create_steps,
 };
 
@@ -27,9 +29,12 @@ pub struct SpeedLimit {
 }
 
 /// The part of a route on one edge.
-pub(crate) struct Traversal {
+pub(crate) struct Traversal<'a> {
     pub vertex: u32,
     pub edge: DirectedEdge,
+    pub road: &'a Road,
+    /// What the driver is told at the turn onto the edge.
+    pub maneuver: Option<Maneuver>,
     /// Index in the geometry at which it begins.
     pub point_index: usize,
     /// Includes the turn onto the edge.
@@ -48,7 +53,10 @@ impl RoadGraph {
             .create_matrix(&[*origin], &[*destination], avoid)
             .find_path(0, 0)
             .ok_or(RoutingError::NotConnected)?;
-        let (traversals, geometry) = trace_path(network, &path, origin, destination);
+        let mut traversals = list_traversals(network, &path);
+        set_edge_totals(network, &mut traversals, origin, destination);
+        add_turns(self, &path, &mut traversals);
+        let geometry = trace_geometry(network, &mut traversals, origin, destination);
 
         let totals = traversals
             .iter()
@@ -57,8 +65,8 @@ impl RoadGraph {
             .iter()
             .map(|traversal| SpeedLimit {
                 point_index: traversal.point_index,
-                limit_kmh: network
-                    .get_signage(traversal.edge)
+                limit_kmh: traversal.road.directions[traversal.edge.direction()]
+                    .as_ref()
                     .and_then(|signage| signage.speed_limit_kmh),
             })
             .collect();
@@ -72,66 +80,91 @@ impl RoadGraph {
             speed_limits,
             has_toll: traversals
                 .iter()
-                .map(|traversal| network.get_road(traversal.edge))
-                .any(|road| road.is_toll && !road.is_ferry()),
+                .any(|traversal| traversal.road.is_toll && !traversal.road.is_ferry()),
         })
     }
 }
 
-fn trace_path(
-    network: &Network,
-    path: &[u32],
-    origin: &RoadPoint,
-    destination: &RoadPoint,
-) -> (Vec<Traversal>, Vec<Coordinate>) {
-    // Totals are the same under every setting; only weights differ.
-    let avoid = Avoid::default();
-    let mut traversals = Vec::with_capacity(path.len());
-    let mut geometry = vec![origin.road_coordinate];
-    for (index, &vertex) in path.iter().enumerate() {
-        let edge = network.get_directed_edge(vertex);
-        let points = network.get_points(network.get_edge(edge));
-        let (entry_cost, start) = match index.checked_sub(1) {
-            None => (
-                -get_cost_before(network, origin, vertex, avoid),
-                origin.count_passed_points(edge, points.len()),
-            ),
-            Some(previous) => {
-                let turn = network
-                    .get_turns(path[previous])
-                    .iter()
-                    .find(|turn| turn.to_vertex == vertex);
-                (
-                    Cost::from(*turn.expect("consecutive vertices of a path are joined by a turn")),
-                    1,
-                )
-            }
-        };
-        let (edge_cost, end) = if index == path.len() - 1 {
-            (
-                get_cost_before(network, destination, vertex, avoid),
-                destination.count_passed_points(edge, points.len()),
-            )
-        } else {
-            (network.get_cost(vertex, avoid), points.len())
-        };
+// The edges of a path are scattered in memory. Short loops, each over one kind of record, let their
+// cache misses overlap.
 
-        traversals.push(Traversal {
+fn list_traversals<'a>(network: &'a Network, path: &[u32]) -> Vec<Traversal<'a>> {
+    let create_traversal = |&vertex: &u32| {
+        let edge = network.get_directed_edge(vertex);
+        Traversal {
             vertex,
             edge,
-            point_index: geometry.len() - 1,
-            totals: (entry_cost + edge_cost).totals,
-        });
-        geometry.extend((start..end).map(|offset| {
-            Coordinate::from(
-                points[if edge.direction() == 0 {
-                    offset
-                } else {
-                    points.len() - 1 - offset
-                }],
-            )
-        }));
+            road: network.get_road(edge),
+            maneuver: None,
+            point_index: 0,
+            totals: Totals::default(),
+        }
+    };
+    path.iter().map(create_traversal).collect()
+}
+
+fn set_edge_totals(
+    network: &Network,
+    traversals: &mut [Traversal],
+    origin: &RoadPoint,
+    destination: &RoadPoint,
+) {
+    // Totals are the same under every setting; only weights differ.
+    let avoid = Avoid::default();
+    for traversal in traversals.iter_mut() {
+        traversal.totals = network.get_cost(traversal.vertex, avoid).totals;
     }
-    geometry.push(destination.road_coordinate);
-    (traversals, geometry)
+    let last = &mut traversals[traversals.len() - 1];
+    last.totals = get_cost_before(network, destination, last.vertex, avoid).totals;
+    let first = &mut traversals[0];
+    first.totals = first.totals + (-get_cost_before(network, origin, first.vertex, avoid)).totals;
+}
+
+fn add_turns(graph: &RoadGraph, path: &[u32], traversals: &mut [Traversal]) {
+    let network = &graph.data.network;
+    for (vertices, traversal) in path.windows(2).zip(&mut traversals[1..]) {
+        let turn_index = network
+            .find_turn_index(vertices[0], vertices[1])
+            .expect("consecutive vertices of a path are joined by a turn");
+        traversal.maneuver = graph.maneuvers[turn_index];
+        traversal.totals = traversal.totals + Cost::from(network.turns[turn_index]).totals;
+    }
+}
+
+/// Returns the points of the route, and sets the `point_index` of each traversal.
+fn trace_geometry(
+    network: &Network,
+    traversals: &mut [Traversal],
+    origin: &RoadPoint,
+    destination: &RoadPoint,
+) -> Vec<Coordinate> {
+    let last_index = traversals.len() - 1;
+    let mut point_indexes = Vec::new();
+    for (index, traversal) in traversals.iter_mut().enumerate() {
+        let edge = traversal.edge;
+        let points = network.get_edge(edge).points.clone();
+        let start = match index {
+            0 => origin.count_passed_points(edge, points.len()),
+            _ => 1,
+        };
+        let end = if index == last_index {
+            destination.count_passed_points(edge, points.len())
+        } else {
+            points.len()
+        };
+        traversal.point_index = point_indexes.len();
+        point_indexes.extend(
+            (start as u32..end as u32).map(|offset| match edge.direction() {
+                0 => points.start + offset,
+                _ => points.end - 1 - offset,
+            }),
+        );
+    }
+    let points = point_indexes
+        .into_iter()
+        .map(|index| Coordinate::from(network.points[index as usize]));
+    iter::once(origin.road_coordinate)
+        .chain(points)
+        .chain([destination.road_coordinate])
+        .collect()
 }

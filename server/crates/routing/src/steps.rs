@@ -2,7 +2,7 @@
 
 use crate::{
     Coordinate, Maneuver, Travel,
-    maneuver::{classify_maneuver, has_same_identity, list_alternatives},
+    maneuver::{has_same_identity, list_alternatives},
     network::{DirectedEdge, Network, Totals},
     route::Traversal,
 };
@@ -66,11 +66,11 @@ pub(crate) fn create_steps(
     let mut current = DraftStep::new(Maneuver::Depart, 0, traversals[0].edge);
     current.totals = traversals[0].totals;
     // The last road that had a name or number.
-    let mut known_road = network.get_road(current.edge);
+    let mut known_road = traversals[0].road;
 
     for (index, pair) in traversals.windows(2).enumerate() {
         let (from, to) = (&pair[0], &pair[1]);
-        let road = network.get_road(to.edge);
+        let road = to.road;
         let is_identified = road.name.is_some() || road.number.is_some();
         let is_renamed = is_identified
             && !road.is_roundabout
@@ -81,7 +81,7 @@ pub(crate) fn create_steps(
         let is_negligible_end =
             index + 2 == traversals.len() && to.totals.distance_dm < MIN_END_DISTANCE_DM;
 
-        match classify_maneuver(network, from, to).or(is_renamed.then_some(Maneuver::Continue)) {
+        match to.maneuver.or(is_renamed.then_some(Maneuver::Continue)) {
             _ if is_negligible_end => {}
             _ if index == 0
                 && from.totals.distance_dm < MIN_END_DISTANCE_DM
@@ -94,7 +94,7 @@ pub(crate) fn create_steps(
                 current.edge = to.edge;
             }
             None if is_in_roundabout => {
-                let has_exit = list_alternatives(network, from, to)
+                let has_exit = list_alternatives(network, from.vertex, to.edge)
                     .any(|alternative| !alternative.road.is_roundabout);
                 current.passed_exit_count =
                     current.passed_exit_count.saturating_add(has_exit.into());

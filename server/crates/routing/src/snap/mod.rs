@@ -1,8 +1,10 @@
 //! Finds the point of the road network at which a trip starts or ends.
 
+mod cache;
 mod index;
 mod query;
 
+pub(crate) use self::cache::SnapCache;
 pub(crate) use self::index::SnapIndex;
 use self::query::SnapQuery;
 use crate::{ComponentId, Coordinate, RoadGraph, RoutingError, Travel, network::DirectedEdge};
@@ -81,26 +83,20 @@ impl RoadGraph {
             .iter()
             .map(|&location| SnapQuery::new(self, location))
             .collect();
-        let sum_scores =
-            |snaps: &[(RoadPoint, f64)]| snaps.iter().map(|&(_, score)| score).sum::<f64>();
-        let best_snaps = self
-            .list_components()
-            .filter(|&component| queries.iter().all(|query| query.is_near(component)))
-            .filter_map(|component| {
-                queries
-                    .iter()
-                    .map(|query| query.snap(component))
-                    .collect::<Option<Vec<_>>>()
-            })
-            .min_by(|a, b| sum_scores(a).total_cmp(&sum_scores(b)));
-        if let Some(snaps) = best_snaps {
-            return Ok(snaps.into_iter().map(|(point, _)| point).collect());
+        // The largest component comes first, and its score spares the search in most others.
+        let mut best: Option<(Vec<RoadPoint>, f64)> = None;
+        for component in self.list_components() {
+            let max_score = best.as_ref().map_or(f64::INFINITY, |&(_, score)| score);
+            best = snap_each(&queries, component, max_score).or(best);
+        }
+        if let Some((points, _)) = best {
+            return Ok(points);
         }
         Err(queries
             .iter()
             .position(|query| {
                 self.list_components()
-                    .all(|component| query.snap(component).is_none())
+                    .all(|component| query.snap(component, f64::INFINITY).is_none())
             })
             .map_or(RoutingError::NotConnected, |location_index| {
                 RoutingError::FarFromRoad { location_index }
@@ -114,11 +110,26 @@ impl RoadGraph {
         component: ComponentId,
     ) -> Option<RoadPoint> {
         SnapQuery::new(self, coordinate.into())
-            .snap(component)
+            .snap(component, f64::INFINITY)
             .map(|(point, _)| point)
     }
 
     fn list_components(&self) -> impl Iterator<Item = ComponentId> {
         (0..self.snap_index.count_components() as u32).map(ComponentId)
     }
+}
+
+/// The point of each query in `component` and the sum of their scores, if that is below `max_score`.
+fn snap_each(
+    queries: &[SnapQuery],
+    component: ComponentId,
+    max_score: f64,
+) -> Option<(Vec<RoadPoint>, f64)> {
+    let (mut points, mut total_score) = (Vec::new(), 0.0);
+    for query in queries {
+        let (point, score) = query.snap(component, max_score - total_score)?;
+        points.push(point);
+        total_score += score;
+    }
+    Some((points, total_score))
 }

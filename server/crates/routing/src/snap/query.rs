@@ -62,21 +62,21 @@ impl<'a> SnapQuery<'a> {
         }
     }
 
-    pub fn is_near(&self, component: ComponentId) -> bool {
-        self.measure_distance(self.index.get_component(component).bounds) <= MAX_SNAP_DISTANCE_M
-    }
-
-    /// The best point of `component`, and its score.
-    pub fn snap(&self, component: ComponentId) -> Option<(RoadPoint, f64)> {
+    /// The best point of `component` and its score, if that is below `max_score`.
+    pub fn snap(&self, component: ComponentId, max_score: f64) -> Option<(RoadPoint, f64)> {
         let index = self.index.get_component(component);
+        let max_score = max_score.min(MAX_SCORE);
+        if self.measure_distance(index.bounds) >= max_score {
+            return None;
+        }
         let mut best: Option<(usize, Projection)> = None;
-        let best_score = Cell::new(MAX_SCORE);
+        let best_score = Cell::new(max_score);
         // A box that is farther away than the best edge so far is reported as out of range.
         let measure_box = |bounds| {
             Some(self.measure_distance(bounds)).filter(|&distance_m| distance_m < best_score.get())
         };
         index.tree.neighbors_with_callbacks(
-            NeighborsOptions::k(1).max_distance(MAX_SCORE),
+            NeighborsOptions::k(1).max_distance(max_score),
             |bounds| measure_box(bounds).unwrap_or(f64::INFINITY),
             |item, bounds| {
                 measure_box(bounds)?;
