@@ -14,7 +14,7 @@ use crate::accounts::OptionalUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
 use crate::geography::check_finite;
-use crate::roads::convert_routing_error;
+use crate::roads::{convert_routing_error, convert_to_km};
 use crate::state::AppState;
 use crate::stations::{StationFilters, StationSummary};
 use crate::subscriptions::get_discounts;
@@ -83,7 +83,6 @@ pub async fn list_stations_ahead(
         .await?
         .map_err(|error| convert_routing_error(error, &["lat"]))?;
 
-    let convert_to_km = |distance_m: f64| distance_m.round() / 1000.0;
     let stations = ranked
         .iter()
         .map(|entry| StationAhead {

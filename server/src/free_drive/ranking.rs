@@ -3,7 +3,7 @@
 use std::sync::Arc;
 
 use itertools::Itertools;
-use ohmward_routing::{Avoid, Coordinate, Location, RoadGraph, RoutingError};
+use ohmward_routing::{Avoid, Location, RoadGraph, RoutingError};
 
 use crate::stations::IndexedStation;
 
@@ -39,7 +39,7 @@ pub fn rank_stations(
         .into_iter()
         .filter_map(|candidate| {
             let point =
-                graph.snap_to_component(get_coordinate(&candidate.1), car_point.component)?;
+                graph.snap_to_component(candidate.1.as_ref().into(), car_point.component)?;
             Some((candidate, point))
         })
         .unzip();
@@ -48,17 +48,19 @@ pub fn rank_stations(
 
     let mut ranked = Vec::new();
     for (index, (straight_distance_m, station)) in candidates.into_iter().enumerate() {
-        let (Some(way_there), Some(way_back)) = (outbound.get(0, index), inbound.get(index, 0))
+        let (Some(outbound_travel), Some(inbound_travel)) =
+            (outbound.get(0, index), inbound.get(index, 0))
         else {
             continue;
         };
         let is_ahead = is_in_front(car, station)
-            && way_there.distance_m <= *straight_distance_m * MAX_ROAD_FACTOR + ROAD_ALLOWANCE_M;
+            && outbound_travel.distance_m
+                <= *straight_distance_m * MAX_ROAD_FACTOR + ROAD_ALLOWANCE_M;
         ranked.push(RankedStation {
             station: station.clone(),
-            road_distance_m: way_there.distance_m,
+            road_distance_m: outbound_travel.distance_m,
             detour_m: (car.heading.is_some() && !is_ahead)
-                .then_some(way_there.distance_m + way_back.distance_m),
+                .then_some(outbound_travel.distance_m + inbound_travel.distance_m),
         });
     }
     ranked.sort_by(|a, b| {
@@ -89,11 +91,7 @@ fn select_candidates(car: Location, nearby: &[NearbyStation]) -> Vec<&NearbyStat
 /// True for every station if the heading is unknown.
 fn is_in_front(car: Location, station: &IndexedStation) -> bool {
     car.heading.is_none_or(|heading| {
-        let bearing = car.coordinate.bearing_to(get_coordinate(station));
+        let bearing = car.coordinate.bearing_to(station.into());
         ((bearing - heading + 180.0).rem_euclid(360.0) - 180.0).abs() <= MAX_FRONT_ANGLE_DEG
     })
-}
-
-fn get_coordinate(station: &IndexedStation) -> Coordinate {
-    Coordinate::new(station.lat, station.lon)
 }

@@ -11,7 +11,7 @@ use utoipa_axum::routes;
 pub use self::directions::convert_routing_error;
 pub use self::import::{ImportOsmArguments, import_osm};
 pub use self::network::{RoadNetwork, get_graph_path, load_graph, start};
-pub use self::types::Directions;
+pub use self::types::{Directions, convert_to_km};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {

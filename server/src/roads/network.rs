@@ -10,23 +10,17 @@ use arc_swap::ArcSwapOption;
 use ohmward_routing::{GraphFileError, RoadGraph};
 
 use crate::error::{ApiError, ApiResult};
-use crate::settings::Settings;
 use crate::state::AppState;
 
 const GRAPH_FILE_NAME: &str = "roads.graph";
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
 
+#[derive(Default)]
 pub struct RoadNetwork {
     graph: ArcSwapOption<RoadGraph>,
 }
 
 impl RoadNetwork {
-    pub fn new(_settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self {
-            graph: ArcSwapOption::empty(),
-        })
-    }
-
     /// A request keeps the graph that it got here, even if the file is replaced meanwhile.
     pub fn get_graph(&self) -> ApiResult<Arc<RoadGraph>> {
         self.graph.load_full().ok_or_else(|| {

@@ -5,6 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::geography::Coordinates;
+use crate::stations::IndexedStation;
 
 const POLYLINE_PRECISION: u32 = 5;
 
@@ -144,8 +145,14 @@ impl From<Coordinate> for Coordinates {
     }
 }
 
+impl From<&IndexedStation> for Coordinate {
+    fn from(station: &IndexedStation) -> Self {
+        Self::new(station.lat, station.lon)
+    }
+}
+
 /// Rounds to the metre.
-fn convert_to_km(distance_m: f64) -> f64 {
+pub fn convert_to_km(distance_m: f64) -> f64 {
     distance_m.round() / 1000.0
 }
 

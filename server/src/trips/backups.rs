@@ -2,7 +2,8 @@
 
 use ohmward_routing::planner::Stop;
 
-use super::network::{Candidate, convert_to_leg};
+use super::candidates::Candidate;
+use super::network::convert_to_leg;
 use super::offers::{Offer, PowerClass};
 use super::response::BackupStation;
 use super::trip::Trip;
@@ -27,17 +28,17 @@ fn find_backup_in_class(
     let range_km = trip.get_range_km(stop.arrival_soc_pct - MIN_BACKUP_SOC_PCT);
     let station = &candidate.offer.station;
     let radius_m = range_km.clamp(0.0, MAX_BACKUP_RADIUS_KM) * 1000.0;
-    let neighbours = trip.state.stations.read_index().list_near(
+    let neighbors = trip.state.stations.read_index().list_near(
         station.lat,
         station.lon,
         radius_m,
         &power_class.create_filters(),
     );
-    let (offers, points): (Vec<_>, Vec<_>) = neighbours
+    let (offers, points): (Vec<_>, Vec<_>) = neighbors
         .into_iter()
-        .filter(|(_, neighbour)| neighbour.id != station.id)
-        .filter_map(|(_, neighbour)| {
-            let offer = Offer::new(trip, neighbour).filter(|offer| power_class.includes(offer))?;
+        .filter(|(_, neighbor)| neighbor.id != station.id)
+        .filter_map(|(_, neighbor)| {
+            let offer = Offer::new(trip, neighbor).filter(|offer| power_class.includes(offer))?;
             let point = trip
                 .graph
                 .snap_to_component(offer.get_coordinate(), candidate.road_point.component)?;

@@ -1,328 +1,189 @@
-//! Picks the stations that the planner considers.
-//!
-//! A long route passes thousands of stations. They are divided into groups by position, and each
-//! group keeps its best few: first by an estimated detour, then, in `network`, by the real one.
+//! Lists the stations at which a trip could stop, each with its real detour.
 
-use std::collections::{BTreeMap, HashMap};
 use std::sync::Arc;
 
-use geo::{
-    BoundingRect, Densify, Distance, Euclidean, Haversine, LineString, Point, Rect, Simplify,
-};
 use itertools::Itertools;
-use ohmward_routing::planner::COST_PER_MINUTE;
-use ohmward_routing::{Coordinate, Route};
+use ohmward_routing::{Avoid, Coordinate, RoadPoint, Route, Travel};
 
+use super::network::convert_to_leg;
 use super::offers::{Offer, PowerClass};
+use super::search_area::{Ellipse, Plane, list_corridor_boxes};
 use super::trip::Trip;
-use crate::stations::{BoundingBox, ConnectorType, IndexedStation, Schedule};
+use crate::stations::IndexedStation;
 
-const KM_PER_DEGREE: f64 = 111.2;
-const CORRIDOR_RADIUS_KM: f64 = 15.0;
-/// Corridor groups along the distance that a full battery covers.
-const GROUPS_PER_LEG: f64 = 24.0;
-/// Bounds the planner's input for very long trips and very short ranges.
-const MAX_GROUP_COUNT: f64 = 240.0;
-const MIN_GROUP_SIZE_KM: f64 = 2.0;
-/// How far the search leaves the route to pass a gap, as a share of the route's length.
-const REGION_MARGIN_SHARE: f64 = 0.5;
-const MIN_REGION_MARGIN_KM: f64 = 100.0;
-const MAX_REGION_MARGIN_KM: f64 = 300.0;
-/// Minutes of detour for each straight kilometre from the route: there and back on local roads.
-const DETOUR_MIN_PER_KM: f64 = 4.0;
-/// The detour assumed for a station outside the corridor that is not on a highway.
-const OFF_HIGHWAY_DETOUR_MIN: f64 = 10.0;
-/// Stations nearest to the origin that are always considered, for a start with a low battery.
-const NEAREST_STATION_COUNT: usize = 3;
-/// Stations that a group keeps for their speed before the real detours are known.
-const SHORTLIST_FASTEST_COUNT: usize = 4;
+pub const MAX_DETOUR_MIN: f64 = 60.0;
+const MAX_GAP_DETOUR_MIN: f64 = 300.0;
+/// The straight detour, beyond that of the route itself, within which stations are measured.
+const SEARCH_MARGIN_KM: f64 = 60.0;
+/// The same for passing a gap, as a share of the route's length.
+const GAP_MARGIN_SHARE: f64 = 0.5;
+const MIN_GAP_MARGIN_KM: f64 = 200.0;
+const MAX_GAP_MARGIN_KM: f64 = 400.0;
+/// A stretch of the route with this many fast chargers needs no slow ones.
+const SUFFICIENT_FAST_CHARGER_COUNT: usize = 10;
+/// A router penalty that only a minute or more on an avoided toll road or ferry causes.
+const AVOIDED_ROAD_PENALTY_MIN: f64 = 50.0;
 
-/// Each scope is tried only when the one before it gives no plan.
+/// The second scope is tried only when the first gives no plan.
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum SearchScope {
-    NoStops,
-    /// Fast chargers along the direct route.
-    Corridor,
-    /// Chargers of any power in a wide region around the route.
+    /// Fast chargers within `MAX_DETOUR_MIN`.
+    FastChargers,
+    /// Fast chargers in a wide region, and slow ones along the route.
     Region,
 }
 
-/// Stations near each other, in one section of the trip.
-pub struct CandidateGroup {
+#[derive(Clone)]
+pub struct Candidate {
+    pub offer: Offer,
+    pub road_point: RoadPoint,
+    /// Measures straight distances near the station.
+    pub plane: Plane,
     pub section_index: usize,
-    pub offers: Vec<Offer>,
+    /// From the origin of the trip, without stops.
+    pub drive_min: f64,
+    pub drive_km: f64,
+    /// What passing the station adds to the direct route.
+    pub detour_min: f64,
+    pub detour_km: f64,
+    /// Whether passing the station takes the car onto a road that the request avoids.
+    needs_avoided_road: bool,
 }
 
-pub fn list_candidate_groups(
-    trip: &Trip,
-    sections: &[Route],
-    scope: SearchScope,
-) -> Vec<CandidateGroup> {
-    let power_class = match scope {
-        SearchScope::NoStops => return Vec::new(),
-        SearchScope::Corridor => PowerClass::Fast,
-        SearchScope::Region => PowerClass::Any,
-    };
-    let total_km = sections
-        .iter()
-        .map(|route| route.travel.distance_m / 1000.0)
-        .sum::<f64>();
-    let group_size_km = (trip.get_max_leg_km() / GROUPS_PER_LEG)
-        .max(total_km / MAX_GROUP_COUNT)
-        .max(MIN_GROUP_SIZE_KM);
-
-    let mut groups = list_chosen_stations(trip);
-    groups.extend(list_nearest_stations(
-        trip,
-        sections[0].origin.coordinate,
-        power_class,
-    ));
-    for (section_index, route) in sections.iter().enumerate() {
-        let mut station_groups = group_along_route(trip, route, group_size_km, power_class);
-        if scope == SearchScope::Region {
-            station_groups.extend(group_in_region(
-                trip,
-                route,
-                MAX_GROUP_COUNT / sections.len() as f64,
-            ));
-        }
-        let shortlists = station_groups
-            .into_iter()
-            .map(|stations| create_shortlist(trip, stations, power_class));
-        groups.extend(shortlists.map(|offers| CandidateGroup {
-            section_index,
-            offers,
-        }));
+impl Candidate {
+    /// A plan stops at a fallback only where no other station will do.
+    pub fn is_fallback(&self) -> bool {
+        self.needs_avoided_road || !self.offer.is_plug_confirmed()
     }
-    groups
 }
 
-/// Returns the indexes of the `fastest_count` fastest offers, and of those that may be needed for
-/// another reason: the nearest, the fastest that never closes, and the cheapest. Each offer comes
-/// with the minutes that reaching it adds.
-pub fn select_best_offers(
-    trip: &Trip,
-    offers: &[(&Offer, f64)],
-    fastest_count: usize,
-) -> Vec<usize> {
-    let select = |count: usize, get_score: &dyn Fn(&Offer, f64) -> f64| {
-        let get_key = |index: usize| {
-            let (offer, added_min) = offers[index];
-            (!offer.is_plug_confirmed(), get_score(offer, added_min))
+/// `sections` are the direct routes between consecutive places of the trip.
+pub fn list_candidates(trip: &Trip, sections: &[Route], scope: SearchScope) -> Vec<Candidate> {
+    let mut candidates = Vec::new();
+    for (section_index, route) in sections.iter().enumerate() {
+        let measure = |stations, max_detour_min| {
+            measure_stations(trip, sections, section_index, stations, max_detour_min)
         };
-        (0..offers.len()).k_smallest_by(count, |&left, &right| {
-            let (left, right) = (get_key(left), get_key(right));
-            left.0.cmp(&right.0).then(left.1.total_cmp(&right.1))
-        })
-    };
-    let fastest = select(fastest_count, &|offer, added_min| {
-        offer.reference_min + added_min
-    });
-    let nearest =
-        (0..offers.len()).min_by(|&left, &right| offers[left].1.total_cmp(&offers[right].1));
-    let always_open = select(1, &|offer, added_min| match offer.station.schedule {
-        Schedule::Limited(..) => f64::INFINITY,
-        Schedule::AlwaysOpen | Schedule::Unknown => offer.reference_min + added_min,
-    });
-    let cheapest = select(1, &|offer, added_min| {
-        // A detour covers about one kilometre a minute.
-        let detour_cost = offer.reference_cost * added_min / trip.get_range_km(100.0);
-        offer.reference_cost + detour_cost + (offer.reference_min + added_min) * COST_PER_MINUTE
-    });
-    fastest
-        .chain(nearest)
-        .chain(always_open)
-        .chain(cheapest)
-        .unique()
-        .collect()
+        match scope {
+            SearchScope::FastChargers => {
+                let stations = list_fast_stations(trip, route, SEARCH_MARGIN_KM);
+                let measured = measure(stations, MAX_DETOUR_MIN);
+                candidates.extend(
+                    measured.filter(|candidate| PowerClass::Fast.includes(&candidate.offer)),
+                );
+            }
+            SearchScope::Region => {
+                let margin_km = (route.travel.distance_m / 1000.0 * GAP_MARGIN_SHARE)
+                    .clamp(MIN_GAP_MARGIN_KM, MAX_GAP_MARGIN_KM);
+                let stations = list_fast_stations(trip, route, margin_km)
+                    .into_iter()
+                    .chain(list_stations_in_gaps(trip, route))
+                    .unique_by(|station| station.id);
+                candidates.extend(measure(stations.collect(), MAX_GAP_DETOUR_MIN));
+            }
+        }
+    }
+    candidates
 }
 
-/// Stations with their estimated detours in minutes.
-type StationGroup = Vec<(Arc<IndexedStation>, f64)>;
-
-fn create_shortlist(
-    trip: &Trip,
-    mut stations: StationGroup,
-    power_class: PowerClass,
-) -> Vec<Offer> {
-    // A fixed order makes ties, and therefore plans, repeatable.
-    stations.sort_unstable_by_key(|(station, _)| station.id);
-    let offers: Vec<(Offer, f64)> = stations
-        .into_iter()
-        .filter_map(|(station, detour_min)| Some((Offer::new(trip, station)?, detour_min)))
-        .filter(|(offer, _)| power_class.includes(offer))
-        .collect();
-    let scored: Vec<_> = offers
-        .iter()
-        .map(|(offer, detour_min)| (offer, *detour_min))
-        .collect();
-    let indexes = select_best_offers(trip, &scored, SHORTLIST_FASTEST_COUNT);
-    indexes
-        .into_iter()
-        .map(|index| offers[index].0.clone())
-        .collect()
-}
-
-fn list_chosen_stations(trip: &Trip) -> Vec<CandidateGroup> {
+/// The candidates of the request's `chosen_stops` that exist and that the car can use.
+pub fn list_chosen_candidates(trip: &Trip, sections: &[Route]) -> Vec<Candidate> {
     let chosen_stops = trip.request.chosen_stops.iter().flatten();
     chosen_stops
-        .filter(|stop| stop.section_index as usize <= trip.request.waypoints.len())
-        .filter_map(|stop| {
+        .filter(|stop| (stop.section_index as usize) < sections.len())
+        .flat_map(|stop| {
             let station = trip
                 .state
                 .stations
                 .read_index()
-                .get_station(stop.station_id)?
-                .clone();
-            let offers = vec![Offer::new(trip, station)?];
-            Some(CandidateGroup {
-                section_index: stop.section_index as usize,
-                offers,
-            })
+                .get_station(stop.station_id)
+                .cloned();
+            let section_index = stop.section_index as usize;
+            measure_stations(
+                trip,
+                sections,
+                section_index,
+                Vec::from_iter(station),
+                f64::INFINITY,
+            )
         })
         .collect()
 }
 
-fn list_nearest_stations(
+/// Returns those of `stations` that the car can use within `max_detour_min` in one section.
+pub fn measure_stations(
     trip: &Trip,
-    origin: Coordinate,
-    power_class: PowerClass,
-) -> Vec<CandidateGroup> {
-    let filters = power_class.create_filters();
-    let stations = trip.state.stations.read_index().list_near(
-        origin.lat,
-        origin.lon,
-        CORRIDOR_RADIUS_KM * 1000.0,
-        &filters,
-    );
-    let offers = stations
+    sections: &[Route],
+    section_index: usize,
+    stations: Vec<Arc<IndexedStation>>,
+    max_detour_min: f64,
+) -> impl Iterator<Item = Candidate> {
+    let route = &sections[section_index];
+    let coordinates = stations.iter().map(|station| station.as_ref().into());
+    let snaps = trip
+        .graph
+        .snap_recurring(coordinates, route.origin.component);
+    let (stations, points): (Vec<_>, Vec<_>) = stations
         .into_iter()
-        .filter_map(|(_, station)| Offer::new(trip, station));
-    offers
-        .filter(|offer| power_class.includes(offer))
-        .take(NEAREST_STATION_COUNT)
-        .map(|offer| CandidateGroup {
-            section_index: 0,
-            offers: vec![offer],
+        .zip(snaps)
+        .filter_map(|(station, point)| Some((station, point?)))
+        .unzip();
+    let avoid = trip.get_avoid();
+    let travels = trip
+        .graph
+        .find_via_travels(&route.origin, &route.destination, &points, avoid);
+
+    let direct_leg = convert_to_leg(route.travel);
+    let earlier_travel = sections[..section_index]
+        .iter()
+        .fold(Travel::default(), |sum, route| sum + route.travel);
+    itertools::izip!(stations, points, travels).filter_map(move |(station, road_point, travel)| {
+        let travel = travel?;
+        let via_leg = convert_to_leg(travel.to_point + travel.from_point);
+        let detour_min = via_leg.duration_min - direct_leg.duration_min;
+        if detour_min > max_detour_min {
+            return None;
+        }
+        let drive = convert_to_leg(earlier_travel + travel.to_point);
+        Some(Candidate {
+            offer: Offer::new(trip, station)?,
+            road_point,
+            plane: Plane::new(road_point.coordinate.lat),
+            section_index,
+            drive_min: drive.duration_min,
+            drive_km: drive.driven_km,
+            detour_min,
+            detour_km: via_leg.driven_km - direct_leg.driven_km,
+            needs_avoided_road: avoid != Avoid::default()
+                && travel.added_penalty_s / 60.0 >= AVOIDED_ROAD_PENALTY_MIN,
         })
-        .collect()
+    })
 }
 
-/// Cuts the route into pieces and assigns each station in the corridor to its nearest piece.
-fn group_along_route(
-    trip: &Trip,
-    route: &Route,
-    group_size_km: f64,
-    power_class: PowerClass,
-) -> Vec<StationGroup> {
-    let filters = power_class.create_filters();
-    let pieces = split_route(route, group_size_km);
-    let mut nearest_pieces = HashMap::new();
-    for (piece_index, piece) in pieces.iter().enumerate() {
-        let Some(bounds) = piece.bounding_rect() else {
-            continue;
-        };
-        let lon_scale = bounds.center().y.to_radians().cos();
-        let project = |lon: f64, lat: f64| Point::new(lon * lon_scale, lat) * KM_PER_DEGREE;
-        let line: LineString = piece
-            .coords()
-            .map(|coord| project(coord.x, coord.y))
-            .collect();
-        let search_area = expand_bounds(bounds, CORRIDOR_RADIUS_KM);
-        let stations = trip
-            .state
-            .stations
-            .read_index()
-            .list_within(&search_area, &filters);
-        for station in stations {
-            let offset_km = Euclidean.distance(&project(station.lon, station.lat), &line);
-            let nearest =
-                nearest_pieces
-                    .entry(station.id)
-                    .or_insert((station, piece_index, offset_km));
-            if offset_km < nearest.2 {
-                (nearest.1, nearest.2) = (piece_index, offset_km);
-            }
-        }
-    }
-    let mut groups = vec![StationGroup::new(); pieces.len()];
-    for (station, piece_index, offset_km) in nearest_pieces.into_values() {
-        groups[piece_index].push((station, offset_km * DETOUR_MIN_PER_KM));
-    }
-    groups
+fn list_fast_stations(trip: &Trip, route: &Route, margin_km: f64) -> Vec<Arc<IndexedStation>> {
+    let ellipse = Ellipse::enclose_route(route, margin_km);
+    let mut stations = (trip.state.stations.read_index())
+        .list_within(&ellipse.get_bounds(), &PowerClass::Fast.create_filters());
+    stations.retain(|station| ellipse.contains(Coordinate::from(station.as_ref())));
+    stations
 }
 
-/// Divides the region around the route into about `cell_count` grid cells.
-fn group_in_region(trip: &Trip, route: &Route, cell_count: f64) -> Vec<StationGroup> {
-    let Some(bounds) = create_line(route).bounding_rect() else {
-        return Vec::new();
+/// The stations of any power beside the start of `route`, and wherever it has few fast chargers.
+fn list_stations_in_gaps(trip: &Trip, route: &Route) -> Vec<Arc<IndexedStation>> {
+    let list_within = |area, power_class: PowerClass| {
+        (trip.state.stations.read_index()).list_within(area, &power_class.create_filters())
     };
-    let margin_km = (route.travel.distance_m / 1000.0 * REGION_MARGIN_SHARE)
-        .clamp(MIN_REGION_MARGIN_KM, MAX_REGION_MARGIN_KM);
-    let region = expand_bounds(bounds, margin_km);
-    let cell_size_degrees =
-        ((region.east - region.west) * (region.north - region.south) / cell_count).sqrt();
-    let can_charge_fast = trip.accepts(ConnectorType::Ccs) || trip.accepts(ConnectorType::Chademo);
-    let power_class = if can_charge_fast {
-        PowerClass::Fast
-    } else {
-        PowerClass::Any
+    let has_fast_chargers = |area| {
+        list_within(area, PowerClass::Fast)
+            .into_iter()
+            .filter_map(|station| Offer::new(trip, station))
+            .filter(|offer| PowerClass::Fast.includes(offer))
+            .nth(SUFFICIENT_FAST_CHARGER_COUNT - 1)
+            .is_some()
     };
-    let stations = trip
-        .state
-        .stations
-        .read_index()
-        .list_within(&region, &power_class.create_filters());
-
-    let mut cells: BTreeMap<_, StationGroup> = BTreeMap::new();
-    for station in stations {
-        let cell =
-            [station.lat, station.lon].map(|degrees| (degrees / cell_size_degrees).floor() as i32);
-        let detour_min = if station.on_highway {
-            0.0
-        } else {
-            OFF_HIGHWAY_DETOUR_MIN
-        };
-        cells.entry(cell).or_default().push((station, detour_min));
-    }
-    cells.into_values().collect()
-}
-
-fn create_line(route: &Route) -> LineString {
-    let coordinates = [&route.origin.coordinate]
-        .into_iter()
-        .chain(&route.geometry)
-        .chain([&route.destination.coordinate]);
-    coordinates
-        .map(|coordinate| (coordinate.lon, coordinate.lat))
+    let areas = list_corridor_boxes(route);
+    (areas.iter().enumerate())
+        .filter(|&(index, area)| index == 0 || !has_fast_chargers(area))
+        .flat_map(|(_, area)| list_within(area, PowerClass::Any))
         .collect()
-}
-
-/// Returns consecutive pieces of about `piece_km`, simplified to a tolerance of 100 m.
-fn split_route(route: &Route, piece_km: f64) -> Vec<LineString> {
-    let line = Haversine.densify(
-        &create_line(route).simplify(0.1 / KM_PER_DEGREE),
-        piece_km * 1000.0 / 4.0,
-    );
-    let mut pieces = Vec::new();
-    let (mut start_index, mut length_km) = (0, 0.0);
-    for (index, segment) in line.lines().enumerate() {
-        length_km += Haversine.distance(segment.start_point(), segment.end_point()) / 1000.0;
-        if length_km >= piece_km || index + 2 == line.0.len() {
-            pieces.push(LineString::new(line.0[start_index..=index + 1].to_vec()));
-            (start_index, length_km) = (index + 1, 0.0);
-        }
-    }
-    pieces
-}
-
-fn expand_bounds(bounds: Rect, margin_km: f64) -> BoundingBox {
-    let (min, max) = (bounds.min(), bounds.max());
-    BoundingBox {
-        west: min.x,
-        south: min.y,
-        east: max.x,
-        north: max.y,
-    }
-    .expand(margin_km * 1000.0)
 }

@@ -1,13 +1,15 @@
 //! Explains why a trip has no plan.
 
 use std::collections::BTreeMap;
+use std::iter;
 
 use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::network::{Candidate, Network};
+use super::candidates::Candidate;
+use super::network::Network;
 use super::trip::Trip;
 use crate::extract::Json;
 
@@ -73,13 +75,9 @@ pub fn find_gap(trip: &Trip, network: &Network) -> ChargingGap {
         .into_iter()
         .rfind(|&index| is_on_route(&network.candidates[index]));
     let from = from_index.map(|index| &network.candidates[index]);
-    let (from_node, range_km) = match from {
-        Some(candidate) => (candidate.node, trip.get_max_leg_km()),
-        None => {
-            let usable_soc_pct =
-                (trip.request.start_soc_pct - trip.request.min_arrival_soc_pct).max(0.0);
-            (network.get_origin(), trip.get_range_km(usable_soc_pct))
-        }
+    let (from_node, range_km) = match from_index {
+        Some(index) => (network.nodes[index], trip.get_max_leg_km()),
+        None => (network.get_origin(), trip.get_start_range_km()),
     };
 
     let get_distance_km = |node| {
@@ -88,10 +86,10 @@ pub fn find_gap(trip: &Trip, network: &Network) -> ChargingGap {
             .map_or(f64::INFINITY, |leg| leg.driven_km)
     };
     let destination_km = get_distance_km(network.get_destination());
-    let to = network.candidates[from_index.map_or(0, |index| index + 1)..]
-        .iter()
-        .filter(|candidate| is_on_route(candidate))
-        .map(|candidate| (candidate, get_distance_km(candidate.node)))
+    let to = iter::zip(&network.candidates, &network.nodes)
+        .skip(from_index.map_or(0, |index| index + 1))
+        .filter(|(candidate, _)| is_on_route(candidate))
+        .map(|(candidate, &node)| (candidate, get_distance_km(node)))
         .filter(|&(_, distance_km)| range_km < distance_km && distance_km < destination_km)
         .min_by(|left, right| left.1.total_cmp(&right.1));
 

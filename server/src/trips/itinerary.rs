@@ -65,7 +65,7 @@ pub fn create_trip_plan(
     for (section_index, section) in sections.iter().enumerate() {
         for (stop_index, stop) in plan.stops.iter().enumerate() {
             let candidate = &network.candidates[stop.charger_index];
-            if candidate.node.section_index == section_index {
+            if candidate.section_index == section_index {
                 progress.drive_to(candidate.road_point)?;
                 stops.push(create_stop(&progress, network, plan, stop_index));
                 progress.elapsed_min += STOP_OVERHEAD_MIN + stop.charge_min;
@@ -112,7 +112,7 @@ fn create_stop(progress: &Progress, network: &Network, plan: &Plan, stop_index: 
     TripStop {
         station_id: offer.station.id,
         station: offer.create_summary(trip),
-        section_index: candidate.node.section_index as u32,
+        section_index: candidate.section_index as u32,
         leg_index: progress.get_leg_index(),
         distance_from_start_km: progress.distance_km,
         detour_km: get_detour_km(network, plan, stop_index).unwrap_or_default(),
@@ -135,8 +135,7 @@ fn create_stop(progress: &Progress, network: &Network, plan: &Plan, stop_index: 
 
 /// The distance through the stop, less the distance between its neighbours without it.
 fn get_detour_km(network: &Network, plan: &Plan, stop_index: usize) -> Option<f64> {
-    let get_node =
-        |index: usize| Some(network.candidates[plan.stops.get(index)?.charger_index].node);
+    let get_node = |index: usize| Some(network.nodes[plan.stops.get(index)?.charger_index]);
     let node = get_node(stop_index)?;
     let previous = stop_index
         .checked_sub(1)
@@ -187,7 +186,7 @@ fn list_alternatives(
                 .zip(trip.get_plan_cost(plan));
             StopAlternative {
                 station: candidate.offer.create_summary(trip),
-                section_index: candidate.node.section_index as u32,
+                section_index: candidate.section_index as u32,
                 power_kw: candidate.offer.connector.power_kw,
                 arrival_soc_pct: stop.arrival_soc_pct,
                 extra_min: other_plan.duration_min - plan.duration_min,

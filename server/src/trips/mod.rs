@@ -1,21 +1,24 @@
 //! Trip plans with charging stops, and saved routes.
 //!
-//! `offers` reduces a station to the connector that the car would use, `candidates` picks the
-//! stations worth considering, `network` measures the roads between them, the routing crate's
-//! planner chooses the stops, and `itinerary` describes the result.
+//! `offers` reduces a station to the connector that the car would use, `candidates` measures the
+//! detour to each station, `selection` thins them out, `network` measures the roads between the
+//! rest, `search` has the routing crate's planner choose the stops, and `itinerary` describes them.
 
 mod backups;
-mod candidates;
+pub mod candidates;
 mod gap;
 mod itinerary;
-mod network;
-mod offers;
+pub mod network;
+pub mod offers;
 mod planning;
-mod request;
+pub mod request;
 mod response;
 mod saved_routes;
+pub mod search;
+mod search_area;
+mod selection;
 mod stop_statuses;
-mod trip;
+pub mod trip;
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;

@@ -22,8 +22,6 @@ const SINGLE_POINT_PENALTY_MIN: f64 = 5.0;
 /// Counts against a site whose points are all occupied, while that status is still relevant.
 const OCCUPIED_PENALTY_MIN: f64 = 15.0;
 const OCCUPIED_STATUS_HORIZON_MIN: f64 = 45.0;
-/// Offers are compared on a charge from this state of charge to `DC_TARGET_SOC_PCT`.
-const REFERENCE_ARRIVAL_SOC_PCT: f64 = 15.0;
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum PowerClass {
@@ -110,12 +108,19 @@ impl UsableConnector {
 }
 
 impl Offer {
+    /// Offers are compared on a charge of this many percent, up to `DC_TARGET_SOC_PCT`.
+    pub const REFERENCE_CHARGE_PCT: f64 = 65.0;
+
     /// Returns `None` if the station has no point in service that the car can use.
     pub fn new(trip: &Trip, station: Arc<IndexedStation>) -> Option<Self> {
-        let connector = station
-            .points
-            .iter()
-            .flat_map(|point| list_usable_connectors(trip, point))
+        // Most points of a station share their connectors, which need to be examined only once.
+        let point_groups = || {
+            let groups = (station.points)
+                .chunk_by(|left, right| Arc::ptr_eq(&left.connectors, &right.connectors));
+            groups.filter(|points| points.iter().any(is_in_service))
+        };
+        let connector = point_groups()
+            .flat_map(|points| list_usable_connectors(trip, &points[0]))
             .reduce(|best, other| {
                 if other.get_rank(trip) > best.get_rank(trip) {
                     other
@@ -123,41 +128,42 @@ impl Offer {
                     best
                 }
             })?;
-        let statuses: Vec<PointStatus> = station
-            .points
-            .iter()
-            .filter(|point| {
-                list_usable_connectors(trip, point)
+        let (point_count, is_fully_occupied) = point_groups()
+            .filter(|points| {
+                list_usable_connectors(trip, &points[0])
                     .any(|other| other.current_type == connector.current_type)
             })
-            .map(|point| point.status)
-            .collect();
+            .flatten()
+            .filter(|point| is_in_service(point))
+            .fold((0, true), |(count, is_occupied), point| {
+                (
+                    count + 1,
+                    is_occupied && point.status == PointStatus::Occupied,
+                )
+            });
 
         let price = get_driver_price(trip, &station, &connector);
-        let charge_min = trip.profile.estimate_charge_minutes(
-            connector.current_type,
-            connector.power_kw,
-            REFERENCE_ARRIVAL_SOC_PCT,
-            DC_TARGET_SOC_PCT,
-        );
-        let energy_kwh =
-            (DC_TARGET_SOC_PCT - REFERENCE_ARRIVAL_SOC_PCT) / 100.0 * trip.vehicle.battery_kwh;
+        let charge_min = trip
+            .get_charge_times(connector.current_type, connector.power_kw)
+            .get_minutes(
+                DC_TARGET_SOC_PCT - Self::REFERENCE_CHARGE_PCT,
+                DC_TARGET_SOC_PCT,
+            );
+        let energy_kwh = Self::REFERENCE_CHARGE_PCT / 100.0 * trip.vehicle.battery_kwh;
         Some(Self {
             station,
             connector,
             price,
-            point_count: statuses.len(),
-            is_fully_occupied: statuses
-                .iter()
-                .all(|&status| status == PointStatus::Occupied),
-            reference_min: charge_min + get_point_count_penalty_min(statuses.len()),
+            point_count,
+            is_fully_occupied,
+            reference_min: charge_min + get_point_count_penalty_min(point_count),
             reference_cost: energy_kwh * convert_price(price.per_kwh)
                 + charge_min * convert_price(price.per_min),
         })
     }
 
     pub fn get_coordinate(&self) -> Coordinate {
-        Coordinate::new(self.station.lat, self.station.lon)
+        self.station.as_ref().into()
     }
 
     pub fn is_plug_confirmed(&self) -> bool {
@@ -173,7 +179,7 @@ impl Offer {
         }
     }
 
-    pub fn create_charger(&self, trip: &Trip, drive_min: f64) -> Charger {
+    pub fn create_charger(&self, trip: &Trip, drive_min: f64, is_fallback: bool) -> Charger {
         let UsableConnector {
             current_type,
             power_kw,
@@ -181,13 +187,13 @@ impl Offer {
         } = self.connector;
         let has_target = current_type == CurrentType::Dc && !trip.request.shorter_stops;
         Charger {
-            charge_times: trip.profile.create_charge_times(current_type, power_kw),
+            charge_times: trip.get_charge_times(current_type, power_kw),
             target_soc_pct: if has_target { DC_TARGET_SOC_PCT } else { 0.0 },
             price_per_kwh: convert_price(self.price.per_kwh),
             price_per_min: convert_price(self.price.per_min),
             penalty_min: get_point_count_penalty_min(self.point_count)
                 + self.get_occupied_penalty_min(drive_min),
-            is_plug_confirmed: self.is_plug_confirmed(),
+            is_fallback,
         }
     }
 
@@ -213,11 +219,11 @@ fn list_usable_connectors(
     trip: &Trip,
     point: &IndexedPoint,
 ) -> impl Iterator<Item = UsableConnector> {
-    let connectors = point
-        .connectors
-        .iter()
-        .filter(|_| point.status != PointStatus::OutOfService);
-    connectors.filter_map(|connector| UsableConnector::new(trip, connector))
+    (point.connectors.iter()).filter_map(|connector| UsableConnector::new(trip, connector))
+}
+
+fn is_in_service(point: &IndexedPoint) -> bool {
+    point.status != PointStatus::OutOfService
 }
 
 fn get_driver_price(trip: &Trip, station: &IndexedStation, connector: &UsableConnector) -> Price {

@@ -1,27 +1,26 @@
 //! `POST /routes`.
 
+use std::io;
 use std::sync::Arc;
 use std::thread::available_parallelism;
 
 use axum::extract::State;
 use axum::response::{IntoResponse, Response};
-use itertools::Itertools;
-use ohmward_routing::planner::{Plan, Problem};
-use ohmward_routing::{Coordinate, Location, Route, RoutingError};
+use ohmward_routing::planner::Plan;
 use tokio::sync::Semaphore;
 
-use super::candidates::{SearchScope, list_candidate_groups};
-use super::gap::{ChargingGap, PlanErrorBody, find_gap};
+use super::gap::{ChargingGap, PlanErrorBody};
 use super::itinerary::create_trip_plan;
 use super::network::Network;
 use super::request::{RouteRequest, TripObjective};
 use super::response::{ObjectiveSummary, TripPlan};
+use super::search::{find_sections, search_plans};
 use super::trip::Trip;
 use crate::accounts::OptionalUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Json;
 use crate::state::AppState;
-use crate::{roads, venues};
+use crate::venues;
 
 /// Runs plans on blocking threads, and leaves one core to the other requests.
 pub struct TripPlanner {
@@ -49,7 +48,7 @@ impl IntoResponse for PlanError {
 }
 
 impl TripPlanner {
-    pub fn new(_settings: &crate::settings::Settings) -> anyhow::Result<Self> {
+    pub fn new() -> io::Result<Self> {
         let permit_count = (available_parallelism()?.get() - 1).max(1);
         Ok(Self {
             permits: Arc::new(Semaphore::new(permit_count)),
@@ -103,37 +102,7 @@ pub async fn plan_route(
 
 fn compute_plan(trip: &Trip) -> Result<TripPlan, PlanError> {
     let sections = find_sections(trip)?;
-    let create_network = |scope| {
-        Network::new(
-            trip,
-            &sections,
-            list_candidate_groups(trip, &sections, scope),
-        )
-    };
-    let has_chosen_stops = trip
-        .request
-        .chosen_stops
-        .as_ref()
-        .is_some_and(|stops| !stops.is_empty());
-
-    let mut network = create_network(if has_chosen_stops {
-        SearchScope::Corridor
-    } else {
-        SearchScope::NoStops
-    });
-    let mut wider_scopes = [SearchScope::Corridor, SearchScope::Region]
-        .into_iter()
-        .skip(has_chosen_stops.into());
-    let best_plans = loop {
-        if let Some(plans) = network.with_problem(find_best_plans) {
-            break plans;
-        }
-        match wider_scopes.next() {
-            Some(scope) => network = create_network(scope),
-            None => return Err(PlanError::Gap(find_gap(trip, &network))),
-        }
-    };
-
+    let (network, best_plans) = search_plans(trip, &sections).map_err(PlanError::Gap)?;
     let plan = select_plan(trip, &network, &best_plans)?;
     let objectives = best_plans.iter().map(|(objective, plan)| ObjectiveSummary {
         objective: *objective,
@@ -148,30 +117,6 @@ fn compute_plan(trip: &Trip) -> Result<TripPlan, PlanError> {
         &plan,
         objectives.collect(),
     )?)
-}
-
-/// The direct routes between consecutive places.
-fn find_sections(trip: &Trip) -> ApiResult<Vec<Route>> {
-    let places = trip.request.list_places();
-    let locations: Vec<Location> = places
-        .map(|place| Coordinate::new(place.lat, place.lon).into())
-        .collect();
-    let convert_error =
-        |error| roads::convert_routing_error(error, &trip.request.list_place_fields());
-    let points = trip.graph.snap_all(&locations).map_err(convert_error)?;
-    let routes = points
-        .iter()
-        .tuple_windows()
-        .map(|(from, to)| trip.graph.find_route(from, to, trip.get_avoid()));
-    routes
-        .collect::<Result<_, RoutingError>>()
-        .map_err(convert_error)
-}
-
-fn find_best_plans(problem: &Problem) -> Option<Vec<(TripObjective, Plan)>> {
-    let find_plan =
-        |objective: TripObjective| Some((objective, problem.find_best_plan(objective.into())?));
-    TripObjective::ALL.into_iter().map(find_plan).collect()
 }
 
 fn select_plan(

@@ -1,9 +1,11 @@
 //! Everything that one planning request depends on, loaded before the computation starts.
 
+use std::cell::RefCell;
+use std::collections::HashMap;
 use std::sync::Arc;
 
 use chrono::{DateTime, TimeDelta, Utc};
-use ohmward_routing::planner::Plan;
+use ohmward_routing::planner::{ChargeTimes, Plan};
 use ohmward_routing::{Avoid, RoadGraph};
 use rust_decimal::Decimal;
 use uuid::Uuid;
@@ -25,6 +27,8 @@ pub struct Trip {
     pub departure_at: DateTime<Utc>,
     /// Median prices per kWh as (AC, DC). `None` when no station has a known price.
     median_prices: Option<(Decimal, Decimal)>,
+    /// By current type and the bits of the power. Thousands of stations share a few dozen entries.
+    charge_times: RefCell<HashMap<(CurrentType, u64), ChargeTimes>>,
 }
 
 impl Trip {
@@ -55,6 +59,7 @@ impl Trip {
             discounts,
             departure_at,
             median_prices: ac_price.or(dc_price).zip(dc_price.or(ac_price)),
+            charge_times: RefCell::default(),
         })
     }
 
@@ -79,8 +84,21 @@ impl Trip {
         self.get_range_km(100.0 - self.request.min_arrival_soc_pct)
     }
 
+    /// The longest distance to the first stop.
+    pub fn get_start_range_km(&self) -> f64 {
+        self.get_range_km((self.request.start_soc_pct - self.request.min_arrival_soc_pct).max(0.0))
+    }
+
     pub fn get_time_after(&self, minutes: f64) -> DateTime<Utc> {
         self.departure_at + TimeDelta::seconds((minutes * 60.0) as i64)
+    }
+
+    pub fn get_charge_times(&self, current_type: CurrentType, power_kw: f64) -> ChargeTimes {
+        let mut charge_times = self.charge_times.borrow_mut();
+        charge_times
+            .entry((current_type, power_kw.to_bits()))
+            .or_insert_with(|| self.profile.create_charge_times(current_type, power_kw))
+            .clone()
     }
 
     pub fn get_median_price_per_kwh(&self, current_type: CurrentType) -> Option<Decimal> {

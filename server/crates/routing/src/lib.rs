@@ -20,6 +20,7 @@ pub mod planner;
 mod route;
 mod snap;
 mod steps;
+mod via;
 
 pub use build::BuildStage;
 pub use coordinate::Coordinate;
@@ -32,3 +33,4 @@ pub use network::{Avoid, ComponentId};
 pub use route::{Route, SpeedLimit};
 pub use snap::{Location, MAX_SNAP_DISTANCE_M, RoadPoint};
 pub use steps::Step;
+pub use via::ViaTravel;

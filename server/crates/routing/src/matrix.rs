@@ -78,30 +78,12 @@ impl RoadGraph {
         targets: &[RoadPoint],
         avoid: Avoid,
     ) -> TravelMatrix<'_> {
-        let GraphData {
-            network, hierarchy, ..
-        } = &self.data;
-        let create_source = |point: &RoadPoint| {
-            let seeds = list_departure_vertices(network, point).map(|vertex| Seed {
-                vertex,
-                cost: -get_cost_before(network, point, vertex, avoid),
-            });
-            Source {
-                point: *point,
-                label: hierarchy.search_from(seeds.collect(), avoid),
-                turn_labels: OnceLock::new(),
-            }
+        let create_source = |point: &RoadPoint| Source {
+            point: *point,
+            label: self.search_from(point, avoid),
+            turn_labels: OnceLock::new(),
         };
-        let create_target = |point: &RoadPoint| {
-            let seeds = network.edges[point.edge_index]
-                .vertices
-                .clone()
-                .map(|vertex| Seed {
-                    vertex,
-                    cost: get_cost_before(network, point, vertex, avoid),
-                });
-            (*point, hierarchy.search_to(seeds.collect(), avoid))
-        };
+        let create_target = |point: &RoadPoint| (*point, self.search_to(point, avoid));
         TravelMatrix {
             data: &self.data,
             avoid,
@@ -109,22 +91,50 @@ impl RoadGraph {
             targets: targets.iter().map(create_target).collect(),
         }
     }
+
+    pub(crate) fn search_from(&self, point: &RoadPoint, avoid: Avoid) -> Label<'_> {
+        let network = &self.data.network;
+        let seeds = list_departure_vertices(network, point).map(|vertex| Seed {
+            vertex,
+            cost: -get_cost_before(network, point, vertex, avoid),
+        });
+        self.data.hierarchy.search_from(seeds.collect(), avoid)
+    }
+
+    pub(crate) fn search_to(&self, point: &RoadPoint, avoid: Avoid) -> Label<'_> {
+        let network = &self.data.network;
+        let vertices = network.edges[point.edge_index].vertices.clone();
+        let seeds = vertices.map(|vertex| Seed {
+            vertex,
+            cost: get_cost_before(network, point, vertex, avoid),
+        });
+        self.data.hierarchy.search_to(seeds.collect(), avoid)
+    }
 }
 
 impl<'a> TravelMatrix<'a> {
     /// Includes the access at both ends. Returns `None` if no road leads from the source to the target.
     pub fn get(&self, source_index: usize, target_index: usize) -> Option<Travel> {
         let source = &self.sources[source_index].point;
+        let (target, _) = &self.targets[target_index];
+        let cost = self.find_cost(source_index, target_index)?;
+        Some(source.get_access() + cost.totals.into() + target.get_access())
+    }
+
+    pub(crate) fn find_cost(&self, source_index: usize, target_index: usize) -> Option<Cost> {
+        let source = &self.sources[source_index].point;
         let (target, target_label) = &self.targets[target_index];
-        let totals = match self.find_connection(source_index, target_index)? {
+        Some(match self.find_connection(source_index, target_index)? {
             Connection::SameEdge { vertex } => {
                 let get_cost =
                     |point| get_cost_before(&self.data.network, point, vertex, self.avoid);
-                (get_cost(target) + -get_cost(source)).totals
+                get_cost(target) + -get_cost(source)
             }
-            Connection::Searched { label, meeting, .. } => label.get_totals(target_label, meeting),
-        };
-        Some(source.get_access() + totals.into() + target.get_access())
+            Connection::Searched { label, meeting, .. } => Cost {
+                weight: meeting.weight,
+                totals: label.get_totals(target_label, meeting),
+            },
+        })
     }
 
     /// The vertices of the best path, from the source's edge to the target's.
@@ -201,7 +211,10 @@ impl<'a> TravelMatrix<'a> {
 }
 
 /// The least restricted vertex of each direction in which a route may leave `point`.
-fn list_departure_vertices(network: &Network, point: &RoadPoint) -> impl Iterator<Item = u32> {
+pub(crate) fn list_departure_vertices(
+    network: &Network,
+    point: &RoadPoint,
+) -> impl Iterator<Item = u32> {
     [0, 1]
         .into_iter()
         .filter(|&direction| {

@@ -5,6 +5,8 @@ use sqlx::PgPool;
 use super::fixtures::*;
 
 const SERVICE_TAGS: &[(&str, &str)] = &[("highway", "service")];
+const FERRY_TAGS: &[(&str, &str)] = &[("route", "ferry"), ("motorcar", "yes")];
+const TOLL_TAGS: &[(&str, &str)] = &[("highway", "motorway"), ("oneway", "no"), ("toll", "yes")];
 
 #[sqlx::test(migrations = false)]
 async fn prefers_a_station_ahead_to_one_across_the_motorway(pool: PgPool) {
@@ -104,11 +106,7 @@ async fn drives_back_to_a_station_when_none_ahead_is_in_reach(pool: PgPool) {
 async fn a_ferry_uses_no_energy(pool: PgPool) {
     let mut osm = OsmFixture::new();
     add_road(&mut osm, &[(0.0, 0.0), (50.0, 0.0)], MOTORWAY_TAGS);
-    add_road(
-        &mut osm,
-        &[(50.0, 0.0), (350.0, 0.0)],
-        &[("route", "ferry"), ("motorcar", "yes")],
-    );
+    add_road(&mut osm, &[(50.0, 0.0), (350.0, 0.0)], FERRY_TAGS);
     add_road(&mut osm, &[(350.0, 0.0), (400.0, 0.0)], MOTORWAY_TAGS);
     let server = start_server_with_roads(pool, osm).await;
 
@@ -122,11 +120,7 @@ async fn a_ferry_uses_no_energy(pool: PgPool) {
 async fn avoids_a_toll_road_on_request(pool: PgPool) {
     let mut osm = OsmFixture::new();
     add_road(&mut osm, &[(0.0, 0.0), (10.0, 0.0)], MOTORWAY_TAGS);
-    add_road(
-        &mut osm,
-        &[(10.0, 0.0), (90.0, 0.0)],
-        &[MOTORWAY_TAGS, &[("toll", "yes")]].concat(),
-    );
+    add_road(&mut osm, &[(10.0, 0.0), (90.0, 0.0)], TOLL_TAGS);
     add_road(
         &mut osm,
         &[(10.0, 0.0), (50.0, 30.0), (90.0, 0.0), (100.0, 0.0)],
@@ -141,5 +135,86 @@ async fn avoids_a_toll_road_on_request(pool: PgPool) {
     assert_eq!(
         plan_trip(&server, 100.0, json!({ "avoidTolls": true })).await["legs"][0]["hasToll"],
         false
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn avoids_a_ferry_on_request(pool: PgPool) {
+    let mut osm = OsmFixture::new();
+    add_road(
+        &mut osm,
+        &[
+            (0.0, 0.0),
+            (10.0, 0.0),
+            (10.0, 60.0),
+            (15.0, 60.0),
+            (15.0, 0.0),
+            (25.0, 0.0),
+        ],
+        MOTORWAY_TAGS,
+    );
+    add_road(&mut osm, &[(10.0, 0.0), (15.0, 0.0)], FERRY_TAGS);
+    let server = start_server_with_roads(pool, osm).await;
+
+    let default_plan = plan_trip(&server, 25.0, json!({})).await;
+    let plan = plan_trip(&server, 25.0, json!({ "avoidFerries": true })).await;
+
+    assert_near(&default_plan["legs"][0]["ferryDistanceKm"], 5.0);
+    assert_eq!(plan["legs"][0]["ferryDistanceKm"], 0.0);
+}
+
+/// The motorway, and a toll road beside it from km 190 to km 210 that passes 5 km east of km 200.
+fn create_motorway_beside_toll_road() -> OsmFixture {
+    let mut osm = create_motorway();
+    add_road(
+        &mut osm,
+        &[(190.0, 0.0), (200.0, 5.0), (210.0, 0.0)],
+        TOLL_TAGS,
+    );
+    osm
+}
+
+#[sqlx::test(migrations = false)]
+async fn prefers_a_slower_station_to_one_on_an_avoided_road(pool: PgPool) {
+    let server = start_server_with_roads(pool, create_motorway_beside_toll_road()).await;
+    create_station_beside(200.0, 5.0, 150.0)
+        .insert(&server)
+        .await;
+    let toll_free = create_station(220.0, 50.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 400.0, json!({ "avoidTolls": true })).await;
+
+    assert_eq!(list_stop_ids(&plan), [toll_free.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn stops_on_an_avoided_road_when_there_is_no_other_station(pool: PgPool) {
+    let server = start_server_with_roads(pool, create_motorway_beside_toll_road()).await;
+    let station = create_station_beside(200.0, 5.0, 150.0)
+        .insert(&server)
+        .await;
+
+    let plan = plan_trip(&server, 400.0, json!({ "avoidTolls": true })).await;
+
+    assert_eq!(list_stop_ids(&plan), [station.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn takes_a_longer_road_whose_charger_saves_more_time(pool: PgPool) {
+    let mut osm = create_motorway();
+    add_road(
+        &mut osm,
+        &[(10.0, 0.0), (200.0, 40.0), (390.0, 0.0)],
+        MOTORWAY_TAGS,
+    );
+    let server = start_server_with_roads(pool, osm).await;
+    create_station(200.0, 50.0).insert(&server).await;
+    let faster = create_station_beside(200.0, 40.0, 150.0)
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [faster.id]
     );
 }

@@ -3,6 +3,8 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::fixtures::*;
+use crate::harness::TestServer;
+use crate::places::fixtures::import_map;
 use crate::stations::fixtures::StationFixture;
 
 fn create_single_point(
@@ -189,5 +191,63 @@ async fn the_live_status_of_a_stop_counts_only_points_with_its_plug(pool: PgPool
     assert_eq!(
         (&pins[0]["availableCount"], &pins[0]["pointCount"]),
         (&json!(1), &json!(2))
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn lists_the_places_near_a_stop_that_are_open_on_arrival(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    server.set_clock("2027-01-15T11:00:00+01:00".parse().unwrap());
+    let mut map = create_motorway();
+    for (east_km, amenity, hours) in [
+        (0.1, "cafe", "08:00-12:00"),
+        (-0.1, "restaurant", "12:00-22:00"),
+    ] {
+        let position = get_position(200.1, east_km);
+        map.add_node(
+            position,
+            &[
+                ("amenity", amenity),
+                ("name", "Rasthof"),
+                ("opening_hours", hours),
+            ],
+        );
+    }
+    import_map(&server, &map).await;
+    create_station(200.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 400.0, json!({})).await;
+
+    assert_eq!(plan["stops"][0]["nearby"], json!(["food"]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn finds_the_only_station_of_a_cluster_that_saves_a_second_stop(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(222.0, 150.0).insert(&server).await;
+    let slower = create_station(230.0, 100.0).insert(&server).await;
+    create_station(400.0, 150.0).insert(&server).await;
+
+    let plan = plan_trip(&server, 528.0, json!({ "objective": "fewest_stops" })).await;
+
+    assert_eq!(list_stop_ids(&plan), [slower.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn uses_a_slower_station_beside_one_that_is_closed_on_arrival(pool: PgPool) {
+    let server = start_server(pool).await;
+    server.set_clock("2027-01-15T21:00:00+01:00".parse().unwrap());
+    create_station(200.0, 150.0)
+        .with_opening_hours("08:00-22:00")
+        .insert(&server)
+        .await;
+    let open = create_station(200.5, 50.0)
+        .with_opening_hours("08:00-23:30")
+        .insert(&server)
+        .await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [open.id]
     );
 }

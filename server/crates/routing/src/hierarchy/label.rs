@@ -31,6 +31,8 @@ pub(crate) struct Label<'a> {
     hierarchy: &'a Hierarchy,
     metric: &'a Metric,
     list: &'a ArcList,
+    /// The arcs on which a path continues down from the ancestors.
+    pub(super) opposite_list: &'a ArcList,
     seeds: Vec<Seed>,
     ancestors: Vec<u32>,
     weights: Vec<i32>,
@@ -42,13 +44,13 @@ impl Hierarchy {
     /// Searches the paths that start at `seeds`, which are vertices of one edge.
     pub fn search_from(&self, seeds: Vec<Seed>, avoid: Avoid) -> Label<'_> {
         let metric = self.get_metric(avoid);
-        Label::search(self, metric, &metric.upward, seeds)
+        Label::search(self, metric, [&metric.upward, &metric.downward], seeds)
     }
 
     /// Searches the paths that end at `seeds`, which are vertices of one edge.
     pub fn search_to(&self, seeds: Vec<Seed>, avoid: Avoid) -> Label<'_> {
         let metric = self.get_metric(avoid);
-        Label::search(self, metric, &metric.downward, seeds)
+        Label::search(self, metric, [&metric.downward, &metric.upward], seeds)
     }
 }
 
@@ -56,7 +58,7 @@ impl<'a> Label<'a> {
     fn search(
         hierarchy: &'a Hierarchy,
         metric: &'a Metric,
-        list: &'a ArcList,
+        [list, opposite_list]: [&'a ArcList; 2],
         seeds: Vec<Seed>,
     ) -> Self {
         let lowest_vertex = seeds.iter().map(|seed| seed.vertex).min();
@@ -90,6 +92,7 @@ impl<'a> Label<'a> {
             hierarchy,
             metric,
             list,
+            opposite_list,
             seeds,
             ancestors,
             weights,
@@ -115,9 +118,17 @@ impl<'a> Label<'a> {
     }
 
     pub fn get_totals(&self, target: &Self, meeting: Meeting) -> Totals {
-        let get_half =
-            |label: &Self| label.totals.get_or_init(|| label.compute_totals())[meeting.depth];
-        get_half(self) + get_half(target)
+        self.list_totals()[meeting.depth] + target.list_totals()[meeting.depth]
+    }
+
+    /// Returns `None` unless `vertex`, which is at `depth`, is an ancestor that the search reached.
+    pub(super) fn get_cost(&self, vertex: u32, depth: usize) -> Option<Cost> {
+        let is_reached =
+            self.ancestors.get(depth) == Some(&vertex) && self.weights[depth] < MAX_WEIGHT;
+        is_reached.then(|| Cost {
+            weight: self.weights[depth],
+            totals: self.list_totals()[depth],
+        })
     }
 
     /// All vertices of the path, from a seed of `self` to a seed of `target`.
@@ -145,6 +156,10 @@ impl<'a> Label<'a> {
         iter::successors(self.predecessors[meeting.depth], |predecessor| {
             self.predecessors[predecessor.depth as usize]
         })
+    }
+
+    fn list_totals(&self) -> &[Totals] {
+        self.totals.get_or_init(|| self.compute_totals())
     }
 
     fn compute_totals(&self) -> Vec<Totals> {

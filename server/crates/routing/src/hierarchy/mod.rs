@@ -9,6 +9,7 @@
 
 mod build;
 mod label;
+mod sweep;
 #[cfg(test)]
 mod tests;
 

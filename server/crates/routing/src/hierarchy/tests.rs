@@ -5,7 +5,7 @@ use proptest::{collection::vec, prelude::*, sample::select, test_runner::RngSeed
 
 use super::Seed;
 use crate::{
-    Avoid, Coordinate, RoadGraph, Route,
+    Avoid, Coordinate, RoadGraph, RoadPoint, Route,
     fixtures::{Member, OsmFixture, Position},
     network::{Cost, Network},
 };
@@ -135,16 +135,17 @@ fn get_arc_cost(network: &Network, from: u32, to: u32, avoid: Avoid) -> Cost {
     network.get_cost(from, avoid) + (*turn).into()
 }
 
+fn snap_coordinates(graph: &RoadGraph, coordinates: &[Coordinate]) -> Vec<RoadPoint> {
+    let locations: Vec<_> = coordinates
+        .iter()
+        .map(|&coordinate| coordinate.into())
+        .collect();
+    graph.snap_all(&locations).unwrap()
+}
+
 /// The route of each pair of `coordinates`.
 fn find_all_routes(graph: &RoadGraph, coordinates: &[Coordinate], avoid: Avoid) -> Vec<Route> {
-    let points = graph
-        .snap_all(
-            &coordinates
-                .iter()
-                .map(|&coordinate| coordinate.into())
-                .collect::<Vec<_>>(),
-        )
-        .unwrap();
+    let points = snap_coordinates(graph, coordinates);
     points
         .iter()
         .flat_map(|from| {
@@ -189,6 +190,26 @@ proptest! {
 
         for route in find_all_routes(&graph, &coordinates, avoid) {
             prop_assert_eq!(graph.create_matrix(&[route.origin], &[route.destination], avoid).get(0, 0), Some(route.travel));
+        }
+    }
+
+    #[test]
+    fn via_travel_has_the_weight_of_the_matrix(grid in generate_grid(), coordinates in generate_coordinates(), avoid in generate_avoid()) {
+        let graph = build_graph(&grid);
+        let points = snap_coordinates(&graph, &coordinates);
+        let matrix = graph.create_matrix(&points, &points, avoid);
+        let get_weight_s = |from, to| f64::from(matrix.find_cost(from, to).unwrap().weight) / 10.0;
+        let get_duration_s = |from, to| matrix.get(from, to).unwrap().duration_s;
+
+        let travels = graph.find_via_travels(&points[0], &points[1], &points, avoid);
+
+        // Paths of equal weight can differ in duration, so only the weights must agree.
+        for (index, travel) in travels.into_iter().enumerate() {
+            let travel = travel.unwrap();
+            let access_s = 2.0 * points[index].get_access().duration_s;
+            let detour_s = (travel.to_point + travel.from_point).duration_s - access_s - get_duration_s(0, 1);
+            let expected_s = get_weight_s(0, index) + get_weight_s(index, 1) - get_weight_s(0, 1);
+            prop_assert!((detour_s + travel.added_penalty_s - expected_s).abs() < 0.01);
         }
     }
 

@@ -1,3 +1,5 @@
+use std::sync::Arc;
+
 use serde::{Deserialize, Serialize};
 
 /// Shape of the curve assumed for a car without a measured one: (state of charge in percent,
@@ -64,11 +66,11 @@ impl ChargingCurve {
     }
 }
 
-/// Charge times of one car at one connector.
+/// Charge times of one car at one connector. Clones share their table.
 #[derive(Clone, Debug)]
 pub struct ChargeTimes {
     /// Minutes from an empty battery to each whole percentage.
-    cumulative_min: [f64; 101],
+    cumulative_min: Arc<[f64; 101]>,
 }
 
 impl ChargeTimes {
@@ -82,7 +84,9 @@ impl ChargeTimes {
                 .min(connector_power_kw);
             cumulative_min[step + 1] = cumulative_min[step] + step_kwh / power_kw * 60.0;
         }
-        Self { cumulative_min }
+        Self {
+            cumulative_min: Arc::new(cumulative_min),
+        }
     }
 
     /// Minutes from `from_soc_pct` to `to_soc_pct`; zero when the battery is already at the target.

@@ -42,10 +42,7 @@ impl Problem<'_> {
         };
         let mut from_node = 0;
         for to_node in stop_nodes.chain([self.legs.get_destination_node()]) {
-            let leg = self
-                .legs
-                .get(from_node, to_node)
-                .filter(|_| to_node > from_node)?;
+            let leg = self.legs.get(from_node, to_node)?;
             let soc = self.get_leg_soc(from_node, leg)?;
             if let Some(charger_index) = from_node.checked_sub(1) {
                 let stop = self.create_stop(

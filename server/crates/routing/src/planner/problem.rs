@@ -26,33 +26,33 @@ impl std::ops::Add for Leg {
 }
 
 /// Legs between the nodes of a trip. Node 0 is the origin, node `i + 1` is charger `i`, and the
-/// last node is the destination. Only legs to a later node are read.
-#[derive(Clone, Debug)]
+/// last node is the destination.
+#[derive(Clone, Debug, Default)]
 pub struct LegMatrix {
-    node_count: usize,
-    legs: Vec<Option<Leg>>,
+    rows: Vec<Vec<Option<Leg>>>,
 }
 
 impl LegMatrix {
-    /// A matrix in which no node is connected.
-    pub fn new(charger_count: usize) -> Self {
-        let node_count = charger_count + 2;
-        Self {
-            node_count,
-            legs: vec![None; node_count * node_count],
-        }
+    /// `rows` has one entry per node: its legs to the following nodes, beginning with the next.
+    /// The nodes beyond the end of a row are not connected to it.
+    pub fn new(rows: Vec<Vec<Option<Leg>>>) -> Self {
+        Self { rows }
     }
 
+    /// Returns `None` unless `to_node` follows `from_node` and is connected to it.
     pub fn get(&self, from_node: usize, to_node: usize) -> Option<Leg> {
-        self.legs[from_node * self.node_count + to_node]
+        *self.rows[from_node].get(to_node.checked_sub(from_node + 1)?)?
     }
 
-    pub fn set(&mut self, from_node: usize, to_node: usize, leg: Option<Leg>) {
-        self.legs[from_node * self.node_count + to_node] = leg;
+    /// The legs that leave `from_node`, each with the node that it leads to.
+    pub(super) fn list_from(&self, from_node: usize) -> impl Iterator<Item = (usize, Leg)> {
+        (from_node + 1..)
+            .zip(&self.rows[from_node])
+            .filter_map(|(to_node, leg)| Some((to_node, (*leg)?)))
     }
 
     pub fn get_destination_node(&self) -> usize {
-        self.node_count - 1
+        self.rows.len() - 1
     }
 }
 
@@ -66,8 +66,8 @@ pub struct Charger {
     pub price_per_min: f64,
     /// Minutes that count against the stop in the ranking, but not in the plan's duration.
     pub penalty_min: f64,
-    /// A plan with fewer unconfirmed plugs wins under every objective.
-    pub is_plug_confirmed: bool,
+    /// The plan with the fewest stops at such chargers wins under every objective.
+    pub is_fallback: bool,
 }
 
 #[derive(Clone, Copy)]

@@ -30,7 +30,7 @@ fn create_site(position_km: f64, power_kw: f64) -> Site {
         price_per_kwh: 0.5,
         price_per_min: 0.0,
         penalty_min: 0.0,
-        is_plug_confirmed: true,
+        is_fallback: false,
     };
     Site {
         position_km,
@@ -59,21 +59,17 @@ impl Road {
             .chain(sites)
             .chain([(self.length_km, 0.0)])
             .collect();
-        let mut legs = LegMatrix::new(self.sites.len());
-        for (from_node, from) in nodes.iter().enumerate() {
-            for (to_node, to) in nodes.iter().enumerate().skip(from_node + 1) {
+        let rows = nodes.iter().enumerate().map(|(from_node, from)| {
+            let legs = nodes[from_node + 1..].iter().map(|to| {
                 let driven_km = to.0 - from.0 + from.1 + to.1;
-                legs.set(
-                    from_node,
-                    to_node,
-                    Some(Leg {
-                        duration_min: driven_km / 2.0,
-                        driven_km,
-                    }),
-                );
-            }
-        }
-        legs
+                Some(Leg {
+                    duration_min: driven_km / 2.0,
+                    driven_km,
+                })
+            });
+            legs.collect()
+        });
+        LegMatrix::new(rows.collect())
     }
 
     fn with_problem<T>(&self, solve: impl FnOnce(Problem) -> T) -> T {

@@ -12,7 +12,7 @@ const OBJECTIVES: [Objective; 3] = [
     Objective::FewestStops,
 ];
 
-/// Unconfirmed plugs, stops (if the objective counts them), and minutes or cost.
+/// Stops at fallbacks, stops (if the objective counts them), and minutes or cost.
 type Total = (usize, usize, f64);
 
 fn simulate_stops(road: &Road, objective: Objective, indexes: &[usize]) -> Option<Total> {
@@ -43,14 +43,11 @@ fn simulate_stops(road: &Road, objective: Objective, indexes: &[usize]) -> Optio
         }
         previous = Some(site);
     }
-    let unconfirmed_count = sites
-        .iter()
-        .filter(|site| !site.charger.is_plug_confirmed)
-        .count();
+    let fallback_count = sites.iter().filter(|site| site.charger.is_fallback).count();
     Some(match objective {
-        Objective::Fastest => (unconfirmed_count, 0, minutes),
-        Objective::Cheapest => (unconfirmed_count, 0, cost + minutes * COST_PER_MINUTE),
-        Objective::FewestStops => (unconfirmed_count, sites.len(), minutes),
+        Objective::Fastest => (fallback_count, 0, minutes),
+        Objective::Cheapest => (fallback_count, 0, cost + minutes * COST_PER_MINUTE),
+        Objective::FewestStops => (fallback_count, sites.len(), minutes),
     })
 }
 
@@ -76,12 +73,12 @@ prop_compose! {
         price_per_kwh in 0.2..0.9,
         price_per_min in prop_oneof![Just(0.0), 0.0..0.3],
         penalty_min in prop_oneof![Just(0.0), Just(3.0)],
-        is_plug_confirmed in prop::bool::weighted(0.85),
+        is_fallback in prop::bool::weighted(0.15),
     ) -> Site {
         let site = create_site(position_fraction, power_kw);
         let target_soc_pct = if has_target { DC_TARGET_SOC_PCT } else { 0.0 };
         let charger = Charger {
-            target_soc_pct, price_per_kwh, price_per_min, penalty_min, is_plug_confirmed, ..site.charger
+            target_soc_pct, price_per_kwh, price_per_min, penalty_min, is_fallback, ..site.charger
         };
         Site { spur_km, charger, ..site }
     }

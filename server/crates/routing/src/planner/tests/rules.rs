@@ -104,12 +104,12 @@ fn fewest_stops_accepts_a_long_charge() {
 }
 
 #[test]
-fn prefers_a_slow_confirmed_plug_to_a_fast_unconfirmed_one() {
+fn prefers_a_slow_charger_to_a_fast_fallback() {
     let mut road = Road::new(
         400.0,
         vec![create_site(200.0, 150.0), create_site(201.0, 50.0)],
     );
-    road.sites[0].charger.is_plug_confirmed = false;
+    road.sites[0].charger.is_fallback = true;
 
     assert_eq!(road.find_stops(Objective::Fastest), [1]);
 }
