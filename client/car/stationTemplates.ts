@@ -64,7 +64,9 @@ function createStationRow(
   return {
     title: station.name,
     detail: joinDetails([
-      !station.isOpen && t("station:opening.closed"),
+      !station.isOpen &&
+        station.status !== "out_of_service" &&
+        t("station:opening.closed"),
       describeAvailability(station),
       station.maxPowerKw !== null &&
         getCarFormatter().formatPower(station.maxPowerKw),

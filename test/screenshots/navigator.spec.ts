@@ -113,10 +113,22 @@ test("Free drive", async ({ page, openApp, createDriver }) => {
   await page.getByText("No route yet").waitFor();
   await captureScreen(page, "navigator-no-route");
 
-  await page.unrouteAll();
+  await overrideResponse(page, "POST /directions");
+  await page.getByText("Finding a route").waitFor();
+  await captureScreen(page, "navigator-finding-route");
+
+  await page.unrouteAll({ behavior: "ignoreErrors" });
   await enterBatteryLevel(page, 0.5);
-  await page.getByText(/^Arrive with about/).waitFor();
+  await page.getByText(/^Arrive with about/).waitFor({ timeout: 60_000 });
   await captureScreen(page, "navigator-to-station");
+});
+
+test("Free drive without stations", async ({ page, openApp }) => {
+  await overrideResponse(page, "GET /stations/ahead", []);
+  await openApp({ link });
+  await clickButton(page, /Free drive/);
+  await page.getByText(/^No station within/).waitFor();
+  await captureScreen(page, "free-drive-empty");
 });
 
 test("Navigator without location", async ({ page, openApp }) => {

@@ -45,7 +45,9 @@ function StationAheadRow({
       tone={isOutdated ? "neutral" : tone}
       title={station.name}
       subtitle={joinDetails([
-        !station.isOpen && t("station:opening.closed"),
+        !station.isOpen &&
+          station.status !== "out_of_service" &&
+          t("station:opening.closed"),
         formatDistance(roadDistanceKm),
         station.maxPowerKw !== null && formatPower(station.maxPowerKw),
         detourKm !== null &&

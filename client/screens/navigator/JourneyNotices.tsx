@@ -136,6 +136,7 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  // With large text, the primary action wraps to the top.
+  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm },
   action: { flexGrow: 1 },
 });

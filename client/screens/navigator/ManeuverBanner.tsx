@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { DirectionsStep, Maneuver } from "@/api/generated";
+import type { DirectionsStep, Maneuver, StationAhead } from "@/api/generated";
 import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/HeroCard";
 import { Icon, type IconName } from "@/components/Icon";
@@ -49,6 +49,11 @@ const LEFT_HAND_TRAFFIC_ICONS: Partial<Record<Maneuver, IconName>> = {
   leave_roundabout: "arrow-up-left",
 };
 
+interface ManeuverBannerProps {
+  state: GuidanceState;
+  stationsAhead: StationAhead[] | undefined;
+}
+
 interface BannerContent {
   icon: IconName;
   title: string;
@@ -67,7 +72,10 @@ function getStepIcon({
   );
 }
 
-function useBannerContent(state: GuidanceState): BannerContent {
+function useBannerContent({
+  state,
+  stationsAhead,
+}: ManeuverBannerProps): BannerContent {
   const { t } = useTranslation("navigator");
   const { formatDistance } = useFormatter();
   const session = useActiveSession();
@@ -95,12 +103,23 @@ function useBannerContent(state: GuidanceState): BannerContent {
           ? `${t("then")}: ${describeStep(t, step, name)}`
           : t("signal.message"),
     };
-  if (!journey)
-    return {
-      icon: "compass",
-      title: t("freeDrive.title"),
-      message: t("freeDrive.message"),
-    };
+  if (!journey) {
+    const nextFree = stationsAhead?.find(
+      ({ station, detourKm }) =>
+        station.status === "available" && station.isOpen && detourKm === null,
+    );
+    return nextFree
+      ? {
+          icon: "zap",
+          title: formatDistance(nextFree.roadDistanceKm),
+          message: t("freeDrive.nextFree", { name: nextFree.station.name }),
+        }
+      : {
+          icon: "compass",
+          title: t("freeDrive.title"),
+          message: t("freeDrive.message"),
+        };
+  }
 
   if (!step || progress.status === "offRoute") {
     return routeError
@@ -173,10 +192,12 @@ function FollowingStep({
 }
 
 /** The next manoeuvre, or the reason why there is none. */
-export function ManeuverBanner({ state }: { state: GuidanceState }) {
+export function ManeuverBanner({ state, stationsAhead }: ManeuverBannerProps) {
   const { colors } = useAppTheme();
-  const { icon, title, message, isManeuver, followingStep } =
-    useBannerContent(state);
+  const { icon, title, message, isManeuver, followingStep } = useBannerContent({
+    state,
+    stationsAhead,
+  });
 
   return (
     <>

@@ -45,7 +45,7 @@ export function MapControls({
 }: MapControlsProps) {
   const { t } = useTranslation("navigator");
   const { guidance } = useRuntime();
-  const { journey, track, progress, isMuted } = state;
+  const { track, progress, isMuted } = state;
   const limitKmh =
     track && progress.status === "onRoute"
       ? getSpeedLimitKmh(track, progress.offsetM)
@@ -66,7 +66,7 @@ export function MapControls({
         />
       )}
       <View style={[styles.slot, styles.trailingSlot]}>
-        {journey && !isAtDestination(state) && (
+        {track && !isAtDestination(state) && (
           <IconButton
             icon={isMuted ? "volume-x" : "volume-2"}
             label={t(isMuted ? "unmute" : "mute")}

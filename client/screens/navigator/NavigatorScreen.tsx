@@ -21,6 +21,7 @@ import { isAtDestination } from "@/lib/guidance/state";
 import { reportError } from "@/lib/reportError";
 import type { StackScreenProps } from "@/navigation/types";
 
+import { ArrivalSummary } from "./ArrivalSummary";
 import { FreeDrivePanel } from "./FreeDrivePanel";
 import { JourneyPanel } from "./JourneyPanel";
 import { ManeuverBanner } from "./ManeuverBanner";
@@ -157,7 +158,9 @@ export default function NavigatorScreen({
           { paddingTop: insets.top + spacing.sm },
         ]}
       >
-        <ManeuverBanner state={state} />
+        {isFocused && (
+          <ManeuverBanner state={state} stationsAhead={stationsAhead.data} />
+        )}
         <MapControls
           state={state}
           isFollowing={isFollowing}
@@ -172,19 +175,14 @@ export default function NavigatorScreen({
           backgroundStyle,
           styles.panel,
           {
+            paddingBottom: Math.max(insets.bottom, spacing.lg),
             maxHeight:
               height * MAX_PANEL_SHARE[journey ? "journey" : "freeDrive"],
           },
         ]}
       >
         <ScrollView
-          contentContainerStyle={[
-            styles.column,
-            {
-              paddingTop: spacing.lg,
-              paddingBottom: Math.max(insets.bottom, spacing.lg),
-            },
-          ]}
+          contentContainerStyle={[styles.column, styles.panelContent]}
         >
           {journey ? (
             <JourneyPanel state={state} journey={journey} onEnd={endGuidance} />
@@ -196,6 +194,15 @@ export default function NavigatorScreen({
             />
           )}
         </ScrollView>
+        {journey && !isAtDestination(state) && (
+          <View style={[styles.column, styles.footer]}>
+            <ArrivalSummary
+              state={state}
+              journey={journey}
+              onEnd={endGuidance}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -211,5 +218,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   panel: { overflow: "hidden" },
+  panelContent: { paddingTop: spacing.lg },
+  footer: { paddingTop: spacing.sm },
   unavailable: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

@@ -217,6 +217,17 @@ test("free drive shows the detour of a station across the motorway", async () =>
   expect(getRequests("GET", "/stations/ahead")[0].query.heading).toBe("0");
 });
 
+test("free drive names the next free station on this side of the road", async () => {
+  mockApi("GET", "/stations/ahead", [...STATIONS_AHEAD].reverse());
+  const { services } = await renderApp({ route: "Navigator" });
+
+  await drive(services, 0);
+
+  expect(
+    await screen.findByText("Next free station: Bad Camberg"),
+  ).toBeOnTheScreen();
+});
+
 test("one tap in free drive navigates to the station", async () => {
   mockApi("GET", "/stations/ahead", STATIONS_AHEAD);
   const { services } = await renderApp({ route: "Navigator" });
