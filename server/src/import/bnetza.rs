@@ -98,54 +98,58 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
     let columns = Columns::find(&table);
     let mut device_counts = HashMap::new();
 
-    table.read_rows(sink, |row, sink| {
-        let points = read_points(row, &columns)?;
-        let position = sink.verify_position(
-            row.number,
-            row.get_number(&columns.lat)?,
-            row.get_number(&columns.lon)?,
-            "DE",
-        )?;
-        // Older editions have no id, so a device is identified by its position and its order there.
-        let reference = row.get_code(&columns.id).unwrap_or_else(|| {
-            let key = format!("{},{}", position.lat, position.lon);
-            let count = device_counts
-                .entry(key.clone())
-                .and_modify(|count| *count += 1)
-                .or_insert(1);
-            format!("{key}#{count}")
-        });
-        let house_number = row
-            .get_text(&columns.house_number)
-            .filter(|number| number != "0");
-        let address = [row.get_text(&columns.street), house_number]
-            .into_iter()
-            .flatten()
-            .join(" ");
-        sink.add_station(
-            row.number,
-            SourceStation {
-                reference,
-                is_published: true,
-                operator: row
-                    .get_text(&columns.display_name)
-                    .or_else(|| row.get_text(&columns.operator)),
-                // Spreadsheets drop the leading zero.
-                postal_code: row
-                    .get_code(&columns.postal_code)
-                    .map(|code| format!("{code:0>5}")),
-                city: row.get_text(&columns.city),
-                country_code: position.country_code.to_owned(),
-                lat: position.lat,
-                lon: position.lon,
-                opening_hours: read_hours(row, &columns),
-                name: row.get_text(&columns.site_name),
-                address,
-                points,
-                ..SourceStation::default()
-            },
-        )
-    })
+    table.read_rows(
+        sink,
+        |row| row.get_code(&columns.id),
+        |row, sink| {
+            let points = read_points(row, &columns)?;
+            let position = sink.verify_position(
+                row.number,
+                row.get_number(&columns.lat)?,
+                row.get_number(&columns.lon)?,
+                "DE",
+            )?;
+            // Older editions have no id, so a device is identified by its position and its order there.
+            let reference = row.get_code(&columns.id).unwrap_or_else(|| {
+                let key = format!("{},{}", position.lat, position.lon);
+                let count = device_counts
+                    .entry(key.clone())
+                    .and_modify(|count| *count += 1)
+                    .or_insert(1);
+                format!("{key}#{count}")
+            });
+            let house_number = row
+                .get_text(&columns.house_number)
+                .filter(|number| number != "0");
+            let address = [row.get_text(&columns.street), house_number]
+                .into_iter()
+                .flatten()
+                .join(" ");
+            sink.add_station(
+                row.number,
+                SourceStation {
+                    reference,
+                    is_published: true,
+                    operator: row
+                        .get_text(&columns.display_name)
+                        .or_else(|| row.get_text(&columns.operator)),
+                    // Spreadsheets drop the leading zero.
+                    postal_code: row
+                        .get_code(&columns.postal_code)
+                        .map(|code| format!("{code:0>5}")),
+                    city: row.get_text(&columns.city),
+                    country_code: position.country_code.to_owned(),
+                    lat: position.lat,
+                    lon: position.lon,
+                    opening_hours: read_hours(row, &columns),
+                    name: row.get_text(&columns.site_name),
+                    address,
+                    points,
+                    ..SourceStation::default()
+                },
+            )
+        },
+    )
 }
 
 fn read_points(row: &Row, columns: &Columns) -> Result<Vec<SourcePoint>, String> {

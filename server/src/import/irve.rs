@@ -62,11 +62,17 @@ struct PointRow {
     point: SourcePoint,
 }
 
+/// The newest row of a station, which gives its name, address and hours.
+struct StationRow {
+    row_number: u64,
+    updated_on: String,
+    station: SourceStation,
+}
+
 /// The stations and points read so far. Only these are held in memory, not the file's rows.
 #[derive(Default)]
 struct Register {
-    /// With the number of the station's first row.
-    stations: BTreeMap<String, (u64, SourceStation)>,
+    stations: BTreeMap<String, StationRow>,
     points: HashMap<String, PointRow>,
 }
 
@@ -87,17 +93,26 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
         plugs: PLUG_COLUMNS.map(|(name, connector_type)| (table.get_column(name), connector_type)),
     };
     let mut register = Register::default();
-    table.read_rows(sink, |row, sink| register.add_row(row, &columns, sink))?;
+    table.read_rows(
+        sink,
+        |row| get_roaming_id(row, &columns.station_id),
+        |row, sink| register.add_row(row, &columns, sink),
+    )?;
 
     for row in register.points.into_values() {
-        if let Some((_, station)) = register.stations.get_mut(&row.station_reference) {
+        if let Some(StationRow { station, .. }) = register.stations.get_mut(&row.station_reference)
+        {
             station.points.push(row.point);
         }
     }
-    for (row_number, station) in register
+    for StationRow {
+        row_number,
+        station,
+        ..
+    } in register
         .stations
         .into_values()
-        .filter(|(_, station)| !station.points.is_empty())
+        .filter(|row| !row.station.points.is_empty())
     {
         if let Err(reason) = sink.add_station(row_number, station) {
             sink.reject_row(row_number, reason);
@@ -117,11 +132,17 @@ impl Register {
         let (lon, lat) = row.parse_cell(&columns.position, parse_position)?;
         let position = sink.verify_position(row.number, lat, lon, "FR")?;
         let station_reference = self.find_station_reference(row, columns, position);
-        self.stations
-            .entry(station_reference.clone())
-            .or_insert_with_key(|reference| {
-                (row.number, read_station(row, columns, reference, position))
-            });
+        // ISO dates compare as text.
+        let updated_on = row.get_cell(&columns.updated_on).to_owned();
+        let earlier_station = self.stations.get(&station_reference);
+        if earlier_station.is_none_or(|earlier| earlier.updated_on < updated_on) {
+            let station_row = StationRow {
+                row_number: row.number,
+                updated_on: updated_on.clone(),
+                station: read_station(row, columns, &station_reference, position),
+            };
+            self.stations.insert(station_reference.clone(), station_row);
+        }
 
         let (key, reference) = match get_roaming_id(row, &columns.point_id) {
             Some(key) => (key.clone(), key),
@@ -134,15 +155,14 @@ impl Register {
             connectors,
             ..SourcePoint::default()
         };
-        let updated_on = row.get_cell(&columns.updated_on).to_owned();
-        let reason =
+        let format_reason =
             |kept_row_number| format!("id_pdc_itinerance repeats row {kept_row_number}: {key:?}");
         if let Some(earlier) = self.points.get(&key) {
-            // ISO dates compare as text.
             if earlier.updated_on >= updated_on {
-                return Err(reason(earlier.row_number));
+                sink.reject_row(row.number, format_reason(earlier.row_number));
+                return Ok(());
             }
-            sink.reject_row(earlier.row_number, reason(row.number));
+            sink.reject_row(earlier.row_number, format_reason(row.number));
         }
         self.points.insert(
             key,
@@ -171,12 +191,15 @@ impl Register {
                     .to_ascii_uppercase()
             );
         };
-        let is_other_site = self.stations.get(&id).is_some_and(|(_, station)| {
-            Coordinates { lat, lon }.get_distance_km(Coordinates {
-                lat: station.lat,
-                lon: station.lon,
-            }) > MAX_STATION_RADIUS_KM
-        });
+        let is_other_site = self
+            .stations
+            .get(&id)
+            .is_some_and(|StationRow { station, .. }| {
+                Coordinates { lat, lon }.get_distance_km(Coordinates {
+                    lat: station.lat,
+                    lon: station.lon,
+                }) > MAX_STATION_RADIUS_KM
+            });
         if is_other_site {
             format!("{id}@{lat:.4},{lon:.4}")
         } else {

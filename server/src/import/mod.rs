@@ -111,11 +111,13 @@ pub async fn import_station_file(
     let (read, tariff_rejections) = reader.await??;
 
     let station_ids = read.stations.keys().copied().collect_vec();
-    let dropped_ids = retain_stations(&mut transaction, source.id, &station_ids).await?;
+    let retained_ids = [&station_ids[..], &read.retained_ids].concat();
+    let dropped_ids = retain_stations(&mut transaction, source.id, &retained_ids).await?;
+    let lacks_final_line_break = read.lacks_final_line_break;
     let mut report = ImportReport::new(read, &written, dropped_ids.len(), tariff_rejections);
     if !arguments.allow_mass_removal {
         let previous_count = report.updated_count + report.unchanged_count + report.removed_count;
-        check_removal_count(dropped_ids.len(), previous_count)
+        check_removal_count(dropped_ids.len(), previous_count, lacks_final_line_break)
             .with_context(|| format!("cannot import {}", arguments.file.display()))?;
     }
 
@@ -225,7 +227,16 @@ async fn write_batches(
     Ok(total)
 }
 
-fn check_removal_count(removed_count: usize, previous_count: usize) -> anyhow::Result<()> {
+fn check_removal_count(
+    removed_count: usize,
+    previous_count: usize,
+    lacks_final_line_break: bool,
+) -> anyhow::Result<()> {
+    ensure!(
+        removed_count == 0 || !lacks_final_line_break,
+        "it ends without a line break and would remove {removed_count} stations, so it may be truncated; \
+         pass --allow-mass-removal if that is intended",
+    );
     ensure!(
         removed_count <= MAX_UNCONFIRMED_REMOVAL_COUNT
             || removed_count * 100 <= previous_count * MAX_UNCONFIRMED_REMOVAL_PCT,

@@ -25,46 +25,50 @@ pub fn read_stations(input: impl Read, sink: &mut StationSink) -> anyhow::Result
         REQUIRED_COLUMNS.map(|name| table.get_column(name));
     let city = table.get_column("city");
 
-    table.read_rows(sink, |row, sink| {
-        let reference = row.get_code(&id).ok_or("id is empty")?;
-        let port_count = row.parse_cell(&ports, parse_port_count)?;
-        let power_kw = row
-            .parse_cell(&power, parse_power_kw)?
-            .and_then(|power_kw| normalize_power_kw(power_kw, None));
-        let position = sink.verify_position(
-            row.number,
-            row.get_number(&lat)?,
-            row.get_number(&lon)?,
-            row.get_cell(&country),
-        )?;
-        let connector = SourceConnector {
-            current_type: power_kw
-                .is_some_and(|power_kw| power_kw >= MIN_DC_POWER_KW)
-                .then_some(CurrentType::Dc),
-            power_kw,
-            ..SourceConnector::default()
-        };
-        let points = (1..=port_count).map(|number| SourcePoint {
-            reference: number.to_string(),
-            is_listed: true,
-            connectors: vec![connector.clone()],
-            ..SourcePoint::default()
-        });
-        sink.add_station(
-            row.number,
-            SourceStation {
-                reference,
-                is_published: true,
-                name: row.get_text(&name),
-                city: row.get_text(&city).filter(|city| city != "Unknown City"),
-                country_code: position.country_code.to_owned(),
-                lat: position.lat,
-                lon: position.lon,
-                points: points.collect(),
-                ..SourceStation::default()
-            },
-        )
-    })
+    table.read_rows(
+        sink,
+        |row| row.get_code(&id),
+        |row, sink| {
+            let reference = row.get_code(&id).ok_or("id is empty")?;
+            let port_count = row.parse_cell(&ports, parse_port_count)?;
+            let power_kw = row
+                .parse_cell(&power, parse_power_kw)?
+                .and_then(|power_kw| normalize_power_kw(power_kw, None));
+            let position = sink.verify_position(
+                row.number,
+                row.get_number(&lat)?,
+                row.get_number(&lon)?,
+                row.get_cell(&country),
+            )?;
+            let connector = SourceConnector {
+                current_type: power_kw
+                    .is_some_and(|power_kw| power_kw >= MIN_DC_POWER_KW)
+                    .then_some(CurrentType::Dc),
+                power_kw,
+                ..SourceConnector::default()
+            };
+            let points = (1..=port_count).map(|number| SourcePoint {
+                reference: number.to_string(),
+                is_listed: true,
+                connectors: vec![connector.clone()],
+                ..SourcePoint::default()
+            });
+            sink.add_station(
+                row.number,
+                SourceStation {
+                    reference,
+                    is_published: true,
+                    name: row.get_text(&name),
+                    city: row.get_text(&city).filter(|city| city != "Unknown City"),
+                    country_code: position.country_code.to_owned(),
+                    lat: position.lat,
+                    lon: position.lon,
+                    points: points.collect(),
+                    ..SourceStation::default()
+                },
+            )
+        },
+    )
 }
 
 /// A site whose count is empty or 0 still has one point.

@@ -7,7 +7,7 @@ use tokio::sync::mpsc;
 use uuid::Uuid;
 
 use super::report::RowNote;
-use crate::stations::{SourceStation, VerifiedPosition, verify_position};
+use crate::stations::{SourceStation, VerifiedPosition, derive_station_id, verify_position};
 
 /// A batch is written in id order, so a larger one visits each index page less often.
 const BATCH_POINT_COUNT: usize = 30_000;
@@ -18,6 +18,10 @@ pub struct ReadOutcome {
     pub stations: HashMap<Uuid, StationRow>,
     pub corrections: Vec<RowNote>,
     pub rejections: Vec<RowNote>,
+    /// The stations of rejected rows, which stay as they are stored.
+    pub retained_ids: Vec<Uuid>,
+    /// Such a file may have been cut within its last cell.
+    pub lacks_final_line_break: bool,
 }
 
 /// The row that describes a station.
@@ -56,13 +60,13 @@ impl StationSink {
     pub fn add_station(&mut self, row_number: u64, station: SourceStation) -> Result<(), String> {
         let id = station.derive_id(self.source_id);
         if let Some(earlier) = self.outcome.stations.get(&id) {
-            let reason = |kept_row_number| {
+            let format_reason = |kept_row_number| {
                 format!("id repeats row {kept_row_number}: {:?}", station.reference)
             };
             if earlier.revised_at >= station.revised_at {
-                return Err(reason(earlier.number));
+                return Err(format_reason(earlier.number));
             }
-            self.reject_row(earlier.number, reason(row_number));
+            self.reject_row(earlier.number, format_reason(row_number));
         }
         let point_count = station
             .points
@@ -109,6 +113,16 @@ impl StationSink {
 
     pub fn reject_row(&mut self, row_number: u64, reason: String) {
         self.outcome.rejections.push(RowNote { row_number, reason });
+    }
+
+    /// Keeps the stored version of a station whose row is rejected.
+    pub fn retain_station(&mut self, party: &str, reference: &str) {
+        let id = derive_station_id(self.source_id, party, reference);
+        self.outcome.retained_ids.push(id);
+    }
+
+    pub fn report_missing_final_line_break(&mut self) {
+        self.outcome.lacks_final_line_break = true;
     }
 
     pub fn finish(mut self) -> ReadOutcome {

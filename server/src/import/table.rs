@@ -30,7 +30,7 @@ impl Column {
 }
 
 pub struct Row {
-    /// As a spreadsheet numbers it: a quoted line break does not start a row.
+    /// From 1. An empty line and a quoted line break do not start a row.
     pub number: u64,
     cells: StringRecord,
 }
@@ -131,9 +131,11 @@ impl<'a> Table<'a> {
     }
 
     /// Calls `read_row` for each data row, and reports the rows for which it returns a reason.
+    /// The station that `get_reference` names for such a row stays as it is stored.
     pub fn read_rows(
         mut self,
         sink: &mut StationSink,
+        get_reference: impl Fn(&Row) -> Option<String>,
         mut read_row: impl FnMut(&Row, &mut StationSink) -> Result<(), String>,
     ) -> anyhow::Result<()> {
         let mut record = ByteRecord::new();
@@ -144,16 +146,22 @@ impl<'a> Table<'a> {
                 continue;
             }
             last_cell_count = record.len();
+            let row = decode_row(&record, number);
             if let Err(reason) = self
-                .decode_row(&record, number)
-                .and_then(|row| read_row(&row, sink))
+                .check_cell_count(&record)
+                .and_then(|()| read_row(row.as_ref()?, sink))
             {
                 sink.reject_row(number, reason);
+                if let Some(reference) = row.ok().as_ref().and_then(&get_reference) {
+                    sink.retain_station("", &reference);
+                }
             }
         }
-        if last_cell_count < self.header.cell_count
-            && !b"\r\n".contains(&self.reader.get_ref().last_byte)
-        {
+        if b"\r\n".contains(&self.reader.get_ref().last_byte) {
+            return Ok(());
+        }
+        sink.report_missing_final_line_break();
+        if last_cell_count < self.header.cell_count {
             bail!(
                 "the file is truncated: row {number} ends after {last_cell_count} of {} columns",
                 self.header.cell_count
@@ -162,22 +170,26 @@ impl<'a> Table<'a> {
         Ok(())
     }
 
-    fn decode_row(&self, record: &ByteRecord, number: u64) -> Result<Row, String> {
-        if !record.iter().skip(self.header.cell_count).all(is_blank) {
-            return Err(format!(
-                "row has more cells than the header: {} instead of {}",
-                record.len(),
-                self.header.cell_count
-            ));
+    fn check_cell_count(&self, record: &ByteRecord) -> Result<(), String> {
+        if record.iter().skip(self.header.cell_count).all(is_blank) {
+            return Ok(());
         }
-        let cells = StringRecord::from_byte_record(record.clone()).map_err(|error| {
-            format!(
-                "text is not UTF-8: column {}",
-                error.utf8_error().field() + 1
-            )
-        })?;
-        Ok(Row { number, cells })
+        Err(format!(
+            "row has more cells than the header: {} instead of {}",
+            record.len(),
+            self.header.cell_count
+        ))
     }
+}
+
+fn decode_row(record: &ByteRecord, number: u64) -> Result<Row, String> {
+    let cells = StringRecord::from_byte_record(record.clone()).map_err(|error| {
+        format!(
+            "text is not UTF-8: column {}",
+            error.utf8_error().field() + 1
+        )
+    })?;
+    Ok(Row { number, cells })
 }
 
 fn is_blank(cell: &[u8]) -> bool {

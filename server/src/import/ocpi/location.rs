@@ -32,6 +32,22 @@ pub struct Location {
     last_updated: Option<String>,
 }
 
+/// The fields that identify a Location, which an otherwise invalid one may still have.
+#[derive(Deserialize)]
+struct LocationKey {
+    country_code: Option<Scalar>,
+    party_id: Option<Scalar>,
+    id: Scalar,
+    publish: Option<bool>,
+}
+
+/// Returns the party and id of a published Location.
+pub(super) fn find_published_key(json: &str) -> Option<(String, String)> {
+    let key: LocationKey = parse_object(json).ok()?;
+    let party = format_party(key.country_code.as_ref(), key.party_id.as_ref());
+    (key.publish != Some(false)).then(|| (party, key.id.as_str().to_owned()))
+}
+
 #[derive(Debug, Deserialize)]
 struct GeoLocation {
     latitude: Scalar,
@@ -86,7 +102,7 @@ impl Location {
     }
 
     /// The tariff ids of all connectors, with repetitions.
-    pub fn tariff_ids(&self) -> impl Iterator<Item = &str> {
+    pub fn list_tariff_ids(&self) -> impl Iterator<Item = &str> {
         let connectors = self
             .evses
             .iter()

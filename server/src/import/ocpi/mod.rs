@@ -60,6 +60,9 @@ pub(super) fn read_locations(
         });
         if let Err(reason) = result {
             sink.reject_row(row_number, reason);
+            if let Some((party, id)) = location::find_published_key(json) {
+                sink.retain_station(&party, &id);
+            }
         }
     })?;
     Ok(())

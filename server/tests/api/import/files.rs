@@ -177,3 +177,50 @@ async fn a_mass_removal_can_be_confirmed(pool: PgPool) {
 
     assert_eq!(report.removed_count, 105);
 }
+
+#[sqlx::test(migrations = false)]
+async fn refuses_a_csv_file_cut_within_the_last_cell_of_a_row(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    import(&server, OcmCsv, create_csv(3)).await.unwrap();
+
+    let cut_file = create_csv(2);
+
+    assert_refused(
+        &server,
+        OcmCsv,
+        cut_file.strip_suffix("2\n").unwrap(),
+        "truncated",
+    )
+    .await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_rejected_csv_row_keeps_its_stored_station(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    import(&server, OcmCsv, create_csv(2)).await.unwrap();
+    let expected = list_details(&server).await;
+
+    let file = create_csv(2).replacen(",1,22", ",-4,22", 1);
+    let report = import(&server, OcmCsv, file).await.unwrap();
+
+    assert_eq!(
+        (report.rejections.len(), list_details(&server).await),
+        (1, expected)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_rejected_location_keeps_its_stored_station(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let mut locations = json!([create_location("A"), create_location("B")]);
+    import(&server, Ocpi, locations.to_string()).await.unwrap();
+    let expected = list_details(&server).await;
+
+    locations[0]["coordinates"] = json!(null);
+    let report = import(&server, Ocpi, locations.to_string()).await.unwrap();
+
+    assert_eq!(
+        (report.rejections.len(), list_details(&server).await),
+        (1, expected)
+    );
+}

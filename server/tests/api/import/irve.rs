@@ -143,3 +143,16 @@ async fn groups_points_without_roaming_ids_by_position(pool: PgPool) {
         json!([2, 1])
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn takes_the_address_from_the_newest_row(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let file = create_file(&[
+        r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,Rue Vieille,2025-01-01"#,
+        r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,Rue Neuve,2026-01-01"#,
+    ]);
+
+    import(&server, Irve, file).await.unwrap();
+
+    assert_eq!(list_details(&server).await[0]["address"], "Rue Neuve");
+}
