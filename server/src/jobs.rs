@@ -9,10 +9,13 @@ use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{alerts, billing, mail, push};
+use crate::{alerts, billing, database, mail, push};
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 12;
+/// Jobs run in ascending order of priority, 0 by default, so a burst of alerts delays no payment.
+pub const ALERT_DELIVERY_PRIORITY: i16 = 1;
+pub const ALERT_FAN_OUT_PRIORITY: i16 = 2;
 
 pub struct JobQueue(WorkerUtils);
 
@@ -48,7 +51,8 @@ pub fn get_state(context: &WorkerContext) -> &AppState {
         .expect("create_worker registers the AppState extension")
 }
 
-pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
+/// The worker claims and completes jobs through `queue_pool`. The jobs themselves use `state.pool`.
+pub async fn create_worker(state: &AppState, queue_pool: &PgPool) -> anyhow::Result<Worker> {
     // Without recovery, a job held by a killed instance stays locked for 4 hours.
     let recovery = WorkerRecoveryConfig::default()
         .heartbeat_interval(Duration::from_secs(5))
@@ -56,7 +60,7 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
         .sweep_threshold(Duration::from_secs(30))
         .recovery_delay(Duration::ZERO);
     let options = WorkerOptions::default()
-        .pg_pool(state.pool.clone())
+        .pg_pool(queue_pool.clone())
         .schema(SCHEMA)
         .concurrency(CONCURRENCY)
         .worker_recovery(recovery)
@@ -78,8 +82,10 @@ pub async fn create_worker(state: &AppState) -> anyhow::Result<Worker> {
 
 /// Runs queued jobs until shutdown, and restarts the worker after a failure such as a lost database.
 pub async fn run_worker(state: AppState) {
+    let queue_pool = database::create_job_queue_pool(&state.pool);
     while !state.shutdown.is_cancelled() {
-        let result = async { anyhow::Ok(create_worker(&state).await?.run().await?) }.await;
+        let result =
+            async { anyhow::Ok(create_worker(&state, &queue_pool).await?.run().await?) }.await;
         if let Err(error) = result {
             tracing::error!("job worker failed: {error:#}");
             tokio::time::sleep(Duration::from_secs(1)).await;

@@ -37,7 +37,8 @@ pub async fn enqueue_fan_out(
         FanOutAlerts,
         r#"SELECT
                coalesce(array_agg(charge_points.id) FILTER (WHERE EXISTS (
-                   SELECT FROM station_watches WHERE station_watches.station_id = primary_id
+                   SELECT FROM station_watches JOIN stations AS watched ON watched.id = station_watches.station_id
+                   WHERE watched.primary_id = stations.primary_id
                )), '{}') AS "watched_point_ids!",
                coalesce(array_agg(charge_points.id) FILTER (WHERE EXISTS (
                    SELECT FROM alert_settings AS settings
@@ -58,12 +59,16 @@ pub async fn enqueue_fan_out(
         return Ok(());
     }
 
+    // A named queue runs one job at a time. Concurrent ones would only wait for the same drivers.
     // Unchecked query: the job queue creates this function itself, outside the migrations.
-    sqlx::query("SELECT FROM graphile_worker.add_job($1, $2::json)")
-        .bind(FanOutAlerts::IDENTIFIER)
-        .bind(Json(job))
-        .execute(connection)
-        .await?;
+    sqlx::query(
+        "SELECT FROM graphile_worker.add_job($1, $2::json, queue_name => $1, priority => $3)",
+    )
+    .bind(FanOutAlerts::IDENTIFIER)
+    .bind(Json(job))
+    .bind(i32::from(jobs::ALERT_FAN_OUT_PRIORITY))
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

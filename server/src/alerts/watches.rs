@@ -45,7 +45,7 @@ pub async fn list_station_watches(
 ) -> ApiResult<Json<Vec<StationWatch>>> {
     let watches = sqlx::query_as!(
         StationWatch,
-        "SELECT station_id, expires_at FROM station_watches
+        "SELECT primary_id AS station_id, expires_at FROM station_watches JOIN stations ON stations.id = station_id
          WHERE user_id = $1 AND expires_at > $2 ORDER BY expires_at",
         user.id,
         state.clock.now(),
@@ -109,7 +109,9 @@ pub async fn unwatch_station(
     Path(station_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     sqlx::query!(
-        "DELETE FROM station_watches WHERE user_id = $1 AND station_id = $2",
+        "DELETE FROM station_watches USING stations AS watched, stations AS requested
+         WHERE user_id = $1 AND watched.id = station_id AND requested.id = $2
+             AND watched.primary_id = requested.primary_id",
         user.id,
         station_id
     )
@@ -125,12 +127,13 @@ pub async fn send_watch_alerts(state: &AppState, point_ids: &[Uuid]) -> anyhow::
     let alerts = sqlx::query_as!(
         Alert,
         r#"DELETE FROM station_watches AS watches
-           USING visible_connectors AS connectors, stations, users
+           USING visible_connectors AS connectors, stations, stations AS watched, users
            WHERE connectors.charge_point_id = ANY($1) AND connectors.status = 'available'
-               AND stations.id = connectors.station_id AND watches.station_id = stations.id
+               AND stations.id = connectors.station_id AND watched.primary_id = stations.id
+               AND watches.station_id = watched.id
                AND users.id = user_id AND watches.expires_at > $2
                AND (watches.connector_types = '{}' OR connector_type = ANY(watches.connector_types))
-           RETURNING user_id, watches.station_id, stations.name AS station_name,
+           RETURNING user_id, stations.id AS station_id, stations.name AS station_name,
                connector_type AS "connector_type: ConnectorType", power_kw, NULL::float8 AS distance_m,
                language AS "language: Language""#,
         point_ids,

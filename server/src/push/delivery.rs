@@ -8,8 +8,8 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::PushMessage;
 use super::tokens::PushPlatform;
+use super::{PushMessage, PushSubject};
 use crate::jobs;
 use crate::state::AppState;
 
@@ -62,10 +62,12 @@ pub async fn enqueue_notification(
             message: message.clone(),
             expires_at: now + message.subject.get_time_to_live(),
         };
-        state
-            .jobs
-            .enqueue(connection, job, JobSpec::default())
-            .await?;
+        let spec = JobSpec {
+            priority: matches!(message.subject, PushSubject::Station(_))
+                .then_some(jobs::ALERT_DELIVERY_PRIORITY),
+            ..JobSpec::default()
+        };
+        state.jobs.enqueue(connection, job, spec).await?;
     }
     Ok(())
 }

@@ -248,3 +248,25 @@ async fn writes_in_language_of_driver(pool: PgPool) {
         "Freier Ladepunkt in 1,5 km"
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn sends_nothing_for_a_removed_point(pool: PgPool) {
+    let scenario = Scenario::start_with_alerts(pool).await;
+    let station = StationFixture::new(52.01, 5.0)
+        .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
+        .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
+        .with(|station| station.points[1].is_listed = false)
+        .insert(&scenario.server)
+        .await;
+    let state = &scenario.server.state;
+
+    let update = StatusUpdate {
+        point_id: station.point_ids[1],
+        status: PointStatus::Available,
+        updated_at: state.clock.now(),
+    };
+    state.stations.report_status(update).await.unwrap();
+    scenario.server.run_jobs().await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}

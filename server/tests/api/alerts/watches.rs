@@ -1,9 +1,10 @@
 use chrono::TimeDelta;
+use ohmward_server::stations::SourceKind;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::scenario::Scenario;
-use crate::stations::fixtures::InsertedStation;
+use crate::stations::fixtures::{InsertedStation, StationFixture};
 
 async fn watch_station(scenario: &Scenario, station: &InsertedStation, request: Value) {
     scenario
@@ -111,4 +112,40 @@ async fn alerts_although_station_had_radius_alert_this_hour(pool: PgPool) {
     scenario.free_point(&station, 0).await;
 
     assert_eq!(scenario.count_notifications().await, 2);
+}
+
+/// Watches a register's station, which is then merged into a live one. Returns the live one.
+async fn start_with_merged_watch(pool: PgPool) -> (Scenario, InsertedStation) {
+    let scenario = Scenario::start(pool).await;
+    let fixture = StationFixture::new(53.0, 6.0);
+    let register_fixture = fixture.clone().with_source_kind(SourceKind::Register);
+    let watched_station = register_fixture.insert(&scenario.server).await;
+    watch_station(&scenario, &watched_station, json!({})).await;
+    let live_station = fixture.insert(&scenario.server).await;
+    (scenario, live_station)
+}
+
+#[sqlx::test(migrations = false)]
+async fn follows_a_merged_station(pool: PgPool) {
+    let (scenario, live_station) = start_with_merged_watch(pool).await;
+
+    scenario.free_point(&live_station, 0).await;
+
+    assert_eq!(
+        scenario.list_notified_station_ids().await,
+        [json!(live_station.id)]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn is_cancelled_by_the_id_after_a_merge(pool: PgPool) {
+    let (scenario, live_station) = start_with_merged_watch(pool).await;
+
+    let path = format!("/alerts/watches/{}", live_station.id);
+    scenario.user.delete(&path).await.expect_success();
+
+    assert_eq!(
+        scenario.user.get("/alerts/watches").await.expect_success(),
+        json!([])
+    );
 }

@@ -127,7 +127,9 @@ impl TestServer {
     /// Runs the queued jobs that are due by the server's clock, and those that they queue.
     /// A job that fails is tried again by the next call after the clock has passed its back-off.
     pub async fn run_jobs(&self) {
-        let worker = jobs::create_worker(&self.state).await.unwrap();
+        let worker = jobs::create_worker(&self.state, &self.state.pool)
+            .await
+            .unwrap();
         let mut max_attempts = i32::from(i16::MAX);
         while self.release_due_jobs(max_attempts).await > 0 {
             worker.run_once().await.unwrap();
