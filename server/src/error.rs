@@ -154,19 +154,29 @@ impl IntoResponse for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        match error {
-            sqlx::Error::PoolTimedOut | sqlx::Error::Io(_) => {
-                Self::unavailable("database_unavailable", "the database cannot be reached")
-                    .with_cause(error)
+        let is_unavailable = match &error {
+            sqlx::Error::PoolTimedOut | sqlx::Error::Io(_) => true,
+            // The SQLSTATE codes of a server that is shutting down or starting.
+            sqlx::Error::Database(cause) => {
+                cause.code().is_some_and(|code| code.starts_with("57P"))
             }
-            _ => Self::internal(error),
+            _ => false,
+        };
+        if is_unavailable {
+            Self::unavailable("database_unavailable", "the database cannot be reached")
+                .with_cause(error)
+        } else {
+            Self::internal(error)
         }
     }
 }
 
 impl From<anyhow::Error> for ApiError {
     fn from(error: anyhow::Error) -> Self {
-        error.downcast::<Self>().unwrap_or_else(Self::internal)
+        error
+            .downcast::<Self>()
+            .or_else(|error| error.downcast::<sqlx::Error>().map(Self::from))
+            .unwrap_or_else(Self::internal)
     }
 }
 

@@ -92,6 +92,15 @@ fn check_encryption(settings: &Settings) -> anyhow::Result<()> {
         "LISTEN_ADDRESS {address} is not loopback: set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, \
          or TRUSTED_PROXY_COUNT behind a proxy that terminates TLS"
     );
+    let is_local = address.ip().is_loopback() && settings.trusted_proxy_count == 0;
+    ensure!(
+        is_local
+            || settings
+                .public_url
+                .as_ref()
+                .is_some_and(|url| url.scheme() == "https"),
+        "PUBLIC_URL must be the https address at which phones and partners reach this server"
+    );
     Ok(())
 }
 
@@ -117,4 +126,41 @@ async fn shut_down_on_signal(state: &AppState) -> anyhow::Result<()> {
     state.shutdown.cancel();
     state.io.close().await;
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use clap::{CommandFactory, FromArgMatches};
+
+    use super::*;
+
+    fn check_arguments(arguments: &str) -> Result<(), String> {
+        let command = Settings::command().mut_args(|argument| argument.env(None));
+        let arguments = ["--database-url=unused"]
+            .into_iter()
+            .chain(arguments.split(' '));
+        let settings = Settings::from_arg_matches(&command.get_matches_from(arguments)).unwrap();
+        check_encryption(&settings).map_err(|error| error.to_string())
+    }
+
+    #[test]
+    fn refuses_plain_http_on_a_network() {
+        let error = check_arguments("--listen-address=0.0.0.0:8080").unwrap_err();
+
+        assert!(error.contains("TLS_CERTIFICATE_FILE"), "{error}");
+    }
+
+    #[test]
+    fn refuses_a_proxy_without_an_https_public_url() {
+        let error = check_arguments("--trusted-proxy-count=1").unwrap_err();
+
+        assert!(error.contains("PUBLIC_URL"), "{error}");
+    }
+
+    #[test]
+    fn accepts_a_proxy_with_an_https_public_url() {
+        let arguments = "--trusted-proxy-count=1 --public-url=https://api.example.com";
+
+        assert_eq!(check_arguments(arguments), Ok(()));
+    }
 }

@@ -18,7 +18,7 @@ pub struct Settings {
     #[arg(long, env)]
     pub database_url: SecretString,
 
-    /// Maximum number of database connections of this instance.
+    /// Maximum number of database connections of this instance, beside the job queue's 5.
     #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(4..))]
     pub database_pool_size: u32,
 
@@ -29,7 +29,7 @@ pub struct Settings {
     #[arg(long, env, default_value = "127.0.0.1:8080")]
     pub listen_address: SocketAddr,
 
-    /// Address at which phones and partners reach this server. Defaults to the listen address.
+    /// Address at which phones and partners reach this server. Optional only on loopback.
     #[arg(long, env)]
     pub public_url: Option<Url>,
 

@@ -69,6 +69,7 @@ impl AppState {
     ) -> anyhow::Result<Self> {
         let (socket_layer, io) = SocketIo::builder()
             .ws_max_message_size(MAX_SOCKET_MESSAGE_BYTES)
+            .max_payload(MAX_SOCKET_MESSAGE_BYTES as u64)
             .build_layer();
 
         Ok(Self(Arc::new(Services {

@@ -14,6 +14,7 @@ use uuid::Uuid;
 use super::authentication::{TokenHolder, hash_token};
 use super::client::{AccessToken, send_request};
 use super::document::{Document, Party, parse_object};
+use super::location_store::finish_locations;
 use super::partners::{ModuleUrls, Partner};
 use super::response::{Acknowledgement, Data, OcpiError, OcpiResult};
 use super::versions::{VERSIONS_PATH, build_own_url, discover_modules};
@@ -115,10 +116,10 @@ pub async fn delete_registration(state: &AppState, partner_id: Uuid) -> anyhow::
     )
     .execute(&mut *transaction)
     .await?;
-    stations::retain_stations(&mut transaction, partner_id, &[]).await?;
+    let dropped_ids = stations::retain_stations(&mut transaction, partner_id, &[]).await?;
     transaction.commit().await?;
     state.ocpi_client.partner_cache.clear();
-    Ok(())
+    finish_locations(state, &dropped_ids).await
 }
 
 /// Tells the partner that the registration has ended.

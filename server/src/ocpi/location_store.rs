@@ -28,7 +28,7 @@ impl<'a> ParsedLocation<'a> {
         partner.check_party(&key.party)?;
         let location = Location::parse(document).map_err(OcpiError::invalid)?;
         let tariff_ids = location
-            .tariff_ids()
+            .list_tariff_ids()
             .map(str::to_uppercase)
             .unique()
             .collect();
@@ -149,7 +149,8 @@ pub async fn reprice_locations(
 /// Merges duplicates of the saved stations and derives their surroundings.
 pub async fn finish_locations(state: &AppState, station_ids: &[Uuid]) -> anyhow::Result<()> {
     let road_graph = state.road_network.get_graph().ok();
-    stations::finish_update(&state.pool, road_graph.as_deref(), station_ids).await?;
+    stations::update_merges_and_surroundings(&state.pool, road_graph.as_deref(), station_ids)
+        .await?;
     Ok(())
 }
 

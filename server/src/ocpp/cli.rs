@@ -83,14 +83,17 @@ async fn import_stations(state: &AppState, path: &Path) -> anyhow::Result<()> {
         }
     }
     transaction.commit().await?;
-    finish_update(state, &station_ids).await?;
+    update_merges_and_surroundings(state, &station_ids).await?;
     println!("Imported {} stations", records.len());
     Ok(())
 }
 
-async fn finish_update(state: &AppState, station_ids: &[Uuid]) -> anyhow::Result<()> {
+async fn update_merges_and_surroundings(
+    state: &AppState,
+    station_ids: &[Uuid],
+) -> anyhow::Result<()> {
     let road_graph = roads::load_graph(&state.settings.storage_directory)?;
-    stations::finish_update(&state.pool, road_graph.as_ref(), station_ids).await
+    stations::update_merges_and_surroundings(&state.pool, road_graph.as_ref(), station_ids).await
 }
 
 async fn save_charger(
@@ -182,7 +185,7 @@ async fn remove_station(state: &AppState, reference: &str) -> anyhow::Result<()>
     ensure!(charger_count > 0, "no own station has the id {reference:?}");
     stations::remove_stations(&mut transaction, &[station_id]).await?;
     transaction.commit().await?;
-    finish_update(state, &[station_id]).await?;
+    update_merges_and_surroundings(state, &[station_id]).await?;
     println!("Removed {reference}");
     Ok(())
 }

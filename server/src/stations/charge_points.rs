@@ -93,14 +93,7 @@ pub(super) async fn load_charge_points(
         let connectors = rows.iter().map(|row| {
             let price = Price::from_columns(row.price_per_kwh, row.price_per_min);
             let is_startable = row.source_kind.can_start(price);
-            // The discount applies only to sessions that we bill.
-            let own_price = price.map(|price| {
-                if is_startable {
-                    price.apply_discount(discount_pct)
-                } else {
-                    price
-                }
-            });
+            let own_price = price.map(|price| price.get_own_price(is_startable, discount_pct));
             Connector {
                 id: row.id,
                 charge_point_id: row.point_id,

@@ -27,14 +27,14 @@ pub struct PointStatusChange {
 }
 
 #[derive(Serialize, Deserialize)]
-pub(super) enum StationUpdate {
+pub(super) enum StationEvent {
     Statuses(Vec<PointStatusChange>),
     Stations(Vec<Uuid>),
     All,
     CarReading { station_id: Uuid },
 }
 
-impl Event for StationUpdate {
+impl Event for StationEvent {
     const TOPIC: &'static str = "stations";
 }
 
@@ -47,7 +47,7 @@ pub async fn publish_station_changes(
         connection,
         station_ids,
         STATION_IDS_PER_EVENT,
-        StationUpdate::Stations,
+        StationEvent::Stations,
     )
     .await
 }
@@ -60,7 +60,7 @@ pub(super) async fn publish_status_changes(
         connection,
         changes,
         STATUS_CHANGES_PER_EVENT,
-        StationUpdate::Statuses,
+        StationEvent::Statuses,
     )
     .await
 }
@@ -69,10 +69,10 @@ async fn publish_in_chunks<T: Clone>(
     connection: &mut PgConnection,
     changes: &[T],
     chunk_size: usize,
-    create_event: fn(Vec<T>) -> StationUpdate,
+    create_event: fn(Vec<T>) -> StationEvent,
 ) -> sqlx::Result<()> {
     if changes.len() > MAX_INCREMENTAL_CHANGES {
-        return publish(connection, &StationUpdate::All).await;
+        return publish(connection, &StationEvent::All).await;
     }
     for chunk in changes.chunks(chunk_size) {
         publish(&mut *connection, &create_event(chunk.to_vec())).await?;

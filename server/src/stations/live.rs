@@ -1,6 +1,7 @@
 //! The `/stations` socket.io namespace: batched status changes for what each client shows.
 
 use std::collections::{HashMap, HashSet};
+use std::num::NonZeroU32;
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
@@ -19,11 +20,13 @@ use super::events::PointStatusChange;
 use super::{BoundingBox, IndexedStation, StationFilters, StationIndex, StationPin};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::parse_json;
+use crate::rate_limit::RateLimit;
 use crate::state::AppState;
 
 const BATCH_INTERVAL: Duration = Duration::from_millis(100);
 /// Keeps a long import from making clients refetch continuously.
 const MIN_REFETCH_INTERVAL: Duration = Duration::from_secs(2);
+const MAX_WATCHES_PER_MINUTE: NonZeroU32 = NonZeroU32::new(600).unwrap();
 
 /// The payload of `watch`, which replaces the client's previous one.
 #[derive(Deserialize, Validate, ToSchema)]
@@ -123,9 +126,7 @@ impl Watcher {
         {
             self.needs_refetch = false;
             self.next_refetch_at = now + MIN_REFETCH_INTERVAL;
-            if self.unclustered_ids.is_some() {
-                self.update_unclustered_ids(&state.stations.read_index());
-            }
+            self.update_unclustered_ids(&state.stations.read_index());
         }
     }
 }
@@ -140,16 +141,16 @@ pub(super) struct Watchers {
 
 impl Watchers {
     pub fn queue_status_changes(&self, changes: Vec<PointStatusChange>) {
-        lock(&self.queued_changes).extend(changes);
+        lock_mutex(&self.queued_changes).extend(changes);
     }
 
     /// For a change that only the station's detail shows.
     pub fn queue_detail_change(&self, station_id: Uuid) {
-        lock(&self.queued_detail_ids).insert(station_id);
+        lock_mutex(&self.queued_detail_ids).insert(station_id);
     }
 
     pub fn request_refetch(&self, stations: &[Arc<IndexedStation>]) {
-        for watcher in lock(&self.by_socket)
+        for watcher in lock_mutex(&self.by_socket)
             .values_mut()
             .filter(|watcher| !watcher.needs_refetch)
         {
@@ -160,24 +161,29 @@ impl Watchers {
     }
 
     pub fn request_refetch_everywhere(&self) {
-        for watcher in lock(&self.by_socket).values_mut() {
+        for watcher in lock_mutex(&self.by_socket).values_mut() {
             watcher.needs_refetch = true;
         }
     }
 }
 
-fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
+fn lock_mutex<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
     mutex.lock().unwrap_or_else(PoisonError::into_inner)
 }
 
 pub(super) fn register_namespace(state: &AppState) {
     let namespace_state = state.clone();
+    let rate_limit = Arc::new(RateLimit::<Sid>::per_minute(MAX_WATCHES_PER_MINUTE));
     let handle_connection = async move |socket: SocketRef| {
         let state = namespace_state.clone();
+        let rate_limit = rate_limit.clone();
         socket.on(
             "watch",
             async move |socket: SocketRef, Data(request): Data<Value>, ack: AckSender| {
-                let error = start_watching(&state, socket, &request).err();
+                let error = rate_limit
+                    .check(&socket.id)
+                    .and_then(|()| start_watching(&state, socket, &request))
+                    .err();
                 // Sending fails only when the client has gone or its buffer is full.
                 ack.send(&json!({ "error": error.map(|error| error.to_string()) }))
                     .ok();
@@ -217,7 +223,7 @@ fn start_watching(state: &AppState, socket: SocketRef, request: &Value) -> ApiRe
         .collect();
     drop(index);
 
-    let mut watchers = lock(&state.stations.watchers.by_socket);
+    let mut watchers = lock_mutex(&state.stations.watchers.by_socket);
     watcher.needs_refetch = watchers
         .get(&watcher.socket.id)
         .is_some_and(|previous| previous.needs_refetch);
@@ -231,10 +237,12 @@ pub(super) async fn send_batches(state: &AppState) {
     let watchers = &state.stations.watchers;
     loop {
         let now = interval.tick().await;
-        let changed_stations =
-            group_by_station(state, std::mem::take(&mut lock(&watchers.queued_changes)));
-        let detail_ids = std::mem::take(&mut *lock(&watchers.queued_detail_ids));
-        lock(&watchers.by_socket).retain(|_, watcher| {
+        let changed_stations = group_by_station(
+            state,
+            std::mem::take(&mut lock_mutex(&watchers.queued_changes)),
+        );
+        let detail_ids = std::mem::take(&mut *lock_mutex(&watchers.queued_detail_ids));
+        lock_mutex(&watchers.by_socket).retain(|_, watcher| {
             watcher.needs_refetch |= !watcher.station_ids.is_disjoint(&detail_ids);
             watcher.send_batch(state, &changed_stations, now);
             watcher.socket.connected()

@@ -1,5 +1,6 @@
 //! Stations, charge points and connectors: storage, search and live status.
 
+mod bounding_box;
 mod charge_points;
 mod charge_time;
 mod detail;
@@ -24,6 +25,7 @@ mod synchronization;
 mod territory;
 mod types;
 mod upsert;
+mod vat;
 
 use std::sync::{PoisonError, RwLock, RwLockReadGuard, RwLockWriteGuard};
 
@@ -31,14 +33,15 @@ use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use self::bounding_box::BoundingBox;
 pub use self::detail::resolve_station_id;
 pub use self::events::publish_station_changes;
-pub use self::filters::{BoundingBox, StationFilters};
+pub use self::filters::StationFilters;
 pub use self::index::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
-pub use self::merge::{MergeOutcome, finish_update, merge_stations};
+pub use self::merge::{MergeOutcome, merge_stations, update_merges_and_surroundings};
 pub use self::networks::{derive_network_id, find_network_id};
 pub use self::offer::{ConnectorOffer, format_address, get_connector_offer};
-pub use self::pricing::{Price, get_standard_vat_pct};
+pub use self::pricing::Price;
 pub use self::schedule::{ALWAYS_OPEN, OpeningState, OpeningStatus, Schedule};
 pub use self::source::{
     Source, SourceConnector, SourceKind, SourcePoint, SourceStation, derive_connector_id,
@@ -56,6 +59,7 @@ pub use self::types::{Availability, ConnectorType, CurrentType, PointStatus};
 pub use self::upsert::{
     UpsertOutcome, remove_stations, retain_stations, upsert_stations, write_stations,
 };
+pub use self::vat::get_standard_vat_pct;
 use crate::error::ApiResult;
 use crate::state::AppState;
 

@@ -25,6 +25,15 @@ impl Price {
         Self::new(per_kwh?, per_min?)
     }
 
+    /// A subscription discounts only the sessions that the app starts.
+    pub fn get_own_price(self, is_startable: bool, discount_pct: Decimal) -> Self {
+        if is_startable {
+            self.apply_discount(discount_pct)
+        } else {
+            self
+        }
+    }
+
     /// Returns the unit prices to display to a subscriber. A bill discounts the total instead.
     pub fn apply_discount(self, discount_pct: impl Into<Decimal>) -> Self {
         let factor = Decimal::ONE - discount_pct.into() / Decimal::ONE_HUNDRED;
@@ -39,30 +48,6 @@ fn round_unit_price(price: Decimal) -> Decimal {
     price
         .round_dp_with_strategy(4, RoundingStrategy::MidpointAwayFromZero)
         .normalize()
-}
-
-/// Returns the standard VAT rate, as of 2026, for an ISO 3166-1 alpha-2 code.
-pub fn get_standard_vat_pct(country_code: &str) -> Option<Decimal> {
-    Some(match country_code {
-        "GG" | "GI" | "SJ" => dec!(0),
-        "AD" => dec!(4.5),
-        "JE" => dec!(5),
-        "CH" | "LI" => dec!(8.1),
-        "BA" | "LU" | "SM" => dec!(17),
-        "MK" | "MT" | "XK" => dec!(18),
-        "CY" | "DE" => dec!(19),
-        "AL" | "AT" | "BG" | "BY" | "FR" | "GB" | "IM" | "MC" | "MD" | "RS" | "TR" | "UA" => {
-            dec!(20)
-        }
-        "BE" | "CZ" | "ES" | "LT" | "LV" | "ME" | "NL" | "RO" => dec!(21),
-        "IT" | "SI" => dec!(22),
-        "IE" | "PL" | "PT" | "SK" => dec!(23),
-        "EE" | "GR" | "IS" => dec!(24),
-        "DK" | "FO" | "HR" | "NO" | "SE" => dec!(25),
-        "AX" | "FI" => dec!(25.5),
-        "HU" => dec!(27),
-        _ => return None,
-    })
 }
 
 #[cfg(test)]

@@ -73,15 +73,15 @@ impl Schedule {
     }
 
     pub fn get_status(&self, instant: DateTime<Utc>) -> OpeningStatus {
-        let constant = |state, is_always_open| OpeningStatus {
+        let create_constant_status = |state, is_always_open| OpeningStatus {
             state,
             is_always_open,
             next_change_at: None,
             next_change_local_time: None,
         };
         let (hours, time_zone) = match self {
-            Self::Unknown => return constant(OpeningState::Unknown, false),
-            Self::AlwaysOpen => return constant(OpeningState::Open, true),
+            Self::Unknown => return create_constant_status(OpeningState::Unknown, false),
+            Self::AlwaysOpen => return create_constant_status(OpeningState::Open, true),
             Self::Limited(hours, time_zone) => (hours, time_zone),
         };
         let (state, next_change) =

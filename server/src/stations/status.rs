@@ -8,7 +8,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::PointStatus;
-use super::events::{PointStatusChange, StationUpdate, publish_status_changes};
+use super::events::{PointStatusChange, StationEvent, publish_status_changes};
 use crate::alerts::enqueue_fan_out;
 use crate::notifications::publish;
 
@@ -88,10 +88,10 @@ pub(super) async fn apply_status_updates(
         }));
     }
     if is_live {
-        let freed = changes
+        let available_changes = changes
             .iter()
             .filter(|change| change.status == PointStatus::Available);
-        let point_ids = freed
+        let point_ids = available_changes
             .map(|change| change.charge_point_id)
             .unique()
             .collect_vec();
@@ -178,7 +178,7 @@ pub async fn record_car_reading(
     .fetch_optional(&mut *connection)
     .await?;
     match station_id {
-        Some(station_id) => publish(connection, &StationUpdate::CarReading { station_id }).await,
+        Some(station_id) => publish(connection, &StationEvent::CarReading { station_id }).await,
         None => Ok(()),
     }
 }

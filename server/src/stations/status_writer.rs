@@ -50,20 +50,12 @@ impl StatusWriter {
             .map_err(|_| create_error().with_cause(anyhow!("status batch failed")))
     }
 
-    /// Commits queued updates until shutdown, and then those that are still queued.
+    /// Commits queued updates. It outlives the shutdown signal, as the open requests do.
     pub async fn run(&self, state: &AppState) {
         let mut receiver = self.receiver.lock().await;
         let mut requests = Vec::new();
-        loop {
-            tokio::select! {
-                biased;
-                count = receiver.recv_many(&mut requests, MAX_BATCH_SIZE) => if count == 0 { return },
-                () = state.shutdown.cancelled(), if !receiver.is_closed() => receiver.close(),
-            }
+        while receiver.recv_many(&mut requests, MAX_BATCH_SIZE).await > 0 {
             let batch = std::mem::take(&mut requests);
-            if batch.is_empty() {
-                continue;
-            }
             match commit_batch(state, &batch).await {
                 Ok(listed_ids) => {
                     for request in batch {

@@ -89,17 +89,15 @@ impl StationSummary {
             .filter(|connector| filters.matches_connector(connector))
             .collect_vec();
         let discount = station.network_id.and_then(|id| discounts.get(&id));
+        let discount_pct = discount.map_or(Decimal::ZERO, |discount| discount.discount_pct);
         let price_per_kwh = connectors
             .iter()
             .filter(|connector| connector.power_kw == pin.max_power_kw)
             .filter_map(|connector| {
-                let discount = discount.filter(|_| connector.is_startable);
                 Some(
                     connector
                         .price?
-                        .apply_discount(
-                            discount.map_or(Decimal::ZERO, |discount| discount.discount_pct),
-                        )
+                        .get_own_price(connector.is_startable, discount_pct)
                         .per_kwh,
                 )
             })

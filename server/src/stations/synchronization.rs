@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use uuid::Uuid;
 
-use super::events::{PointStatusChange, StationUpdate};
+use super::events::{PointStatusChange, StationEvent};
 use super::index::load::{load_index, load_update};
 use crate::notifications::{Delivery, Subscription};
 use crate::state::AppState;
@@ -13,21 +13,21 @@ const RETRY_DELAY: Duration = Duration::from_secs(1);
 
 /// A reload may already contain the events queued behind it. Applying them again, in order, ends
 /// in the same state.
-pub(super) async fn follow_events(state: &AppState, mut subscription: Subscription<StationUpdate>) {
+pub(super) async fn follow_events(state: &AppState, mut subscription: Subscription<StationEvent>) {
     loop {
         let mut result = match subscription.receive().await {
-            Delivery::Event(StationUpdate::Statuses(changes)) => {
+            Delivery::Event(StationEvent::Statuses(changes)) => {
                 apply_status_changes(state, changes);
                 Ok(())
             }
-            Delivery::Event(StationUpdate::CarReading { station_id }) => {
+            Delivery::Event(StationEvent::CarReading { station_id }) => {
                 state.stations.watchers.queue_detail_change(station_id);
                 Ok(())
             }
-            Delivery::Event(StationUpdate::Stations(station_ids)) => {
+            Delivery::Event(StationEvent::Stations(station_ids)) => {
                 reload_stations(state, &station_ids).await
             }
-            Delivery::Event(StationUpdate::All) | Delivery::Resynchronize => {
+            Delivery::Event(StationEvent::All) | Delivery::Resynchronize => {
                 // The full reload covers everything that is queued so far.
                 subscription = state.notifications.subscribe();
                 reload_index(state).await

@@ -13,7 +13,7 @@ use super::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
 use crate::stations::{ConnectorType, CurrentType, PointStatus, Price, Schedule, SourceKind};
 
 /// The current state of some stations.
-pub struct StationUpdate {
+pub struct LoadedStations {
     /// Every station that was read, visible or not, with its visible station if it is merged.
     records: Vec<(Uuid, Option<Uuid>)>,
     stations: Vec<IndexedStation>,
@@ -39,7 +39,7 @@ pub async fn load_index(pool: &PgPool) -> sqlx::Result<StationIndex> {
 }
 
 /// Reads `station_ids` and the stations into which they are merged.
-pub async fn load_update(pool: &PgPool, station_ids: &[Uuid]) -> sqlx::Result<StationUpdate> {
+pub async fn load_update(pool: &PgPool, station_ids: &[Uuid]) -> sqlx::Result<LoadedStations> {
     let affected_ids = sqlx::query_scalar!(
         r#"SELECT DISTINCT unnest(ARRAY[id, primary_id]) AS "id!" FROM stations WHERE id = ANY($1)"#,
         station_ids,
@@ -53,7 +53,7 @@ impl StationIndex {
     /// Returns the previous and the new version of each station that `update` concerns.
     pub(in crate::stations) fn apply_update(
         &mut self,
-        update: StationUpdate,
+        update: LoadedStations,
     ) -> Vec<Arc<IndexedStation>> {
         let mut affected = Vec::new();
         for (id, primary_id) in update.records {
@@ -71,7 +71,10 @@ impl StationIndex {
 }
 
 /// Reads `station_ids`, or all stations for `None`.
-async fn load_stations(pool: &PgPool, station_ids: Option<&[Uuid]>) -> sqlx::Result<StationUpdate> {
+async fn load_stations(
+    pool: &PgPool,
+    station_ids: Option<&[Uuid]>,
+) -> sqlx::Result<LoadedStations> {
     let (mut update, mut points) = tokio::try_join!(
         load_station_rows(pool, station_ids),
         load_points(pool, station_ids)
@@ -86,7 +89,7 @@ async fn load_stations(pool: &PgPool, station_ids: Option<&[Uuid]>) -> sqlx::Res
 async fn load_station_rows(
     pool: &PgPool,
     station_ids: Option<&[Uuid]>,
-) -> sqlx::Result<StationUpdate> {
+) -> sqlx::Result<LoadedStations> {
     let mut transaction = begin_load(pool, station_ids).await?;
     let mut rows = sqlx::query!(
         r#"SELECT
@@ -100,7 +103,7 @@ async fn load_station_rows(
     )
     .fetch(&mut *transaction);
 
-    let mut update = StationUpdate {
+    let mut update = LoadedStations {
         records: Vec::new(),
         stations: Vec::new(),
     };

@@ -37,7 +37,7 @@ pub struct MergeOutcome {
 }
 
 /// Derives what depends on other data, after changes to `station_ids` have been committed.
-pub async fn finish_update(
+pub async fn update_merges_and_surroundings(
     pool: &PgPool,
     graph: Option<&RoadGraph>,
     station_ids: &[Uuid],

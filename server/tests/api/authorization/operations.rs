@@ -5,6 +5,7 @@ use serde_json::{Value, json};
 
 use crate::harness::{TestClient, TestResponse};
 use crate::personal_data::fixtures::PopulatedAccount;
+use crate::stations::EUROPE;
 
 pub struct Operation {
     pub name: String,
@@ -40,7 +41,7 @@ pub fn list_operations(account: &PopulatedAccount) -> Vec<Operation> {
                 has_private_path: path.contains('{')
                     && account.private_ids.contains_key(collection),
                 method: method.to_uppercase().parse().unwrap(),
-                path: fill_path(path, collection, account),
+                path: fill_path(path, collection, account) + &create_query(operation),
                 body: body_schema.map(|schema| create_value(&document, schema, account)),
             });
         }
@@ -64,6 +65,26 @@ fn fill_path(path: &str, collection: &str, account: &PopulatedAccount) -> String
                 .clone(),
         });
     segments.collect::<Vec<_>>().join("/")
+}
+
+/// Returns a query string with the required parameters, around the account's station.
+fn create_query(operation: &Value) -> String {
+    let parameters = operation["parameters"].as_array().into_iter().flatten();
+    let pairs: Vec<_> = parameters
+        .filter(|parameter| parameter["in"] == "query" && parameter["required"] == true)
+        .map(|parameter| {
+            let name = parameter["name"].as_str().unwrap();
+            let value = match name {
+                "bbox" => EUROPE,
+                "lat" => "52.09",
+                "lon" => "5.12",
+                "query" => "test",
+                _ => "10",
+            };
+            format!("{name}={value}")
+        })
+        .collect();
+    format!("?{}", pairs.join("&"))
 }
 
 /// Creates a value that satisfies `schema`, with the account's ids in the fields that take one.

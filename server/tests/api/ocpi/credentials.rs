@@ -1,10 +1,13 @@
 use ohmward_server::ocpi::issue_registration_token;
+use ohmward_server::stations::SourceKind;
 use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestResponse, TestServer};
+use crate::stations::fixtures::StationFixture;
+use crate::stations::get_detail;
 
 async fn send_with_token(
     server: &TestServer,
@@ -246,4 +249,21 @@ async fn removal_command_notifies_the_partner_and_revokes_its_token(pool: PgPool
         Method::DELETE
     );
     assert_statuses(&get_versions(&server, &partner.token).await, 401, 2000);
+}
+
+#[sqlx::test(migrations = false)]
+async fn removal_restores_a_station_that_was_merged_into_the_partners(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let partner = FakePartner::register(&server).await;
+    let fixture = StationFixture::new(52.09, 5.12).with_source_kind(SourceKind::Register);
+    let register_station = fixture.clone().insert(&server).await;
+    partner.assign_station(fixture).insert(&server).await;
+
+    server
+        .run_command(&["partners", "remove", PARTNER_NAME])
+        .await
+        .unwrap();
+
+    let detail = get_detail(&server, register_station.id).await;
+    assert_eq!(detail["id"], json!(register_station.id));
 }

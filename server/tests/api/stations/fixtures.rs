@@ -143,7 +143,7 @@ impl StationFixture {
         .await
         .unwrap();
         transaction.commit().await.unwrap();
-        stations::finish_update(&state.pool, None, &[id])
+        stations::update_merges_and_surroundings(&state.pool, None, &[id])
             .await
             .unwrap();
         stations::publish_station_changes(&mut state.pool.acquire().await.unwrap(), &[id])

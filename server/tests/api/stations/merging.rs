@@ -2,7 +2,7 @@ use ohmward_routing::fixtures::OsmFixture;
 use ohmward_server::stations::ConnectorType::Type2;
 use ohmward_server::stations::PointStatus::Unknown;
 use ohmward_server::stations::SourceKind::{Directory, Partner, Register};
-use ohmward_server::stations::{SourceKind, finish_update, remove_stations};
+use ohmward_server::stations::{SourceKind, remove_stations, update_merges_and_surroundings};
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -130,7 +130,7 @@ async fn stations_on_opposite_carriageways_stay_separate(pool: PgPool) {
     let partner = create_station(Partner, 0.0).insert(&server).await;
     let register = create_station(Register, 45.0).insert(&server).await;
 
-    finish_update(&server.state.pool, Some(&osm.build_graph()), &[register.id])
+    update_merges_and_surroundings(&server.state.pool, Some(&osm.build_graph()), &[register.id])
         .await
         .unwrap();
 
@@ -149,7 +149,7 @@ async fn a_merged_station_reappears_when_its_target_is_dropped(pool: PgPool) {
     )
     .await
     .unwrap();
-    finish_update(&server.state.pool, None, &[partner.id])
+    update_merges_and_surroundings(&server.state.pool, None, &[partner.id])
         .await
         .unwrap();
 

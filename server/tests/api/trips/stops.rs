@@ -42,6 +42,22 @@ async fn skips_a_station_whose_plug_does_not_fit(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn skips_a_station_whose_fitting_point_is_removed(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_single_point(200.0, ConnectorType::Ccs, PointStatus::Available)
+        .with_point(ConnectorType::Chademo, 150.0, PointStatus::Available)
+        .with(|station| station.points[0].is_listed = false)
+        .insert(&server)
+        .await;
+    let listed = create_station(205.0, 50.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 400.0, json!({})).await),
+        [listed.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn skips_a_station_that_is_out_of_service(pool: PgPool) {
     let server = start_server(pool).await;
     create_single_point(200.0, ConnectorType::Ccs, PointStatus::OutOfService)

@@ -3,10 +3,11 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{get_station, move_north};
+use super::move_north;
 use crate::harness::{TestServer, wait_until};
 use crate::places::fixtures::{BERLIN, create_map, import_map};
 use crate::stations::fixtures::{InsertedStation, StationFixture};
+use crate::stations::get_detail;
 
 fn create_station() -> StationFixture {
     StationFixture::new(BERLIN.0, BERLIN.1)
@@ -26,7 +27,7 @@ async fn import_restaurants(server: &TestServer, restaurants: &[(&str, f64)]) {
 
 /// Returns `Null` when the station has no host.
 async fn get_host(server: &TestServer, station: &InsertedStation) -> Value {
-    match get_station(server, station).await["venueId"].as_str() {
+    match get_detail(server, station.id).await["venueId"].as_str() {
         Some(id) => server
             .guest()
             .get(&format!("/venues/{id}"))

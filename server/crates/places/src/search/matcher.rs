@@ -42,7 +42,7 @@ impl TermMatcher {
         let prefix_ids = vocabulary.find_prefix(term, vocabulary.get_all_ids());
         let mut classes = Vec::new();
         if vocabulary.starts_with_term(&prefix_ids, term) {
-            classes.push(MatchClass::new(vec![get_first_id(&prefix_ids)], 0.0));
+            classes.push(MatchClass::new(vec![get_first_id_range(&prefix_ids)], 0.0));
         }
         classes.push(MatchClass::new(vec![prefix_ids], PREFIX_PENALTY));
         Self { classes }
@@ -64,7 +64,7 @@ impl TermMatcher {
             for edited_term in list_edits(term, edit_offset) {
                 let ids = vocabulary.find_prefix(&edited_term, bounds.clone());
                 if vocabulary.starts_with_term(&ids, &edited_term) {
-                    whole_terms.push(get_first_id(&ids));
+                    whole_terms.push(get_first_id_range(&ids));
                 }
                 if term.len() >= MIN_LENGTH_FOR_TYPO_IN_PREFIX && !ids.is_empty() {
                     prefixes.push(ids);
@@ -94,7 +94,7 @@ impl TermMatcher {
     }
 }
 
-fn get_first_id(ids: &Range<TermId>) -> Range<TermId> {
+fn get_first_id_range(ids: &Range<TermId>) -> Range<TermId> {
     ids.start..ids.start + 1
 }
 
