@@ -60,6 +60,7 @@ import {
   applyPlan,
   correctBattery,
   hasDeparted,
+  skipTarget,
   startNextLeg,
 } from "./transitions";
 
@@ -88,6 +89,8 @@ export class GuidanceStore {
   private dueAt: Partial<Record<Task, number>> = {};
   /** Incremented whenever the response to a pending plan request becomes obsolete. */
   private planRevision = 0;
+  private pendingPlanRevision: number | null = null;
+  private hasWarnedOfLowBattery = false;
   /** The last session whose level was applied. Applying it again would undo a correction. */
   private appliedSession: Session | null = null;
   private notifiedSessionId: string | null = null;
@@ -118,6 +121,10 @@ export class GuidanceStore {
     this.setState(
       this.state.journey ? { isMuted } : { ...journeyState, isMuted },
     );
+    // The charge may have ended while the app was closed.
+    const sessionId = this.state.visit?.sessionId;
+    if (sessionId)
+      await this.queryClient.prefetchQuery(createSessionOptions(sessionId));
   }
 
   /** Replaces the journey. Null selects free drive. */
@@ -158,7 +165,10 @@ export class GuidanceStore {
     saveCheckpoint(this.state);
   }
 
-  /** Continues after a stop or waypoint, or skips it if the car is not there yet. */
+  skipTarget(): void {
+    this.setJourneyState(skipTarget(this.state));
+  }
+
   startNextLeg(): void {
     this.setJourneyState(startNextLeg(this.state, this.getTime()));
   }
@@ -272,6 +282,7 @@ export class GuidanceStore {
     if (journey.leg.stop && this.claimTask("stopStatus", fix))
       void this.refreshStopStatus(journey, fix, journey.leg.stop);
     if (this.claimTask("checkpoint", fix)) saveCheckpoint(state);
+    this.warnOfLowBattery(journey);
   }
 
   private async requestRoute(
@@ -294,10 +305,12 @@ export class GuidanceStore {
   }
 
   private async requestPlan(): Promise<void> {
-    const { journey, battery, planError } = this.state;
+    const { journey, battery } = this.state;
     const position = getCarPosition(this.state);
     if (!journey?.planning || !battery || !position) return;
-    const revision = ++this.planRevision;
+    const revision = this.planRevision;
+    if (this.pendingPlanRevision === revision) return;
+    this.pendingPlanRevision = revision;
     try {
       const legs = await loadReplannedLegs(
         journey,
@@ -313,17 +326,25 @@ export class GuidanceStore {
       );
       if (legs && this.state.journey && this.state.hasNewStops)
         this.speak(describeNewStops(t, this.state.journey));
-      if (!legs && !planError) this.warnOfLowBattery(journey);
     } catch (error) {
       if (revision !== this.planRevision) return;
       this.setState({ planError: error as Error });
-      if (!planError) this.warnOfLowBattery(journey);
+    } finally {
+      if (this.pendingPlanRevision === revision)
+        this.pendingPlanRevision = null;
     }
   }
 
+  /** Speaks once each time the level becomes too low and no new plan is about to help. */
   private warnOfLowBattery(journey: Journey): void {
-    const { name } = findNextCharge(journey).target;
-    if (isBatteryLow(this.state)) this.speak(t("battery.low", { name }));
+    const isLow = isBatteryLow(this.state);
+    const isPlanPending = needsPlan(this.state) && !this.state.planError;
+    if (isLow && isPlanPending) return;
+    if (isLow && !this.hasWarnedOfLowBattery)
+      this.speak(
+        t("battery.low", { name: findNextCharge(journey).target.name }),
+      );
+    this.hasWarnedOfLowBattery = isLow;
   }
 
   private async refreshStopStatus(
@@ -357,7 +378,9 @@ export class GuidanceStore {
 
   /** Returns the driver's latest session if it is charging, or has been completed at `stop`. */
   private findSession(stop: TripStop): Session | undefined {
-    const id = this.queryClient.getQueryData(activeSessionIdOptions.queryKey);
+    const id =
+      this.queryClient.getQueryData(activeSessionIdOptions.queryKey) ??
+      this.state.visit?.sessionId;
     const session = this.queryClient.getQueryData(
       createSessionOptions(id ?? "").queryKey,
     );
@@ -388,7 +411,9 @@ export class GuidanceStore {
     }
     const chargedSocPct = getSessionSocPct(session, stop, battery.socPct);
     const hadEnoughCharge = hasEnoughCharge(this.state);
-    this.setState({ visit: { ...visit, chargedSocPct } });
+    this.setState({
+      visit: { ...visit, chargedSocPct, sessionId: session.id },
+    });
     saveCheckpoint(this.state);
     if (!hadEnoughCharge && hasEnoughCharge(this.state))
       this.speak(t("stop.enough"));

@@ -53,7 +53,11 @@ const checkpointSchema = z.object({
   offsetM: z.number(),
   battery: z.object({ socPct: z.number(), pctPerKm: z.number() }).nullable(),
   visit: z
-    .object({ estimatedAt: z.number(), chargedSocPct: z.number().nullable() })
+    .object({
+      estimatedAt: z.number(),
+      chargedSocPct: z.number().nullable(),
+      sessionId: z.string().optional(),
+    })
     .nullable(),
 });
 

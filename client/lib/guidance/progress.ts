@@ -101,7 +101,7 @@ function isNearTarget(
   );
 }
 
-function arrive(track: Track, progress: Progress): Transition {
+function createArrivalTransition(track: Track, progress: Progress): Transition {
   return {
     progress: {
       ...progress,
@@ -175,7 +175,7 @@ export function advanceProgress(
     (isMatch && track.lengthM - match.offsetM <= ARRIVAL_DISTANCE_M) ||
     ((isParking || isDeviation) && isNearTarget(track, progress, fix))
   )
-    return arrive(track, progress);
+    return createArrivalTransition(track, progress);
   if (status === "offRoute" && deviationScore > 0) return { progress };
   if (isDeviation)
     return {

@@ -30,6 +30,7 @@ export interface StopVisit {
   estimatedAt: number;
   /** The level according to a session in the app. */
   chargedSocPct: number | null;
+  sessionId?: string;
 }
 
 /** The state that begins anew with each leg. */

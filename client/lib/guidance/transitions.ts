@@ -4,7 +4,7 @@ import { getDistanceKm } from "@/lib/geography";
 import type { LocationFix } from "@/platform/driving/types";
 
 import { type Battery, estimateChargedSocPct } from "./battery";
-import { estimateArrivalSocPct } from "./estimates";
+import { estimateArrivalSocPct, getBattery } from "./estimates";
 import {
   type Journey,
   listStops,
@@ -13,7 +13,7 @@ import {
   updatePlanning,
 } from "./journey";
 import { createProgress } from "./progress";
-import { createLegState, type GuidanceState } from "./state";
+import { createLegState, type GuidanceState, isUnusable } from "./state";
 import { createTrack } from "./track";
 
 /** A driver who is this far from the stop, and faster than a runner, has driven on. */
@@ -43,16 +43,22 @@ export function acceptEstimate(state: GuidanceState): GuidanceState {
   };
 }
 
-/** Continues after a stop or waypoint, or skips it if the car is not there yet. */
-export function startNextLeg(state: GuidanceState, now: number): GuidanceState {
-  const { journey, progress, visit, battery } = state;
-  if (!journey || journey.laterLegs.length === 0) return state;
+/** Drops the current leg's target, without a charge there. */
+export function skipTarget(state: GuidanceState): GuidanceState {
+  const journey = state.journey && skipLeg(state.journey);
+  if (!journey) return state;
   // Without a connection, the car is guided again once it meets the next leg's stored route.
-  if (progress.status !== "arrived")
-    return {
-      ...state,
-      ...createLegState(skipLeg(journey), createProgress("offRoute")),
-    };
+  return {
+    ...state,
+    ...createLegState(journey, createProgress("offRoute")),
+    battery: getBattery(state),
+  };
+}
+
+/** Continues after the arrival at a stop or waypoint. */
+export function startNextLeg(state: GuidanceState, now: number): GuidanceState {
+  const { journey, visit, battery, stopStatus } = state;
+  if (!journey || journey.laterLegs.length === 0) return state;
 
   const { stop } = journey.leg;
   const avoidedStationIds = stop ? [stop.stationId] : [];
@@ -69,7 +75,9 @@ export function startNextLeg(state: GuidanceState, now: number): GuidanceState {
     ...nextState,
     battery: { ...battery, socPct: stop.chargeToPct },
   });
-  const elapsedMin = (now - visit.estimatedAt) / 60_000;
+  // The time at an unusable stop may have been spent waiting.
+  const wasUnusable = !!stopStatus && isUnusable(stopStatus.station);
+  const elapsedMin = wasUnusable ? 0 : (now - visit.estimatedAt) / 60_000;
   const socPct =
     visit.chargedSocPct ??
     estimateChargedSocPct(stop, battery.socPct, elapsedMin);

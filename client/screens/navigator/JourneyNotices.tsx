@@ -9,6 +9,7 @@ import { useRuntime } from "@/context/RuntimeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { roundSocPct } from "@/lib/guidance/battery";
 import {
+  estimateArrivalSocPct,
   findReachableBackup,
   isBatteryLow,
   needsPlan,
@@ -67,7 +68,7 @@ function BackupOffer({ state, journey }: JourneyNoticesProps) {
           <ActionButton
             label={t("backup.findOther")}
             size="compact"
-            onPress={() => guidance.startNextLeg()}
+            onPress={() => guidance.skipTarget()}
             style={styles.action}
           />
         )}
@@ -80,6 +81,7 @@ function BackupOffer({ state, journey }: JourneyNoticesProps) {
 export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
   const { t } = useTranslation(["navigator", "common"]);
   const { guidance } = useRuntime();
+  const { formatPercent } = useFormatter();
   const { routeError, planError } = state;
 
   if (routeError && needsRoute(state)) {
@@ -97,7 +99,8 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
     return (
       <Banner icon="refresh-cw" tone="info" message={t("plan.updating")} />
     );
-  if (isBatteryLow(state)) {
+  const hasBackup = isBackupOffered(state) && findReachableBackup(state);
+  if (isBatteryLow(state) && !hasBackup) {
     return (
       <Banner
         icon="battery"
@@ -129,6 +132,19 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
         message={describeNewStops(t, journey)}
         actionLabel={t("common:actions.close")}
         onAction={() => guidance.dismissNewStops()}
+      />
+    );
+  }
+  const arrivalSocPct = roundSocPct(estimateArrivalSocPct(state) ?? 100);
+  const minSocPct = journey.planning?.request.minArrivalSocPct ?? 0;
+  if (!state.visit && arrivalSocPct < minSocPct) {
+    return (
+      <Banner
+        icon="battery"
+        message={t("battery.belowMinimum", {
+          percent: formatPercent(arrivalSocPct),
+          minimum: formatPercent(minSocPct),
+        })}
       />
     );
   }

@@ -35,7 +35,7 @@ export function JourneySheet({
   }
 
   function skipTarget() {
-    guidance.startNextLeg();
+    guidance.skipTarget();
     onClose();
   }
 

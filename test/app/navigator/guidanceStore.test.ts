@@ -5,7 +5,11 @@ import { i18n } from "@/lib/i18n";
 
 import { createDirections } from "../../support/directions";
 import { shiftFix } from "../../support/traces";
-import { LOCATION } from "../charging/fixtures";
+import {
+  createCompletedSession,
+  LOCATION,
+  SESSION_ID,
+} from "../charging/fixtures";
 import { getRequests, mockApi, mockApiTimeout } from "../support/api";
 import { LIMIT_PATH, restartApp, startJourney } from "./createStore";
 import {
@@ -296,6 +300,15 @@ describe("at the stop", () => {
     },
   );
 
+  test("skipping the stop after a wait credits no charge", async () => {
+    const { store, drive, getSocPct } = await driveToStop();
+    await drive(LATER_FIXES.slice(0, 1));
+
+    store.skipTarget();
+
+    expect(getSocPct()).toBeCloseTo(14, 0);
+  });
+
   test("resumes when the car drives on", async () => {
     const { drive, getTargetName } = await driveToStop();
 
@@ -341,6 +354,20 @@ describe("a restart", () => {
     await drive(LATER_FIXES.slice(100, 105));
 
     expect(getTargetName()).toBe("Munich");
+  });
+
+  test("loads the level of a charge that has ended meanwhile", async () => {
+    await (await driveToStop()).reportSession({ carSocPct: 25 });
+    const location = { ...LOCATION, stationId: STATION.id };
+    mockApi(
+      "GET",
+      `/sessions/${SESSION_ID}`,
+      createCompletedSession({ location }),
+    );
+
+    const { getSocPct } = await restartApp();
+
+    expect(getSocPct()).toBe(80);
   });
 
   test("keeps the battery estimate", async () => {

@@ -2,7 +2,12 @@ import { createTripJourney, listStops } from "@/lib/guidance/journey";
 
 import { createDirections, getCoordinates } from "../../support/directions";
 import { shiftFix } from "../../support/traces";
-import { getRequests, mockApi, mockApiTimeout } from "../support/api";
+import {
+  getRequests,
+  mockApi,
+  mockApiPending,
+  mockApiTimeout,
+} from "../support/api";
 import { startJourney } from "./createStore";
 import {
   BACKUP_STATION,
@@ -186,7 +191,7 @@ describe("a skipped stop", () => {
   async function skipStop() {
     const context = startJourney();
     await context.drive(fixes.slice(0, 1));
-    context.store.startNextLeg();
+    context.store.skipTarget();
     await context.drive(fixes.slice(1, 5));
     return context;
   }
@@ -258,6 +263,15 @@ test("leaving a stop with less than the planned level requests a plan", async ()
   });
 });
 
+test("a plan request that is still pending is not repeated", async () => {
+  mockApiPending("POST", "/routes");
+  const { drive } = await correctLevel(40);
+
+  await drive(fixes.slice(10, 60));
+
+  expect(listPlanRequests()).toHaveLength(1);
+});
+
 describe("without a connection", () => {
   beforeEach(() => mockApiTimeout("POST", "/routes"));
 
@@ -267,6 +281,17 @@ describe("without a connection", () => {
     await drive(fixes.slice(10, 100));
 
     expect(listSpokenTexts()).toContain("Turn right onto Brüsseler Straße");
+  });
+
+  test("a level that becomes too low after a failed request gets a warning", async () => {
+    const { drive, setSocPct, listSpokenTexts } = await correctLevel(40);
+
+    setSocPct(5);
+    await drive(fixes.slice(10, 20));
+
+    expect(listSpokenTexts()).toEqual([
+      "Your battery may not last to Limburg Süd.",
+    ]);
   });
 
   test("the plan follows once the server answers", async () => {

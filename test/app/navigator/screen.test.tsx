@@ -115,6 +115,19 @@ test("a corrected battery level that no plan fits gets a warning", async () => {
   expect(screen.getByText(/may not last to Limburg Süd/)).toBeOnTheScreen();
 });
 
+test("an arrival below the driver's minimum is shown", async () => {
+  mockApi("POST", "/routes", PLAN);
+  const services = await renderJourney();
+  await drive(services, 0);
+
+  await enterBatteryLevel("Battery about 20%. Correct it", 12);
+  await drive(services, 10);
+
+  expect(
+    screen.getByText(/about 6%, below your minimum of 10%/),
+  ).toBeOnTheScreen();
+});
+
 test("a change of the stops is shown", async () => {
   mockApi("POST", "/routes", createOtherPlan());
   const services = await renderJourney();
