@@ -160,13 +160,13 @@ fn print_summary<'a>(
     objective: TripObjective,
     comparisons: impl Iterator<Item = &'a (Option<Score>, Score)>,
 ) {
-    let (mut missing_count, mut other_plug_count, mut extra_stop_count) = (0, 0, 0);
+    let (mut missing_count, mut fallback_mismatch_count, mut extra_stop_count) = (0, 0, 0);
     let mut excesses = Vec::new();
     for (planned, reference) in comparisons {
         match planned {
             None => missing_count += 1,
             Some(planned) if planned.fallback_count != reference.fallback_count => {
-                other_plug_count += 1
+                fallback_mismatch_count += 1
             }
             Some(planned)
                 if objective == TripObjective::FewestStops
@@ -178,8 +178,8 @@ fn print_summary<'a>(
         }
     }
     println!(
-        "{objective:?}: {missing_count} without a plan, {other_plug_count} with another number of \
-         unconfirmed plugs, {extra_stop_count} with an extra stop"
+        "{objective:?}: {missing_count} without a plan, {fallback_mismatch_count} with another number of \
+         fallbacks, {extra_stop_count} with an extra stop"
     );
     excesses.sort_by(f64::total_cmp);
     if let Some(max) = excesses.last() {

@@ -61,13 +61,13 @@ impl Candidate {
 pub fn list_candidates(trip: &Trip, sections: &[Route], scope: SearchScope) -> Vec<Candidate> {
     let mut candidates = Vec::new();
     for (section_index, route) in sections.iter().enumerate() {
-        let measure = |stations, max_detour_min| {
+        let measure_section_stations = |stations, max_detour_min| {
             measure_stations(trip, sections, section_index, stations, max_detour_min)
         };
         match scope {
             SearchScope::FastChargers => {
                 let stations = list_fast_stations(trip, route, SEARCH_MARGIN_KM);
-                let measured = measure(stations, MAX_DETOUR_MIN);
+                let measured = measure_section_stations(stations, MAX_DETOUR_MIN);
                 candidates.extend(
                     measured.filter(|candidate| PowerClass::Fast.includes(&candidate.offer)),
                 );
@@ -79,7 +79,10 @@ pub fn list_candidates(trip: &Trip, sections: &[Route], scope: SearchScope) -> V
                     .into_iter()
                     .chain(list_stations_in_gaps(trip, route))
                     .unique_by(|station| station.id);
-                candidates.extend(measure(stations.collect(), MAX_GAP_DETOUR_MIN));
+                candidates.extend(measure_section_stations(
+                    stations.collect(),
+                    MAX_GAP_DETOUR_MIN,
+                ));
             }
         }
     }

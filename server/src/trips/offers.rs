@@ -114,12 +114,12 @@ impl Offer {
     /// Returns `None` if the station has no point in service that the car can use.
     pub fn new(trip: &Trip, station: Arc<IndexedStation>) -> Option<Self> {
         // Most points of a station share their connectors, which need to be examined only once.
-        let point_groups = || {
+        let list_point_groups = || {
             let groups = (station.points)
                 .chunk_by(|left, right| Arc::ptr_eq(&left.connectors, &right.connectors));
             groups.filter(|points| points.iter().any(is_in_service))
         };
-        let connector = point_groups()
+        let connector = list_point_groups()
             .flat_map(|points| list_usable_connectors(trip, &points[0]))
             .reduce(|best, other| {
                 if other.get_rank(trip) > best.get_rank(trip) {
@@ -128,7 +128,7 @@ impl Offer {
                     best
                 }
             })?;
-        let (point_count, is_fully_occupied) = point_groups()
+        let (point_count, is_fully_occupied) = list_point_groups()
             .filter(|points| {
                 list_usable_connectors(trip, &points[0])
                     .any(|other| other.current_type == connector.current_type)

@@ -1,10 +1,12 @@
 //! Finds the best plan for each objective, in the narrowest scope that has one.
 
 use itertools::Itertools;
-use ohmward_routing::planner::{Plan, Problem};
+use ohmward_routing::planner::{Objective, Plan, Problem};
 use ohmward_routing::{Coordinate, Location, Route, RoutingError};
 
-use super::candidates::{Candidate, SearchScope, list_candidates, list_chosen_candidates};
+use super::candidates::{
+    Candidate, MAX_DETOUR_MIN, SearchScope, list_candidates, list_chosen_candidates,
+};
 use super::gap::{ChargingGap, find_gap};
 use super::network::Network;
 use super::request::TripObjective;
@@ -44,7 +46,17 @@ fn search_scope<'a>(
     let candidates = list_candidates(trip, sections, scope);
     let selector = Selector::new(trip, sections, scope);
     let coarse_candidates = [selector.select_coarse(&candidates), chosen.to_vec()].concat();
-    let coarse = Network::new(trip, sections, coarse_candidates);
+    let mut coarse = Network::new(trip, sections, coarse_candidates);
+    if scope == SearchScope::Region {
+        let mut previous_gap_km = f64::NEG_INFINITY;
+        while let Some(last_reachable) = find_last_before_gap(&coarse)
+            && last_reachable.drive_km > previous_gap_km + selector.get_max_replacement_km()
+        {
+            previous_gap_km = last_reachable.drive_km;
+            let edges = selector.select_gap_edges(last_reachable, &candidates);
+            coarse = Network::new(trip, sections, [coarse.candidates, edges].concat());
+        }
+    }
 
     let stops: Vec<&Candidate> = coarse
         .with_problem(list_promising_chargers)
@@ -54,6 +66,16 @@ fn search_scope<'a>(
         .collect();
     let fine_candidates = selector.select_around(&stops, &coarse.candidates, &candidates);
     solve_network(Network::new(trip, sections, fine_candidates)).or_else(|_| solve_network(coarse))
+}
+
+/// The last candidate near the route that the car reaches. Returns `None` if the network has a plan.
+fn find_last_before_gap<'a>(network: &'a Network) -> Option<&'a Candidate> {
+    let indexes = network.with_problem(|problem| {
+        let has_gap = problem.find_best_plan(Objective::Fastest).is_none();
+        has_gap.then(|| problem.list_reachable_chargers())
+    })?;
+    let mut reachable = indexes.into_iter().map(|index| &network.candidates[index]);
+    reachable.rfind(|candidate| candidate.detour_min <= MAX_DETOUR_MIN)
 }
 
 /// The stops of the best plans, and of those that a slightly longer range would allow: a station that

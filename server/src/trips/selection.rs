@@ -7,7 +7,7 @@ use itertools::Itertools;
 use ohmward_routing::Route;
 use ohmward_routing::planner::COST_PER_MINUTE;
 
-use super::candidates::{Candidate, SearchScope};
+use super::candidates::{Candidate, MAX_DETOUR_MIN, SearchScope};
 use super::offers::Offer;
 use super::trip::Trip;
 
@@ -33,6 +33,8 @@ const EUROS_PER_SPACING: f64 = 2.0;
 const FALLBACK_SPACINGS: f64 = 10.0;
 /// Charging makes an arrival up to this many times later than driving alone.
 const MAX_ARRIVAL_FACTOR: f64 = 1.4;
+/// Candidates that are added at each edge of a gap.
+const GAP_EDGE_COUNT: usize = 20;
 /// Time and cost.
 const CRITERION_COUNT: usize = 2;
 
@@ -65,7 +67,7 @@ impl<'a> Selector<'a> {
     pub fn select_coarse(&self, candidates: &[Candidate]) -> Vec<Candidate> {
         let nearest =
             (candidates.iter()).min_by(|left, right| left.drive_km.total_cmp(&right.drive_km));
-        let selected = self.thin_out(candidates.iter(), self.spacing_km);
+        let selected = self.remove_replaceable_candidates(candidates.iter(), self.spacing_km);
         selected.chain(nearest).cloned().collect()
     }
 
@@ -89,14 +91,44 @@ impl<'a> Selector<'a> {
                 .iter()
                 .k_smallest_by_key(ALTERNATIVE_COUNT + 1, get_separation_m)
         });
-        self.thin_out(nearby, self.spacing_km * FINE_SPACING_FACTOR)
+        self.remove_replaceable_candidates(nearby, self.spacing_km * FINE_SPACING_FACTOR)
             .chain(alternatives)
             .chain(stops.iter().copied())
             .cloned()
             .collect()
     }
 
-    fn thin_out<'c>(
+    /// The outermost candidates on both sides of the gap that follows `last_reachable`. The coarse
+    /// selection may have replaced them by better ones that are farther apart.
+    pub fn select_gap_edges(
+        &self,
+        last_reachable: &Candidate,
+        candidates: &[Candidate],
+    ) -> Vec<Candidate> {
+        let radius_km = self.get_max_replacement_km();
+        let get_progress_km = |candidate: &Candidate| candidate.drive_km - candidate.detour_km;
+        let near_edge = candidates
+            .iter()
+            .filter(|candidate| is_within(last_reachable, candidate, radius_km))
+            .k_largest_by(GAP_EDGE_COUNT, |left, right| {
+                get_progress_km(left).total_cmp(&get_progress_km(right))
+            });
+        let far_edge = candidates
+            .iter()
+            .filter(|candidate| candidate.detour_min <= MAX_DETOUR_MIN)
+            .filter(|candidate| candidate.drive_km > last_reachable.drive_km + radius_km)
+            .k_smallest_by(GAP_EDGE_COUNT, |left, right| {
+                left.drive_km.total_cmp(&right.drive_km)
+            });
+        near_edge.chain(far_edge).cloned().collect()
+    }
+
+    /// The greatest distance between a candidate and its replacement in the coarse selection.
+    pub fn get_max_replacement_km(&self) -> f64 {
+        self.spacing_km * self.get_max_spacing_factor()
+    }
+
+    fn remove_replaceable_candidates<'c>(
         &self,
         candidates: impl Iterator<Item = &'c Candidate>,
         spacing_km: f64,

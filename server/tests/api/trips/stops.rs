@@ -267,3 +267,17 @@ async fn uses_a_slower_station_beside_one_that_is_closed_on_arrival(pool: PgPool
         [open.id]
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn uses_the_slower_stations_at_both_edges_of_a_gap(pool: PgPool) {
+    let server = start_server(pool).await;
+    create_station(186.0, 150.0).insert(&server).await;
+    let before = create_station(200.0, 100.0).insert(&server).await;
+    let after = create_station(495.0, 100.0).insert(&server).await;
+    create_station(509.0, 150.0).insert(&server).await;
+
+    assert_eq!(
+        list_stop_ids(&plan_trip(&server, 650.0, json!({})).await),
+        [before.id, after.id]
+    );
+}

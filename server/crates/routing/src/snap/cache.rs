@@ -14,16 +14,27 @@ impl RoadGraph {
         coordinates: impl Iterator<Item = Coordinate>,
         component: ComponentId,
     ) -> Vec<Option<RoadPoint>> {
-        let mut cache = self
-            .snap_cache
-            .lock()
-            .unwrap_or_else(PoisonError::into_inner);
-        coordinates
-            .map(|coordinate| {
-                *cache
-                    .entry((coordinate.into(), component))
-                    .or_insert_with(|| self.snap_to_component(coordinate, component))
-            })
+        let lock_cache = || {
+            self.snap_cache
+                .lock()
+                .unwrap_or_else(PoisonError::into_inner)
+        };
+        let get_key = |coordinate: Coordinate| (coordinate.into(), component);
+        let lookups: Vec<_> = {
+            let cache = lock_cache();
+            coordinates
+                .map(|coordinate| cache.get(&get_key(coordinate)).copied().ok_or(coordinate))
+                .collect()
+        };
+        // Missing positions are snapped without the lock, so that other threads do not wait for them.
+        let snap_missing = |coordinate| {
+            let point = self.snap_to_component(coordinate, component);
+            lock_cache().insert(get_key(coordinate), point);
+            point
+        };
+        lookups
+            .into_iter()
+            .map(|lookup| lookup.unwrap_or_else(snap_missing))
             .collect()
     }
 }
