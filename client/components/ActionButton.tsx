@@ -19,6 +19,7 @@ import {
   spacing,
 } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 type ButtonVariant = "primary" | "secondary" | "danger" | "ghost";
 
@@ -68,6 +69,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const { colors } = useAppTheme();
+  const { hasLargeText } = useScreenSize();
   const isDisabled = disabled || disabledReason !== undefined;
   const labelColor = isDisabled ? "textMuted" : LABEL_COLORS[variant];
   const isCompact = size === "compact";
@@ -110,7 +112,8 @@ export function ActionButton({
             color={colors[labelColor]}
           />
         ) : (
-          icon && (
+          icon &&
+          !hasLargeText && (
             <Icon
               name={icon}
               size={isCompact ? 16 : 18}

@@ -32,10 +32,11 @@ export function Banner({
   onAction,
 }: BannerProps) {
   const { colors } = useAppTheme();
-  const { hasLargeText } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
+  const isActionBelow = hasLargeText || (isNarrow && message !== undefined);
 
   return (
-    <Surface style={[styles.banner, hasLargeText && styles.wrappingBanner]}>
+    <Surface style={[styles.banner, isActionBelow && styles.wrappingBanner]}>
       <Icon name={icon} color={getToneColor(colors, tone)} />
       <View accessible role="alert" style={styles.texts}>
         <AppText variant="detail" color={title ? "textMuted" : "text"}>
@@ -47,7 +48,7 @@ export function Banner({
         </AppText>
       </View>
       {actionLabel !== undefined && onAction && (
-        <View style={hasLargeText ? styles.actionBelow : styles.action}>
+        <View style={isActionBelow ? styles.actionBelow : styles.action}>
           <TextLink label={actionLabel} onPress={onAction} />
         </View>
       )}
@@ -66,6 +67,10 @@ const styles = StyleSheet.create({
   },
   wrappingBanner: { flexWrap: "wrap", rowGap: 0 },
   action: { maxWidth: "36%" },
-  actionBelow: { width: "100%", paddingBottom: spacing.sm },
+  actionBelow: {
+    width: "100%",
+    marginTop: -spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

@@ -51,7 +51,8 @@ export function ListRow({
   accessibilityHint,
   onPress,
 }: ListRowProps) {
-  const { hasLargeText } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
+  const isBadgeBelow = hasLargeText || (isNarrow && icon !== undefined);
   const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const hasIndicator =
     onPress !== undefined &&
@@ -62,7 +63,7 @@ export function ListRow({
         <IconTile icon={icon} tone={disabled ? "neutral" : tone} />
       )}
       <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
-        <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
+        <View style={isBadgeBelow ? styles.titleColumn : styles.titleRow}>
           <AppText
             variant="bodyStrong"
             color={disabled ? "textMuted" : "text"}
@@ -124,5 +125,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   titleColumn: { alignItems: "flex-start", gap: spacing.xs },
-  title: { flexShrink: 1, maxWidth: "100%" },
+  title: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
 });

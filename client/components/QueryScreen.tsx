@@ -1,13 +1,26 @@
+import type { ReactNode } from "react";
+
 import { QueryContent, type QueryContentProps } from "./QueryContent";
 import { ScreenLayout } from "./ScreenLayout";
 
-/** `QueryContent` for a screen whose `children` render their own `ScreenLayout`. */
-export function QueryScreen<Data>(props: QueryContentProps<Data>) {
-  const content = <QueryContent {...props} />;
+interface QueryScreenProps<Data> extends QueryContentProps<Data> {
+  /** Shown below the error and the offline state. */
+  failureHelp?: ReactNode;
+}
 
-  return props.query.data === undefined ? (
-    <ScreenLayout>{content}</ScreenLayout>
-  ) : (
-    content
+/** `QueryContent` for a screen whose `children` render their own `ScreenLayout`. */
+export function QueryScreen<Data>({
+  failureHelp,
+  ...props
+}: QueryScreenProps<Data>) {
+  const { data, isError, isPaused } = props.query;
+  const content = <QueryContent {...props} />;
+  if (data !== undefined) return content;
+
+  return (
+    <ScreenLayout>
+      {content}
+      {(isError || isPaused) && failureHelp}
+    </ScreenLayout>
   );
 }

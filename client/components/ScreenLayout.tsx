@@ -11,6 +11,7 @@ import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useBarInsets } from "@/hooks/useBarInsets";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 import { FooterFade } from "./FooterFade";
 
@@ -21,6 +22,8 @@ interface ScreenLayoutProps {
   titleAction?: ReactNode;
   /** The primary action, kept above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Stands above the footer, or at the end of the content on a short screen. */
+  secondaryAction?: ReactNode;
   /** Set to false when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
   /** Enables pull to refresh. */
@@ -32,6 +35,7 @@ export function ScreenLayout({
   title,
   titleAction,
   footer,
+  secondaryAction,
   isScrollable = true,
   onRefresh,
   children,
@@ -39,6 +43,7 @@ export function ScreenLayout({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const { isShort } = useScreenSize();
   const bars = useBarInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -64,6 +69,7 @@ export function ScreenLayout({
         </View>
       )}
       {children}
+      {isShort && secondaryAction}
     </>
   );
 
@@ -127,6 +133,7 @@ export function ScreenLayout({
             ]}
           >
             <FooterFade />
+            {!isShort && secondaryAction}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -148,5 +155,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

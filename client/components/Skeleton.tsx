@@ -31,6 +31,7 @@ export function Skeleton({
 
   return (
     <Animated.View
+      testID="skeleton"
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.border },
         pulseStyle,

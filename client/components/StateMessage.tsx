@@ -14,6 +14,8 @@ interface StateMessageProps {
   message: string;
   actionLabel?: string;
   actionIcon?: IconName;
+  /** Use `secondary` on a screen that has another primary action. */
+  actionVariant?: "primary" | "secondary";
   onAction?: () => void;
 }
 
@@ -25,17 +27,14 @@ export function StateMessage({
   message,
   actionLabel,
   actionIcon,
+  actionVariant,
   onAction,
 }: StateMessageProps) {
-  const { isShort, hasLargeText } = useScreenSize();
+  const { isShort } = useScreenSize();
 
   return (
     <View style={styles.container}>
-      <IconTile
-        icon={icon}
-        tone={tone}
-        size={isShort || hasLargeText ? 56 : 88}
-      />
+      <IconTile icon={icon} tone={tone} size={isShort ? 56 : 88} />
       <AppText
         role="heading"
         variant="heading"
@@ -51,6 +50,7 @@ export function StateMessage({
         <ActionButton
           label={actionLabel}
           icon={actionIcon}
+          variant={actionVariant}
           onPress={onAction}
           style={styles.action}
         />

@@ -7,6 +7,7 @@ const LARGE_FONT_SCALE = 1.5;
 interface ScreenSize {
   /** A line holds little text, because the screen is small or the font is enlarged. */
   isNarrow: boolean;
+  /** Few lines fit, because the screen is short or the font is enlarged. */
   isShort: boolean;
   /** Text needs the full width of a row, so what would stand beside it goes below. */
   hasLargeText: boolean;
@@ -17,7 +18,7 @@ export function useScreenSize(): ScreenSize {
 
   return {
     isNarrow: width / fontScale < NARROW_WIDTH,
-    isShort: height < SHORT_HEIGHT,
+    isShort: height / fontScale < SHORT_HEIGHT,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }

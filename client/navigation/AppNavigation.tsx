@@ -12,6 +12,7 @@ import { useAuth } from "@/context/AuthContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useAppConfig } from "@/hooks/useAppConfig";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { renderAccountScreens } from "@/navigation/accountScreens";
 import { renderChargingScreens } from "@/navigation/chargingScreens";
@@ -55,6 +56,8 @@ export default function AppNavigation() {
     isSignedIn || (preferences.hasChosenGuestMode && !hasSignedOut);
 
   useLanguageSync();
+  // Keeps the support number in the persisted cache, for when the server cannot be reached.
+  useAppConfig();
 
   // The reset also unmounts every screen that holds the driver's data in its state.
   useEffect(() => {

@@ -246,6 +246,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     height: 48,
     padding: 0,
+    marginRight: spacing.sm,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
   },

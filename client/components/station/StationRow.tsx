@@ -31,27 +31,32 @@ export function StationRow({ station, origin, onPress }: StationRowProps) {
   const { isNarrow } = useScreenSize();
   const { icon, tone } = STATUS_APPEARANCE[station.status];
   const { maxPowerKw, pricePerKwh, savedAt } = station;
+  const isLive = savedAt === undefined;
+  const isClosed = station.isOpen === false;
   const details = joinDetails([
-    station.isOpen === false && t("opening.closed"),
     origin && formatDistance(getDistanceKm(origin, station)),
     maxPowerKw !== null && formatPower(maxPowerKw),
     typeof pricePerKwh === "number" &&
       t("common:units.perKwh", { price: formatMoney(pricePerKwh) }),
   ]);
 
+  function renderBadge() {
+    if (savedAt !== undefined) return <AgeBadge savedAt={savedAt} />;
+    return isClosed ? (
+      <Badge tone="neutral" label={t("opening.closed")} />
+    ) : (
+      <AvailabilityBadge station={station} />
+    );
+  }
+
   return (
     <ListRow
-      icon={isNarrow ? undefined : icon}
-      tone={savedAt === undefined ? tone : "neutral"}
+      // The badge of a saved station shows its age, which leaves the status to the icon.
+      icon={isNarrow && isLive ? undefined : icon}
+      tone={isLive && !isClosed ? tone : "neutral"}
       title={station.name}
       subtitle={details}
-      badge={
-        savedAt === undefined ? (
-          <AvailabilityBadge station={station} />
-        ) : (
-          <AgeBadge savedAt={savedAt} />
-        )
-      }
+      badge={renderBadge()}
       onPress={() => onPress(station.id)}
     />
   );

@@ -7,6 +7,7 @@ import type { TextInput } from "react-native";
 import { changePasswordMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { zChangePasswordRequest } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
+import { Footnote } from "@/components/Footnote";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
 import { ModalSheet } from "@/components/ModalSheet";
 import { useToast } from "@/context/ToastContext";
@@ -68,11 +69,12 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
         {() => (
           <NewPasswordField
             ref={newPasswordInput}
-            hint={t("password.hint")}
+
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}
       </form.AppField>
+      <Footnote icon="info" text={t("password.hint")} />
       <FormErrorBanner error={change.error} />
     </ModalSheet>
   );

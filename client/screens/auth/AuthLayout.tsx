@@ -16,6 +16,8 @@ import { useScreenSize } from "@/hooks/useScreenSize";
 import { ProviderButtons } from "@/screens/auth/ProviderButtons";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
+import { LegalLinks } from "./LegalLinks";
+
 interface AuthLayoutProps {
   mode: "signIn" | "signUp" | "resetPassword";
   onSwitchMode: () => void;
@@ -51,8 +53,8 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
           <AppText variant="heading" style={styles.name}>
             {t("common:appName")}
           </AppText>
-          {/* On a short screen, "Continue as guest" is below the fold. */}
-          {isShort && (
+          {/* "Continue as guest" can be below the fold. */}
+          {(isShort || mode === "signUp") && (
             <IconButton
               icon="x"
               variant="plain"
@@ -74,6 +76,7 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
         {children}
         {mode !== "resetPassword" && <ProviderButtons />}
 
+        {mode === "signUp" && <LegalLinks />}
         <View style={styles.alternatives}>
           <View style={styles.switchMode}>
             <AppText variant="detail" color="textMuted">

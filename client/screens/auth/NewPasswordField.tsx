@@ -5,16 +5,14 @@ import type { TextInputBoxProps } from "@/components/TextInputBox";
 
 /** The last field of a form that sets a password. */
 export function NewPasswordField(
-  props: Partial<
-    Pick<TextInputBoxProps, "ref" | "label" | "hint" | "onSubmitEditing">
-  >,
+  props: Partial<Pick<TextInputBoxProps, "ref" | "label" | "onSubmitEditing">>,
 ) {
   const { t } = useTranslation("auth");
 
   return (
     <PasswordField
       label={t("newPassword")}
-      placeholder={t("signUp.passwordPlaceholder")}
+      hint={t("passwordRule")}
       autoComplete="new-password"
       returnKeyType="go"
       {...props}

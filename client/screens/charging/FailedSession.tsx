@@ -20,44 +20,44 @@ export function FailedSession({ session }: { session: Session }) {
 
   return (
     <ScreenLayout
+      secondaryAction={
+        <ActionButton
+          label={t("failure.openStation")}
+          icon="map-pin"
+          variant="secondary"
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.popTo("Tabs", {
+                screen: "Map",
+                params: { stationId: session.location.stationId },
+              }),
+            )
+          }
+        />
+      }
       footer={
-        <>
+        session.receipt ? (
           <ActionButton
-            label={t("failure.openStation")}
-            icon="map-pin"
-            variant="secondary"
+            label={t("failure.openReceipt")}
             onPress={() =>
               navigation.dispatch(
-                StackActions.popTo("Tabs", {
-                  screen: "Map",
-                  params: { stationId: session.location.stationId },
+                StackActions.replace("Receipt", { sessionId: session.id }),
+              )
+            }
+          />
+        ) : (
+          <ActionButton
+            label={t("common:actions.retry")}
+            icon="refresh-cw"
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace("StartCharge", {
+                  connectorId: session.connectorId,
                 }),
               )
             }
           />
-          {session.receipt ? (
-            <ActionButton
-              label={t("failure.openReceipt")}
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.replace("Receipt", { sessionId: session.id }),
-                )
-              }
-            />
-          ) : (
-            <ActionButton
-              label={t("common:actions.retry")}
-              icon="refresh-cw"
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.replace("StartCharge", {
-                    connectorId: session.connectorId,
-                  }),
-                )
-              }
-            />
-          )}
-        </>
+        )
       }
     >
       <StateMessage

@@ -41,6 +41,8 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
   const { startSocPct, carSocPct } = session;
   const { seller } = receipt;
   const hasFailed = session.state === "failed";
+  const isUnpaid = session.payment.status === "outstanding";
+  const outcomeIcon = hasFailed ? "zap-off" : "check";
   const tiles: ValueTile[] = [
     { value: formatEnergy(receipt.kwh), label: t("energy") },
     {
@@ -57,31 +59,51 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
 
   return (
     <ScreenLayout
+      secondaryAction={
+        <ActionButton
+          label={t("receipt.share")}
+          icon="share"
+          variant="secondary"
+          disabled={!isOnline}
+          isLoading={share.isPending}
+          onPress={share.mutate}
+        />
+      }
       footer={
-        <>
+        isUnpaid ? (
           <ActionButton
-            label={t("receipt.share")}
-            icon="share"
-            variant="secondary"
-            disabled={!isOnline}
-            isLoading={share.isPending}
-            onPress={share.mutate}
+            label={t("start.openWallet")}
+            icon="credit-card"
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.popTo("Tabs", { screen: "Wallet" }),
+              )
+            }
           />
+        ) : (
           <ActionButton
             label={t("receipt.openHistory")}
             onPress={() => navigation.dispatch(StackActions.popTo("History"))}
           />
-        </>
+        )
       }
     >
       <OfflineBanner message={t("receipt.offline")} />
       <View style={styles.summary}>
         <IconTile
-          icon={hasFailed ? "zap-off" : "check"}
-          tone={hasFailed ? "warning" : "accent"}
+          icon={isUnpaid ? "alert-circle" : outcomeIcon}
+          tone={hasFailed || isUnpaid ? "warning" : "accent"}
           size={64}
         />
         <AppText variant="amount">{formatMoney(receipt.totalEur)}</AppText>
+        {isUnpaid && (
+          <AppText variant="bodyStrong" color="danger" align="center">
+            {t("balance.title", {
+              ns: "wallet",
+              amount: formatMoney(session.payment.outstandingEur),
+            })}
+          </AppText>
+        )}
         <AppText color="textMuted" align="center">
           {`${session.location.stationName} · ${formatDateTime(session.startedAt)}`}
         </AppText>

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Session } from "@/api/generated";
+import { CallSupportRow } from "@/components/CallSupportRow";
+import { Footnote } from "@/components/Footnote";
 import { GuestState } from "@/components/GuestState";
 import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -16,10 +18,11 @@ export function SessionSkeleton() {
   return (
     <>
       <View style={styles.centred}>
-        <Skeleton width={200} height={200} radius={radii.full} />
+        <Skeleton width={240} height={240} radius={radii.full} />
       </View>
       <Skeleton height={66} radius={radii.card} />
-      <SkeletonRows rowCount={2} />
+      <Skeleton height={138} radius={radii.card} />
+      <SkeletonRows rowCount={1} />
     </>
   );
 }
@@ -46,7 +49,16 @@ export function SessionContent({ query, children }: SessionContentProps) {
     );
 
   return (
-    <QueryScreen query={query} skeleton={<SessionSkeleton />}>
+    <QueryScreen
+      query={query}
+      skeleton={<SessionSkeleton />}
+      failureHelp={
+        <>
+          <Footnote icon="info" text={t("active.loadFailedNote")} />
+          <CallSupportRow />
+        </>
+      }
+    >
       {children}
     </QueryScreen>
   );

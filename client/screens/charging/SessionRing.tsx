@@ -63,7 +63,7 @@ function CountdownRing({ session, phase }: SessionRingProps) {
   return (
     <RingValue
       phase={phase}
-      fraction={remainingMs / timeoutMs}
+
       value={String(Math.round(remainingMs / 1000))}
       unit={t("active.secondsUnit")}
       caption={t("active.waiting")}

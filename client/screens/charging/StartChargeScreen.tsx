@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CallSupportRow } from "@/components/CallSupportRow";
 import { GuestState } from "@/components/GuestState";
 import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -39,7 +40,11 @@ function StartChargeContent({
   }, [needsFirstCard, navigation, connectorId]);
 
   return (
-    <QueryScreen query={quoteQuery} skeleton={<StartChargeSkeleton />}>
+    <QueryScreen
+      query={quoteQuery}
+      skeleton={<StartChargeSkeleton />}
+      failureHelp={<CallSupportRow />}
+    >
       {(quote) => (
         <QueryScreen query={cardsQuery} skeleton={<StartChargeSkeleton />}>
           {(cards) => {

@@ -9,6 +9,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { ConnectorChips } from "@/components/station/ConnectorChips";
 import { SwitchRow } from "@/components/SwitchRow";
 import { spacing } from "@/constants/theme";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import type { FilterControl } from "@/hooks/useStationFilters";
 import {
   countActiveFilters,
@@ -27,6 +28,7 @@ interface FilterSheetProps {
 /** Each change applies at once, so closing the sheet discards nothing. */
 export function FilterSheet({ visible, control, onClose }: FilterSheetProps) {
   const { t } = useTranslation("map");
+  const { hasLargeText } = useScreenSize();
   const { selection, carModel, updateSelection, toggleFitsMyCar } = control;
 
   function handleFitsMyCarChange() {
@@ -40,7 +42,7 @@ export function FilterSheet({ visible, control, onClose }: FilterSheetProps) {
       title={t("filters.title")}
       onClose={onClose}
       footer={
-        <View style={styles.actions}>
+        <View style={hasLargeText ? styles.stackedActions : styles.actions}>
           <ActionButton
             label={t("filters.reset")}
             variant="secondary"
@@ -50,7 +52,7 @@ export function FilterSheet({ visible, control, onClose }: FilterSheetProps) {
           <ActionButton
             label={t("filters.apply")}
             onPress={onClose}
-            style={styles.primaryAction}
+            style={!hasLargeText && styles.primaryAction}
           />
         </View>
       }
@@ -120,5 +122,6 @@ export function FilterSheet({ visible, control, onClose }: FilterSheetProps) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", gap: spacing.sm },
+  stackedActions: { gap: spacing.sm },
   primaryAction: { flex: 1 },
 });

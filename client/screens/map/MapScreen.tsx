@@ -51,7 +51,8 @@ import {
 const CONTROLS_HEIGHT = 110;
 
 /** The nearby sheet's collapsed heights, which show one and two rows. */
-const COLLAPSED_SHEET_HEIGHT = { short: 140, regular: 196 };
+const COLLAPSED_SHEET_HEIGHT = { short: 148, regular: 204 };
+const LARGE_TEXT_SHEET_FACTOR = 1.7;
 
 interface MapContentProps extends TabScreenProps<"Map"> {
   filterControl: FilterControl;
@@ -70,7 +71,7 @@ function MapContent({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const { isShort } = useScreenSize();
+  const { isShort, hasLargeText } = useScreenSize();
   const barInsets = useBarInsets();
   const [size, setSize] =
     useState<Pick<LayoutRectangle, "width" | "height">>(windowSize);
@@ -100,7 +101,9 @@ function MapContent({
   });
   const activeFilterCount = countActiveFilters(filterControl.selection);
 
-  const sheetHeight = COLLAPSED_SHEET_HEIGHT[isShort ? "short" : "regular"];
+  const sheetHeight =
+    COLLAPSED_SHEET_HEIGHT[isShort ? "short" : "regular"] *
+    (hasLargeText ? LARGE_TEXT_SHEET_FACTOR : 1);
   const padding = {
     top: insets.top + CONTROLS_HEIGHT,
     right: 0,

@@ -37,7 +37,7 @@ function EmptyRow({
   if (stations.isUnreachable && !onClearFilters) {
     return (
       <ListRow
-        icon="wifi-off"
+        icon="cloud-off"
         tone="neutral"
         title={t("nearby.unsavedTitle")}
         subtitle={t("nearby.unsavedMessage")}
@@ -107,7 +107,7 @@ export function NearbySheet({
         >
           {t(isOriginDevice ? "nearby.title" : "nearby.areaTitle")}
         </AppText>
-        {nearby && (
+        {nearby && nearby.totalCount > 0 && (
           <AppText
             variant="detail"
             color="textMuted"

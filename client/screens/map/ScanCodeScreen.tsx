@@ -46,6 +46,7 @@ function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
         title={t("scan.cameraOffTitle")}
         message={t("scan.cameraOffMessage")}
         actionLabel={t("common:actions.openSettings")}
+        actionVariant="secondary"
         onAction={openSettings}
       />
     );

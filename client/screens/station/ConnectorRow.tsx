@@ -88,6 +88,9 @@ export function ConnectorRow(props: ConnectorRowProps) {
   const isStartable = connector.isStartable && status !== "out_of_service";
   const hasButton = isStartable && (status !== "occupied" || isScanned);
   const description = useDescription(props, hasButton);
+  const badge = !hasButton && (
+    <Badge label={t(`status.${status}`)} tone={isOutdated ? "neutral" : tone} />
+  );
   const statusIcon = getBatteryReading(point, now) ? "battery-charging" : icon;
 
   return (
@@ -96,16 +99,9 @@ export function ConnectorRow(props: ConnectorRowProps) {
       tone={isOutdated ? "neutral" : tone}
       title={title}
       subtitle={description}
-      badge={
-        !hasButton && (
-          <Badge
-            label={t(`status.${status}`)}
-            tone={isOutdated ? "neutral" : tone}
-          />
-        )
-      }
+      badge={isNarrow && badge}
       trailing={
-        hasButton && (
+        hasButton ? (
           <ActionButton
             label={t("points.charge")}
             accessibilityLabel={t("points.chargeAt", { name: title })}
@@ -113,6 +109,8 @@ export function ConnectorRow(props: ConnectorRowProps) {
             disabled={isOutdated}
             onPress={onCharge}
           />
+        ) : (
+          !isNarrow && badge
         )
       }
       onPress={isStartable && !hasButton && !isOutdated ? onCharge : undefined}

@@ -21,6 +21,7 @@ import { StopSuggestions } from "@/screens/station/StopSuggestions";
 interface StationContentProps {
   stationId: string;
   chargePointId: string | undefined;
+  onClose: () => void;
 }
 
 function StationSkeleton() {
@@ -39,8 +40,9 @@ function StationSkeleton() {
 export function StationContent({
   stationId,
   chargePointId,
+  onClose,
 }: StationContentProps) {
-  const { t } = useTranslation("station");
+  const { t } = useTranslation(["station", "common"]);
   const query = useStationDetail(stationId);
   const isOutdated = !useIsOnline() || hasLastFetchFailed(query);
 
@@ -51,6 +53,8 @@ export function StationContent({
         tone="neutral"
         title={t("goneTitle")}
         message={t("goneMessage")}
+        actionLabel={t("common:actions.back")}
+        onAction={onClose}
       />
     );
   }

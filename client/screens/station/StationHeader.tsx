@@ -28,14 +28,14 @@ export function StationHeader({ station, isOutdated }: StationHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {station.name}
-          </AppText>
-          <AppText variant="detail" color="textMuted" selectable>
-            {joinDetails([station.operator, station.address])}
-          </AppText>
-        </View>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {station.name}
+        </AppText>
         <IconButton
           icon="heart"
           label={t(isFavourite ? "remove" : "add", { ns: "favourites" })}
@@ -43,6 +43,14 @@ export function StationHeader({ station, isOutdated }: StationHeaderProps) {
           onPress={toggleFavourite}
         />
       </View>
+      <AppText
+        variant="detail"
+        color="textMuted"
+        selectable
+        style={styles.address}
+      >
+        {joinDetails([station.operator, station.address])}
+      </AppText>
       <View style={styles.badges}>
         <AvailabilityBadge
           station={station}
@@ -78,6 +86,7 @@ export function StationHeader({ station, isOutdated }: StationHeaderProps) {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  titles: { flex: 1 },
+  title: { flex: 1, alignSelf: "center" },
+  address: { marginTop: -spacing.sm },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

@@ -69,7 +69,11 @@ export function StationSheet({
             { paddingBottom: insets.bottom + spacing.xl },
           ]}
         >
-          <StationContent stationId={stationId} chargePointId={chargePointId} />
+          <StationContent
+            stationId={stationId}
+            chargePointId={chargePointId}
+            onClose={onClose}
+          />
         </BottomSheetScrollView>
       </BottomSheet>
     </>

@@ -41,7 +41,7 @@ export function CarRow({ car, onChange }: CarRowProps) {
   return (
     <>
       <ListRow
-        icon="battery-charging"
+        icon="truck"
         title={car?.name ?? t("form.chooseCar")}
         subtitle={car ? describeVehicle(car) : t("form.chooseCarHint")}
         onPress={() => setOpenPicker("sheet")}
@@ -56,7 +56,7 @@ export function CarRow({ car, onChange }: CarRowProps) {
             {vehicles.map((vehicle) => (
               <ListRow
                 key={vehicle.id}
-                icon="battery-charging"
+                icon="truck"
                 title={vehicle.model}
                 subtitle={describeVehicle(vehicle)}
                 isSelected={vehicle.id === car?.requestFields.vehicleId}

@@ -61,6 +61,7 @@ export function PlanItinerary({
           <ListRow
             key={visit.legIndex}
             icon="zap"
+            tone={isOutdated ? "neutral" : "accent"}
             title={t("plan.stopTitle", {
               number: visit.stopIndex + 1,
               name: visit.stop.station.name,

@@ -16,6 +16,7 @@ import { contentColumn, radii, sizes, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLiveStops } from "@/hooks/useLiveStops";
 import { useNow } from "@/hooks/useNow";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { useTripPlan } from "@/hooks/useTripPlan";
 import { listChosenStops } from "@/lib/tripPlan";
@@ -78,6 +79,7 @@ export default function TripPlanScreen({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const { isShort } = useScreenSize();
   const sheetAppearance = useSheetAppearance();
   const { request, isResumed = false } = route.params;
   const query = useTripPlan(request, isResumed);
@@ -91,6 +93,8 @@ export default function TripPlanScreen({
   const actionsHeight = sizes.button + spacing.lg + insets.bottom;
   const sheetHeight =
     ((height - controlsHeight - actionsHeight) * HALF_OPEN_SHEET_PCT) / 100;
+  // The explanation of a failure and its action need the full height of a short screen.
+  const sheetIndex = error && !trip && isShort ? 2 : 1;
   const planAgain = () => void query.refetch();
 
   function changeRequest(change: Partial<RouteRequest>) {
@@ -141,9 +145,11 @@ export default function TripPlanScreen({
       </View>
       <View pointerEvents="box-none" style={styles.fill}>
         <BottomSheet
+          // The sheet writes a changed `index` during its render, so it is mounted again instead.
+          key={sheetIndex}
           {...sheetAppearance}
           enableDynamicSizing={false}
-          index={1}
+          index={sheetIndex}
           animateOnMount={false}
           snapPoints={[
             COLLAPSED_SHEET_HEIGHT,

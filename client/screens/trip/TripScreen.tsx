@@ -11,6 +11,7 @@ import { useAuth } from "@/context/AuthContext";
 import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useTripDraft } from "@/hooks/useTripDraft";
 import { type PlannedTrip, useLastTrip } from "@/hooks/useTripPlan";
 import type { TabScreenProps } from "@/navigation/types";
@@ -58,6 +59,7 @@ function LastTripRow({
 export default function TripScreen({ navigation }: TabScreenProps<"Trip">) {
   const { t } = useTranslation("trip");
   const { isSignedIn } = useAuth();
+  const { isShort } = useScreenSize();
   const offlineReason = useOfflineReason();
   const { position } = useDevicePosition(useIsFocused());
   const { draft, updateDraft, isLoaded } = useTripDraft();
@@ -89,6 +91,23 @@ export default function TripScreen({ navigation }: TabScreenProps<"Trip">) {
     });
   }
 
+  const shortcuts = (
+    <>
+      {lastTrip && (
+        <LastTripRow
+          trip={lastTrip}
+          onPress={() =>
+            navigation.navigate("TripPlan", {
+              request: lastTrip.request,
+              isResumed: true,
+            })
+          }
+        />
+      )}
+      <NavigatorRow />
+    </>
+  );
+
   if (!isLoaded) {
     return (
       <ScreenLayout title={t("title")}>
@@ -111,18 +130,7 @@ export default function TripScreen({ navigation }: TabScreenProps<"Trip">) {
       }
     >
       <OfflineBanner message={lastTrip ? t("form.offline") : undefined} />
-      {lastTrip && (
-        <LastTripRow
-          trip={lastTrip}
-          onPress={() =>
-            navigation.navigate("TripPlan", {
-              request: lastTrip.request,
-              isResumed: true,
-            })
-          }
-        />
-      )}
-      <NavigatorRow />
+      {!isShort && shortcuts}
       <PlaceRows draft={draft} position={position} onChange={updateDraft} />
       <RowGroup>
         <CarRow car={car} onChange={(choice) => updateDraft({ car: choice })} />
@@ -145,6 +153,7 @@ export default function TripScreen({ navigation }: TabScreenProps<"Trip">) {
           onChange={(value) => updateDraft({ options: value })}
         />
       </RowGroup>
+      {isShort && shortcuts}
       {isSignedIn && <SavedRoutes />}
     </ScreenLayout>
   );

@@ -98,9 +98,6 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
             { paddingBottom: insets.bottom + spacing.lg },
           ]}
         >
-          <AppText variant="caption" color="textMuted">
-            {t("catalogue.credit")}
-          </AppText>
           <QueryContent
             query={{
               ...results,
@@ -130,6 +127,9 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
               )
             }
           </QueryContent>
+          <AppText variant="caption" color="textMuted">
+            {t("catalogue.credit")}
+          </AppText>
         </KeyboardAwareScrollView>
       </View>
     </Modal>

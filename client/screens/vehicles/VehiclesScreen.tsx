@@ -4,6 +4,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { GuestState } from "@/components/GuestState";
+import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryContent } from "@/components/QueryContent";
@@ -11,6 +12,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { StateMessage } from "@/components/StateMessage";
 import { useAuth } from "@/context/AuthContext";
+import { useAppTheme } from "@/context/ThemeContext";
 import { useVehicles } from "@/hooks/useVehicles";
 import type { StackScreenProps } from "@/navigation/types";
 
@@ -20,6 +22,7 @@ export default function VehiclesScreen({
   navigation,
 }: StackScreenProps<"Vehicles">) {
   const { t } = useTranslation("vehicles");
+  const { colors } = useAppTheme();
   const { isSignedIn } = useAuth();
   const describeVehicle = useDescribeVehicle();
   const query = useVehicles();
@@ -29,7 +32,7 @@ export default function VehiclesScreen({
     return (
       <ScreenLayout>
         <GuestState
-          icon="battery-charging"
+          icon="truck"
           title={t("list.guestTitle")}
           message={t("list.guestMessage")}
         />
@@ -54,7 +57,7 @@ export default function VehiclesScreen({
         {(vehicles) =>
           vehicles.length === 0 ? (
             <StateMessage
-              icon="battery-charging"
+              icon="truck"
               title={t("list.emptyTitle")}
               message={t("list.emptyMessage")}
               actionLabel={t("list.add")}
@@ -68,10 +71,13 @@ export default function VehiclesScreen({
                 {vehicles.map((vehicle) => (
                   <ListRow
                     key={vehicle.id}
-                    icon="battery-charging"
+                    icon="truck"
                     tone={vehicle.isDefault ? "accent" : "neutral"}
                     title={vehicle.model}
                     subtitle={describeVehicle(vehicle)}
+                    trailing={
+                      <Icon name="chevron-right" color={colors.textMuted} />
+                    }
                     badge={
                       vehicle.isDefault ? (
                         <Badge label={t("list.default")} />

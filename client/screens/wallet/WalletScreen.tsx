@@ -74,13 +74,7 @@ export default function WalletScreen({
     );
   }
 
-  if (connectorId !== undefined) {
-    return (
-      <ScreenLayout title={t("common:tabs.wallet")}>
-        <FirstCardPrompt />
-      </ScreenLayout>
-    );
-  }
+  if (connectorId !== undefined) return <FirstCardPrompt />;
 
   return (
     <ScreenLayout

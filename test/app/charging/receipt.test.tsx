@@ -99,3 +99,23 @@ test("leads to History", async () => {
 
   await waitForRoute("History");
 });
+
+test("puts an unpaid amount under the total", async () => {
+  await renderReceipt({
+    payment: { ...PAYMENT, status: "outstanding", outstandingEur: 5.3 },
+  });
+
+  expect(await screen.findByText("€5.30 still to pay")).toBeOnTheScreen();
+});
+
+test("says that a charge carries on when its session does not load", async () => {
+  mockApiTimeout("GET", `/sessions/${SESSION_ID}`);
+
+  await renderApp({
+    route: "ActiveCharging",
+    params: { sessionId: SESSION_ID },
+    isSignedIn: true,
+  });
+
+  expect(await screen.findByText(/carries on/)).toBeOnTheScreen();
+});

@@ -238,3 +238,11 @@ describe("live status", () => {
     expect(await screen.findByText("2/8 free")).toBeOnTheScreen();
   });
 });
+
+test("lists a closed station as closed, whatever its status", async () => {
+  mockMapStations([createSummary({ isOpen: false })]);
+  await renderApp();
+
+  expect(await screen.findByText("Closed")).toBeOnTheScreen();
+  expect(screen.queryByText("5/8 free")).not.toBeOnTheScreen();
+});
