@@ -42,7 +42,10 @@ function scaleNewTexts(): void {
   const newTexts = [
     ...document.querySelectorAll("[dir=auto], span, input, textarea"),
   ]
-    .filter((element) => !overridesByElement.has(element))
+    .filter(
+      (element) =>
+        !overridesByElement.has(element) && getMaxMultiplier(element) > 1,
+    )
     .map((element) => {
       const multiplier = Math.min(currentScale, getMaxMultiplier(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -80,10 +83,10 @@ export function installFontScale(): void {
     observer.disconnect();
     overridesByElement.forEach((override) => override.cancel());
     overridesByElement.clear();
-    if (fontScale !== 1) {
-      scaleNewTexts();
-      observer.observe(document.body, { childList: true, subtree: true });
-    }
     window.visualViewport?.dispatchEvent(new Event("resize"));
+    if (fontScale === 1) return;
+    // React applies the resize in a microtask, and can choose other text styles.
+    queueMicrotask(scaleNewTexts);
+    observer.observe(document.body, { childList: true, subtree: true });
   };
 }

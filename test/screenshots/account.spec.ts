@@ -2,6 +2,7 @@ import { signIn } from "../e2e/account-steps";
 import { expect, test } from "../e2e/fixtures";
 import {
   captureInvalidForm,
+  captureOffline,
   captureScreen,
   captureScreenEnd,
   clickButton,
@@ -12,14 +13,12 @@ import {
 const link = "ohmward://account";
 const WALLET_TAB_INDEX = 3;
 
-test("Sign-in and Sign-up", async ({ page, context, openApp }) => {
+test("Sign-in and Sign-up", async ({ page, openApp }) => {
   await openApp();
   await expect(page.getByLabel("E-mail")).toBeVisible();
   await captureScreen(page, "sign-in");
 
-  await context.setOffline(true);
-  await captureScreen(page, "sign-in-offline");
-  await context.setOffline(false);
+  await captureOffline(page, "sign-in");
 
   await page.getByLabel("E-mail").fill("nobody@example.com");
   await page.getByLabel("Password", { exact: true }).fill("not the password");
@@ -69,6 +68,7 @@ test("Account and Profile", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver(), link });
   await expect(page.getByText("Test Driver")).toBeVisible();
   await captureScreen(page, "account");
+  await captureOffline(page, "account");
   await captureScreenEnd(page, "account");
 
   await page.getByRole("button", { name: "Delete my account" }).click();

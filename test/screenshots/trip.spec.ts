@@ -2,9 +2,12 @@ import { expect, test } from "../e2e/fixtures";
 import { choosePlace, submitTrip } from "../e2e/trip-steps";
 import {
   captureInvalidForm,
+  captureOffline,
   captureScreen,
   captureScreenEnd,
+  clickButton,
   overrideResponse,
+  waitForText,
 } from "./capture";
 
 const link = "ohmward://trip";
@@ -56,7 +59,7 @@ test("Trip of a guest", async ({ page, openApp }) => {
   await captureScreen(page, "trip-plan-gap");
 });
 
-test("Trip plan", async ({ page, context, openApp, createDriver }) => {
+test("Trip plan", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver({ hasVehicle: true }), link });
   await choosePlace(page, /^From/, "Amsterdam");
   await choosePlace(page, /^To/, "Munich");
@@ -72,15 +75,16 @@ test("Trip plan", async ({ page, context, openApp, createDriver }) => {
   await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
   await page.getByRole("button", { name: "Save route" }).click();
   await expect(page.getByRole("button", { name: "Route saved" })).toBeVisible();
-  await context.setOffline(true);
-  await captureScreen(page, "trip-plan-offline");
-
-  await context.setOffline(false);
+  await captureOffline(page, "trip-plan");
   await page.getByRole("button", { name: "Back" }).click();
   await choosePlace(page, "Add a place on the way", "Strasbourg");
   await captureScreen(page, "trip-filled");
 
   await captureScreenEnd(page, "trip-filled");
+
+  await submitTrip(page);
+  await waitForText(page, /^1 · /);
+  await captureScreen(page, "trip-plan-via");
 });
 
 test("Vehicles", async ({ page, openApp, createDriver }) => {
@@ -100,4 +104,8 @@ test("Vehicles", async ({ page, openApp, createDriver }) => {
   await page.getByRole("button", { name: "Save", exact: true }).click();
   await expect(page.getByText("Default", { exact: true })).toBeVisible();
   await captureScreen(page, "vehicles");
+  await captureOffline(page, "vehicles");
+
+  await clickButton(page, /ID\.3/);
+  await captureScreenEnd(page, "vehicle-edit");
 });

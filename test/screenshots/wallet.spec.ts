@@ -11,6 +11,7 @@ import {
 import { expect, test, urls } from "../e2e/fixtures";
 import {
   captureInvalidForm,
+  captureOffline,
   captureScreen,
   captureScreenEnd,
   clickButton,
@@ -137,15 +138,11 @@ test.describe("a regular driver", () => {
     ]);
   });
 
-  test("cards and history", async ({
-    page,
-    openApp,
-    createDriver,
-    context,
-  }) => {
+  test("cards and history", async ({ page, openApp, createDriver }) => {
     await openApp({ driver: await createDriver(), link });
     await expect(page.getByText("€86.40")).toBeVisible();
     await captureScreen(page, "wallet");
+    await captureOffline(page, "wallet");
     await captureScreenEnd(page, "wallet");
 
     await page.getByRole("button", { name: /Mastercard/ }).click();
@@ -155,8 +152,7 @@ test.describe("a regular driver", () => {
     await page.getByRole("button", { name: "All charges" }).click();
     await captureScreen(page, "history");
 
-    await context.setOffline(true);
-    await captureScreen(page, "history-offline");
+    await captureOffline(page, "history");
   });
 
   test("empty lists", async ({ page, openApp, createDriver }) => {
@@ -190,6 +186,7 @@ test.describe("a regular driver", () => {
     await openApp({ driver: await createDriver(), link });
     await page.getByRole("button", { name: /Highway Plus/ }).click();
     await captureScreen(page, "subscriptions");
+    await captureOffline(page, "subscriptions");
 
     await page.getByRole("button", { name: "Subscribe to City Pass" }).click();
     await captureScreen(page, "subscriptions-confirm");
@@ -199,6 +196,7 @@ test.describe("a regular driver", () => {
     await openApp({ driver: await createDriver(), link });
     await page.getByRole("button", { name: /Shipped/ }).click();
     await captureScreen(page, "tokens");
+    await captureOffline(page, "tokens");
 
     await page.getByRole("button", { name: "Activate" }).click();
     await captureScreen(page, "token-activation");
