@@ -193,7 +193,13 @@ export function replaceStop(
     leg: {
       target: createTarget(station),
       directions,
-      stop: { ...stop, station, stationId: station.id, backup: null },
+      stop: {
+        ...stop,
+        station,
+        stationId: station.id,
+        connectorType: stop.backup?.connectorType ?? null,
+        backup: null,
+      },
       isBackup: true,
     },
   };

@@ -42,11 +42,14 @@ export async function loadStopStatus(
   fix: LocationFix,
   { station, backup, connectorType }: TripStop,
 ): Promise<StopStatus> {
-  const stations = backup ? [station, backup.station] : [station];
+  const stops = [{ stationId: station.id, connectorType }];
+  if (backup)
+    stops.push({
+      stationId: backup.station.id,
+      connectorType: backup.connectorType,
+    });
   const { data } = await listStopStatuses({
-    body: {
-      stops: stations.map(({ id }) => ({ stationId: id, connectorType })),
-    },
+    body: { stops },
     throwOnError: true,
   });
   const pin = data[0] ?? { ...station, status: "out_of_service" };

@@ -69,6 +69,7 @@ fn find_backup_in_class(
         station: offer.create_summary(trip),
         distance_km: leg.driven_km,
         arrival_soc_pct: stop.arrival_soc_pct - leg.driven_km / trip.get_range_km(1.0),
+        connector_type: offer.connector.connector_type,
         is_plug_confirmed: offer.is_plug_confirmed(),
     })
 }

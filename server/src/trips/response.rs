@@ -80,6 +80,8 @@ pub struct BackupStation {
     /// By road from the stop.
     pub distance_km: f64,
     pub arrival_soc_pct: f64,
+    #[schema(required)]
+    pub connector_type: Option<ConnectorType>,
     pub is_plug_confirmed: bool,
 }
 

@@ -81,6 +81,7 @@ export const PLAN = {
         station: BACKUP_STATION,
         distanceKm: 2,
         arrivalSocPct: 10,
+        connectorType: "Type2",
         isPlugConfirmed: true,
       },
       alternatives: [],

@@ -124,6 +124,18 @@ describe("the backup", () => {
     ]);
   });
 
+  test("has its status read for its own plug", async () => {
+    const { drive } = startJourney();
+
+    await drive(FIXES.slice(0, 5));
+
+    const [request] = getRequests("POST", "/routes/stop-statuses");
+    expect(request.body.stops[1]).toEqual({
+      stationId: BACKUP_STATION.id,
+      connectorType: "Type2",
+    });
+  });
+
   test("is not offered when it is occupied too", async () => {
     mockStopStatuses("occupied", "occupied");
     const { drive, listSpokenTexts } = startJourney();

@@ -76,6 +76,7 @@ export function createPlan(stopChanges = {}) {
       station: createStation(3, "Rösrath"),
       distanceKm: 6,
       arrivalSocPct: 12.2,
+      connectorType: "CCS",
       isPlugConfirmed: true,
     },
     alternatives: [
