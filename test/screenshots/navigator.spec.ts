@@ -87,6 +87,12 @@ test("Navigator with a changing plan", async ({ page, openApp }) => {
   await enterBatteryLevel(page, 0.03);
   await page.getByText("Your battery may not last").waitFor();
   await captureScreen(page, "navigator-low-battery");
+
+  await clickButton(page, "Find a station");
+  await captureScreen(page, "navigator-find-station");
+  await clickButton(page, "Keep going");
+  await clickButton(page, "End");
+  await captureScreen(page, "navigator-end");
 });
 
 test("Free drive", async ({ page, openApp, createDriver }) => {

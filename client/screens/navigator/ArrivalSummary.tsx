@@ -18,6 +18,7 @@ import {
 import type { GuidanceState } from "@/lib/guidance/state";
 import { getRemainder } from "@/lib/guidance/track";
 
+import { EndTripDialog } from "./EndTripDialog";
 import { JourneySheet } from "./JourneySheet";
 import { useEditableBattery } from "./useEditableBattery";
 
@@ -33,6 +34,7 @@ export function ArrivalSummary({ state, journey, onEnd }: ArrivalSummaryProps) {
     useFormatter();
   const now = useNow(10_000);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { track, progress } = state;
   const remainder =
     track &&
@@ -76,7 +78,7 @@ export function ArrivalSummary({ state, journey, onEnd }: ArrivalSummaryProps) {
           label={t("end")}
           variant="danger"
           size="compact"
-          onPress={onEnd}
+          onPress={journey.planning ? () => setIsDialogOpen(true) : onEnd}
         />
       </View>
       {remainder && (
@@ -103,6 +105,13 @@ export function ArrivalSummary({ state, journey, onEnd }: ArrivalSummaryProps) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
+      <EndTripDialog
+        visible={isDialogOpen}
+        journey={journey}
+        action="end"
+        onConfirm={onEnd}
+        onCancel={() => setIsDialogOpen(false)}
+      />
     </View>
   );
 }

@@ -22,12 +22,16 @@ import {
   needsRoute,
 } from "@/lib/guidance/state";
 
-interface JourneyNoticesProps {
+interface BackupOfferProps {
   state: GuidanceState;
   journey: Journey;
 }
 
-function BackupOffer({ state, journey }: JourneyNoticesProps) {
+interface JourneyNoticesProps extends BackupOfferProps {
+  onFindStation: () => void;
+}
+
+function BackupOffer({ state, journey }: BackupOfferProps) {
   const { t } = useTranslation("navigator");
   const { formatDistance, formatPercent } = useFormatter();
   const { guidance } = useRuntime();
@@ -78,7 +82,11 @@ function BackupOffer({ state, journey }: JourneyNoticesProps) {
 }
 
 /** The most urgent problem of the current leg, if there is one. */
-export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
+export function JourneyNotices({
+  state,
+  journey,
+  onFindStation,
+}: JourneyNoticesProps) {
   const { t } = useTranslation(["navigator", "common"]);
   const { guidance } = useRuntime();
   const { formatPercent } = useFormatter();
@@ -109,7 +117,7 @@ export function JourneyNotices({ state, journey }: JourneyNoticesProps) {
           name: findNextCharge(journey).target.name,
         })}
         actionLabel={t("battery.findStation")}
-        onAction={() => guidance.setJourney(null)}
+        onAction={onFindStation}
       />
     );
   }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -26,6 +27,7 @@ import {
 import { getRemainder } from "@/lib/guidance/track";
 import { joinDetails } from "@/lib/joinDetails";
 
+import { EndTripDialog } from "./EndTripDialog";
 import { JourneyNotices } from "./JourneyNotices";
 
 /** On a narrower screen, the stop's texts need the room of its icon. */
@@ -129,6 +131,8 @@ function StopActions({ state, stop }: StopProps) {
 
 export function JourneyPanel({ state, journey, onEnd }: JourneyPanelProps) {
   const { t } = useTranslation("common");
+  const { guidance } = useRuntime();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { stop } = journey.leg;
 
   if (isAtDestination(state))
@@ -138,9 +142,20 @@ export function JourneyPanel({ state, journey, onEnd }: JourneyPanelProps) {
 
   return (
     <>
-      <JourneyNotices state={state} journey={journey} />
+      <JourneyNotices
+        state={state}
+        journey={journey}
+        onFindStation={() => setIsDialogOpen(true)}
+      />
       {stop && !isBackupOffered(state) && <StopRow state={state} stop={stop} />}
       {stop && state.visit && <StopActions state={state} stop={stop} />}
+      <EndTripDialog
+        visible={isDialogOpen}
+        journey={journey}
+        action="findStation"
+        onConfirm={() => guidance.setJourney(null)}
+        onCancel={() => setIsDialogOpen(false)}
+      />
     </>
   );
 }

@@ -104,15 +104,38 @@ test("the camera returns to the car's heading after Recentre", async () => {
   expect(moveCamera.mock.lastCall[0].heading).toBeCloseTo(90, 0);
 });
 
-test("a corrected battery level that no plan fits gets a warning", async () => {
-  mockApiError("POST", "/routes", 422, "no_feasible_plan");
-  const services = await renderJourney();
-  await drive(services, 0);
+describe("a corrected battery level that no plan fits", () => {
+  async function renderLowBattery() {
+    mockApiError("POST", "/routes", 422, "no_feasible_plan");
+    const services = await renderJourney();
+    await drive(services, 0);
+    await enterBatteryLevel("Battery about 20%. Correct it", 6);
+    await drive(services, 10);
+  }
 
-  await enterBatteryLevel("Battery about 20%. Correct it", 6);
-  await drive(services, 10);
+  test("gets a warning", async () => {
+    await renderLowBattery();
 
-  expect(screen.getByText(/may not last to Limburg Süd/)).toBeOnTheScreen();
+    expect(screen.getByText(/may not last to Limburg Süd/)).toBeOnTheScreen();
+  });
+
+  test("Find a station keeps the trip when the driver cancels", async () => {
+    await renderLowBattery();
+
+    await press("Find a station");
+    await press("Keep going");
+
+    expect(screen.getByText(/km to Munich/)).toBeOnTheScreen();
+  });
+
+  test("Find a station starts free drive once the driver confirms", async () => {
+    await renderLowBattery();
+
+    await press("Find a station");
+    await press("End and find a station");
+
+    expect(await screen.findByText("Stations ahead")).toBeOnTheScreen();
+  });
 });
 
 test("an arrival below the driver's minimum is shown", async () => {
@@ -200,11 +223,21 @@ test("opens the station on arrival at the stop", async () => {
   expect(getCurrentRoute().params).toEqual({ stationId: STATION.id });
 });
 
-test("End stops the tracking", async () => {
+test("End keeps the trip when the driver cancels", async () => {
+  await drive(await renderJourney(), 0);
+
+  await press("End");
+  await press("Keep going");
+
+  expect(screen.getByText(/km to Munich/)).toBeOnTheScreen();
+});
+
+test("a confirmed End stops the tracking", async () => {
   const { driving } = await renderJourney();
   await drive({ driving }, 0);
 
   await press("End");
+  await press("End trip");
 
   const stopTracking = await driving.startTracking.mock.results[0].value;
   await waitFor(() => expect(stopTracking).toHaveBeenCalledTimes(1));
