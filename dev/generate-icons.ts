@@ -5,11 +5,15 @@ import { Resvg } from "@resvg/resvg-js";
 import { brandMark } from "../client/constants/brand";
 
 /** On a 100 by 100 canvas. */
-const STATUS_PATHS = {
-  available: "M54 10 14 58H50L46 90 86 42H50Z",
-  occupied: "M50 10a40 40 0 1 0 .01 0M50 27V50L66 58",
-  "out-of-service": "M24 24 76 76M76 24 24 76",
-  unknown: "M50 10a40 40 0 1 0 .01 0M38 38a12 12 0 1 1 18 11L50 54M50 70v.1",
+const CAR_ICON_PATHS = {
+  "status-available": "M54 10 14 58H50L46 90 86 42H50Z",
+  "status-occupied": "M50 10a40 40 0 1 0 .01 0M50 27V50L66 58",
+  "status-out-of-service": "M24 24 76 76M76 24 24 76",
+  "status-unknown":
+    "M50 10a40 40 0 1 0 .01 0M38 38a12 12 0 1 1 18 11L50 54M50 70v.1",
+  notice: "M50 10a40 40 0 1 0 .01 0M50 48V68M50 32v.1",
+  warning: "M50 12 92 86H8ZM50 42V58M50 72v.1",
+  retry: "M86 14V38H62M86 38 74 25A35 35 0 1 0 82 64",
 };
 
 function drawBackground(cornerRadius: number): string {
@@ -40,9 +44,9 @@ writeImage("adaptive-icon-background", 1024, drawBackground(0));
 // Android uses only the alpha channel of a notification icon.
 writeImage("notification-icon", 96, drawMark(1.35, "#FFFFFF"));
 // The car's screen tints these.
-for (const [status, path] of Object.entries(STATUS_PATHS))
+for (const [name, path] of Object.entries(CAR_ICON_PATHS))
   writeImage(
-    `car-status-${status}`,
+    `car-${name}`,
     96,
     `<path d="${path}" fill="none" stroke="#FFFFFF" stroke-width="8" stroke-linecap="round" stroke-linejoin="round"/>`,
   );

@@ -21,31 +21,31 @@ export function createConfirmationTemplate({
   vehicle,
   phase,
 }: ConfirmationView): CarTemplate {
-  const { formatMoney } = getCarFormatter();
+  const { formatMoney, formatUnitPrice } = getCarFormatter();
   const { pointLabel, connectorType, powerKw } = location;
 
   return {
     kind: "information",
     title: location.stationName,
     rows: [
-      { title: t("rows.status"), detail: t(`confirmation.${phase}`) },
       {
-        title: t("rows.point"),
+        title: t("confirmation.instruction"),
+        detail: phase === "ready" ? undefined : t(`confirmation.${phase}`),
+      },
+      {
+        title: describeConnector(connectorType, powerKw),
         detail: joinDetails([
-          pointLabel,
-          describeConnector(connectorType, powerKw),
+          pointLabel && t("charging:active.point", { pointLabel }),
           vehicle?.model,
         ]),
       },
       {
-        title: t("charging:start.priceTitle"),
-        detail: joinDetails([
-          describePrice(
-            price.discountedPricePerKwh,
-            price.discountedPricePerMin,
-          ),
-          price.planName,
-        ]),
+        title: describePrice(
+          price.discountedPricePerKwh,
+          price.discountedPricePerMin,
+          formatUnitPrice,
+        ),
+        detail: joinDetails([t("charging:start.priceTitle"), price.planName]),
       },
       {
         title: formatCardName(card),
@@ -81,7 +81,6 @@ function createStatusRow(session: Session, isLive: boolean): CarRow {
   if (session.state === "completed")
     return { title: t("completed.title"), detail: t("completed.detail") };
 
-  // Android Auto counts a changed row title as a new step, so live values are all in `detail`.
   const { formatPercent, formatPower } = getCarFormatter();
   return {
     title: t("rows.status"),
@@ -97,9 +96,14 @@ function createStatusRow(session: Session, isLive: boolean): CarRow {
 function createSessionActions(session: Session): [CarAction, CarAction?] {
   if (!isRunning(session))
     return [{ label: t("common:actions.done"), command: { type: "back" } }];
+  // A locked iPhone runs no reconnection timer, and a template's actions cannot be updated.
   return [
     { label: t("refresh"), command: { type: "refresh" } },
-    { label: t("charging:stop.action"), command: { type: "stopSession" } },
+    {
+      label: t("charging:stop.action"),
+      command: { type: "stopSession" },
+      isPrimary: true,
+    },
   ];
 }
 
@@ -108,23 +112,28 @@ export function createSessionTemplate(
   isLive: boolean,
 ): CarTemplate {
   const { formatDuration, formatEnergy, formatMoney } = getCarFormatter();
+  // Android Auto counts a changed row title against its template quota, so live values are details.
+  const createValueRow = (label: string, value: string): CarRow =>
+    isRunning(session)
+      ? { title: label, detail: value }
+      : { title: value, detail: label };
 
   return {
     kind: "information",
     title: session.location.stationName,
     rows: [
       createStatusRow(session, isLive),
-      { title: t("charging:energy"), detail: formatEnergy(session.kwh) },
-      {
-        title: t("charging:receipt.duration"),
-        detail: formatDuration(session.durationSeconds / 60),
-      },
-      {
-        title: isRunning(session)
+      createValueRow(t("charging:energy"), formatEnergy(session.kwh)),
+      createValueRow(
+        t("charging:receipt.duration"),
+        formatDuration(session.durationSeconds / 60),
+      ),
+      createValueRow(
+        isRunning(session)
           ? t("charging:active.cost")
           : t("charging:receipt.total"),
-        detail: formatMoney(session.costEur),
-      },
+        formatMoney(session.costEur),
+      ),
     ],
     actions: createSessionActions(session),
   };

@@ -22,11 +22,10 @@ import type { CarAction, CarListRow, CarTemplate } from "@/platform/car/types";
 function describeDistance(
   position: CarState["position"],
   station: Coordinates,
-): string | false {
-  return (
-    typeof position === "object" &&
-    getCarFormatter().formatDistance(getDistanceKm(position, station))
-  );
+): string | undefined {
+  return typeof position === "object"
+    ? getCarFormatter().formatDistance(getDistanceKm(position, station))
+    : undefined;
 }
 
 function createSessionRow({ location, kwh, costEur }: Session): CarListRow {
@@ -38,7 +37,7 @@ function createSessionRow({ location, kwh, costEur }: Session): CarListRow {
       formatEnergy(kwh),
       formatMoney(costEur),
     ]),
-    status: "available",
+    icon: "available",
     command: { type: "openSession" },
   };
 }
@@ -72,7 +71,7 @@ function createStationRow(
         getCarFormatter().formatPower(station.maxPowerKw),
       describeDistance(state.position, station),
     ]),
-    status: isOutdated ? "unknown" : station.status,
+    icon: isOutdated ? "unknown" : station.status,
     command: { type: "openStation", stationId: station.id },
   };
 }
@@ -87,6 +86,13 @@ export function createNearbyTemplate(state: CarState): CarTemplate {
     rows.push({
       title: t(`notices.${notice}.title`),
       detail: t(`notices.${notice}.detail`),
+      icon: "notice",
+    });
+  }
+  if (notice === "noLocation" || notice === "loadFailed") {
+    rows.push({
+      title: t("common:actions.retry"),
+      icon: "retry",
       command: { type: "refresh" },
     });
   }
@@ -126,13 +132,17 @@ export function createStationTemplate(
   );
   const navigateAction = createNavigateAction(station);
   const startAction: CarAction = {
-    label: t("charging:start.title"),
+    label: t("prepareCharge"),
     command: { type: "choosePoint" },
     isPrimary: true,
   };
   const price =
     connector && connector.ownPricePerKwh !== null
-      ? describePrice(connector.ownPricePerKwh, connector.ownPricePerMin)
+      ? describePrice(
+          connector.ownPricePerKwh,
+          connector.ownPricePerMin,
+          getCarFormatter().formatMoney,
+        )
       : t("station:points.priceUnknown");
 
   return {
@@ -141,25 +151,22 @@ export function createStationTemplate(
     rows: [
       { title: t("rows.status"), detail: describeAvailability(station) },
       {
-        title: t("rows.fastestPlug"),
-        detail: describeConnector(
+        title: describeConnector(
           connector?.type ?? null,
           connector?.powerKw ?? null,
         ),
+        detail: t("rows.fastestPlug"),
       },
       {
-        title: t("charging:start.priceTitle"),
+        title: price,
         detail: joinDetails([
-          price,
+          t("charging:start.priceTitle"),
           !isStartable && t("station:points.payAtStation"),
         ]),
       },
       {
-        title: t("rows.address"),
-        detail: joinDetails([
-          describeDistance(position, station),
-          station.address,
-        ]),
+        title: station.address ?? station.name,
+        detail: describeDistance(position, station),
       },
     ],
     actions:
@@ -183,7 +190,7 @@ export function createPointsTemplate(
         t(`station:status.${point.status}`),
         describeConnector(connector.type, connector.powerKw),
       ]),
-      status: point.status,
+      icon: point.status,
       command: { type: "openConfirmation", connectorId: connector.id },
     }),
   );

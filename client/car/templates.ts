@@ -13,11 +13,12 @@ import {
 import { t } from "@/car/texts";
 import type { CarRow, CarTemplate } from "@/platform/car/types";
 
-function createMessageTemplate(row: CarRow): CarTemplate {
+/** The library's own message template is a modal alert in CarPlay, outside the navigation stack. */
+function createMessageTemplate(row: CarRow, title: string): CarTemplate {
   return {
     kind: "information",
-    title: t("common:appName"),
-    rows: [row],
+    title,
+    rows: [{ ...row, icon: "warning" }],
     actions: [{ label: t("common:actions.close"), command: { type: "back" } }],
   };
 }
@@ -25,6 +26,7 @@ function createMessageTemplate(row: CarRow): CarTemplate {
 function createViewTemplate(
   view: CarView,
   { station, position, session, isSessionLive }: CarState,
+  parentTitle: string,
 ): CarTemplate | undefined {
   switch (view.kind) {
     case "station":
@@ -38,22 +40,33 @@ function createViewTemplate(
     case "session":
       return session && createSessionTemplate(session, isSessionLive);
     case "message":
-      return createMessageTemplate({
-        title: t(`messages.${view.message}.title`),
-        detail: t(`messages.${view.message}.detail`),
-      });
+      return createMessageTemplate(
+        {
+          title: t(`messages.${view.message}.title`),
+          detail: t(`messages.${view.message}.detail`),
+        },
+        parentTitle,
+      );
     case "error":
-      return createMessageTemplate({
-        title: t("errorTitle"),
-        detail: getErrorMessage(view.error),
-      });
+      return createMessageTemplate(
+        {
+          title: t("errorTitle"),
+          detail: getErrorMessage(view.error),
+        },
+        parentTitle,
+      );
   }
 }
 
 /** Maps `state` to the navigation stack, root first. */
 export function createTemplates(state: CarState): CarTemplate[] {
-  return [
-    createNearbyTemplate(state),
-    ...state.views.flatMap((view) => createViewTemplate(view, state) ?? []),
-  ];
+  let parent = createNearbyTemplate(state);
+  const templates = [parent];
+  for (const view of state.views) {
+    const template = createViewTemplate(view, state, parent.title);
+    if (!template) continue;
+    templates.push(template);
+    parent = template;
+  }
+  return templates;
 }

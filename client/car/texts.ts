@@ -37,7 +37,7 @@ export function describeAvailability({
 export function describeConnector(
   connectorType: ConnectorType | null,
   powerKw: number | null,
-): string | undefined {
+): string {
   return joinDetails([
     t(`station:connectorTypes.${connectorType ?? "unknown"}`),
     powerKw !== null && getCarFormatter().formatPower(powerKw),
@@ -47,10 +47,11 @@ export function describeConnector(
 export function describePrice(
   pricePerKwh: number,
   pricePerMin: number | null,
+  formatPricePerKwh: (priceEur: number) => string,
 ): string {
   const { formatUnitPrice } = getCarFormatter();
   const energy = t("common:units.perKwh", {
-    price: formatUnitPrice(pricePerKwh),
+    price: formatPricePerKwh(pricePerKwh),
   });
   return pricePerMin
     ? `${energy} + ${t("common:units.perMinute", { price: formatUnitPrice(pricePerMin) })}`

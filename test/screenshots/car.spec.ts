@@ -49,7 +49,7 @@ test("Car screen: start", async ({ page, openApp, createDriver, context }) => {
 
   await pressButton(page, /[2-9] of \d+ free/);
   await captureDashboard(page, "station", "Fastest plug");
-  await pressButton(page, "Start charge");
+  await pressButton(page, "Set up charge");
   await captureDashboard(page, "points", "Choose your point");
   await pressButton(page, /^Point/);
   await captureDashboard(page, "confirmation", "We reserve");
@@ -84,11 +84,28 @@ test("Car screen: session", async ({ page, openApp, createDriver }) => {
   await captureDashboard(page, "completed", "Charging finished");
 });
 
+test.describe("in German", () => {
+  test.use({ locale: "de-DE" });
+
+  test("Car screen: German", async ({ page, openApp, createDriver }) => {
+    await openApp({
+      driver: await createDriver({ hasCard: true, hasVehicle: true }),
+      screen: "car",
+    });
+
+    await pressButton(page, /[2-9] von \d+ frei/);
+    await captureDashboard(page, "station-de", "Schnellster Stecker");
+    await pressButton(page, "Ladung vorbereiten");
+    await pressButton(page, /^(Lade)?punkt/i);
+    await captureDashboard(page, "confirmation-de", "Schließe dein Auto an");
+  });
+});
+
 test("Car screen: signed out", async ({ page, openApp }) => {
   await openApp({ screen: "car" });
 
   await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Start charge");
+  await pressButton(page, "Set up charge");
   await captureDashboard(page, "signed-out", "Sign in to charge");
 });
 
@@ -96,6 +113,6 @@ test("Car screen: no card", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver(), screen: "car" });
 
   await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Start charge");
+  await pressButton(page, "Set up charge");
   await captureDashboard(page, "no-card", "No card yet");
 });

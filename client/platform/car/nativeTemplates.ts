@@ -10,7 +10,7 @@ import {
 
 import { palettes } from "@/constants/theme";
 
-import { STATUS_ICONS } from "./statusIcons";
+import { ROW_ICONS } from "./rowIcons";
 import type {
   CarAction,
   CarCommand,
@@ -24,16 +24,24 @@ type SendCommand = (command: CarCommand) => void;
 
 export type NativeTemplate = ListTemplate | InformationTemplate;
 
-function createTextRow({ title, detail }: CarRow): TextRow {
+function createTextRow({ title, detail, icon }: CarRow): TextRow {
   return {
     type: "text",
     title: { text: title },
     detailedText: detail === undefined ? undefined : { text: detail },
+    image: icon && {
+      type: "asset",
+      image: ROW_ICONS[icon].image,
+      color: {
+        lightColor: palettes.light[ROW_ICONS[icon].colorName],
+        darkColor: palettes.dark[ROW_ICONS[icon].colorName],
+      },
+    },
   };
 }
 
 function createListRow(
-  { status, command, ...row }: CarListRow,
+  { command, ...row }: CarListRow,
   sendCommand: SendCommand,
 ): TextRow | DefaultRow<ListTemplate> {
   if (!command) return createTextRow(row);
@@ -41,14 +49,6 @@ function createListRow(
     ...createTextRow(row),
     type: "default",
     browsable: command.type !== "refresh",
-    image: status && {
-      type: "asset",
-      image: STATUS_ICONS[status].image,
-      color: {
-        lightColor: palettes.light[STATUS_ICONS[status].colorName],
-        darkColor: palettes.dark[STATUS_ICONS[status].colorName],
-      },
-    },
     onPress: () => sendCommand(command),
   };
 }

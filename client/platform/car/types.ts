@@ -13,14 +13,16 @@ export type CarCommand =
   | { type: "refresh" }
   | { type: "back" };
 
+export type CarIcon = PointStatus | "notice" | "warning" | "retry";
+
 export interface CarRow {
   title: string;
   detail?: string;
+  /** CarPlay shows it only in a list. */
+  icon?: CarIcon;
 }
 
 export interface CarListRow extends CarRow {
-  /** Selects the row's icon. */
-  status?: PointStatus;
   command?: CarCommand;
 }
 

@@ -11,26 +11,25 @@ import {
 } from "react-native";
 
 import { fontFamilies, palettes, radii, spacing } from "@/constants/theme";
-import { STATUS_ICONS } from "@/platform/car/statusIcons";
-import type { CarInformationTemplate, CarListRow } from "@/platform/car/types";
+import { ROW_ICONS } from "@/platform/car/rowIcons";
+import type {
+  CarInformationTemplate,
+  CarListRow,
+  CarRow,
+} from "@/platform/car/types";
 
 import { getTemplates, sendCommand, subscribeToTemplates } from "./previewCar";
 
 const APP_ICON = require("../../../assets/icon.png");
 const colors = palettes.dark;
 
-function ListRow({ title, detail, status, command }: CarListRow) {
+function RowContent({ title, detail, icon }: CarRow) {
   return (
-    <Pressable
-      role="button"
-      disabled={!command}
-      onPress={() => command && sendCommand(command)}
-      style={({ pressed }) => [styles.listRow, pressed && styles.pressed]}
-    >
-      {status && (
+    <>
+      {icon && (
         <Image
-          source={STATUS_ICONS[status].image}
-          tintColor={colors[STATUS_ICONS[status].colorName]}
+          source={ROW_ICONS[icon].image}
+          tintColor={colors[ROW_ICONS[icon].colorName]}
           style={styles.icon}
         />
       )}
@@ -38,9 +37,28 @@ function ListRow({ title, detail, status, command }: CarListRow) {
         <Text numberOfLines={1} style={styles.label}>
           {title}
         </Text>
-        <Text style={styles.detail}>{detail}</Text>
+        {detail !== undefined && <Text style={styles.detail}>{detail}</Text>}
       </View>
-      {command?.type !== "refresh" && (
+    </>
+  );
+}
+
+function ListRow({ command, ...row }: CarListRow) {
+  if (!command)
+    return (
+      <View style={styles.row}>
+        <RowContent {...row} />
+      </View>
+    );
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => sendCommand(command)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <RowContent {...row} />
+      {command.type !== "refresh" && (
         <Feather name="chevron-right" size={26} color={colors.textMuted} />
       )}
     </Pressable>
@@ -53,11 +71,8 @@ function Information({ rows, actions }: CarInformationTemplate) {
       <ScrollView>
         {rows
           .filter((row) => row !== undefined)
-          .map(({ title, detail }) => (
-            <View key={title} style={styles.informationRow}>
-              <Text style={styles.label}>{title}</Text>
-              <Text style={styles.detail}>{detail}</Text>
-            </View>
+          .map((row, index) => (
+            <ListRow key={index} {...row} />
           ))}
       </ScrollView>
       <View style={styles.actions}>
@@ -172,15 +187,10 @@ const styles = StyleSheet.create({
     fontSize: 18,
     color: colors.textMuted,
   },
-  listRow: {
+  row: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  informationRow: {
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,

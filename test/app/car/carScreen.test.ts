@@ -39,7 +39,7 @@ import { connectCar, flushPromises, QUOTE_PATH } from "./connectCar";
 
 const STATION = "Limburg Süd";
 const STATION_ROW = "Limburg Süd: 5 of 8 free · 300 kW · 1.1 km";
-const START_STEPS = [STATION, "Start charge", "Start charging"];
+const START_STEPS = [STATION, "Set up charge", "Start charging"];
 
 describe("nearby stations", () => {
   test("each row has the status, power and distance", async () => {
@@ -101,23 +101,23 @@ describe("nearby stations", () => {
     expect(car.getTemplate().title).toBe("Stationen in der Nähe");
   });
 
-  test("the no-location row loads the list once location is allowed", async () => {
+  test("Try again loads the list once location is allowed", async () => {
     const services = createFakeServices({});
     services.location.permission = createFakePermission("denied");
     const car = await connectCar(services);
     services.location.permission = createFakePermission("granted");
 
-    await car.press("Location is off");
+    await car.press("Try again");
 
     expect(car.getRows()).toEqual([STATION_ROW]);
   });
 
-  test("the failure row retries the request", async () => {
+  test("Try again repeats a failed request", async () => {
     mockApiTimeout("GET", "/stations/nearby");
     const car = await connectCar();
     mockMapStations();
 
-    await car.press("Stations didn't load");
+    await car.press("Try again");
 
     expect(car.getRows()).toEqual([STATION_ROW]);
   });
@@ -198,6 +198,21 @@ describe("station", () => {
     expect(car.getRows()[0]).toMatch(/^Navigation didn't open/);
   });
 
+  test("the price per kWh is rounded to cents", async () => {
+    mockStation({
+      chargePoints: [
+        createPoint({
+          connector: { ownPricePerKwh: 0.5324, ownPricePerMin: 0 },
+        }),
+      ],
+    });
+    const car = await connectCar();
+
+    await car.press(STATION);
+
+    expect(car.getRows()).toContain("€0.53/kWh: Price, VAT included");
+  });
+
   test("a station that the app cannot start has only Navigate", async () => {
     mockStation({
       chargePoints: [createPoint({ connector: { isStartable: false } })],
@@ -220,7 +235,7 @@ describe("station", () => {
     });
     const car = await connectCar();
 
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
 
     expect(car.getRows()).toEqual([
       "Point D: Available · CCS · 300 kW",
@@ -230,13 +245,13 @@ describe("station", () => {
 });
 
 describe("start", () => {
-  test("the price is shown before any start request", async () => {
+  test("the exact price is shown before any start request", async () => {
     const car = await connectCar();
 
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
 
     expect(car.getRows()).toContain(
-      "Price, VAT included: €0.472/kWh · Highway Plus",
+      "€0.472/kWh: Price, VAT included · Highway Plus",
     );
     expect(getRequests("POST", "/sessions")).toEqual([]);
   });
@@ -268,7 +283,7 @@ describe("start", () => {
     mockApiTimeout("POST", "/sessions");
     const car = await connectCar();
 
-    await car.press(...START_STEPS, "Close", "Start charge", "Start charging");
+    await car.press(...START_STEPS, "Close", "Set up charge", "Start charging");
 
     const [first, second] = getRequests("POST", "/sessions");
     expect(second.headers["Idempotency-Key"]).toBe(
@@ -278,7 +293,7 @@ describe("start", () => {
 
   test("a changed price is shown for a new confirmation", async () => {
     const car = await connectCar();
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
     mockApiError("POST", "/sessions", 409, "price_changed");
     mockApi("GET", QUOTE_PATH, {
       ...QUOTE,
@@ -293,7 +308,7 @@ describe("start", () => {
   test("a guest is asked to sign in", async () => {
     const car = await connectCar(createFakeServices({}));
 
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
 
     expect(car.getRows()[0]).toMatch(/^Sign in to charge/);
   });
@@ -302,7 +317,7 @@ describe("start", () => {
     mockApiError("GET", "/payment-methods", 401, "unauthorized");
     const car = await connectCar();
 
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
 
     expect(car.getRows()[0]).toMatch(/^Sign in to charge/);
   });
@@ -311,23 +326,24 @@ describe("start", () => {
     mockApi("GET", "/payment-methods", []);
     const car = await connectCar();
 
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
 
     expect(car.getRows()[0]).toMatch(/^No card yet/);
   });
 
-  test("a refused payment is reported", async () => {
+  test("a refused payment is reported under the station's name", async () => {
     mockApiError("POST", "/sessions", 402, "payment_refused");
     const car = await connectCar();
 
     await car.press(...START_STEPS);
 
+    expect(car.getTemplate().title).toBe(STATION);
     expect(car.getRows()[0]).toMatch(/^Your card was declined/);
   });
 
   test("offline, no start is sent", async () => {
     const car = await connectCar();
-    await car.press(STATION, "Start charge");
+    await car.press(STATION, "Set up charge");
     setOnline(false);
 
     await car.press("Start charging");
@@ -376,7 +392,7 @@ describe("session", () => {
 
     await car.press("Stop charging");
 
-    expect(car.getRows()).toContain("Total: €22.51");
+    expect(car.getRows()).toContain("€22.51: Total");
   });
 
   test("a failure is explained", async () => {

@@ -1,10 +1,11 @@
 import type { ImageSourcePropType } from "react-native";
 
-import type { PointStatus } from "@/api/generated";
 import type { ColorName } from "@/constants/theme";
 
-export const STATUS_ICONS: Record<
-  PointStatus,
+import type { CarIcon } from "./types";
+
+export const ROW_ICONS: Record<
+  CarIcon,
   { image: ImageSourcePropType; colorName: ColorName }
 > = {
   available: {
@@ -22,5 +23,17 @@ export const STATUS_ICONS: Record<
   unknown: {
     image: require("../../../assets/car-status-unknown.png"),
     colorName: "statusUnknown",
+  },
+  notice: {
+    image: require("../../../assets/car-notice.png"),
+    colorName: "textMuted",
+  },
+  warning: {
+    image: require("../../../assets/car-warning.png"),
+    colorName: "warning",
+  },
+  retry: {
+    image: require("../../../assets/car-retry.png"),
+    colorName: "accent",
   },
 };
