@@ -56,7 +56,7 @@ export function createConfirmationTemplate({
     ],
     actions: [
       {
-        label: t("charging:start.submit"),
+        label: t("confirmation.submit"),
         command: { type: "startSession" },
         isPrimary: true,
       },

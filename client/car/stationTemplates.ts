@@ -132,7 +132,7 @@ export function createStationTemplate(
   );
   const navigateAction = createNavigateAction(station);
   const startAction: CarAction = {
-    label: t("prepareCharge"),
+    label: t("charging:start.title"),
     command: { type: "choosePoint" },
     isPrimary: true,
   };

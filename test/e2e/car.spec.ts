@@ -21,10 +21,10 @@ test("a driver starts and stops a charge from the car screen", async ({
   });
 
   await page.getByRole("button", { name: station.name }).first().click();
-  await page.getByRole("button", { name: "Set up charge" }).click();
+  await page.getByRole("button", { name: "Start charge" }).click();
   await page.getByRole("button", { name: "Point EAMS2" }).click();
   await expect(page.getByText("€0.50/kWh")).toBeVisible();
-  await page.getByRole("button", { name: "Start charging" }).click();
+  await page.getByRole("button", { name: "Confirm and start" }).click();
   await expect(page.getByText(/^Charging · \d+ kW/)).toBeVisible();
   await page.getByRole("button", { name: "Stop charging" }).click();
 

@@ -49,11 +49,11 @@ test("Car screen: start", async ({ page, openApp, createDriver, context }) => {
 
   await pressButton(page, /[2-9] of \d+ free/);
   await captureDashboard(page, "station", "Fastest plug");
-  await pressButton(page, "Set up charge");
+  await pressButton(page, "Start charge");
   await captureDashboard(page, "points", "Choose your point");
   await pressButton(page, /^Point/);
   await captureDashboard(page, "confirmation", "We reserve");
-  await pressButton(page, "Start charging");
+  await pressButton(page, "Confirm and start");
   await captureDashboard(page, "refused", "Your card was declined");
 
   await pressButton(page, "Close");
@@ -95,7 +95,7 @@ test.describe("in German", () => {
 
     await pressButton(page, /[2-9] von \d+ frei/);
     await captureDashboard(page, "station-de", "Schnellster Stecker");
-    await pressButton(page, "Ladung vorbereiten");
+    await pressButton(page, "Ladung starten");
     await pressButton(page, /^(Lade)?punkt/i);
     await captureDashboard(page, "confirmation-de", "Schließe dein Auto an");
   });
@@ -105,7 +105,7 @@ test("Car screen: signed out", async ({ page, openApp }) => {
   await openApp({ screen: "car" });
 
   await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Set up charge");
+  await pressButton(page, "Start charge");
   await captureDashboard(page, "signed-out", "Sign in to charge");
 });
 
@@ -113,6 +113,6 @@ test("Car screen: no card", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver(), screen: "car" });
 
   await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Set up charge");
+  await pressButton(page, "Start charge");
   await captureDashboard(page, "no-card", "No card yet");
 });

@@ -107,6 +107,10 @@ export function Dashboard() {
 
   return (
     <View style={styles.page}>
+      {/* A phone bundles the icons, but a browser cannot fetch them once it is offline. */}
+      {Object.entries(ROW_ICONS).map(([name, { image }]) => (
+        <Image key={name} source={image} style={styles.preloadedIcon} />
+      ))}
       <View style={styles.headUnit}>
         <View style={styles.dock}>
           <Image source={APP_ICON} style={styles.appIcon} />
@@ -196,6 +200,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   icon: { width: 40, height: 40 },
+  preloadedIcon: { position: "absolute", opacity: 0 },
   fill: { flex: 1 },
   actions: {
     flexDirection: "row",

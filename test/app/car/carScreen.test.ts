@@ -39,7 +39,7 @@ import { connectCar, flushPromises, QUOTE_PATH } from "./connectCar";
 
 const STATION = "Limburg Süd";
 const STATION_ROW = "Limburg Süd: 5 of 8 free · 300 kW · 1.1 km";
-const START_STEPS = [STATION, "Set up charge", "Start charging"];
+const START_STEPS = [STATION, "Start charge", "Confirm and start"];
 
 describe("nearby stations", () => {
   test("each row has the status, power and distance", async () => {
@@ -235,7 +235,7 @@ describe("station", () => {
     });
     const car = await connectCar();
 
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
 
     expect(car.getRows()).toEqual([
       "Point D: Available · CCS · 300 kW",
@@ -248,7 +248,7 @@ describe("start", () => {
   test("the exact price is shown before any start request", async () => {
     const car = await connectCar();
 
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
 
     expect(car.getRows()).toContain(
       "€0.472/kWh: Price, VAT included · Highway Plus",
@@ -274,7 +274,7 @@ describe("start", () => {
     mockApiPending("POST", "/sessions");
     const car = await connectCar();
 
-    await car.press(...START_STEPS, "Start charging");
+    await car.press(...START_STEPS, "Confirm and start");
 
     expect(getRequests("POST", "/sessions")).toHaveLength(1);
   });
@@ -283,7 +283,12 @@ describe("start", () => {
     mockApiTimeout("POST", "/sessions");
     const car = await connectCar();
 
-    await car.press(...START_STEPS, "Close", "Set up charge", "Start charging");
+    await car.press(
+      ...START_STEPS,
+      "Close",
+      "Start charge",
+      "Confirm and start",
+    );
 
     const [first, second] = getRequests("POST", "/sessions");
     expect(second.headers["Idempotency-Key"]).toBe(
@@ -293,14 +298,14 @@ describe("start", () => {
 
   test("a changed price is shown for a new confirmation", async () => {
     const car = await connectCar();
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
     mockApiError("POST", "/sessions", 409, "price_changed");
     mockApi("GET", QUOTE_PATH, {
       ...QUOTE,
       price: { ...QUOTE.price, discountedPricePerKwh: 0.6 },
     });
 
-    await car.press("Start charging");
+    await car.press("Confirm and start");
 
     expect(car.getRows().join()).toMatch(/has just changed.*€0\.60\/kWh/);
   });
@@ -308,7 +313,7 @@ describe("start", () => {
   test("a guest is asked to sign in", async () => {
     const car = await connectCar(createFakeServices({}));
 
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
 
     expect(car.getRows()[0]).toMatch(/^Sign in to charge/);
   });
@@ -317,7 +322,7 @@ describe("start", () => {
     mockApiError("GET", "/payment-methods", 401, "unauthorized");
     const car = await connectCar();
 
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
 
     expect(car.getRows()[0]).toMatch(/^Sign in to charge/);
   });
@@ -326,7 +331,7 @@ describe("start", () => {
     mockApi("GET", "/payment-methods", []);
     const car = await connectCar();
 
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
 
     expect(car.getRows()[0]).toMatch(/^No card yet/);
   });
@@ -343,10 +348,10 @@ describe("start", () => {
 
   test("offline, no start is sent", async () => {
     const car = await connectCar();
-    await car.press(STATION, "Set up charge");
+    await car.press(STATION, "Start charge");
     setOnline(false);
 
-    await car.press("Start charging");
+    await car.press("Confirm and start");
 
     expect(car.getRows()[0]).toMatch(/^You're offline/);
     expect(getRequests("POST", "/sessions")).toEqual([]);
