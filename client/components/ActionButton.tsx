@@ -21,13 +21,14 @@ import {
 import { useAppTheme } from "@/context/ThemeContext";
 import { useScreenSize } from "@/hooks/useScreenSize";
 
-type ButtonVariant = "primary" | "secondary" | "danger" | "ghost";
+type ButtonVariant = "primary" | "secondary" | "danger" | "ghost" | "onHero";
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: "onAccent",
   secondary: "text",
   danger: "danger",
   ghost: "textMuted",
+  onHero: "onHero",
 };
 
 interface ActionButtonProps {
@@ -51,6 +52,7 @@ function getBackgroundColor(
   isDisabled: boolean,
 ): string {
   if (variant === "ghost") return "transparent";
+  if (variant === "onHero" && !isDisabled) return createTint(colors.onHero);
   return variant === "danger" && !isDisabled
     ? createTint(colors.danger)
     : colors.surfaceRaised;

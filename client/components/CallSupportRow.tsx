@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { useAppConfig } from "@/hooks/useAppConfig";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { useSupportPhone } from "@/hooks/useSupportPhone";
 
 /** Calls the 24/7 line. Renders nothing when the server has no number. */
 export function CallSupportRow() {
   const { t } = useTranslation("account");
   const openUrl = useOpenUrl();
-  const supportPhone = useAppConfig().data?.supportPhone;
+  const supportPhone = useSupportPhone();
 
   if (!supportPhone) return null;
 

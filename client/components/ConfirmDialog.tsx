@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "@/components/ActionButton";
@@ -50,23 +50,28 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ScrollView
-        style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={[
+      <View
+        style={[
           styles.backdrop,
           {
+            backgroundColor: colors.scrim,
             paddingTop: insets.top + spacing.lg,
             paddingBottom: insets.bottom + spacing.lg,
           },
         ]}
       >
         <Surface testID="confirm-dialog" style={styles.dialog}>
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          <AppText color="textMuted" align="center" style={styles.message}>
-            {message}
-          </AppText>
+          <ScrollView
+            style={styles.texts}
+            contentContainerStyle={styles.textsContent}
+          >
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            <AppText color="textMuted" align="center" style={styles.message}>
+              {message}
+            </AppText>
+          </ScrollView>
           <ErrorBanner error={error} />
           <ActionButton
             label={confirmLabel}
@@ -80,14 +85,14 @@ export function ConfirmDialog({
             onPress={onCancel}
           />
         </Surface>
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spacing.xl,
@@ -95,9 +100,12 @@ const styles = StyleSheet.create({
   dialog: {
     width: "100%",
     maxWidth: 380,
+    maxHeight: "100%",
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radii.sheet,
   },
+  texts: { flexGrow: 0 },
+  textsContent: { gap: spacing.sm },
   message: { marginBottom: spacing.md },
 });

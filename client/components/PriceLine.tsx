@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { spacing } from "@/constants/theme";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 const LINE_STYLES = {
   item: {
@@ -29,15 +30,21 @@ interface PriceLineProps {
 }
 
 export function PriceLine({ label, amount, kind = "item" }: PriceLineProps) {
+  const isStacked = useScreenSize().hasLargeText && kind === "total";
+
   return (
-    <View accessible aria-label={`${label}: ${amount}`} style={styles.line}>
+    <View
+      accessible
+      aria-label={`${label}: ${amount}`}
+      style={!isStacked && styles.line}
+    >
       <AppText {...LINE_STYLES[kind].label} style={styles.label}>
         {label}
       </AppText>
       <AppText
         {...LINE_STYLES[kind].amount}
-        align="right"
-        style={styles.amount}
+        align={isStacked ? undefined : "right"}
+        style={!isStacked && styles.amount}
       >
         {amount}
       </AppText>

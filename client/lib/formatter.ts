@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next";
 
+import { preventWrapping } from "@/lib/preventWrapping";
+
 /** An RFC 3339 string, epoch milliseconds or a date. */
 type Timestamp = string | number | Date;
 
@@ -151,7 +153,8 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
       }),
     formatTime,
     formatDate,
-    formatCalendarDate: (date) => formatDate(`${date}T12:00:00`),
+    formatCalendarDate: (date) =>
+      preventWrapping(formatDate(`${date}T12:00:00`)),
     formatDateTime: (timestamp) =>
       `${formatDate(timestamp)}, ${formatTime(timestamp)}`,
     formatMonth: (timestamp) => formatCalendar(timestamp, { month: "long" }),

@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ZodType } from "zod";
 
-/** The one key that is kept on sign-out. */
 export const PREFERENCES_KEY = "preferences";
+export const SUPPORT_PHONE_KEY = "supportPhone";
+
+const KEYS_KEPT_ON_SIGN_OUT = [PREFERENCES_KEY, SUPPORT_PHONE_KEY];
 
 /** Returns the JSON value at `key`, or undefined if it is missing or fails `schema`. */
 export async function readStoredValue<Value>(
@@ -15,5 +17,7 @@ export async function readStoredValue<Value>(
 
 export async function clearPersonalStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key !== PREFERENCES_KEY));
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => !KEYS_KEPT_ON_SIGN_OUT.includes(key)),
+  );
 }

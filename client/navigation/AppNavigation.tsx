@@ -12,7 +12,7 @@ import { useAuth } from "@/context/AuthContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
-import { useAppConfig } from "@/hooks/useAppConfig";
+import { useSupportPhone } from "@/hooks/useSupportPhone";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { renderAccountScreens } from "@/navigation/accountScreens";
 import { renderChargingScreens } from "@/navigation/chargingScreens";
@@ -56,8 +56,8 @@ export default function AppNavigation() {
     isSignedIn || (preferences.hasChosenGuestMode && !hasSignedOut);
 
   useLanguageSync();
-  // Keeps the support number in the persisted cache, for when the server cannot be reached.
-  useAppConfig();
+  // Stores the support number at launch, for when the server cannot be reached.
+  useSupportPhone();
 
   // The reset also unmounts every screen that holds the driver's data in its state.
   useEffect(() => {

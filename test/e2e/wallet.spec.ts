@@ -21,9 +21,9 @@ test("acceptance 10: a minicard ordered to a valid address is listed as ordered"
   await expect(
     page.getByText(/preparing it for Oudegracht 12, 3511 AB Utrecht/),
   ).toBeVisible();
-  for (const text of ["Minicard", "Ordered"]) {
-    await expect(
-      page.getByText(text, { exact: true }).filter({ visible: true }),
-    ).toHaveCount(1);
-  }
+  const getVisibleText = (text: string) =>
+    page.getByText(text, { exact: true }).filter({ visible: true });
+  await expect(getVisibleText("Minicard")).toHaveCount(1);
+  // The status badge and the first delivery step.
+  await expect(getVisibleText("Ordered")).toHaveCount(2);
 });

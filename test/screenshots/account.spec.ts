@@ -78,7 +78,7 @@ test("Account and Profile", async ({ page, openApp, createDriver }) => {
   await page.getByRole("button", { name: /Edit profile/ }).click();
   await captureScreen(page, "profile");
 
-  await clickButton(page, /Confirm this address/);
+  await clickButton(page, /Unconfirmed/);
   await captureScreen(page, "profile-verify-email");
 
   await clickButton(page, "Close");

@@ -15,10 +15,11 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-function QrScanner({ onScan }: QrScannerProps): ReactElement {
+function QrScanner({ onScan, isTorchOn }: QrScannerProps): ReactElement {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
       onBarcodeScanned={({ data }) => onScan(data)}
     />

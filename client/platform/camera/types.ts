@@ -5,6 +5,7 @@ import type { Permission } from "@/platform/permissions";
 export interface QrScannerProps {
   /** Called with the code's text, repeatedly while the code stays in view. */
   onScan: (text: string) => void;
+  isTorchOn?: boolean;
 }
 
 export interface Photo {

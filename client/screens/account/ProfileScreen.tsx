@@ -15,6 +15,7 @@ import { useAccount, useUpdateAccount } from "@/hooks/useAccount";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { showFieldErrors } from "@/lib/formErrors";
+import { ProfileHero } from "@/screens/account/ProfileHero";
 import { SignInDetails } from "@/screens/account/SignInDetails";
 
 function ProfileForm({ user }: { user: User }) {
@@ -58,6 +59,7 @@ function ProfileForm({ user }: { user: User }) {
         )
       }
     >
+      <ProfileHero user={user} />
       <form.AppField name="displayName">
         {(field) => (
           <field.TextField

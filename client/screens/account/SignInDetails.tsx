@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { User } from "@/api/generated";
+import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ChangePasswordSheet } from "@/screens/account/ChangePasswordSheet";
@@ -17,16 +18,19 @@ export function SignInDetails({ user }: { user: User }) {
       <RowGroup title={t("profile.signIn")}>
         {user.isEmailVerified ? (
           <ListRow
-            icon="check-circle"
-            title={t("verification.verified")}
-            subtitle={user.email}
+            icon="mail"
+            title={t("verification.email")}
+            badge={<Badge icon="check" label={t("verification.verified")} />}
           />
         ) : (
           <ListRow
             icon="mail"
             tone="warning"
-            title={t("verification.unverified")}
-            subtitle={user.email}
+            title={t("verification.email")}
+            subtitle={t("verification.title")}
+            badge={
+              <Badge tone="warning" label={t("verification.unverified")} />
+            }
             onPress={() => setOpenSheet("verification")}
           />
         )}

@@ -7,6 +7,7 @@ import { QuerySection } from "@/components/QuerySection";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useAppConfig } from "@/hooks/useAppConfig";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { useSupportPhone } from "@/hooks/useSupportPhone";
 import { SuggestionForm } from "@/screens/account/SuggestionForm";
 
 function SupportLine({ phone }: { phone: string }) {
@@ -37,14 +38,18 @@ function SupportLine({ phone }: { phone: string }) {
 
 export default function SupportScreen() {
   const { t } = useTranslation("account");
+  const configQuery = useAppConfig();
+  const phone = useSupportPhone();
 
   return (
     <ScreenLayout>
-      <QuerySection title={t("support.hours")} query={useAppConfig()}>
-        {({ supportPhone }) =>
-          supportPhone ? <SupportLine phone={supportPhone} /> : null
-        }
-      </QuerySection>
+      {phone ? (
+        <SupportLine phone={phone} />
+      ) : (
+        <QuerySection title={t("support.hours")} query={configQuery}>
+          {() => null}
+        </QuerySection>
+      )}
       <SuggestionForm />
     </ScreenLayout>
   );

@@ -10,6 +10,7 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Surface } from "@/components/Surface";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 export function QuoteSummary({
   quote: { location, price },
@@ -18,6 +19,7 @@ export function QuoteSummary({
 }) {
   const { t } = useTranslation(["charging", "common", "station"]);
   const { formatPercent, formatPower, formatUnitPrice } = useFormatter();
+  const { hasLargeText } = useScreenSize();
   const { stationName, pointLabel, connectorType, powerKw } = location;
   const connectorName = t(
     `station:connectorTypes.${connectorType ?? "unknown"}`,
@@ -35,12 +37,15 @@ export function QuoteSummary({
             ? stationName
             : t("start.point", { stationName, pointLabel })}
         </AppText>
-        <AppText variant="title" color="onHero">
+        <AppText variant={hasLargeText ? "subheading" : "title"} color="onHero">
           {powerKw === null
             ? connectorName
             : `${connectorName} · ${formatPower(powerKw)}`}
         </AppText>
-        <AppText variant="detail" color="onHeroMuted">
+        <AppText
+          variant={hasLargeText ? "caption" : "detail"}
+          color="onHeroMuted"
+        >
           {t("start.instruction")}
         </AppText>
       </HeroCard>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorCode, getErrorMessage } from "@/api/errors";
 import type { ChargeQuote, PaymentMethod, SessionLimit } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { Footnote } from "@/components/Footnote";
@@ -14,6 +15,7 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { usePermission } from "@/hooks/usePermission";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useActiveSession, useStartSession } from "@/hooks/useSessions";
 import { useVehicles } from "@/hooks/useVehicles";
 import { formatCardName } from "@/lib/cards";
@@ -63,6 +65,7 @@ export function StartChargeForm({
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
+  const { isShort } = useScreenSize();
   const activeSession = useActiveSession();
   const start = useStartSession();
   const notifications = usePermission("notifications");
@@ -132,6 +135,14 @@ export function StartChargeForm({
     ) : (
       <>
         <StartErrorBanner error={start.error} />
+        {isShort && !start.error && !offlineReason && (
+          <AppText variant="caption" color="textMuted" align="center">
+            {t("start.holdSummary", {
+              amount: formatMoney(quote.preauthorisationEur),
+              card: formatCardName(card),
+            })}
+          </AppText>
+        )}
         <ActionButton
           label={t("start.submit")}
           icon="zap"

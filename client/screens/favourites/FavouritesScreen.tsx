@@ -17,11 +17,24 @@ import { useDevicePosition } from "@/hooks/useDevicePosition";
 import { useFavourites } from "@/hooks/useFavourites";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLiveStations } from "@/hooks/useLiveStations";
+import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { hasLastFetchFailed } from "@/lib/hasLastFetchFailed";
+import type { ListedStation } from "@/lib/savedStations";
 import { mergePins } from "@/lib/stationChanges";
 import type { TabScreenProps } from "@/navigation/types";
 
 type FavouritesProps = Pick<TabScreenProps<"Favourites">, "navigation">;
+
+function sortByDistance(
+  stations: ListedStation[],
+  origin: Coordinates | undefined,
+): ListedStation[] {
+  if (!origin) return stations;
+  return [...stations].sort(
+    (first, second) =>
+      getDistanceKm(origin, first) - getDistanceKm(origin, second),
+  );
+}
 
 function FavouriteList({ navigation }: FavouritesProps) {
   const { t } = useTranslation("favourites");
@@ -66,14 +79,15 @@ function FavouriteList({ navigation }: FavouritesProps) {
           <>
             {isOutdated && <OutdatedBanner onRetry={() => void refetch()} />}
             <StationList
-              stations={
+              stations={sortByDistance(
                 isOutdated
                   ? stations.map((station) => ({
                       ...station,
                       savedAt: query.dataUpdatedAt,
                     }))
-                  : stations
-              }
+                  : stations,
+                position,
+              )}
               origin={position}
               contentContainerStyle={{
                 paddingBottom: bars.bottom + spacing.lg,

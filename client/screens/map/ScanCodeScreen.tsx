@@ -8,6 +8,7 @@ import { getErrorMessage } from "@/api/errors";
 import { findChargePoint } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { StateMessage } from "@/components/StateMessage";
 import { TextInputBox } from "@/components/TextInputBox";
@@ -32,6 +33,7 @@ function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
   const openSettings = useOpenSettings();
   const permission = usePermission("camera");
   const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
 
   const requestPermission = useEffectEvent(() =>
     permission.request().catch(reportError),
@@ -58,9 +60,18 @@ function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
         style={[styles.viewfinder, { backgroundColor: colors.surfaceRaised }]}
       >
         {permission.state === "granted" && isFocused && (
-          <camera.QrScanner onScan={onScan} />
+          <camera.QrScanner onScan={onScan} isTorchOn={isTorchOn} />
         )}
         <View style={[styles.target, { borderColor: colors.onHeroAccent }]} />
+        {permission.state === "granted" && (
+          <IconButton
+            icon="sun"
+            label={t(isTorchOn ? "scan.torchOff" : "scan.torchOn")}
+            isActive={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+            style={styles.torch}
+          />
+        )}
       </View>
       <AppText color="textMuted" align="center">
         {t("scan.hint")}
@@ -145,6 +156,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: "hidden",
   },
+  torch: { position: "absolute", top: spacing.sm, right: spacing.sm },
   target: {
     width: "56%",
     maxWidth: 240,

@@ -56,7 +56,7 @@ function Rating({ rating }: { rating: number }) {
       style={styles.rating}
     >
       <Icon name="star" size={14} color={colors.warning} />
-      <AppText variant="detailStrong">{formatNumber(rating, 1)}</AppText>
+      <AppText variant="detailStrong">{`${formatNumber(rating, 1)}/5`}</AppText>
     </View>
   );
 }

@@ -15,6 +15,10 @@ import { useTripText } from "./useTripText";
 /** A shorter detour is not worth a mention. */
 const MIN_SHOWN_DETOUR_KM = 0.2;
 
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 interface StopSheetProps {
   stop: TripStop;
   isOutdated: boolean;
@@ -126,7 +130,7 @@ export function StopSheet({
             icon="coffee"
             tone="warning"
             title={t("stop.nearby")}
-            subtitle={describeNearby(stop.nearby)}
+            subtitle={capitalize(describeNearby(stop.nearby))}
           />
         )}
         <ListRow
@@ -175,6 +179,12 @@ export function StopSheet({
             icon="shuffle"
             title={alternative.station.name}
             subtitle={describeAlternative(alternative)}
+            badge={
+              <AvailabilityBadge
+                station={alternative.station}
+                isOutdated={isOutdated}
+              />
+            }
             disabled={!isOnline}
             onPress={() => onAlternativePress(alternative)}
           />

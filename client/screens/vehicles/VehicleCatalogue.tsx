@@ -19,6 +19,7 @@ import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { joinDetails } from "@/lib/joinDetails";
+import { preventWrapping } from "@/lib/preventWrapping";
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -49,7 +50,7 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
     return joinDetails([
       releaseYear?.toString(),
       formatEnergy(batteryKwh),
-      maxDcPowerKw !== null && formatPower(maxDcPowerKw),
+      maxDcPowerKw !== null && preventWrapping(formatPower(maxDcPowerKw)),
     ]);
   }
 

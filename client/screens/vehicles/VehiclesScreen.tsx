@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import type { Vehicle } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
 import { GuestState } from "@/components/GuestState";
-import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryContent } from "@/components/QueryContent";
@@ -12,19 +11,57 @@ import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { StateMessage } from "@/components/StateMessage";
 import { useAuth } from "@/context/AuthContext";
-import { useAppTheme } from "@/context/ThemeContext";
 import { useVehicles } from "@/hooks/useVehicles";
 import type { StackScreenProps } from "@/navigation/types";
 
+import { DefaultVehicleCard } from "./DefaultVehicleCard";
 import { useDescribeVehicle } from "./useDescribeVehicle";
+
+interface VehicleListProps {
+  vehicles: Vehicle[];
+  onVehiclePress: (vehicleId: string) => void;
+}
+
+function VehicleList({ vehicles, onVehiclePress }: VehicleListProps) {
+  const { t } = useTranslation("vehicles");
+  const describeVehicle = useDescribeVehicle();
+  const defaultVehicle = vehicles.find(({ isDefault }) => isDefault);
+  const otherVehicles = vehicles.filter(({ isDefault }) => !isDefault);
+
+  return (
+    <>
+      {defaultVehicle && (
+        <DefaultVehicleCard
+          vehicle={defaultVehicle}
+          onPress={() => onVehiclePress(defaultVehicle.id)}
+        />
+      )}
+      <AppText variant="detail" color="textMuted" align="center">
+        {t("list.defaultHint")}
+      </AppText>
+      {otherVehicles.length > 0 && (
+        <RowGroup title={t("list.others")}>
+          {otherVehicles.map((vehicle) => (
+            <ListRow
+              key={vehicle.id}
+              icon="truck"
+              tone="neutral"
+              title={vehicle.model}
+              subtitle={describeVehicle(vehicle)}
+              onPress={() => onVehiclePress(vehicle.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
 
 export default function VehiclesScreen({
   navigation,
 }: StackScreenProps<"Vehicles">) {
   const { t } = useTranslation("vehicles");
-  const { colors } = useAppTheme();
   const { isSignedIn } = useAuth();
-  const describeVehicle = useDescribeVehicle();
   const query = useVehicles();
   const openEmptyForm = () => navigation.navigate("VehicleForm");
 
@@ -67,33 +104,12 @@ export default function VehiclesScreen({
           ) : (
             <>
               <OfflineBanner />
-              <RowGroup>
-                {vehicles.map((vehicle) => (
-                  <ListRow
-                    key={vehicle.id}
-                    icon="truck"
-                    tone={vehicle.isDefault ? "accent" : "neutral"}
-                    title={vehicle.model}
-                    subtitle={describeVehicle(vehicle)}
-                    trailing={
-                      <Icon name="chevron-right" color={colors.textMuted} />
-                    }
-                    badge={
-                      vehicle.isDefault ? (
-                        <Badge label={t("list.default")} />
-                      ) : undefined
-                    }
-                    onPress={() =>
-                      navigation.navigate("VehicleForm", {
-                        vehicleId: vehicle.id,
-                      })
-                    }
-                  />
-                ))}
-              </RowGroup>
-              <AppText variant="detail" color="textMuted" align="center">
-                {t("list.defaultHint")}
-              </AppText>
+              <VehicleList
+                vehicles={vehicles}
+                onVehiclePress={(vehicleId) =>
+                  navigation.navigate("VehicleForm", { vehicleId })
+                }
+              />
             </>
           )
         }

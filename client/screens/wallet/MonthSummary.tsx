@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { HeroCard } from "@/components/HeroCard";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { joinDetails } from "@/lib/joinDetails";
 
 interface MonthSummaryProps {
   totals: MonthTotals;
@@ -27,10 +28,10 @@ export function MonthSummary({ totals, receivedAt }: MonthSummaryProps) {
       </AppText>
       <View style={styles.figures}>
         <AppText variant="detail" color="onHeroMuted">
-          {formatEnergy(totals.kwh, 0)}
-        </AppText>
-        <AppText variant="detail" color="onHeroMuted">
-          {t("month.charges", { count: totals.sessionCount })}
+          {joinDetails([
+            formatEnergy(totals.kwh, 0),
+            t("month.charges", { count: totals.sessionCount }),
+          ])}
         </AppText>
         {totals.savedEur > 0 && (
           <AppText variant="detailStrong" color="onHeroAccent">

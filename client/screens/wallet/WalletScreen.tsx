@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { GuestState } from "@/components/GuestState";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { QueryContent } from "@/components/QueryContent";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { Skeleton } from "@/components/Skeleton";
 import { radii } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
 import { usePaymentMethods } from "@/hooks/usePaymentMethods";
+import { useRecentSessions } from "@/hooks/useSessions";
 import { useWalletSummary } from "@/hooks/useWallet";
 import type { TabScreenProps } from "@/navigation/types";
 import { BalanceCard } from "@/screens/wallet/BalanceCard";
@@ -43,6 +45,34 @@ function WalletSummary() {
   return <ErrorBanner error={error} onRetry={refetch} />;
 }
 
+/** Shows one error or offline state in place of the sections when none of them can load. */
+function WalletSections({ onRetry }: { onRetry: () => void }) {
+  const summaryQuery = useWalletSummary();
+  const queries = [summaryQuery, usePaymentMethods(), useRecentSessions()];
+  const hasNothingToShow = queries.every(
+    ({ data, isPaused, errorUpdateCount }) =>
+      data === undefined && (isPaused || errorUpdateCount > 0),
+  );
+
+  if (hasNothingToShow) {
+    return (
+      <QueryContent query={{ ...summaryQuery, refetch: onRetry }}>
+        {() => null}
+      </QueryContent>
+    );
+  }
+
+  return (
+    <>
+      <OfflineBanner />
+      <WalletSummary />
+      <CardsSection />
+      <SubscriptionsAndTokensSection />
+      <HistorySection />
+    </>
+  );
+}
+
 export default function WalletScreen({
   navigation,
   route,
@@ -51,6 +81,7 @@ export default function WalletScreen({
   const { isSignedIn } = useAuth();
   const queryClient = useQueryClient();
   const hasCard = Boolean(usePaymentMethods().data?.length);
+  const refetchAll = () => queryClient.refetchQueries({ type: "active" });
   const connectorId = route.params?.connectorId;
 
   useEffect(() => {
@@ -77,15 +108,8 @@ export default function WalletScreen({
   if (connectorId !== undefined) return <FirstCardPrompt />;
 
   return (
-    <ScreenLayout
-      title={t("common:tabs.wallet")}
-      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
-    >
-      <OfflineBanner />
-      <WalletSummary />
-      <CardsSection />
-      <SubscriptionsAndTokensSection />
-      <HistorySection />
+    <ScreenLayout title={t("common:tabs.wallet")} onRefresh={refetchAll}>
+      <WalletSections onRetry={refetchAll} />
     </ScreenLayout>
   );
 }

@@ -80,3 +80,15 @@ test("a driver who continues with the deletion is signed out", async () => {
   await waitForRoute("SignIn");
   expect(getRequests("DELETE", "/account/deletion")).toEqual([]);
 });
+
+test("names the day on which a pending deletion happens", async () => {
+  await renderApp({
+    route: "PendingDeletion",
+    params: { requestedAt: "2027-01-10T12:00:00Z" },
+    isSignedIn: true,
+  });
+
+  expect(
+    await screen.findByText(/will be deleted on 24 Jan/),
+  ).toBeOnTheScreen();
+});

@@ -24,7 +24,7 @@ test("confirms the address with the mailed code", async () => {
   mockApi("POST", "/account/email-verification", USER);
   await renderProfile({ isEmailVerified: false });
 
-  await press(/Confirm this address/);
+  await press(/Unconfirmed/);
   await fillField("Code", "12345678");
   await press("Confirm");
 

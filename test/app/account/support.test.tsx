@@ -1,4 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { clearPersonalStorage } from "@/lib/storage";
 
 import { createFailedSession, SESSION_ID } from "../charging/fixtures";
 import { fillField, press } from "../support/actions";
@@ -25,6 +28,21 @@ beforeEach(() => {
 });
 
 test("calls the support line", async () => {
+  const { services } = await renderApp({ route: "Support" });
+
+  await press("Call support");
+
+  expect(services.links.openUrl).toHaveBeenCalledWith("tel:+442079460000");
+});
+
+test("calls the stored number when the cache is gone and the server does not answer", async () => {
+  const { unmount } = await renderApp();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem("supportPhone")).not.toBeNull(),
+  );
+  unmount();
+  await clearPersonalStorage();
+  mockApiTimeout("GET", "/app-config");
   const { services } = await renderApp({ route: "Support" });
 
   await press("Call support");

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { press } from "../support/actions";
 import {
@@ -263,4 +264,19 @@ test("cannot start while offline", async () => {
   setOnline(false);
 
   expect(button).toBeDisabled();
+});
+
+describe("on a short screen", () => {
+  const window = Dimensions.get("window");
+
+  beforeEach(() => Dimensions.set({ window: { ...window, height: 568 } }));
+  afterEach(() => act(() => Dimensions.set({ window })));
+
+  test("shows the hold and the card above the button", async () => {
+    await renderStartCharge();
+
+    expect(
+      await screen.findByText("€50.00 hold on Visa •••• 4242"),
+    ).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { StationList } from "@/components/station/StationList";
+import FavouritesScreen from "@/screens/favourites/FavouritesScreen";
+
 import {
   createPin,
   createSummary,
@@ -48,6 +51,23 @@ describe("list", () => {
     await press("Find a station");
 
     expect(getCurrentRoute().name).toBe("Map");
+  });
+
+  test("lists the nearest station first", async () => {
+    mockApi("GET", "/favourites", [
+      createSummary({ id: "far", lat: 52 }),
+      createSummary({ id: "near" }),
+    ]);
+
+    await renderFavourites();
+
+    // FlashList positions recycled rows absolutely, so the tree's order is not the visible one.
+    await waitFor(() =>
+      expect(
+        screen.UNSAFE_getByType(FavouritesScreen).findByType(StationList).props
+          .stations,
+      ).toMatchObject([{ id: "near" }, { id: "far" }]),
+    );
   });
 
   test("opens a station", async () => {

@@ -83,3 +83,11 @@ test("keeps the typed id available without the camera", async () => {
   expect(await screen.findByText("Camera is off")).toBeOnTheScreen();
   expect(screen.getByLabelText("Or type the point's ID")).toBeOnTheScreen();
 });
+
+test("turns the torch on", async () => {
+  await renderApp({ route: "ScanCode" });
+
+  await press("Turn torch on");
+
+  expect(screen.getByTestId("qr-scanner")).toHaveProp("isTorchOn", true);
+});

@@ -184,7 +184,9 @@ describe("a stop", () => {
 
     await press("Stop 1, Königsforst West");
 
-    expect(screen.getByText("No backup in reach")).toBeOnTheScreen();
+    expect(
+      screen.getByText("No station in reach after this one"),
+    ).toBeOnTheScreen();
   });
 
   test("is replaced by the chosen alternative", async () => {
@@ -238,7 +240,7 @@ describe("without a plan", () => {
     await openPlan({ request: { ...REQUEST, startSocPct: 5 } });
 
     expect(
-      await screen.findByText(/To reach a charger from 5%/),
+      await screen.findByText(/5% leaves nothing above your arrival reserve/),
     ).toBeOnTheScreen();
   });
 

@@ -158,3 +158,9 @@ test("deletes a vehicle after a confirmation", async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe("Vehicles"));
   expect(screen.getByText("No vehicles yet")).toBeOnTheScreen();
 });
+
+test("shows the range of the default vehicle", async () => {
+  await openVehicles([{ ...VEHICLE, isDefault: true }]);
+
+  expect(await screen.findByText("333 km")).toBeOnTheScreen();
+});

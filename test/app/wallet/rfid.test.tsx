@@ -129,3 +129,9 @@ describe("a shipped token", () => {
     expect(await screen.findByText("Blocked")).toBeOnTheScreen();
   });
 });
+
+test("says when a token without a number was ordered", async () => {
+  await renderTokens([{ ...RFID_ORDER, tokenUid: null }]);
+
+  expect(await screen.findByText(/^Ordered \d/)).toBeOnTheScreen();
+});

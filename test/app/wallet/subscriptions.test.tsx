@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { press, pressInDialog } from "../support/actions";
 import { getRequests, mockApi, mockApiError } from "../support/api";
 import { setOnline } from "../support/network";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForRoute } from "../support/renderApp";
 import { PLAN, SUBSCRIPTION, VISA } from "./fixtures";
 import { mockCardSetup, mockWallet } from "./mockWallet";
 
@@ -121,4 +121,13 @@ test("cannot subscribe while offline", async () => {
   setOnline(false);
 
   expect(button).toBeDisabled();
+});
+
+test("leads to the map when no plan is on offer", async () => {
+  mockApi("GET", "/subscription-plans", []);
+  await renderSubscriptions();
+
+  await press("Find a station");
+
+  await waitForRoute("Map");
 });

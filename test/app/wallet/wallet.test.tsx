@@ -32,7 +32,7 @@ test("asks a guest to sign in", async () => {
 test("shows this month's totals", async () => {
   await renderWallet();
 
-  for (const text of ["€86.40", "183 kWh", "5 charges", "€21.60 saved"]) {
+  for (const text of ["€86.40", "183 kWh · 5 charges", "€21.60 saved"]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
@@ -46,6 +46,19 @@ test("shows the other sections when one fails to load", async () => {
     await screen.findByRole("button", { name: "Try again" }),
   ).toBeOnTheScreen();
   expect(screen.getByText("Visa •••• 4242")).toBeOnTheScreen();
+});
+
+test("offers one retry for all sections when none loads", async () => {
+  for (const path of ["/wallet", "/payment-methods", "/sessions"])
+    mockApiError("GET", path, 500, "internal_error");
+  await renderWallet();
+  await screen.findByRole("heading", { name: "That didn't load" });
+  mockWallet();
+
+  await press("Try again");
+
+  expect(await screen.findByText("Visa •••• 4242")).toBeOnTheScreen();
+  expect(await screen.findByText("€86.40")).toBeOnTheScreen();
 });
 
 describe("cards", () => {

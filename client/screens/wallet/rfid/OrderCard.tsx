@@ -13,6 +13,8 @@ import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBlockRfidToken } from "@/hooks/useRfidOrders";
+import { useScreenSize } from "@/hooks/useScreenSize";
+import { preventWrapping } from "@/lib/preventWrapping";
 import { ActivationSheet } from "@/screens/wallet/rfid/ActivationSheet";
 import { OrderStatusBadge } from "@/screens/wallet/rfid/OrderStatusBadge";
 import { TokenPicture } from "@/screens/wallet/rfid/TokenPicture";
@@ -22,22 +24,33 @@ interface OrderProps {
 }
 
 function DeliveryProgress({ order }: OrderProps) {
+  const { t } = useTranslation("wallet");
+  const { isNarrow } = useScreenSize();
   const { colors } = useAppTheme();
   const reachedIndex = zRfidOrderStatus.options.indexOf(order.status);
 
   return (
     <View aria-hidden style={styles.progress}>
       {zRfidOrderStatus.options.map((status, index) => (
-        <View
-          key={status}
-          style={[
-            styles.step,
-            {
-              backgroundColor:
-                index <= reachedIndex ? colors.accent : colors.border,
-            },
-          ]}
-        />
+        <View key={status} style={styles.step}>
+          <View
+            style={[
+              styles.bar,
+              {
+                backgroundColor:
+                  index <= reachedIndex ? colors.accent : colors.border,
+              },
+            ]}
+          />
+          {!isNarrow && (
+            <AppText
+              variant="caption"
+              color={index === reachedIndex ? "text" : "textMuted"}
+            >
+              {t(`rfid.statuses.${status}`)}
+            </AppText>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -87,22 +100,31 @@ export function OrderCard({ order }: OrderProps) {
   const isOnline = useIsOnline();
   const [isActivating, setIsActivating] = useState(false);
   const { street, postalCode, city } = order.address;
+  const isBlocked = order.blockedAt !== null;
 
   return (
     <Surface style={styles.card}>
       <View style={styles.header}>
-        <TokenPicture format={order.format} width={60} />
+        <View style={isBlocked && styles.blocked}>
+          <TokenPicture format={order.format} width={60} />
+        </View>
         <View style={styles.texts}>
-          <AppText variant="subheading">
+          <AppText
+            variant="subheading"
+            color={isBlocked ? "textMuted" : "text"}
+          >
             {t(`rfid.formats.${order.format}`)}
           </AppText>
           <AppText variant="detail" color="textMuted">
-            {order.tokenUid ?? formatDate(order.createdAt)}
+            {order.tokenUid ??
+              t("rfid.orderedOn", {
+                date: preventWrapping(formatDate(order.createdAt)),
+              })}
           </AppText>
         </View>
         <OrderStatusBadge order={order} />
       </View>
-      {order.blockedAt === null && (
+      {!isBlocked && (
         <>
           {order.status !== "activated" && <DeliveryProgress order={order} />}
           <AppText variant="detail" color="textMuted">
@@ -136,7 +158,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
   progress: { flexDirection: "row", gap: spacing.xs },
-  step: { flex: 1, height: 4, borderRadius: radii.full },
+  step: { flex: 1, gap: spacing.xs },
+  blocked: { opacity: 0.4 },
+  bar: { height: 4, borderRadius: radii.full },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -59,7 +59,7 @@ export function SubscriptionCard({
               ? t("subscriptions.cancel.action")
               : t("subscriptions.resume")
           }
-          variant="secondary"
+          variant="onHero"
           size="compact"
           disabled={!isOnline}
           isLoading={resume.isPending}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -26,6 +27,7 @@ interface SubscriptionListProps {
 
 function SubscriptionList({ subscriptions, plans }: SubscriptionListProps) {
   const { t } = useTranslation("wallet");
+  const navigation = useNavigation();
   const summarizeSubscription = useSubscriptionSummary();
   const active = subscriptions.filter(({ status }) => status === "active");
   const past = subscriptions.filter(({ status }) => status !== "active");
@@ -39,6 +41,9 @@ function SubscriptionList({ subscriptions, plans }: SubscriptionListProps) {
         icon="percent"
         title={t("subscriptions.empty.title")}
         message={t("subscriptions.empty.message")}
+        actionLabel={t("history.empty.action")}
+        actionIcon="map"
+        onAction={() => navigation.navigate("Tabs", { screen: "Map" })}
       />
     );
   }

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+
+import type { User } from "@/api/generated";
+import { AppText } from "@/components/AppText";
+import { HeroCard } from "@/components/HeroCard";
+import { Icon } from "@/components/Icon";
+import { createTint, radii, spacing } from "@/constants/theme";
+import { useAppTheme } from "@/context/ThemeContext";
+
+interface ProfileHeroProps {
+  user: User;
+  hasChevron?: boolean;
+}
+
+export function ProfileHero({ user, hasChevron = false }: ProfileHeroProps) {
+  const { colors } = useAppTheme();
+  const [initial = ""] = user.displayName;
+
+  return (
+    <HeroCard style={styles.card}>
+      <View
+        style={[
+          styles.avatar,
+          { backgroundColor: createTint(colors.onHeroAccent) },
+        ]}
+      >
+        <AppText variant="heading" color="onHeroAccent">
+          {initial.toLocaleUpperCase()}
+        </AppText>
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="subheading" color="onHero" numberOfLines={2}>
+          {user.displayName}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="onHeroMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
+          {user.email}
+        </AppText>
+      </View>
+      {hasChevron && <Icon name="chevron-right" color={colors.onHeroMuted} />}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  avatar: {
+    width: 56,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+  },
+  texts: { flex: 1 },
+});
