@@ -3,7 +3,8 @@
 use std::time::Duration;
 
 use graphile_worker::{
-    JobSpec, TaskHandler, Worker, WorkerContext, WorkerOptions, WorkerRecoveryConfig, WorkerUtils,
+    JobSpec, RawJobSpec, TaskHandler, Worker, WorkerContext, WorkerOptions, WorkerRecoveryConfig,
+    WorkerUtils,
 };
 use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
@@ -39,6 +40,29 @@ impl JobQueue {
             .clone()
             .with_executor(connection)
             .add_job(job, spec)
+            .await?;
+        Ok(())
+    }
+
+    /// Like [`Self::enqueue`], for many jobs in one statement.
+    pub async fn enqueue_all<T: TaskHandler>(
+        &self,
+        connection: &mut PgConnection,
+        jobs: &[(T, &JobSpec)],
+    ) -> anyhow::Result<()> {
+        // The typed `add_jobs` logs a warning for each job unless a worker has created the utilities.
+        let mut raw_jobs = Vec::new();
+        for (job, spec) in jobs {
+            raw_jobs.push(RawJobSpec {
+                identifier: T::IDENTIFIER.to_owned(),
+                payload: serde_json::to_value(job)?,
+                spec: (*spec).clone(),
+            });
+        }
+        self.0
+            .clone()
+            .with_executor(connection)
+            .add_raw_jobs(&raw_jobs)
             .await?;
         Ok(())
     }

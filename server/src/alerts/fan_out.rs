@@ -59,16 +59,13 @@ pub async fn enqueue_fan_out(
         return Ok(());
     }
 
-    // A named queue runs one job at a time. Concurrent ones would only wait for the same drivers.
     // Unchecked query: the job queue creates this function itself, outside the migrations.
-    sqlx::query(
-        "SELECT FROM graphile_worker.add_job($1, $2::json, queue_name => $1, priority => $3)",
-    )
-    .bind(FanOutAlerts::IDENTIFIER)
-    .bind(Json(job))
-    .bind(i32::from(jobs::ALERT_FAN_OUT_PRIORITY))
-    .execute(connection)
-    .await?;
+    sqlx::query("SELECT FROM graphile_worker.add_job($1, $2::json, priority => $3)")
+        .bind(FanOutAlerts::IDENTIFIER)
+        .bind(Json(job))
+        .bind(i32::from(jobs::ALERT_FAN_OUT_PRIORITY))
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

@@ -43,10 +43,11 @@ pub async fn send_alerts(
     )
     .execute(&mut *connection)
     .await?;
-    for alert in alerts {
-        push::enqueue_notification(state, connection, alert.user_id, create_message(alert)).await?;
-    }
-    Ok(())
+    let messages = alerts
+        .iter()
+        .map(|alert| (alert.user_id, create_message(alert)))
+        .collect_vec();
+    push::enqueue_notifications(state, connection, &messages).await
 }
 
 fn create_message(alert: &Alert) -> PushMessage {

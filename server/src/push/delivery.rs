@@ -3,6 +3,7 @@
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 use graphile_worker::{IntoTaskHandlerResult, JobSpec, TaskHandler, WorkerContext};
+use itertools::Itertools;
 use reqwest::StatusCode;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
@@ -39,37 +40,45 @@ pub fn is_transient(status: StatusCode) -> bool {
     status == StatusCode::TOO_MANY_REQUESTS || status.is_server_error()
 }
 
-/// Queues `message` for each signed-in device of the user, with the transaction of `connection`.
-pub async fn enqueue_notification(
+/// Queues each message for every signed-in device of its user, with the transaction of `connection`.
+pub async fn enqueue_notifications(
     state: &AppState,
     connection: &mut PgConnection,
-    user_id: Uuid,
-    message: PushMessage,
+    messages: &[(Uuid, PushMessage)],
 ) -> anyhow::Result<()> {
     let now = state.clock.now();
-    let auth_session_ids = sqlx::query_scalar!(
-        "SELECT auth_session_id FROM push_tokens JOIN auth_sessions ON id = auth_session_id
-         WHERE user_id = $1 AND expires_at > $2",
-        user_id,
+    let devices_by_user = sqlx::query!(
+        "SELECT user_id, auth_session_id FROM push_tokens JOIN auth_sessions ON id = auth_session_id
+         WHERE user_id = ANY($1) AND expires_at > $2",
+        &messages.iter().map(|(user_id, _)| *user_id).collect_vec(),
         now,
     )
     .fetch_all(&mut *connection)
-    .await?;
+    .await?
+    .into_iter()
+    .into_group_map_by(|device| device.user_id);
 
-    for auth_session_id in auth_session_ids {
-        let job = DeliverNotification {
-            auth_session_id,
-            message: message.clone(),
-            expires_at: now + message.subject.get_time_to_live(),
+    let session_spec = JobSpec::default();
+    let alert_spec = JobSpec {
+        priority: Some(jobs::ALERT_DELIVERY_PRIORITY),
+        ..JobSpec::default()
+    };
+    let mut deliveries = Vec::new();
+    for (user_id, message) in messages {
+        let spec = match message.subject {
+            PushSubject::Station(_) => &alert_spec,
+            PushSubject::Session(_) => &session_spec,
         };
-        let spec = JobSpec {
-            priority: matches!(message.subject, PushSubject::Station(_))
-                .then_some(jobs::ALERT_DELIVERY_PRIORITY),
-            ..JobSpec::default()
-        };
-        state.jobs.enqueue(connection, job, spec).await?;
+        for device in devices_by_user.get(user_id).into_iter().flatten() {
+            let job = DeliverNotification {
+                auth_session_id: device.auth_session_id,
+                message: message.clone(),
+                expires_at: now + message.subject.get_time_to_live(),
+            };
+            deliveries.push((job, spec));
+        }
     }
-    Ok(())
+    state.jobs.enqueue_all(connection, &deliveries).await
 }
 
 impl TaskHandler for DeliverNotification {

@@ -15,7 +15,7 @@ use url::Url;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use self::delivery::enqueue_notification;
+pub use self::delivery::enqueue_notifications;
 pub use self::message::{PushMessage, PushSubject};
 
 use self::apns::ApnsClient;

@@ -43,7 +43,7 @@ pub async fn send_notice(
         .into(),
         subject: PushSubject::Session(record.id),
     };
-    push::enqueue_notification(state, connection, user_id, message).await
+    push::enqueue_notifications(state, connection, &[(user_id, message)]).await
 }
 
 /// Returns the translation keys of the title and the body.

@@ -124,7 +124,7 @@ pub async fn enqueue_message(server: &TestServer, user: &TestUser) {
         subject: PushSubject::Station(STATION_ID),
     };
     let mut connection = server.state.pool.acquire().await.unwrap();
-    push::enqueue_notification(&server.state, &mut connection, user.id, message)
+    push::enqueue_notifications(&server.state, &mut connection, &[(user.id, message)])
         .await
         .unwrap();
 }
