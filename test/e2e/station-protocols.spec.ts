@@ -15,10 +15,9 @@ import { issueRfidToken } from "./station-protocols";
 async function findPartnerEvseId() {
   const [row] = await runQuery<{ evse_id: string }>(
     DATABASE_URL,
-    `SELECT evse_id FROM visible_charge_points AS point
-     JOIN visible_connectors AS connector ON connector.charge_point_id = point.id
+    `SELECT evse_id FROM visible_connectors
      WHERE source_kind = 'partner' AND current_type = 'DC' AND price_per_kwh IS NOT NULL
-       AND point.status = 'available'
+       AND status = 'available'
      ORDER BY evse_id LIMIT 1`,
   );
   return row.evse_id;
