@@ -1,7 +1,7 @@
 //! The signed-in user's profile.
 
 use axum::extract::State;
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgExecutor, PgPool};
@@ -12,6 +12,7 @@ use super::AuthenticatedUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, deserialize_trimmed};
 use crate::i18n::Language;
+use crate::personal_data::GRACE_PERIOD;
 
 pub const MAX_DISPLAY_NAME_LENGTH: usize = 80;
 
@@ -31,6 +32,9 @@ pub struct User {
     default_payment_method_id: Option<Uuid>,
     #[schema(required)]
     deletion_requested_at: Option<DateTime<Utc>>,
+    /// When the requested deletion is carried out, unless the user cancels it.
+    #[schema(required)]
+    deletes_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -86,11 +90,12 @@ pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Re
     sqlx::query_as!(
         User,
         r#"SELECT id, email, is_email_verified, password_hash IS NOT NULL AS "has_password!", display_name,
-                  language AS "language: _", deletion_requested_at,
+                  language AS "language: _", deletion_requested_at, deletion_requested_at + $2::interval AS deletes_at,
                   (SELECT id FROM vehicles WHERE user_id = $1 AND is_default) AS default_vehicle_id,
                   (SELECT id FROM payment_methods WHERE user_id = $1 AND is_default) AS default_payment_method_id
            FROM users WHERE id = $1"#,
         user_id,
+        GRACE_PERIOD as TimeDelta,
     )
     .fetch_one(executor)
     .await

@@ -3,7 +3,9 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use itertools::Itertools;
+use serde::Serialize;
 use sqlx::PgPool;
+use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -17,6 +19,15 @@ use crate::subscriptions;
 
 const MAX_FAVOURITES: i64 = 200;
 
+#[derive(Serialize, ToSchema)]
+struct Favourite {
+    #[serde(flatten)]
+    summary: StationSummary,
+    /// The town in the station's address.
+    #[schema(required)]
+    city: Option<String>,
+}
+
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_favourites))
@@ -24,14 +35,18 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 }
 
 /// Lists the user's favourite stations with their current status, most recently added first.
-#[utoipa::path(get, path = "/favourites", security(("bearer" = [])), responses((status = OK, body = Vec<StationSummary>)))]
+#[utoipa::path(get, path = "/favourites", security(("bearer" = [])), responses((status = OK, body = Vec<Favourite>)))]
 async fn list_favourites(
     State(state): State<AppState>,
     user: AuthenticatedUser,
-) -> ApiResult<Json<Vec<StationSummary>>> {
+) -> ApiResult<Json<Vec<Favourite>>> {
     let now = state.clock.now();
-    let station_ids = sqlx::query_scalar!(
-        "SELECT station_id FROM favourites WHERE user_id = $1 ORDER BY created_at DESC",
+    let rows = sqlx::query!(
+        "SELECT station_id, coalesce(primary_station.city, stations.city) AS city
+         FROM favourites
+         JOIN stations ON stations.id = station_id
+         JOIN stations AS primary_station ON primary_station.id = stations.primary_id
+         WHERE user_id = $1 ORDER BY created_at DESC",
         user.id,
     )
     .fetch_all(&state.pool)
@@ -40,12 +55,15 @@ async fn list_favourites(
 
     // Two saved stations may have been merged since, and a source may have dropped one.
     let index = state.stations.read_index();
-    let summaries = station_ids
+    let favourites = rows
         .into_iter()
-        .filter_map(|id| index.get_station(id))
-        .unique_by(|station| station.id)
-        .map(|station| StationSummary::new(station, &StationFilters::default(), &discounts, now));
-    Ok(Json(summaries.collect()))
+        .filter_map(|row| Some((index.get_station(row.station_id)?, row.city)))
+        .unique_by(|(station, _)| station.id)
+        .map(|(station, city)| Favourite {
+            summary: StationSummary::new(station, &StationFilters::default(), &discounts, now),
+            city,
+        });
+    Ok(Json(favourites.collect()))
 }
 
 /// Saves a station. Saving it again changes nothing. A user has at most 200 favourites.

@@ -8,7 +8,7 @@ use axum::routing::{get, post};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use self::deletion::delete_due_accounts;
+pub use self::deletion::{GRACE_PERIOD, delete_due_accounts};
 pub use self::export::EXPORTED_TABLES;
 use crate::jobs;
 use crate::state::AppState;

@@ -56,6 +56,19 @@ async fn shows_current_status(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn shows_city(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+    let fixture =
+        StationFixture::new(52.0, 5.0).with(|station| station.city = Some("Utrecht".to_owned()));
+
+    add_favourite(&user, &fixture.insert(&server).await).await;
+
+    let favourites = user.get("/favourites").await.expect_success();
+    assert_eq!(favourites[0]["city"], "Utrecht");
+}
+
+#[sqlx::test(migrations = false)]
 async fn shows_discounted_price_to_subscriber(pool: PgPool) {
     let (processor, server) = FakeProcessor::start_with_server(pool).await;
     let fixture = StationFixture::new(52.0, 5.0).with_operator("Voltway");

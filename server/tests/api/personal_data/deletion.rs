@@ -1,4 +1,4 @@
-use chrono::TimeDelta;
+use chrono::{DateTime, TimeDelta};
 use ohmward_server::personal_data::delete_due_accounts;
 use serde_json::json;
 use sqlx::{AssertSqlSafe, PgPool};
@@ -147,6 +147,20 @@ async fn login_within_14_days_reports_the_request(pool: PgPool) {
     assert!(
         server.log_in(&user.email, PASSWORD).await.body["user"]["deletionRequestedAt"].is_string()
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn account_states_the_time_of_deletion(pool: PgPool) {
+    let server = TestServer::start(pool).await;
+    let user = server.create_user().await;
+
+    request_deletion(&user).await;
+
+    let client = sign_in_again(&server, &user).await;
+    let account = client.get("/account").await.expect_success();
+    let [requested_at, deletes_at] = ["deletionRequestedAt", "deletesAt"]
+        .map(|field| DateTime::parse_from_rfc3339(account[field].as_str().unwrap()).unwrap());
+    assert_eq!(deletes_at - requested_at, TimeDelta::days(14));
 }
 
 #[sqlx::test(migrations = false)]
