@@ -41,7 +41,7 @@ impl Language {
     }
 
     /// Returns the first supported language of an `Accept-Language` header.
-    pub fn from_accept_language(header: &str) -> Self {
+    fn from_accept_language(header: &str) -> Self {
         header
             .split(',')
             .find_map(|range| {

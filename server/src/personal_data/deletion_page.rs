@@ -2,7 +2,7 @@
 
 use axum::extract::rejection::FormRejection;
 use axum::extract::{Form, State};
-use axum::http::{HeaderMap, StatusCode, header};
+use axum::http::{StatusCode, header};
 use axum::response::{Html, IntoResponse, Response};
 use garde::Validate;
 use minijinja::{Environment, context};
@@ -29,33 +29,33 @@ pub struct DeletionForm {
 
 type FormResult = Result<Form<DeletionForm>, FormRejection>;
 
-pub async fn show_email_form(headers: HeaderMap) -> ApiResult<Response> {
-    render_page(&headers, "email", "", None)
+pub async fn show_email_form(language: Language) -> ApiResult<Response> {
+    render_page(language, "email", "", None)
 }
 
 pub async fn send_deletion_code(
     State(state): State<AppState>,
     address: ClientAddress,
-    headers: HeaderMap,
+    language: Language,
     form: FormResult,
 ) -> ApiResult<Response> {
     let form = read_form(form)?;
     match try_send_code(&state, address, &form).await {
-        Ok(()) => render_page(&headers, "code", &form.email.0, None),
-        Err(error) => render_page(&headers, "email", &form.email.0, Some(error)),
+        Ok(()) => render_page(language, "code", &form.email.0, None),
+        Err(error) => render_page(language, "email", &form.email.0, Some(error)),
     }
 }
 
 pub async fn confirm_deletion(
     State(state): State<AppState>,
     address: ClientAddress,
-    headers: HeaderMap,
+    language: Language,
     form: FormResult,
 ) -> ApiResult<Response> {
     let form = read_form(form)?;
     match try_schedule_deletion(&state, address, &form).await {
-        Ok(()) => render_page(&headers, "done", "", None),
-        Err(error) => render_page(&headers, "code", &form.email.0, Some(error)),
+        Ok(()) => render_page(language, "done", "", None),
+        Err(error) => render_page(language, "code", &form.email.0, Some(error)),
     }
 }
 
@@ -102,15 +102,12 @@ async fn try_schedule_deletion(
 }
 
 fn render_page(
-    headers: &HeaderMap,
+    language: Language,
     step: &str,
     email: &str,
     error: Option<ApiError>,
 ) -> ApiResult<Response> {
-    let accept_language = headers
-        .get(header::ACCEPT_LANGUAGE)
-        .and_then(|value| value.to_str().ok());
-    let locale = Language::from_accept_language(accept_language.unwrap_or_default()).code();
+    let locale = language.code();
     let error_key = error.as_ref().map(|error| match error.code() {
         code @ ("validation_failed" | "invalid_code" | "rate_limited") => code,
         _ => {
