@@ -223,3 +223,17 @@ receipts.card:
   it: "Carta"
   es: "Tarjeta"
   nl: "Kaart"
+receipts.monthly_fee:
+  en: "Monthly fee, %{plan}"
+  de: "Monatsgebühr, %{plan}"
+  fr: "Mensualité, %{plan}"
+  it: "Canone mensile, %{plan}"
+  es: "Cuota mensual, %{plan}"
+  nl: "Maandbedrag, %{plan}"
+receipts.fee_mail_body:
+  en: "The receipt for your subscription %{plan} is attached.\n\nTotal: %{total}"
+  de: "Der Beleg für dein Abo %{plan} ist angehängt.\n\nGesamt: %{total}"
+  fr: "Le reçu de votre abonnement %{plan} est en pièce jointe.\n\nTotal : %{total}"
+  it: "La ricevuta del tuo abbonamento %{plan} è in allegato.\n\nTotale: %{total}"
+  es: "Adjuntamos el recibo de tu suscripción %{plan}.\n\nTotal: %{total}"
+  nl: "De bon voor je abonnement %{plan} zit in de bijlage.\n\nTotaal: %{total}"

@@ -10,6 +10,7 @@ pub mod database;
 pub mod error;
 pub mod extract;
 pub mod favourites;
+pub mod formatting;
 pub mod free_drive;
 pub mod geography;
 pub mod i18n;

@@ -136,6 +136,7 @@ fn create_code_mail(email: &str, language: Language, purpose: CodePurpose, code:
     Mail {
         to: email.to_owned(),
         reply_to: None,
+        attachment: None,
         subject: subject.into_owned(),
         body: t!(
             "accounts.code_body",

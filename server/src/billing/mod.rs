@@ -12,6 +12,7 @@ mod fees;
 mod money;
 mod payment_methods;
 mod plan;
+pub mod receipts;
 mod settlement;
 mod submission;
 mod webhooks;
@@ -30,7 +31,7 @@ pub use self::customers::delete_customer;
 pub use self::fees::{
     ChargeOutcome, OffSessionCharge, cancel_off_session_charge, charge_off_session,
 };
-pub use self::money::{convert_to_euros, round_to_cents};
+pub use self::money::{calculate_included_vat, convert_to_euros, round_to_cents};
 pub use self::payment_methods::{PaymentMethod, select_card};
 pub use self::settlement::{place_preauthorisation, reconcile_bills};
 use crate::error::{ApiError, ApiResult};
@@ -94,6 +95,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 pub fn register_jobs(options: WorkerOptions) -> WorkerOptions {
     options
         .define_job::<settlement::SettleBill>()
+        .define_job::<receipts::SendFeeReceipt>()
         .define_job::<card_setups::CompleteCardSetup>()
         .define_job::<payment_methods::DeleteProcessorCard>()
 }

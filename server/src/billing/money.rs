@@ -1,4 +1,4 @@
-//! Rounding, and conversion between euros and cents.
+//! Rounding, VAT, and conversion between euros and cents.
 
 use anyhow::Context;
 use rust_decimal::prelude::ToPrimitive;
@@ -9,6 +9,11 @@ pub fn round_to_cents(amount_eur: Decimal) -> Decimal {
     amount_eur.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero)
 }
 
+/// The VAT that `gross_eur` contains at `rate_pct`.
+pub fn calculate_included_vat(gross_eur: Decimal, rate_pct: Decimal) -> Decimal {
+    round_to_cents(gross_eur * rate_pct / (Decimal::ONE_HUNDRED + rate_pct))
+}
+
 pub fn convert_to_cents(amount_eur: Decimal) -> anyhow::Result<i32> {
     (round_to_cents(amount_eur) * Decimal::ONE_HUNDRED)
         .to_i32()
@@ -17,4 +22,16 @@ pub fn convert_to_cents(amount_eur: Decimal) -> anyhow::Result<i32> {
 
 pub fn convert_to_euros(cents: impl Into<i64>) -> Decimal {
     Decimal::new(cents.into(), 2)
+}
+
+#[cfg(test)]
+mod tests {
+    use rust_decimal::dec;
+
+    use super::*;
+
+    #[test]
+    fn extracts_vat_from_a_gross_amount() {
+        assert_eq!(calculate_included_vat(dec!(22.51), dec!(19)), dec!(3.59));
+    }
 }

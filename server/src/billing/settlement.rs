@@ -11,7 +11,7 @@ use uuid::Uuid;
 use super::bills::{self, Bill, BillChanged, BillKind, SETTLEMENT_LEASE};
 use super::payment_methods::find_preferred_card;
 use super::plan::{PaymentKind, PaymentStatus, Step};
-use super::submission;
+use super::{receipts, submission};
 use crate::card_processor::{self, ProcessorError};
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -128,7 +128,7 @@ async fn record_step(
     connection: &mut PgConnection,
     bill: &Bill,
     step: &Step<'_>,
-) -> sqlx::Result<bool> {
+) -> anyhow::Result<bool> {
     match *step {
         Step::CreateCharge { amount_cents } => {
             let card = match bill.user_id {
@@ -138,7 +138,7 @@ async fn record_step(
                 None => None,
             };
             let Some(card) = card else {
-                finish_settlement(connection, bill, amount_cents).await?;
+                finish_settlement(state, connection, bill, amount_cents).await?;
                 return Ok(true);
             };
             bills::insert_payment(
@@ -166,7 +166,7 @@ async fn record_step(
             .await?;
         }
         Step::Finish { unpaid_cents } => {
-            finish_settlement(connection, bill, unpaid_cents).await?;
+            finish_settlement(state, connection, bill, unpaid_cents).await?;
             return Ok(true);
         }
         Step::SubmitPayment(_)
@@ -196,10 +196,11 @@ async fn send_step(state: &AppState, bill: &Bill, step: &Step<'_>) -> anyhow::Re
 }
 
 async fn finish_settlement(
+    state: &AppState,
     connection: &mut PgConnection,
     bill: &Bill,
     unpaid_cents: i32,
-) -> sqlx::Result<()> {
+) -> anyhow::Result<()> {
     let outstanding_cents = match bill.kind {
         BillKind::Session => unpaid_cents,
         BillKind::Fee => 0,
@@ -214,6 +215,9 @@ async fn finish_settlement(
     )
     .execute(&mut *connection)
     .await?;
+    if bill.kind == BillKind::Fee {
+        receipts::issue_fee_receipt(state, connection, bill).await?;
+    }
     if let Some(user_id) = bill.user_id {
         notifications::publish(
             connection,

@@ -2,11 +2,13 @@
 
 use anyhow::{Context, ensure};
 use graphile_worker::{IntoTaskHandlerResult, JobSpec, TaskHandler, WorkerContext, WorkerOptions};
-use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
+use lettre::message::{Attachment, Mailbox, MultiPart, SinglePart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use secrecy::{ExposeSecret, SecretString};
 use serde::{Deserialize, Serialize};
+use serde_with::base64::Base64;
+use serde_with::serde_as;
 use sqlx::PgConnection;
 use url::Url;
 
@@ -44,6 +46,15 @@ pub struct Mail {
     pub reply_to: Option<String>,
     pub subject: String,
     pub body: String,
+    pub attachment: Option<PdfAttachment>,
+}
+
+#[serde_as]
+#[derive(Debug, Serialize, Deserialize)]
+pub struct PdfAttachment {
+    pub file_name: String,
+    #[serde_as(as = "Base64")]
+    pub content: Vec<u8>,
 }
 
 impl Mailer {
@@ -119,11 +130,19 @@ async fn send_mail(state: &AppState, mail: Mail) -> anyhow::Result<()> {
     let mut builder = Message::builder()
         .from(sender.from.clone())
         .to(Mailbox::new(None, mail.to.parse()?))
-        .subject(mail.subject)
-        .header(ContentType::TEXT_PLAIN);
+        .subject(mail.subject);
     if let Some(address) = mail.reply_to {
         builder = builder.reply_to(Mailbox::new(None, address.parse()?));
     }
-    sender.transport.send(builder.body(mail.body)?).await?;
+    let text = SinglePart::plain(mail.body);
+    let message = match mail.attachment {
+        Some(PdfAttachment { file_name, content }) => {
+            let file =
+                Attachment::new(file_name).body(content, ContentType::parse("application/pdf")?);
+            builder.multipart(MultiPart::mixed().singlepart(text).singlepart(file))
+        }
+        None => builder.singlepart(text),
+    };
+    sender.transport.send(message?).await?;
     Ok(())
 }

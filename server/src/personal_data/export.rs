@@ -20,6 +20,7 @@ pub const EXPORTED_TABLES: &[&str] = &[
     "alert_settings",
     "bills",
     "favourites",
+    "fee_receipts",
     "identities",
     "payment_methods",
     "problem_reports",

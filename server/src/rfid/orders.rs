@@ -177,6 +177,7 @@ fn create_confirmation_mail(
     Mail {
         to,
         reply_to: None,
+        attachment: None,
         subject: t!(
             "rfid.confirmation_subject",
             locale = locale,

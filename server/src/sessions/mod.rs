@@ -6,7 +6,6 @@
 mod commands;
 mod estimate;
 mod events;
-mod formatting;
 mod history;
 mod lifecycle;
 mod live;

@@ -3,10 +3,10 @@
 use rust_i18n::t;
 use sqlx::PgConnection;
 
-use super::formatting::{format_euros, format_number};
 use super::lifecycle::{DriverNotice, SessionFailureReason};
 use super::store::SessionRecord;
 use crate::billing::PREAUTHORISATION_EUR;
+use crate::formatting::{format_euros, format_number};
 use crate::i18n;
 use crate::push::{self, PushMessage, PushSubject};
 use crate::state::AppState;

@@ -87,11 +87,6 @@ pub fn calculate_cost(tariff: &Tariff, usage: &Usage, refund_eur: Decimal) -> Co
     }
 }
 
-/// The VAT that `gross_eur` contains at `rate_pct`.
-pub fn calculate_included_vat(gross_eur: Decimal, rate_pct: Decimal) -> Decimal {
-    round_to_cents(gross_eur * rate_pct / (Decimal::ONE_HUNDRED + rate_pct))
-}
-
 impl Cost {
     pub fn get_duration_seconds(&self) -> i32 {
         // Cannot overflow: `duration` is at most `MAX_DURATION`.
@@ -250,10 +245,5 @@ mod tests {
         let cost = calculate_cost(&TARIFF, &USAGE, dec!(12));
 
         assert_eq!((cost.refund_eur, cost.total_eur), (dec!(10), Decimal::ZERO));
-    }
-
-    #[test]
-    fn extracts_vat_from_a_gross_amount() {
-        assert_eq!(calculate_included_vat(dec!(22.51), dec!(19)), dec!(3.59));
     }
 }

@@ -71,6 +71,7 @@ pub async fn create_suggestion(
         let mail = Mail {
             to: support_email.to_string(),
             reply_to: Some(author_email),
+            attachment: None,
             subject: format!("Suggestion {}", suggestion.id),
             body: request.text,
         };

@@ -10,8 +10,8 @@ use uuid::Uuid;
 
 use crate::accounts::AuthenticatedUser;
 use crate::error::ApiResult;
+use crate::formatting::{format_local_time, format_number};
 use crate::i18n;
-use crate::sessions::formatting::{format_local_time, format_number};
 
 /// Makes Excel read the file as UTF-8.
 const BYTE_ORDER_MARK: &str = "\u{feff}";

@@ -1,9 +1,11 @@
-//! Issues and corrects receipts, with gapless numbers.
+//! Issues and corrects receipts.
 
 use chrono::Datelike;
 use sqlx::PgConnection;
 
-use crate::sessions::pricing::{Cost, calculate_included_vat};
+use crate::billing::calculate_included_vat;
+use crate::billing::receipts::allocate_receipt_number;
+use crate::sessions::pricing::Cost;
 use crate::sessions::store::SessionRecord;
 use crate::state::AppState;
 use crate::stations;
@@ -64,17 +66,4 @@ pub async fn issue_receipt(
     } else {
         Issuance::Issued
     })
-}
-
-/// Locks the year's counter until the transaction ends.
-async fn allocate_receipt_number(connection: &mut PgConnection, year: i32) -> sqlx::Result<String> {
-    let serial_number = sqlx::query_scalar!(
-        "INSERT INTO receipt_counters (year, last_number) VALUES ($1, 1)
-         ON CONFLICT (year) DO UPDATE SET last_number = receipt_counters.last_number + 1
-         RETURNING last_number",
-        year,
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(format!("{year}-{serial_number:06}"))
 }

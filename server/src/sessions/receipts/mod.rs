@@ -3,7 +3,6 @@
 pub mod csv;
 mod issuance;
 pub mod pdf;
-mod pdf_canvas;
 
 use std::collections::HashMap;
 use std::slice;

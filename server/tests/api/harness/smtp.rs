@@ -14,12 +14,12 @@ pub const SUPPORT_EMAIL: &str = "support@example.com";
 
 #[derive(Clone)]
 pub struct TestInbox {
-    url: String,
+    pub url: String,
     messages: Arc<Mutex<Vec<String>>>,
 }
 
 impl TestInbox {
-    pub async fn start_with_server(pool: PgPool) -> (Self, TestServer) {
+    pub async fn start() -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let inbox = Self {
             url: format!("smtp://{}", listener.local_addr().unwrap()),
@@ -31,6 +31,11 @@ impl TestInbox {
                 tokio::spawn(receiver.clone().receive_messages(stream));
             }
         });
+        inbox
+    }
+
+    pub async fn start_with_server(pool: PgPool) -> (Self, TestServer) {
+        let inbox = Self::start().await;
         let server =
             TestServer::start_with_settings(pool, |settings| inbox.configure(settings)).await;
         (inbox, server)
@@ -40,6 +45,10 @@ impl TestInbox {
     pub async fn take_messages(&self, server: &TestServer) -> Vec<String> {
         server.run_jobs().await;
         std::mem::take(&mut self.messages.lock().unwrap())
+    }
+
+    pub fn count_messages(&self) -> usize {
+        self.messages.lock().unwrap().len()
     }
 
     /// Returns the code in the only queued mail.
@@ -52,7 +61,7 @@ impl TestInbox {
             .to_owned()
     }
 
-    fn configure(&self, settings: &mut Settings) {
+    pub fn configure(&self, settings: &mut Settings) {
         settings.mail.smtp_url = Some(self.url.clone().into());
         settings.mail.mail_from = Some("Ohmward <hello@example.com>".parse().unwrap());
         settings.support.support_email = Some(SUPPORT_EMAIL.parse().unwrap());

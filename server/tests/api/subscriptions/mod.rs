@@ -1,4 +1,5 @@
 pub mod fixtures;
+mod receipts;
 mod savings;
 
 use chrono::TimeDelta;
@@ -25,6 +26,10 @@ struct Scenario {
 impl Scenario {
     async fn start(pool: PgPool) -> Self {
         let (processor, server) = FakeProcessor::start_with_server(pool).await;
+        Self::start_on_server(processor, server).await
+    }
+
+    async fn start_on_server(processor: FakeProcessor, server: TestServer) -> Self {
         StationFixture::new(52.0, 5.0)
             .with_operator(NETWORK)
             .insert(&server)

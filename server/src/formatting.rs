@@ -28,6 +28,19 @@ pub fn format_local_time(time: DateTime<Utc>, time_zone: &str, pattern: &str) ->
         .to_string()
 }
 
+pub fn format_receipt_time(time: DateTime<Utc>, time_zone: &str, locale: &str) -> String {
+    format_local_time(
+        time,
+        time_zone,
+        &t!("receipts.time_format", locale = locale),
+    )
+}
+
+/// Puts the translation of `label_key` before `value`.
+pub fn add_label(label_key: &str, value: &str, locale: &str) -> String {
+    format!("{} {value}", t!(label_key, locale = locale))
+}
+
 #[cfg(test)]
 mod tests {
     use rust_decimal::dec;

@@ -1,0 +1,121 @@
+use chrono::{Datelike, Utc};
+use ohmward_server::billing;
+use rust_decimal::dec;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::Scenario;
+use super::fixtures::{create_plan, subscribe};
+use crate::card_processor::fixtures::FakeProcessor;
+use crate::harness::{TestInbox, TestServer, TestUser};
+use crate::sessions::fixtures::ChargingFixture;
+use crate::stations::collect_field;
+
+/// Returns the user's fee receipts in the order of their numbers.
+async fn list_receipts(user: &TestUser) -> Vec<Value> {
+    let export = user.get("/account/export").await.expect_success();
+    let mut receipts = export["feeReceipts"].as_array().unwrap().clone();
+    receipts.sort_by_key(|receipt| receipt["number"].to_string());
+    receipts
+}
+
+#[sqlx::test(migrations = false)]
+async fn states_the_vat_of_the_seller_country(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+
+    let [receipt] = list_receipts(&scenario.user).await.try_into().unwrap();
+
+    assert_eq!(
+        ["totalEur", "vatCountryCode", "vatPct", "vatEur"].map(|field| &receipt[field]),
+        [&json!(4.99), &json!("NL"), &json!(21), &json!(0.87)]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn is_mailed_as_a_pdf_file(pool: PgPool) {
+    let (processor, inbox) = (FakeProcessor::start().await, TestInbox::start().await);
+    let server = TestServer::start_with_settings(pool, |settings| {
+        processor.configure(settings);
+        inbox.configure(settings);
+    })
+    .await;
+    let scenario = Scenario::start_on_server(processor, server).await;
+    inbox.take_messages(&scenario.server).await;
+
+    subscribe(&scenario.user, &scenario.plan)
+        .await
+        .expect_success();
+
+    let [message] = inbox
+        .take_messages(&scenario.server)
+        .await
+        .try_into()
+        .unwrap();
+    let file_name = format!("ohmward-receipt-{}-000001.pdf", Utc::now().year());
+    let base64_of_pdf_signature = "JVBERi0";
+    for text in [&scenario.user.email, &file_name, base64_of_pdf_signature] {
+        assert!(message.contains(text), "{text} is missing from {message}");
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn renewal_gets_its_own_receipt(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+
+    scenario.settle_after_days(31).await;
+
+    let receipts = list_receipts(&scenario.user).await;
+    assert_eq!(collect_field(&receipts, "isCurrent"), json!([true, true]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn declined_fee_gets_no_receipt(pool: PgPool) {
+    let scenario = Scenario::start(pool).await;
+    scenario.processor.decline_payments();
+
+    subscribe(&scenario.user, &scenario.plan).await;
+
+    assert!(list_receipts(&scenario.user).await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
+async fn repeated_settlement_issues_no_second_receipt(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+    let receipts = list_receipts(&scenario.user).await;
+
+    let arguments = ["bills", "settle", receipts[0]["billId"].as_str().unwrap()];
+    scenario.server.run_command(&arguments).await.unwrap();
+
+    assert_eq!(list_receipts(&scenario.user).await, receipts);
+}
+
+#[sqlx::test(migrations = false)]
+async fn refund_replaces_the_receipt(pool: PgPool) {
+    let scenario = Scenario::start_subscribed(pool).await;
+    let state = &scenario.server.state;
+    let key: String = sqlx::query_scalar("SELECT idempotency_key FROM bills")
+        .fetch_one(&state.pool)
+        .await
+        .unwrap();
+
+    billing::cancel_off_session_charge(state, &key)
+        .await
+        .unwrap();
+    scenario.server.run_jobs().await;
+
+    let [first, second] = list_receipts(&scenario.user).await.try_into().unwrap();
+    assert_eq!(second["replacesNumber"], first["number"]);
+    assert_eq!(second["totalEur"].as_f64(), Some(0.0));
+}
+
+#[sqlx::test(migrations = false)]
+async fn continues_the_numbers_of_session_receipts(pool: PgPool) {
+    let fixture = ChargingFixture::start(pool).await;
+    let plan = create_plan(&fixture.server, "Test network").await;
+    fixture.complete_session(dec!(1)).await;
+
+    subscribe(&fixture.user, &plan).await.expect_success();
+
+    let number = &list_receipts(&fixture.user).await[0]["number"];
+    assert!(number.as_str().unwrap().ends_with("-000002"), "{number}");
+}
