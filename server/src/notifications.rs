@@ -136,6 +136,8 @@ async fn reconnect_listener(pool: &PgPool) -> PgListener {
 
 async fn connect_listener(pool: &PgPool) -> sqlx::Result<PgListener> {
     let mut listener = PgListener::connect_with(pool).await?;
+    // SQLx would retry without a delay, in a busy loop behind a proxy that closes each connection.
+    listener.eager_reconnect(false);
     listener.listen(CHANNEL).await?;
     Ok(listener)
 }
