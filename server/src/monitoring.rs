@@ -43,6 +43,7 @@ pub async fn start(state: &AppState, address: SocketAddr) -> anyhow::Result<()> 
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on METRICS_ADDRESS {address}"))?;
+    tracing::info!("serving metrics on {}", listener.local_addr()?);
 
     tokio::spawn(run_upkeep(recorder.clone()));
     let state = state.clone();

@@ -8,7 +8,7 @@ use axum_server::Handle;
 use axum_server::accept::NoDelayAcceptor;
 use axum_server::tls_rustls::{RustlsAcceptor, RustlsConfig};
 use tokio::net::TcpListener;
-use tokio::signal::unix::{SignalKind, signal};
+use tokio::signal::unix::{Signal, SignalKind, signal};
 
 use crate::settings::Settings;
 use crate::state::AppState;
@@ -27,16 +27,17 @@ pub async fn run_server(state: AppState) -> anyhow::Result<()> {
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
-    tracing::info!("listening on {address}");
+    let terminate = signal(SignalKind::terminate())?;
 
     if let Some(address) = state.settings.metrics_address {
         monitoring::start(&state, address).await?;
     }
     jobs::start_scheduler(&state).await?;
     let worker = tokio::spawn(jobs::run_worker(state.clone()));
+    tracing::info!("listening on {}", listener.local_addr()?);
     tokio::try_join!(
         serve_requests(listener, state.clone()),
-        shut_down_on_signal(&state)
+        shut_down_on_signal(&state, terminate)
     )?;
     Ok(worker.await?)
 }
@@ -116,8 +117,7 @@ async fn load_tls_config(settings: &Settings) -> anyhow::Result<Option<RustlsCon
         .context("cannot load TLS_CERTIFICATE_FILE and TLS_KEY_FILE")
 }
 
-async fn shut_down_on_signal(state: &AppState) -> anyhow::Result<()> {
-    let mut terminate = signal(SignalKind::terminate())?;
+async fn shut_down_on_signal(state: &AppState, mut terminate: Signal) -> anyhow::Result<()> {
     tokio::select! {
         result = tokio::signal::ctrl_c() => result?,
         _ = terminate.recv() => {}

@@ -13,6 +13,7 @@ mod ocpi;
 mod ocpp;
 mod personal_data;
 mod places;
+mod process;
 mod push;
 mod reports;
 mod requests;

@@ -28,7 +28,7 @@ pub use self::smtp::{SUPPORT_EMAIL, TestInbox};
 pub use self::socket::TestSocket;
 
 pub const PASSWORD: &str = "correct horse battery";
-const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub struct TestServer {
     pub state: AppState,

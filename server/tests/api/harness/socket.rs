@@ -26,9 +26,17 @@ impl TestSocket {
         namespace: &str,
         auth: Value,
     ) -> Result<Self, String> {
+        Self::connect_to_url(&server.url, namespace, auth).await
+    }
+
+    pub async fn connect_to_url(
+        base_url: &str,
+        namespace: &str,
+        auth: Value,
+    ) -> Result<Self, String> {
         let url = format!(
             "{}/socket.io/?EIO=4&transport=websocket",
-            server.url.replacen("http", "ws", 1)
+            base_url.replacen("http", "ws", 1)
         );
         let (stream, _) = tokio_tungstenite::connect_async(url).await.unwrap();
         let mut socket = Self {
