@@ -1,4 +1,4 @@
-// Runs the Rust tests. Each creates its own database on the PostgreSQL server of DATABASE_URL.
+// Runs the Rust tests. They create one database per thread on the PostgreSQL server of DATABASE_URL.
 import { createDatabase, getDatabaseUrl } from "../dev/stack/database";
 import { runCargo } from "../dev/stack/server-binary";
 

@@ -4,20 +4,19 @@ use std::num::NonZeroU32;
 
 use reqwest::Method;
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::harness::{PASSWORD, TestResponse, TestServer, TestSocket, wait_until};
 
-#[sqlx::test(migrations = false)]
-async fn health_answers_200(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn health_answers_200() {
+    let server = TestServer::start().await;
 
     assert_eq!(server.guest().get("/health").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_malformed_json(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_malformed_json() {
+    let server = TestServer::start().await;
     let request = server
         .guest()
         .build_request(Method::POST, "/auth/login")
@@ -28,9 +27,9 @@ async fn rejects_malformed_json(pool: PgPool) {
         .assert_error(400, "invalid_json");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_a_missing_field(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn names_a_missing_field() {
+    let server = TestServer::start().await;
 
     let response = server
         .guest()
@@ -40,9 +39,9 @@ async fn names_a_missing_field(pool: PgPool) {
     response.assert_invalid_field("password");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_a_field_that_contains_nul(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn names_a_field_that_contains_nul() {
+    let server = TestServer::start().await;
     let request =
         json!({ "email": "driver@example.com", "password": PASSWORD, "displayName": "a\0b" });
 
@@ -53,9 +52,9 @@ async fn names_a_field_that_contains_nul(pool: PgPool) {
         .assert_invalid_field("displayName");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_body_over_the_size_limit(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_a_body_over_the_size_limit() {
+    let server = TestServer::start().await;
 
     let response = server
         .guest()
@@ -65,9 +64,9 @@ async fn rejects_a_body_over_the_size_limit(pool: PgPool) {
     response.assert_error(413, "body_too_large");
 }
 
-#[sqlx::test(migrations = false)]
-async fn unknown_route_answers_with_an_error_code(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn unknown_route_answers_with_an_error_code() {
+    let server = TestServer::start().await;
 
     server
         .guest()
@@ -76,9 +75,9 @@ async fn unknown_route_answers_with_an_error_code(pool: PgPool) {
         .assert_error(404, "route_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rate_limit_counts_the_address_that_the_trusted_proxy_appended(pool: PgPool) {
-    let server = TestServer::start_with_settings(pool, |settings| {
+#[tokio::test]
+async fn rate_limit_counts_the_address_that_the_trusted_proxy_appended() {
+    let server = TestServer::start_with_settings(|settings| {
         settings.trusted_proxy_count = 1;
         settings.requests_per_minute = NonZeroU32::MIN;
     })
@@ -96,9 +95,9 @@ async fn rate_limit_counts_the_address_that_the_trusted_proxy_appended(pool: PgP
     assert_eq!(statuses, [200, 429, 200]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn socket_limit_refuses_a_socket_until_another_closes(pool: PgPool) {
-    let server = TestServer::start_with_settings(pool, |settings| settings.max_sockets = 1).await;
+#[tokio::test]
+async fn socket_limit_refuses_a_socket_until_another_closes() {
+    let server = TestServer::start_with_settings(|settings| settings.max_sockets = 1).await;
     let connect_socket = async || TestSocket::connect(&server, "/stations", json!({})).await;
     let first_socket = connect_socket().await.unwrap();
 

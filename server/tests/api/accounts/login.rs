@@ -2,7 +2,6 @@ use std::num::NonZeroU32;
 
 use chrono::TimeDelta;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::harness::{PASSWORD, TestClient, TestServer};
 
@@ -10,9 +9,9 @@ fn create_sign_up_request(email: &str) -> Value {
     json!({ "email": email, "password": PASSWORD, "displayName": "Driver" })
 }
 
-#[sqlx::test(migrations = false)]
-async fn sign_up_returns_a_token_for_the_account(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sign_up_returns_a_token_for_the_account() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let account = user.get("/account").await.expect_success();
@@ -20,9 +19,9 @@ async fn sign_up_returns_a_token_for_the_account(pool: PgPool) {
     assert_eq!(account["email"], user.email);
 }
 
-#[sqlx::test(migrations = false)]
-async fn login_ignores_case_and_surrounding_spaces_of_the_email(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn login_ignores_case_and_surrounding_spaces_of_the_email() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let response = server
@@ -32,9 +31,9 @@ async fn login_ignores_case_and_surrounding_spaces_of_the_email(pool: PgPool) {
     assert_eq!(response.expect_success()["user"]["id"], user.id.to_string());
 }
 
-#[sqlx::test(migrations = false)]
-async fn sign_up_rejects_a_taken_email(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sign_up_rejects_a_taken_email() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let response = server
@@ -48,9 +47,9 @@ async fn sign_up_rejects_a_taken_email(pool: PgPool) {
     response.assert_error(409, "email_taken");
 }
 
-#[sqlx::test(migrations = false)]
-async fn sign_up_names_each_invalid_field(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sign_up_names_each_invalid_field() {
+    let server = TestServer::start().await;
     let request = json!({ "email": "driver", "password": "short", "displayName": "  " });
 
     let response = server.guest().post("/auth/signup", request).await;
@@ -60,9 +59,9 @@ async fn sign_up_names_each_invalid_field(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let wrong_password = server.log_in(&user.email, "wrong password").await;
@@ -72,9 +71,9 @@ async fn login_answers_alike_for_a_wrong_password_and_an_unknown_email(pool: PgP
     assert_eq!(wrong_password.body, unknown_email.body);
 }
 
-#[sqlx::test(migrations = false)]
-async fn logout_revokes_only_the_presented_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn logout_revokes_only_the_presented_token() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let second_login = server.log_in(&user.email, PASSWORD).await.expect_success();
     let second_phone = TestClient::new(&server.url, second_login["token"].as_str());
@@ -87,9 +86,9 @@ async fn logout_revokes_only_the_presented_token(pool: PgPool) {
     second_phone.get("/account").await.expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn token_expires_after_180_days(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn token_expires_after_180_days() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     server.advance_clock(TimeDelta::days(180));
@@ -99,9 +98,9 @@ async fn token_expires_after_180_days(pool: PgPool) {
         .assert_error(401, "unauthenticated");
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_attempts_per_client_address(pool: PgPool) {
-    let server = TestServer::start_with_settings(pool, |settings| {
+#[tokio::test]
+async fn limits_attempts_per_client_address() {
+    let server = TestServer::start_with_settings(|settings| {
         settings.auth_requests_per_minute = NonZeroU32::MIN
     })
     .await;
@@ -113,9 +112,9 @@ async fn limits_attempts_per_client_address(pool: PgPool) {
     assert!(response.headers.contains_key("retry-after"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_logins_per_email(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn limits_logins_per_email() {
+    let server = TestServer::start().await;
 
     let attempts = (0..15).map(|_| server.log_in("driver@example.com", "wrong password"));
     let responses = futures::future::join_all(attempts).await;
@@ -123,9 +122,9 @@ async fn limits_logins_per_email(pool: PgPool) {
     assert!(responses.iter().any(|response| response.status == 429));
 }
 
-#[sqlx::test(migrations = false)]
-async fn updates_the_display_name(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn updates_the_display_name() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     user.patch("/account", json!({ "displayName": " Zoë " }))

@@ -1,5 +1,4 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::harness::{PASSWORD, TestClient, TestInbox, TestResponse, TestServer, TestUser};
 
@@ -20,9 +19,9 @@ async fn reset_password(server: &TestServer, user: &TestUser, code: &str) -> Tes
     server.guest().post("/auth/password-reset", request).await
 }
 
-#[sqlx::test(migrations = false)]
-async fn reset_replaces_the_password(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn reset_replaces_the_password() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let code = request_reset_code(&inbox, &server, &user).await;
 
@@ -38,9 +37,9 @@ async fn reset_replaces_the_password(pool: PgPool) {
         .assert_error(401, "invalid_credentials");
 }
 
-#[sqlx::test(migrations = false)]
-async fn reset_revokes_existing_tokens(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn reset_revokes_existing_tokens() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let code = request_reset_code(&inbox, &server, &user).await;
 
@@ -51,9 +50,9 @@ async fn reset_revokes_existing_tokens(pool: PgPool) {
         .assert_error(401, "unauthenticated");
 }
 
-#[sqlx::test(migrations = false)]
-async fn reset_code_works_once(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn reset_code_works_once() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let code = request_reset_code(&inbox, &server, &user).await;
     reset_password(&server, &user, &code).await.expect_success();
@@ -63,9 +62,9 @@ async fn reset_code_works_once(pool: PgPool) {
         .assert_error(422, "invalid_code");
 }
 
-#[sqlx::test(migrations = false)]
-async fn verification_code_does_not_reset_the_password(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn verification_code_does_not_reset_the_password() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let verification_code = inbox.take_code(&server).await;
 
@@ -74,9 +73,9 @@ async fn verification_code_does_not_reset_the_password(pool: PgPool) {
         .assert_error(422, "invalid_code");
 }
 
-#[sqlx::test(migrations = false)]
-async fn reset_request_for_an_unknown_email_succeeds_without_a_mail(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn reset_request_for_an_unknown_email_succeeds_without_a_mail() {
+    let (inbox, server) = TestInbox::start_with_server().await;
 
     let response = server
         .guest()
@@ -90,9 +89,9 @@ async fn reset_request_for_an_unknown_email_succeeds_without_a_mail(pool: PgPool
     assert!(inbox.take_messages(&server).await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn reset_request_answers_503_without_a_mail_server(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reset_request_answers_503_without_a_mail_server() {
+    let server = TestServer::start().await;
 
     let response = server
         .guest()
@@ -105,9 +104,9 @@ async fn reset_request_answers_503_without_a_mail_server(pool: PgPool) {
     response.assert_error(503, "mail_not_configured");
 }
 
-#[sqlx::test(migrations = false)]
-async fn change_signs_out_other_phones_only(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn change_signs_out_other_phones_only() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let second_login = server.log_in(&user.email, PASSWORD).await.expect_success();
     let second_phone = TestClient::new(&server.url, second_login["token"].as_str());
@@ -124,9 +123,9 @@ async fn change_signs_out_other_phones_only(pool: PgPool) {
         .assert_error(401, "unauthenticated");
 }
 
-#[sqlx::test(migrations = false)]
-async fn change_requires_the_current_password(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn change_requires_the_current_password() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let request = json!({ "currentPassword": "wrong password", "newPassword": NEW_PASSWORD });

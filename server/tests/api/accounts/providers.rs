@@ -1,22 +1,21 @@
 //! The end-to-end tests cover the whole flow against a real provider.
 
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::harness::TestServer;
 
-#[sqlx::test(migrations = false)]
-async fn lists_no_provider_unless_configured(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn lists_no_provider_unless_configured() {
+    let server = TestServer::start().await;
 
     let config = server.guest().get("/app-config").await.expect_success();
 
     assert_eq!(config["identityProviders"], json!([]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn start_rejects_an_unknown_provider(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn start_rejects_an_unknown_provider() {
+    let server = TestServer::start().await;
     let request = json!({ "providerId": "example", "returnUrl": "ohmward://sign-in" });
 
     server
@@ -26,9 +25,9 @@ async fn start_rejects_an_unknown_provider(pool: PgPool) {
         .assert_error(404, "provider_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn completion_rejects_an_unknown_verifier(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn completion_rejects_an_unknown_verifier() {
+    let server = TestServer::start().await;
     let request = json!({ "code": "code", "codeVerifier": "v".repeat(43) });
 
     server

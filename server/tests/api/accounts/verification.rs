@@ -1,6 +1,5 @@
 use chrono::TimeDelta;
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::harness::{PASSWORD, TestInbox, TestResponse, TestUser};
 
@@ -9,9 +8,9 @@ async fn verify_email(user: &TestUser, code: &str) -> TestResponse {
         .await
 }
 
-#[sqlx::test(migrations = false)]
-async fn code_from_the_sign_up_mail_verifies_the_address(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn code_from_the_sign_up_mail_verifies_the_address() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
 
     let response = verify_email(&user, &inbox.take_code(&server).await).await;
@@ -19,9 +18,9 @@ async fn code_from_the_sign_up_mail_verifies_the_address(pool: PgPool) {
     assert_eq!(response.expect_success()["isEmailVerified"], true);
 }
 
-#[sqlx::test(migrations = false)]
-async fn five_wrong_attempts_invalidate_the_code(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn five_wrong_attempts_invalidate_the_code() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let code = inbox.take_code(&server).await;
 
@@ -34,9 +33,9 @@ async fn five_wrong_attempts_invalidate_the_code(pool: PgPool) {
         .assert_error(422, "invalid_code");
 }
 
-#[sqlx::test(migrations = false)]
-async fn code_expires_after_30_minutes(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn code_expires_after_30_minutes() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     let code = inbox.take_code(&server).await;
 
@@ -47,9 +46,9 @@ async fn code_expires_after_30_minutes(pool: PgPool) {
         .assert_error(422, "invalid_code");
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_code_mails_per_address(pool: PgPool) {
-    let (_inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn limits_code_mails_per_address() {
+    let (_inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     for _ in 0..5 {
         user.post("/account/email-verification/code", json!({}))
@@ -64,9 +63,9 @@ async fn limits_code_mails_per_address(pool: PgPool) {
     response.assert_error(429, "rate_limited");
 }
 
-#[sqlx::test(migrations = false)]
-async fn mail_is_in_the_language_of_the_account(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn mail_is_in_the_language_of_the_account() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let request = json!({ "email": "driver@example.com", "password": PASSWORD, "displayName": "Driver", "language": "nl" });
 
     server

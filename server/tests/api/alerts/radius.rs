@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use ohmward_server::alerts::delete_expired_data;
 use ohmward_server::stations::{ConnectorType, PointStatus, StatusUpdate, update_statuses};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::scenario::Scenario;
 use crate::sessions::fixtures::ChargingFixture;
@@ -20,9 +19,9 @@ async fn insert_stations(scenario: &Scenario, count: u8) -> Vec<InsertedStation>
     stations
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_one_notification_for_two_changes_within_an_hour(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn sends_one_notification_for_two_changes_within_an_hour() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
     scenario.free_point(&station, 0).await;
@@ -35,9 +34,9 @@ async fn sends_one_notification_for_two_changes_within_an_hour(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_distance_station_and_plug(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn names_distance_station_and_plug() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
     scenario.free_point(&station, 0).await;
@@ -50,9 +49,9 @@ async fn names_distance_station_and_plug(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn alerts_again_after_an_hour(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn alerts_again_after_an_hour() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
     scenario.free_point(&station, 0).await;
@@ -62,9 +61,9 @@ async fn alerts_again_after_an_hour(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_station_outside_radius(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn ignores_station_outside_radius() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(5.2).await;
 
     scenario.free_point(&station, 0).await;
@@ -72,9 +71,9 @@ async fn ignores_station_outside_radius(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn queues_no_job_when_no_driver_is_near(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn queues_no_job_when_no_driver_is_near() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(30.0).await;
 
     station
@@ -90,9 +89,9 @@ async fn queues_no_job_when_no_driver_is_near(pool: PgPool) {
     assert_eq!(job_count, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn applies_connector_filter_to_the_freed_point(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn applies_connector_filter_to_the_freed_point() {
+    let scenario = Scenario::start_with_alerts().await;
     scenario.update_settings(true, &["CCS"]).await;
     let station = scenario.insert_occupied_station(3.0).await;
 
@@ -103,9 +102,9 @@ async fn applies_connector_filter_to_the_freed_point(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_nothing_when_alerts_are_off(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn sends_nothing_when_alerts_are_off() {
+    let scenario = Scenario::start().await;
     scenario.send_position().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
@@ -114,9 +113,9 @@ async fn sends_nothing_when_alerts_are_off(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_position_older_than_two_hours(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn ignores_position_older_than_two_hours() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
     scenario.server.advance_clock(TimeDelta::hours(2));
@@ -125,9 +124,9 @@ async fn ignores_position_older_than_two_hours(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_point_that_is_occupied_again_when_job_runs(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn ignores_point_that_is_occupied_again_when_job_runs() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
 
     station
@@ -141,9 +140,9 @@ async fn ignores_point_that_is_occupied_again_when_job_runs(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_at_most_six_alerts_an_hour_from_concurrent_jobs(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn sends_at_most_six_alerts_an_hour_from_concurrent_jobs() {
+    let scenario = Scenario::start_with_alerts().await;
 
     for station in insert_stations(&scenario, 8).await {
         station
@@ -155,9 +154,9 @@ async fn sends_at_most_six_alerts_an_hour_from_concurrent_jobs(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 6);
 }
 
-#[sqlx::test(migrations = false)]
-async fn resumes_an_hour_after_reaching_the_limit(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn resumes_an_hour_after_reaching_the_limit() {
+    let scenario = Scenario::start_with_alerts().await;
     let server = &scenario.server;
     let stations = insert_stations(&scenario, 6).await;
     for station in &stations {
@@ -172,9 +171,9 @@ async fn resumes_an_hour_after_reaching_the_limit(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 7);
 }
 
-#[sqlx::test(migrations = false)]
-async fn drops_farthest_station_of_a_batch_over_the_limit(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn drops_farthest_station_of_a_batch_over_the_limit() {
+    let scenario = Scenario::start_with_alerts().await;
     let stations = insert_stations(&scenario, 7).await;
     let now = scenario.server.state.clock.now();
     let updates: Vec<_> = stations
@@ -198,9 +197,9 @@ async fn drops_farthest_station_of_a_batch_over_the_limit(pool: PgPool) {
     assert!(!notified_ids.contains(&json!(stations[6].id)));
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_alerts_only_after_session_has_ended(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn sends_alerts_only_after_session_has_ended() {
+    let fixture = ChargingFixture::start().await;
     let (server, user) = (&fixture.server, &fixture.user);
     let settings = json!({ "enabled": true, "radiusKm": 5, "connectorTypes": [] });
     user.put("/alerts/settings", settings)
@@ -230,9 +229,9 @@ async fn sends_alerts_only_after_session_has_ended(pool: PgPool) {
     assert!(causes_alert(1).await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn writes_in_language_of_driver(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn writes_in_language_of_driver() {
+    let scenario = Scenario::start_with_alerts().await;
     let statement = sqlx::query("UPDATE users SET language = 'de'");
     statement
         .execute(&scenario.server.state.pool)
@@ -249,9 +248,9 @@ async fn writes_in_language_of_driver(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_nothing_for_a_removed_point(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn sends_nothing_for_a_removed_point() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = StationFixture::new(52.01, 5.0)
         .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
         .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)

@@ -2,7 +2,6 @@
 
 use ohmward_server::stations::{ConnectorType, PointStatus};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::harness::{TestServer, TestUser};
 use crate::push::fixtures::{PushService, register_device};
@@ -18,16 +17,16 @@ pub struct Scenario {
 }
 
 impl Scenario {
-    pub async fn start(pool: PgPool) -> Self {
-        let (push, server) = PushService::start_with_server(pool).await;
+    pub async fn start() -> Self {
+        let (push, server) = PushService::start_with_server().await;
         let user = server.create_user().await;
         register_device(&user).await;
         Self { push, server, user }
     }
 
     /// Starts with alerts on, for any connector within 5 km.
-    pub async fn start_with_alerts(pool: PgPool) -> Self {
-        let scenario = Self::start(pool).await;
+    pub async fn start_with_alerts() -> Self {
+        let scenario = Self::start().await;
         scenario.update_settings(true, &[]).await;
         scenario.send_position().await;
         scenario

@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use ohmward_server::alerts::delete_expired_data;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::scenario::Scenario;
 use crate::harness::TestServer;
@@ -11,9 +10,9 @@ async fn read_stored_position(scenario: &Scenario) -> (Option<f64>, Option<f64>)
     query.fetch_one(&scenario.server.state.pool).await.unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn alerts_are_off_for_new_user(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn alerts_are_off_for_new_user() {
+    let scenario = Scenario::start_with_alerts().await;
     let new_user = scenario.server.create_user().await;
 
     let settings = new_user.get("/alerts/settings").await.expect_success();
@@ -24,9 +23,9 @@ async fn alerts_are_off_for_new_user(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_saved_settings(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn returns_saved_settings() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let settings = json!({ "enabled": true, "radiusKm": 20.0, "connectorTypes": ["CCS", "Type2"] });
 
@@ -40,9 +39,9 @@ async fn returns_saved_settings(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_radius_outside_1_to_20_km(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_radius_outside_1_to_20_km() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     for radius_km in [0.9, 20.1] {
@@ -53,9 +52,9 @@ async fn rejects_radius_outside_1_to_20_km(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn stores_only_last_position_rounded(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn stores_only_last_position_rounded() {
+    let scenario = Scenario::start_with_alerts().await;
 
     scenario
         .user
@@ -72,9 +71,9 @@ async fn stores_only_last_position_rounded(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_position_after_two_hours(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn deletes_position_after_two_hours() {
+    let scenario = Scenario::start_with_alerts().await;
 
     scenario.server.advance_clock(TimeDelta::hours(2));
     delete_expired_data(scenario.server.state.clone())
@@ -84,9 +83,9 @@ async fn deletes_position_after_two_hours(pool: PgPool) {
     assert_eq!(read_stored_position(&scenario).await, (None, None));
 }
 
-#[sqlx::test(migrations = false)]
-async fn turning_alerts_off_deletes_position(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn turning_alerts_off_deletes_position() {
+    let scenario = Scenario::start_with_alerts().await;
 
     scenario.update_settings(false, &[]).await;
 

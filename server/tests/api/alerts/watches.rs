@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use ohmward_server::stations::SourceKind;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::scenario::Scenario;
 use crate::stations::fixtures::{InsertedStation, StationFixture};
@@ -15,16 +14,16 @@ async fn watch_station(scenario: &Scenario, station: &InsertedStation, request: 
 }
 
 /// Radius alerts are off, and the station is far away.
-async fn start_with_watch(pool: PgPool, request: Value) -> (Scenario, InsertedStation) {
-    let scenario = Scenario::start(pool).await;
+async fn start_with_watch(request: Value) -> (Scenario, InsertedStation) {
+    let scenario = Scenario::start().await;
     let station = scenario.insert_occupied_station(50.0).await;
     watch_station(&scenario, &station, request).await;
     (scenario, station)
 }
 
-#[sqlx::test(migrations = false)]
-async fn alerts_once_and_ends(pool: PgPool) {
-    let (scenario, station) = start_with_watch(pool, json!({})).await;
+#[tokio::test]
+async fn alerts_once_and_ends() {
+    let (scenario, station) = start_with_watch(json!({})).await;
 
     scenario.free_point(&station, 0).await;
     scenario.free_point(&station, 1).await;
@@ -39,9 +38,9 @@ async fn alerts_once_and_ends(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn expires_after_two_hours(pool: PgPool) {
-    let (scenario, station) = start_with_watch(pool, json!({})).await;
+#[tokio::test]
+async fn expires_after_two_hours() {
+    let (scenario, station) = start_with_watch(json!({})).await;
 
     scenario.server.advance_clock(TimeDelta::hours(2));
     scenario.free_point(&station, 0).await;
@@ -49,9 +48,9 @@ async fn expires_after_two_hours(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn continues_after_point_with_other_connector(pool: PgPool) {
-    let (scenario, station) = start_with_watch(pool, json!({ "connectorTypes": ["CCS"] })).await;
+#[tokio::test]
+async fn continues_after_point_with_other_connector() {
+    let (scenario, station) = start_with_watch(json!({ "connectorTypes": ["CCS"] })).await;
 
     scenario.free_point(&station, 1).await;
 
@@ -59,9 +58,9 @@ async fn continues_after_point_with_other_connector(pool: PgPool) {
     assert_eq!(watches[0]["stationId"], json!(station.id));
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_nothing_after_cancellation(pool: PgPool) {
-    let (scenario, station) = start_with_watch(pool, json!({})).await;
+#[tokio::test]
+async fn sends_nothing_after_cancellation() {
+    let (scenario, station) = start_with_watch(json!({})).await;
 
     scenario
         .user
@@ -73,9 +72,9 @@ async fn sends_nothing_after_cancellation(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn other_user_neither_sees_nor_cancels_watch(pool: PgPool) {
-    let (scenario, station) = start_with_watch(pool, json!({})).await;
+#[tokio::test]
+async fn other_user_neither_sees_nor_cancels_watch() {
+    let (scenario, station) = start_with_watch(json!({})).await;
     let other_user = scenario.server.create_user().await;
 
     assert_eq!(
@@ -91,9 +90,9 @@ async fn other_user_neither_sees_nor_cancels_watch(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn watched_station_within_radius_alerts_once(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn watched_station_within_radius_alerts_once() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
     watch_station(&scenario, &station, json!({})).await;
 
@@ -102,9 +101,9 @@ async fn watched_station_within_radius_alerts_once(pool: PgPool) {
     assert_eq!(scenario.count_notifications().await, 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn alerts_although_station_had_radius_alert_this_hour(pool: PgPool) {
-    let scenario = Scenario::start_with_alerts(pool).await;
+#[tokio::test]
+async fn alerts_although_station_had_radius_alert_this_hour() {
+    let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(3.0).await;
     scenario.free_point(&station, 0).await;
 
@@ -115,8 +114,8 @@ async fn alerts_although_station_had_radius_alert_this_hour(pool: PgPool) {
 }
 
 /// Watches a register's station, which is then merged into a live one. Returns the live one.
-async fn start_with_merged_watch(pool: PgPool) -> (Scenario, InsertedStation) {
-    let scenario = Scenario::start(pool).await;
+async fn start_with_merged_watch() -> (Scenario, InsertedStation) {
+    let scenario = Scenario::start().await;
     let fixture = StationFixture::new(53.0, 6.0);
     let register_fixture = fixture.clone().with_source_kind(SourceKind::Register);
     let watched_station = register_fixture.insert(&scenario.server).await;
@@ -125,9 +124,9 @@ async fn start_with_merged_watch(pool: PgPool) -> (Scenario, InsertedStation) {
     (scenario, live_station)
 }
 
-#[sqlx::test(migrations = false)]
-async fn follows_a_merged_station(pool: PgPool) {
-    let (scenario, live_station) = start_with_merged_watch(pool).await;
+#[tokio::test]
+async fn follows_a_merged_station() {
+    let (scenario, live_station) = start_with_merged_watch().await;
 
     scenario.free_point(&live_station, 0).await;
 
@@ -137,9 +136,9 @@ async fn follows_a_merged_station(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn is_cancelled_by_the_id_after_a_merge(pool: PgPool) {
-    let (scenario, live_station) = start_with_merged_watch(pool).await;
+#[tokio::test]
+async fn is_cancelled_by_the_id_after_a_merge() {
+    let (scenario, live_station) = start_with_merged_watch().await;
 
     let path = format!("/alerts/watches/{}", live_station.id);
     scenario.user.delete(&path).await.expect_success();

@@ -2,8 +2,6 @@
 
 mod operations;
 
-use sqlx::PgPool;
-
 use self::operations::{Operation, list_operations};
 use crate::harness::TestResponse;
 use crate::personal_data::fixtures::PopulatedAccount;
@@ -32,9 +30,9 @@ fn assert_no_leak(account: &PopulatedAccount, operation: &Operation, response: &
     assert_ne!(response.status, 500, "{}", operation.name);
 }
 
-#[sqlx::test(migrations = false)]
-async fn guest_is_refused_or_sees_nothing_private(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn guest_is_refused_or_sees_nothing_private() {
+    let account = PopulatedAccount::create().await;
 
     for operation in list_operations(&account) {
         let response = operation
@@ -51,9 +49,9 @@ async fn guest_is_refused_or_sees_nothing_private(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn other_user_sees_nothing_private(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn other_user_sees_nothing_private() {
+    let account = PopulatedAccount::create().await;
 
     for (operation, response) in send_all_as_other_users(&account).await {
         assert!(
@@ -66,9 +64,9 @@ async fn other_user_sees_nothing_private(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn other_user_changes_nothing(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn other_user_changes_nothing() {
+    let account = PopulatedAccount::create().await;
     let expected = account.export_data().await;
 
     send_all_as_other_users(&account).await;

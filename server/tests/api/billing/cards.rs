@@ -1,6 +1,5 @@
 use ohmward_server::billing;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::card_processor::fixtures::FakeProcessor;
 use crate::harness::{TestServer, TestUser};
@@ -19,9 +18,9 @@ async fn list_default_ids(user: &TestUser) -> Vec<String> {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn saves_the_brand_and_last_digits(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn saves_the_brand_and_last_digits() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
 
     processor.add_card(&user).await;
@@ -30,9 +29,9 @@ async fn saves_the_brand_and_last_digits(pool: PgPool) {
     assert_eq!([&cards[0]["brand"], &cards[0]["last4"]], ["Visa", "4242"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_the_first_card_as_the_default(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn keeps_the_first_card_as_the_default() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let first_id = processor.add_card(&user).await;
 
@@ -41,9 +40,9 @@ async fn keeps_the_first_card_as_the_default(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [first_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn changes_the_default(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn changes_the_default() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     processor.add_card(&user).await;
     let second_id = processor.add_card(&user).await;
@@ -55,9 +54,9 @@ async fn changes_the_default(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [second_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn removing_the_default_promotes_another_card(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn removing_the_default_promotes_another_card() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let first_id = processor.add_card(&user).await;
     let second_id = processor.add_card(&user).await;
@@ -69,9 +68,9 @@ async fn removing_the_default_promotes_another_card(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [second_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn removing_a_card_deletes_it_at_the_processor(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn removing_a_card_deletes_it_at_the_processor() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let id = processor.add_card(&user).await;
     let token = list_cards(&user).await[0]["providerToken"].clone();
@@ -87,9 +86,9 @@ async fn removing_a_card_deletes_it_at_the_processor(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn hides_cards_and_setups_from_other_users(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn hides_cards_and_setups_from_other_users() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let (owner, other_user) = (server.create_user().await, server.create_user().await);
     let card_path = format!("/payment-methods/{}", processor.add_card(&owner).await);
     let (setup_path, _) = processor.create_setup(&owner).await;
@@ -108,9 +107,9 @@ async fn hides_cards_and_setups_from_other_users(pool: PgPool) {
         .assert_error(404, "card_setup_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_a_failed_setup(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn reports_a_failed_setup() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let (setup_path, payment_id) = processor.create_setup(&user).await;
 
@@ -122,9 +121,9 @@ async fn reports_a_failed_setup(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn redirects_the_browser_to_the_app(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn redirects_the_browser_to_the_app() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let (setup_path, _) = processor.create_setup(&server.create_user().await).await;
 
     let response = server
@@ -138,10 +137,10 @@ async fn redirects_the_browser_to_the_app(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn accepts_only_listed_web_origins_as_return_url(pool: PgPool) {
+#[tokio::test]
+async fn accepts_only_listed_web_origins_as_return_url() {
     let processor = FakeProcessor::start().await;
-    let server = TestServer::start_with_settings(pool, |settings| {
+    let server = TestServer::start_with_settings(|settings| {
         processor.configure(settings);
         settings.cors_origins = vec!["https://preview.example".parse().unwrap()];
     })
@@ -162,9 +161,9 @@ async fn accepts_only_listed_web_origins_as_return_url(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_the_setups_per_hour(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn limits_the_setups_per_hour() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     for _ in 0..20 {
         processor.create_setup(&user).await;
@@ -177,9 +176,9 @@ async fn limits_the_setups_per_hour(pool: PgPool) {
     response.assert_error(429, "rate_limited");
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_503_without_a_processor(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_503_without_a_processor() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let response = user
@@ -189,9 +188,9 @@ async fn answers_503_without_a_processor(pool: PgPool) {
     response.assert_error(503, "card_processor_not_configured");
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_the_customer_at_the_processor(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn deletes_the_customer_at_the_processor() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     processor.add_card(&user).await;
 

@@ -1,6 +1,5 @@
 use rust_decimal::dec;
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::sessions::fixtures::ChargingFixture;
 
@@ -18,9 +17,9 @@ async fn insert_subscription(fixture: &ChargingFixture) {
     query.execute(&fixture.server.state.pool).await.unwrap();
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_subscription_discounts_the_receipt(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_subscription_discounts_the_receipt() {
+    let fixture = ChargingFixture::start().await;
     insert_subscription(&fixture).await;
 
     let receipt = &fixture.complete_session(dec!(20)).await.get().await["receipt"];
@@ -31,14 +30,14 @@ async fn a_subscription_discounts_the_receipt(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_price_and_discount_are_frozen_at_the_start(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool.clone()).await;
+#[tokio::test]
+async fn the_price_and_discount_are_frozen_at_the_start() {
+    let fixture = ChargingFixture::start().await;
     insert_subscription(&fixture).await;
     let session = fixture.start_charging().await;
 
     sqlx::query("DELETE FROM subscriptions")
-        .execute(&pool)
+        .execute(&fixture.server.state.pool)
         .await
         .unwrap();
     let arguments = [
@@ -57,9 +56,9 @@ async fn the_price_and_discount_are_frozen_at_the_start(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_confirmed_discount_that_has_ended(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn rejects_a_confirmed_discount_that_has_ended() {
+    let fixture = ChargingFixture::start().await;
     let confirmed_price = json!({ "pricePerKwh": 0.5, "pricePerMin": 0, "discountPct": 20 });
 
     let response = fixture

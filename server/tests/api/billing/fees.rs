@@ -1,7 +1,6 @@
 use futures::future::join_all;
 use ohmward_server::billing::{self, ChargeOutcome, OffSessionCharge};
 use rust_decimal::dec;
-use sqlx::PgPool;
 
 use super::fixtures::reconcile_bills;
 use crate::card_processor::fixtures::{FakeProcessor, Fault};
@@ -9,8 +8,8 @@ use crate::harness::{TestServer, TestUser};
 
 const KEY: &str = "fee 1";
 
-async fn start_with_card(pool: PgPool) -> (FakeProcessor, TestServer, TestUser) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+async fn start_with_card() -> (FakeProcessor, TestServer, TestUser) {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     processor.add_card(&user).await;
     (processor, server, user)
@@ -28,9 +27,9 @@ async fn charge_fee(server: &TestServer, user: &TestUser) -> ChargeOutcome {
         .unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn concurrent_calls_with_one_key_charge_once(pool: PgPool) {
-    let (processor, server, user) = start_with_card(pool).await;
+#[tokio::test]
+async fn concurrent_calls_with_one_key_charge_once() {
+    let (processor, server, user) = start_with_card().await;
 
     let outcomes = join_all((0..5).map(|_| charge_fee(&server, &user))).await;
 
@@ -38,9 +37,9 @@ async fn concurrent_calls_with_one_key_charge_once(pool: PgPool) {
     assert_eq!(processor.list_payments(), ["succeeded 999/999"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_declined_fee_leaves_no_balance(pool: PgPool) {
-    let (processor, server, user) = start_with_card(pool).await;
+#[tokio::test]
+async fn a_declined_fee_leaves_no_balance() {
+    let (processor, server, user) = start_with_card().await;
     processor.decline_payments();
 
     let outcome = charge_fee(&server, &user).await;
@@ -55,9 +54,9 @@ async fn a_declined_fee_leaves_no_balance(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_payment_that_needs_the_cardholder_is_cancelled(pool: PgPool) {
-    let (processor, server, user) = start_with_card(pool).await;
+#[tokio::test]
+async fn a_payment_that_needs_the_cardholder_is_cancelled() {
+    let (processor, server, user) = start_with_card().await;
     processor.force_status(Some("requires_customer_action"));
 
     let outcome = charge_fee(&server, &user).await;
@@ -66,9 +65,9 @@ async fn a_payment_that_needs_the_cardholder_is_cancelled(pool: PgPool) {
     assert_eq!(processor.list_payments(), ["cancelled 0/999"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_second_call_resolves_an_unknown_outcome(pool: PgPool) {
-    let (processor, server, user) = start_with_card(pool).await;
+#[tokio::test]
+async fn a_second_call_resolves_an_unknown_outcome() {
+    let (processor, server, user) = start_with_card().await;
     processor.inject_faults(Fault::ErrorAfter, 1);
 
     let outcomes = [
@@ -80,9 +79,9 @@ async fn a_second_call_resolves_an_unknown_outcome(pool: PgPool) {
     assert_eq!(processor.list_payments(), ["succeeded 999/999"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn cancelling_a_pending_fee_refunds_it(pool: PgPool) {
-    let (processor, server, user) = start_with_card(pool).await;
+#[tokio::test]
+async fn cancelling_a_pending_fee_refunds_it() {
+    let (processor, server, user) = start_with_card().await;
     processor.inject_faults(Fault::ErrorAfter, 1);
     charge_fee(&server, &user).await;
 

@@ -1,7 +1,6 @@
 use ohmward_server::sessions::StationEvent;
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::sessions::fixtures::{ChargingFixture, create_station};
 
@@ -14,13 +13,11 @@ fn get_serial_number(session: &Value) -> &str {
         .1
 }
 
-#[sqlx::test(migrations = false)]
-async fn itemises_energy_and_time(pool: PgPool) {
-    let fixture = ChargingFixture::start_with_station(
-        pool,
-        create_station().with_price(dec!(0.2841), dec!(0.05)),
-    )
-    .await;
+#[tokio::test]
+async fn itemises_energy_and_time() {
+    let fixture =
+        ChargingFixture::start_with_station(create_station().with_price(dec!(0.2841), dec!(0.05)))
+            .await;
 
     let session = fixture.complete_session(dec!(20)).await.get().await;
 
@@ -31,9 +28,9 @@ async fn itemises_energy_and_time(pool: PgPool) {
     assert_eq!(session["receipt"]["lines"], expected);
 }
 
-#[sqlx::test(migrations = false)]
-async fn states_the_vat_of_the_station_country(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn states_the_vat_of_the_station_country() {
+    let fixture = ChargingFixture::start().await;
 
     let session = fixture.complete_session(dec!(20)).await.get().await;
 
@@ -43,9 +40,9 @@ async fn states_the_vat_of_the_station_country(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_start_that_failed_leaves_no_gap_in_the_numbers(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_start_that_failed_leaves_no_gap_in_the_numbers() {
+    let fixture = ChargingFixture::start().await;
 
     let first = fixture.complete_session(dec!(1)).await.get().await;
     fixture
@@ -61,9 +58,9 @@ async fn a_start_that_failed_leaves_no_gap_in_the_numbers(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_differing_charge_record_replaces_the_receipt(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_differing_charge_record_replaces_the_receipt() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     let original = session.get().await;
 
@@ -74,9 +71,9 @@ async fn a_differing_charge_record_replaces_the_receipt(pool: PgPool) {
     assert_eq!(receipt["totalEur"], 10.5);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_charge_record_with_the_same_total_keeps_the_receipt(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_charge_record_with_the_same_total_keeps_the_receipt() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     let original = session.get().await;
 
@@ -89,10 +86,10 @@ async fn a_charge_record_with_the_same_total_keeps_the_receipt(pool: PgPool) {
     assert_eq!(session.get().await["receipt"], original["receipt"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn serves_the_receipt_as_pdf(pool: PgPool) {
+#[tokio::test]
+async fn serves_the_receipt_as_pdf() {
     let fixture =
-        ChargingFixture::start_with_station(pool, create_station().with_name("Σταθμός\nSüd")).await;
+        ChargingFixture::start_with_station(create_station().with_name("Σταθμός\nSüd")).await;
     let session = fixture.complete_session(dec!(20)).await;
 
     let response = fixture
@@ -104,10 +101,10 @@ async fn serves_the_receipt_as_pdf(pool: PgPool) {
     assert!(response.bytes.starts_with(b"%PDF-"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn exports_a_station_name_that_looks_like_a_formula_as_text(pool: PgPool) {
+#[tokio::test]
+async fn exports_a_station_name_that_looks_like_a_formula_as_text() {
     let fixture =
-        ChargingFixture::start_with_station(pool, create_station().with_name("=SUM(1,2)")).await;
+        ChargingFixture::start_with_station(create_station().with_name("=SUM(1,2)")).await;
     fixture.complete_session(dec!(20)).await;
 
     let bytes = fixture.user.get("/receipts.csv").await.bytes;
@@ -120,18 +117,18 @@ async fn exports_a_station_name_that_looks_like_a_formula_as_text(pool: PgPool) 
     assert_eq!([&row[3], &row[9]], ["'=SUM(1,2)", "10.00"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_receipt_outlives_its_user(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool.clone()).await;
+#[tokio::test]
+async fn a_receipt_outlives_its_user() {
+    let fixture = ChargingFixture::start().await;
     fixture.complete_session(dec!(20)).await;
 
     sqlx::query("DELETE FROM users")
-        .execute(&pool)
+        .execute(&fixture.server.state.pool)
         .await
         .unwrap();
 
     let receipt_count: i64 = sqlx::query_scalar("SELECT count(*) FROM receipts")
-        .fetch_one(&pool)
+        .fetch_one(&fixture.server.state.pool)
         .await
         .unwrap();
     assert_eq!(receipt_count, 1);

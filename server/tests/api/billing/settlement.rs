@@ -2,26 +2,24 @@ use chrono::TimeDelta;
 use ohmward_server::sessions::{self, StationEvent};
 use rust_decimal::dec;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::{reconcile_bills, send_webhook};
 use crate::card_processor::fixtures::{Fault, WEBHOOK_KEY};
 use crate::sessions::fixtures::{ChargingFixture, create_station};
 
 /// Leaves €10 outstanding.
-async fn start_with_balance(pool: PgPool) -> ChargingFixture {
-    let fixture = ChargingFixture::start(pool).await;
+async fn start_with_balance() -> ChargingFixture {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     fixture.processor.decline_payments();
     session.end(60, dec!(120)).await;
     fixture
 }
 
-#[sqlx::test(migrations = false)]
-async fn charges_the_cost_above_the_hold_separately(pool: PgPool) {
+#[tokio::test]
+async fn charges_the_cost_above_the_hold_separately() {
     let fixture =
-        ChargingFixture::start_with_station(pool, create_station().with_price(dec!(0.79), dec!(0)))
-            .await;
+        ChargingFixture::start_with_station(create_station().with_price(dec!(0.79), dec!(0))).await;
 
     let session = fixture.complete_session(dec!(70)).await.get().await;
 
@@ -38,18 +36,18 @@ async fn charges_the_cost_above_the_hold_separately(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_declined_remainder_becomes_the_balance(pool: PgPool) {
-    let fixture = start_with_balance(pool).await;
+#[tokio::test]
+async fn a_declined_remainder_becomes_the_balance() {
+    let fixture = start_with_balance().await;
 
     let wallet = fixture.user.get("/wallet").await.expect_success();
 
     assert_eq!(wallet["balance"]["outstandingEur"], 10.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn no_session_starts_until_the_balance_is_paid(pool: PgPool) {
-    let fixture = start_with_balance(pool).await;
+#[tokio::test]
+async fn no_session_starts_until_the_balance_is_paid() {
+    let fixture = start_with_balance().await;
     fixture.processor.approve_payments();
 
     fixture
@@ -64,18 +62,18 @@ async fn no_session_starts_until_the_balance_is_paid(pool: PgPool) {
     fixture.request_start(json!({})).await.expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn paying_the_balance_with_a_declining_card_answers_402(pool: PgPool) {
-    let fixture = start_with_balance(pool).await;
+#[tokio::test]
+async fn paying_the_balance_with_a_declining_card_answers_402() {
+    let fixture = start_with_balance().await;
 
     let response = fixture.user.post("/balance/payments", json!({})).await;
 
     response.assert_error(402, "payment_refused");
 }
 
-#[sqlx::test(migrations = false)]
-async fn simultaneous_payments_of_the_balance_charge_once(pool: PgPool) {
-    let fixture = start_with_balance(pool).await;
+#[tokio::test]
+async fn simultaneous_payments_of_the_balance_charge_once() {
+    let fixture = start_with_balance().await;
     fixture.processor.approve_payments();
 
     futures::future::join_all((0..5).map(|_| fixture.user.post("/balance/payments", json!({}))))
@@ -91,9 +89,9 @@ async fn simultaneous_payments_of_the_balance_charge_once(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeats_a_capture_that_the_processor_did_not_carry_out(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn repeats_a_capture_that_the_processor_did_not_carry_out() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     fixture.processor.inject_faults(Fault::ErrorBefore, 1);
     session.end(60, dec!(20)).await;
@@ -106,9 +104,9 @@ async fn repeats_a_capture_that_the_processor_did_not_carry_out(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_webhook_resolves_a_capture_whose_answer_was_lost(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_webhook_resolves_a_capture_whose_answer_was_lost() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     fixture.processor.inject_faults(Fault::ErrorAfter, 1);
     session.end(60, dec!(20)).await;
@@ -135,9 +133,9 @@ async fn a_webhook_resolves_a_capture_whose_answer_was_lost(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn charges_separately_when_the_hold_has_expired(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn charges_separately_when_the_hold_has_expired() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     fixture.processor.set_status(
         session.get().await["preauthId"].as_str().unwrap(),
@@ -152,9 +150,9 @@ async fn charges_separately_when_the_hold_has_expired(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn late_final_values_add_a_payment(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn late_final_values_add_a_payment() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     session.report_reading(10, dec!(16), None).await;
     session.stop().await;
@@ -168,9 +166,9 @@ async fn late_final_values_add_a_payment(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_lower_charge_record_refunds_the_difference_once(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_lower_charge_record_refunds_the_difference_once() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     fixture.processor.inject_faults(Fault::ErrorAfter, 1);
 
@@ -181,9 +179,9 @@ async fn a_lower_charge_record_refunds_the_difference_once(pool: PgPool) {
     assert_eq!(session.get().await["payment"]["paidEur"], 9.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_failed_refund_does_not_reduce_the_paid_amount(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_failed_refund_does_not_reduce_the_paid_amount() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     fixture.processor.set_next_refund_status("failed");
 
@@ -194,9 +192,9 @@ async fn a_failed_refund_does_not_reduce_the_paid_amount(pool: PgPool) {
     assert_eq!(payment["paidEur"], 10.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_failed_refund_is_replaced_by_a_new_one(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_failed_refund_is_replaced_by_a_new_one() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     fixture.processor.set_next_refund_status("failed");
     session.correct_energy(dec!(18)).await;
@@ -210,9 +208,9 @@ async fn a_failed_refund_is_replaced_by_a_new_one(pool: PgPool) {
     assert_eq!(session.get().await["payment"]["paidEur"], 9.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_pending_refund_is_not_duplicated(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_pending_refund_is_not_duplicated() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     fixture.processor.set_next_refund_status("pending");
     session.correct_energy(dec!(18)).await;
@@ -222,9 +220,9 @@ async fn a_pending_refund_is_not_duplicated(pool: PgPool) {
     assert_eq!(fixture.processor.list_refunds(), ["pending 100"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_operator_refund_is_spread_over_both_payments(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn an_operator_refund_is_spread_over_both_payments() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(120)).await;
 
     fixture
@@ -246,9 +244,9 @@ async fn an_operator_refund_is_spread_over_both_payments(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_operator_cannot_refund_more_than_the_total(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn an_operator_cannot_refund_more_than_the_total() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
 
     let result = fixture
@@ -270,9 +268,9 @@ async fn an_operator_cannot_refund_more_than_the_total(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_operator_clears_a_flag_by_receipt_number(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn an_operator_clears_a_flag_by_receipt_number() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(900)).await;
     let number = session.get().await["receipt"]["number"].clone();
 
@@ -285,11 +283,11 @@ async fn an_operator_clears_a_flag_by_receipt_number(pool: PgPool) {
     assert_eq!(session.get_flag_reason().await, None);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_session_is_unsettled_until_its_capture(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool.clone()).await;
+#[tokio::test]
+async fn a_session_is_unsettled_until_its_capture() {
+    let fixture = ChargingFixture::start().await;
     let is_unsettled = async || {
-        sessions::has_unsettled_sessions(&pool, fixture.user.id)
+        sessions::has_unsettled_sessions(&fixture.server.state.pool, fixture.user.id)
             .await
             .unwrap()
     };
@@ -310,9 +308,9 @@ async fn a_session_is_unsettled_until_its_capture(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_correction_after_the_card_was_removed_becomes_the_balance(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_correction_after_the_card_was_removed_becomes_the_balance() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.complete_session(dec!(20)).await;
     fixture
         .user

@@ -1,30 +1,29 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::send_webhook;
 use crate::card_processor::fixtures::{FakeProcessor, WEBHOOK_KEY};
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_wrong_signature(pool: PgPool) {
-    let (_processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn rejects_a_wrong_signature() {
+    let (_processor, server) = FakeProcessor::start_with_server().await;
 
     let response = send_webhook(&server, "another key", "pay_1").await;
 
     response.assert_error(401, "invalid_signature");
 }
 
-#[sqlx::test(migrations = false)]
-async fn acknowledges_an_unknown_payment(pool: PgPool) {
-    let (_processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn acknowledges_an_unknown_payment() {
+    let (_processor, server) = FakeProcessor::start_with_server().await;
 
     let response = send_webhook(&server, WEBHOOK_KEY, "pay_1").await;
 
     assert_eq!(response.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_events_save_the_card_once(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn repeated_events_save_the_card_once() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let (_, payment_id) = processor.create_setup(&user).await;
     processor.enter_card(&payment_id);
@@ -47,9 +46,9 @@ async fn repeated_events_save_the_card_once(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn saves_no_card_when_only_the_event_reports_success(pool: PgPool) {
-    let (processor, server) = FakeProcessor::start_with_server(pool).await;
+#[tokio::test]
+async fn saves_no_card_when_only_the_event_reports_success() {
+    let (processor, server) = FakeProcessor::start_with_server().await;
     let user = server.create_user().await;
     let (_, payment_id) = processor.create_setup(&user).await;
 

@@ -5,7 +5,6 @@ use std::sync::{Arc, Mutex};
 
 use ohmward_server::settings::Settings;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 use wiremock::matchers::header;
 use wiremock::{Mock, MockServer, Request, ResponseTemplate};
@@ -54,10 +53,10 @@ impl FakeProcessor {
         }
     }
 
-    pub async fn start_with_server(pool: PgPool) -> (Self, TestServer) {
+    pub async fn start_with_server() -> (Self, TestServer) {
         let processor = Self::start().await;
         let server =
-            TestServer::start_with_settings(pool, |settings| processor.configure(settings)).await;
+            TestServer::start_with_settings(|settings| processor.configure(settings)).await;
         (processor, server)
     }
 

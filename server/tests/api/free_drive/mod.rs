@@ -1,7 +1,6 @@
 //! Tests of the `free_drive` module.
 
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::harness::TestServer;
 use crate::stations::get_with_query;
@@ -31,9 +30,9 @@ fn collect_ids(entries: &Value) -> Value {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_ahead_precedes_a_nearer_one_across_the_motorway(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+#[tokio::test]
+async fn a_station_ahead_precedes_a_nearer_one_across_the_motorway() {
+    let server = start_server_with_roads(create_divided_motorway()).await;
     let across = create_station_beside(200.0, -0.08, 150.0)
         .insert(&server)
         .await;
@@ -44,9 +43,9 @@ async fn a_station_ahead_precedes_a_nearer_one_across_the_motorway(pool: PgPool)
     assert_eq!(collect_ids(&entries), json!([ahead.id, across.id]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_across_the_motorway_has_its_detour(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+#[tokio::test]
+async fn a_station_across_the_motorway_has_its_detour() {
+    let server = start_server_with_roads(create_divided_motorway()).await;
     create_station_beside(200.0, -0.08, 150.0)
         .insert(&server)
         .await;
@@ -56,9 +55,9 @@ async fn a_station_across_the_motorway_has_its_detour(pool: PgPool) {
     assert_near(&entries[0]["detourKm"], 18.2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_ahead_has_its_road_distance_and_no_detour(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_station_ahead_has_its_road_distance_and_no_detour() {
+    let server = start_server().await;
     create_station(212.0, 150.0).insert(&server).await;
 
     let entries = list_stations_ahead(&server, &[NORTHBOUND]).await;
@@ -67,9 +66,9 @@ async fn a_station_ahead_has_its_road_distance_and_no_detour(pool: PgPool) {
     assert_eq!(entries[0]["detourKm"], Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn without_a_heading_the_nearest_by_road_is_first(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn without_a_heading_the_nearest_by_road_is_first() {
+    let server = start_server().await;
     let north = create_station(212.0, 150.0).insert(&server).await;
     let south = create_station(195.0, 150.0).insert(&server).await;
 
@@ -78,9 +77,9 @@ async fn without_a_heading_the_nearest_by_road_is_first(pool: PgPool) {
     assert_eq!(collect_ids(&entries), json!([south.id, north.id]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_stations_beyond_30_km(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn omits_stations_beyond_30_km() {
+    let server = start_server().await;
     let within = create_station(229.0, 150.0).insert(&server).await;
     create_station(231.0, 150.0).insert(&server).await;
 
@@ -89,9 +88,9 @@ async fn omits_stations_beyond_30_km(pool: PgPool) {
     assert_eq!(collect_ids(&entries), json!([within.id]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn applies_the_filters(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn applies_the_filters() {
+    let server = start_server().await;
     create_station(205.0, 50.0).insert(&server).await;
     let fast = create_station(212.0, 150.0).insert(&server).await;
 
@@ -101,9 +100,9 @@ async fn applies_the_filters(pool: PgPool) {
     assert_eq!(collect_ids(&entries), json!([fast.id]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_heading_that_is_not_a_number(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn refuses_a_heading_that_is_not_a_number() {
+    let server = start_server().await;
 
     let path = "/stations/ahead?lat=48&lon=10&heading=NaN";
     let response = server.guest().get(path).await;

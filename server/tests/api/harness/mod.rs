@@ -1,6 +1,7 @@
-//! A real server on a loopback port, with its own database and a movable clock.
+//! A real server on a loopback port, with an empty database and a movable clock.
 
 mod client;
+mod database;
 mod smtp;
 mod socket;
 
@@ -15,15 +16,15 @@ use ohmward_server::cli::{self, OperatorCommand};
 use ohmward_server::clock::Clock;
 use ohmward_server::settings::Settings;
 use ohmward_server::state::AppState;
-use ohmward_server::{database, jobs, serve};
+use ohmward_server::{jobs, serve};
 use serde_json::json;
 use sqlx::PgPool;
-use sqlx::postgres::PgPoolOptions;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use uuid::Uuid;
 
 pub use self::client::{TestClient, TestResponse};
+pub use self::database::acquire_database;
 pub use self::smtp::{SUPPORT_EMAIL, TestInbox};
 pub use self::socket::TestSocket;
 
@@ -47,18 +48,22 @@ pub struct TestUser {
 }
 
 impl TestServer {
-    pub async fn start(pool: PgPool) -> Self {
-        Self::start_with_settings(pool, |_| {}).await
+    pub async fn start() -> Self {
+        Self::start_with_settings(|_| {}).await
     }
 
-    /// Starts an instance. Calling it twice with one pool gives two instances on one database.
-    pub async fn start_with_settings(pool: PgPool, configure: impl FnOnce(&mut Settings)) -> Self {
-        // The pool of `sqlx::test` has too few connections for the listener, jobs and requests.
-        let pool = PgPoolOptions::new()
-            .max_connections(8)
-            .connect_lazy_with((*pool.connect_options()).clone());
-        database::migrate(&pool).await.unwrap();
+    pub async fn start_with_settings(configure: impl FnOnce(&mut Settings)) -> Self {
+        Self::start_on_database(acquire_database().await, configure).await
+    }
 
+    /// Starts a further instance on this one's database.
+    pub async fn start_other_instance(&self, configure: impl FnOnce(&mut Settings)) -> Self {
+        let options = (*self.state.pool.connect_options()).clone();
+        let pool = self.state.pool.options().clone().connect_lazy_with(options);
+        Self::start_on_database(pool, configure).await
+    }
+
+    async fn start_on_database(pool: PgPool, configure: impl FnOnce(&mut Settings)) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let storage_directory = TempDir::new().unwrap();
         let mut settings = create_default_settings();
@@ -167,8 +172,6 @@ impl TestServer {
 impl Drop for TestServer {
     fn drop(&mut self) {
         self.state.shutdown.cancel();
-        let pool = self.state.pool.clone();
-        tokio::spawn(async move { pool.close().await });
     }
 }
 

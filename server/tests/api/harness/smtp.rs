@@ -4,7 +4,6 @@ use std::sync::{Arc, Mutex};
 
 use ohmward_server::settings::Settings;
 use regex::Regex;
-use sqlx::PgPool;
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 
@@ -34,10 +33,9 @@ impl TestInbox {
         inbox
     }
 
-    pub async fn start_with_server(pool: PgPool) -> (Self, TestServer) {
+    pub async fn start_with_server() -> (Self, TestServer) {
         let inbox = Self::start().await;
-        let server =
-            TestServer::start_with_settings(pool, |settings| inbox.configure(settings)).await;
+        let server = TestServer::start_with_settings(|settings| inbox.configure(settings)).await;
         (inbox, server)
     }
 

@@ -3,7 +3,6 @@
 use ohmward_server::import::StationFormat::{self, Irve, OcmCsv, Ocpi};
 use ohmward_server::import::{ImportStationsArguments, import_station_file};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::ocm::HEADER;
 use super::ocpi::create_location;
@@ -38,9 +37,9 @@ async fn assert_refused(server: &TestServer, format: StationFormat, content: &st
     assert_eq!(list_details(server).await, details);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_second_import_changes_nothing(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_second_import_changes_nothing() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(2)).await.unwrap();
 
     let report = import(&server, OcmCsv, create_csv(2)).await.unwrap();
@@ -56,9 +55,9 @@ async fn a_second_import_changes_nothing(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_updated_station_keeps_its_id(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_updated_station_keeps_its_id() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(1)).await.unwrap();
     let id = list_details(&server).await[0]["id"].clone();
 
@@ -72,9 +71,9 @@ async fn an_updated_station_keeps_its_id(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_that_the_file_no_longer_has_disappears(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_station_that_the_file_no_longer_has_disappears() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(2)).await.unwrap();
 
     import(&server, OcmCsv, create_csv(1)).await.unwrap();
@@ -85,9 +84,9 @@ async fn a_station_that_the_file_no_longer_has_disappears(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reads_other_delimiters_title_rows_and_column_orders(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reads_other_delimiters_title_rows_and_column_orders() {
+    let server = TestServer::start().await;
     let file = "Export\n\nName;ID;Longitude;Latitude;Power kW;Ports;Country code\r\nPiazza;1;12,5;41,9;22;1;IT\r\n;;;;;;\r\n";
 
     let report = import(&server, OcmCsv, file).await.unwrap();
@@ -101,9 +100,9 @@ async fn reads_other_delimiters_title_rows_and_column_orders(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_csv_file_cut_within_a_row(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_csv_file_cut_within_a_row() {
+    let server = TestServer::start().await;
     let file = create_csv(3);
     import(&server, OcmCsv, &file).await.unwrap();
 
@@ -116,9 +115,9 @@ async fn refuses_a_csv_file_cut_within_a_row(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_truncated_json_file(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_truncated_json_file() {
+    let server = TestServer::start().await;
     import(&server, Ocpi, json!([create_location("A")]).to_string())
         .await
         .unwrap();
@@ -127,9 +126,9 @@ async fn refuses_a_truncated_json_file(pool: PgPool) {
     assert_refused(&server, Ocpi, &file[..file.len() - 20], "truncated").await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_file_of_another_format(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_file_of_another_format() {
+    let server = TestServer::start().await;
 
     assert_refused(&server, Irve, &create_csv(1), "id_pdc_itinerance").await;
     assert_refused(
@@ -141,17 +140,17 @@ async fn refuses_a_file_of_another_format(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_file_without_stations(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_file_without_stations() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(1)).await.unwrap();
 
     assert_refused(&server, OcmCsv, &create_csv(0), "no stations").await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_file_that_drops_much_of_its_source(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_file_that_drops_much_of_its_source() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(110)).await.unwrap();
 
     assert_refused(
@@ -163,9 +162,9 @@ async fn refuses_a_file_that_drops_much_of_its_source(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_mass_removal_can_be_confirmed(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_mass_removal_can_be_confirmed() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(110)).await.unwrap();
     let file = write_file(create_csv(5));
 
@@ -178,9 +177,9 @@ async fn a_mass_removal_can_be_confirmed(pool: PgPool) {
     assert_eq!(report.removed_count, 105);
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_csv_file_cut_within_the_last_cell_of_a_row(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_a_csv_file_cut_within_the_last_cell_of_a_row() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(3)).await.unwrap();
 
     let cut_file = create_csv(2);
@@ -194,9 +193,9 @@ async fn refuses_a_csv_file_cut_within_the_last_cell_of_a_row(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_rejected_csv_row_keeps_its_stored_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_rejected_csv_row_keeps_its_stored_station() {
+    let server = TestServer::start().await;
     import(&server, OcmCsv, create_csv(2)).await.unwrap();
     let expected = list_details(&server).await;
 
@@ -209,9 +208,9 @@ async fn a_rejected_csv_row_keeps_its_stored_station(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_rejected_location_keeps_its_stored_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_rejected_location_keeps_its_stored_station() {
+    let server = TestServer::start().await;
     let mut locations = json!([create_location("A"), create_location("B")]);
     import(&server, Ocpi, locations.to_string()).await.unwrap();
     let expected = list_details(&server).await;

@@ -1,6 +1,5 @@
 use ohmward_server::import::StationFormat::{Irve, Ocpi};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::ocpi::create_location;
 use super::{import, list_connector_fields, list_details};
@@ -14,9 +13,9 @@ fn create_file(rows: &[&str]) -> String {
     format!("{HEADER}\n{}\n", rows.join("\n"))
 }
 
-#[sqlx::test(migrations = false)]
-async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator() {
+    let server = TestServer::start().await;
     let mut location = create_location("Feed");
     location["coordinates"] = json!({ "latitude": "48.85", "longitude": "2.35" });
     location["evses"][0]["evse_id"] = json!("FR*ABC*E1*A");
@@ -42,9 +41,9 @@ async fn one_evse_id_from_two_sources_is_one_point_beside_another_operator(pool:
     assert_eq!(list_details(&server).await, details);
 }
 
-#[sqlx::test(migrations = false)]
-async fn corrects_and_reports_swapped_coordinates(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn corrects_and_reports_swapped_coordinates() {
+    let server = TestServer::start().await;
 
     let report = import(
         &server,
@@ -58,9 +57,9 @@ async fn corrects_and_reports_swapped_coordinates(pool: PgPool) {
     assert_eq!(list_details(&server).await[0]["lat"], 48.85);
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_position_of_zero_with_its_row_number(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_a_position_of_zero_with_its_row_number() {
+    let server = TestServer::start().await;
     let file = create_file(&[
         "Abc,FRABCP1,FRABCE1,\"[2.35, 48.85]\",22,true,false,false,\"Two\nlines\",",
         r#"Abc,FRABCP2,FRABCE2,"[0, 0]",22,true,false,false,,"#,
@@ -74,9 +73,9 @@ async fn rejects_a_position_of_zero_with_its_row_number(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reads_power_with_a_decimal_comma_in_watts_or_missing(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reads_power_with_a_decimal_comma_in_watts_or_missing() {
+    let server = TestServer::start().await;
     let file = create_file(&[
         r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,,"#,
         r#"Abc,FRABCP1,FRABCE2,"[2.35, 48.85]","22,0",true,false,false,,"#,
@@ -91,9 +90,9 @@ async fn reads_power_with_a_decimal_comma_in_watts_or_missing(pool: PgPool) {
     assert_eq!(powers, json!([[22.0], [22.0], [22.0], [null], [null]]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn does_not_give_the_dc_power_of_a_point_to_its_ac_plugs(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn does_not_give_the_dc_power_of_a_point_to_its_ac_plugs() {
+    let server = TestServer::start().await;
 
     import(
         &server,
@@ -110,9 +109,9 @@ async fn does_not_give_the_dc_power_of_a_point_to_its_ac_plugs(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_the_latest_row_of_a_repeated_point(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn keeps_the_latest_row_of_a_repeated_point() {
+    let server = TestServer::start().await;
     let file = create_file(&[
         r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",7,true,false,false,,2025-01-01"#,
         r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,,2026-01-01"#,
@@ -127,9 +126,9 @@ async fn keeps_the_latest_row_of_a_repeated_point(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn groups_points_without_roaming_ids_by_position(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn groups_points_without_roaming_ids_by_position() {
+    let server = TestServer::start().await;
     let file = create_file(&[
         r#"Abc,Non concerné,Non concerné,"[2.35, 48.85]",22,true,false,false,1 rue A 75001 Paris,"#,
         r#"Abc,Non concerné,Non concerné,"[4.83, 45.76]",22,true,false,false,2 rue B 69001 Lyon,"#,
@@ -144,9 +143,9 @@ async fn groups_points_without_roaming_ids_by_position(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn takes_the_address_from_the_newest_row(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn takes_the_address_from_the_newest_row() {
+    let server = TestServer::start().await;
     let file = create_file(&[
         r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,Rue Vieille,2025-01-01"#,
         r#"Abc,FRABCP1,FRABCE1,"[2.35, 48.85]",22,true,false,false,Rue Neuve,2026-01-01"#,

@@ -1,15 +1,14 @@
 use ohmward_server::import::StationFormat::OcmCsv;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::{import, list_connector_fields, list_details};
 use crate::harness::TestServer;
 
 pub const HEADER: &str = "id,name,city,country_code,latitude,longitude,ports,power_kw";
 
-#[sqlx::test(migrations = false)]
-async fn creates_a_point_of_unknown_plug_type_for_each_port(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn creates_a_point_of_unknown_plug_type_for_each_port() {
+    let server = TestServer::start().await;
 
     import(
         &server,
@@ -29,9 +28,9 @@ async fn creates_a_point_of_unknown_plug_type_for_each_port(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_the_placeholder_city(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn omits_the_placeholder_city() {
+    let server = TestServer::start().await;
 
     import(
         &server,
@@ -44,9 +43,9 @@ async fn omits_the_placeholder_city(pool: PgPool) {
     assert_eq!(list_details(&server).await[0]["address"], "");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_an_implausible_port_count(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_an_implausible_port_count() {
+    let server = TestServer::start().await;
     let file = format!(
         "{HEADER}\n1,A,,IT,41.9,12.5,1,22\n2,B,,IT,42.9,12.5,-4,22\n3,C,,IT,43.9,12.5,1e9,22\n"
     );
@@ -63,9 +62,9 @@ async fn rejects_an_implausible_port_count(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_id_that_a_spreadsheet_saved_as_a_decimal_is_the_same_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_id_that_a_spreadsheet_saved_as_a_decimal_is_the_same_station() {
+    let server = TestServer::start().await;
     import(
         &server,
         OcmCsv,

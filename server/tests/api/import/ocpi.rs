@@ -1,7 +1,6 @@
 use ohmward_server::import::StationFormat::Ocpi;
 use ohmward_server::import::{ImportStationsArguments, import_station_file};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::{create_arguments, import, list_connector_fields, list_details, write_file};
 use crate::harness::{TestServer, wait_until};
@@ -48,9 +47,9 @@ async fn import_price(server: &TestServer, currency: &str, price: f64) -> Value 
     list_connector_fields(&list_details(server).await[0], &["pricePerKwh"])
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_imported_location_appears_on_the_map_of_a_running_server(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_imported_location_appears_on_the_map_of_a_running_server() {
+    let server = TestServer::start().await;
     let file = write_file(json!([create_location("A")]).to_string());
 
     let arguments = [
@@ -70,9 +69,9 @@ async fn an_imported_location_appears_on_the_map_of_a_running_server(pool: PgPoo
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn takes_power_from_watts_or_from_voltage_and_current(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn takes_power_from_watts_or_from_voltage_and_current() {
+    let server = TestServer::start().await;
     let mut location = create_location("A");
     location["evses"][0]["connectors"] = json!([
         { "id": 1, "power_type": "DC", "max_electric_power": 150_000 },
@@ -89,9 +88,9 @@ async fn takes_power_from_watts_or_from_voltage_and_current(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn hides_a_removed_evse(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn hides_a_removed_evse() {
+    let server = TestServer::start().await;
     let mut location = create_location("A");
     location["evses"] = json!([create_evse("1"), create_evse("2")]);
     location["evses"][0]["status"] = json!("REMOVED");
@@ -104,9 +103,9 @@ async fn hides_a_removed_evse(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn hides_a_location_that_is_no_longer_published(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn hides_a_location_that_is_no_longer_published() {
+    let server = TestServer::start().await;
     let mut location = create_location("A");
     import_locations(&server, &[location.clone()]).await;
     location["publish"] = json!(false);
@@ -114,9 +113,9 @@ async fn hides_a_location_that_is_no_longer_published(pool: PgPool) {
     assert!(import_locations(&server, &[location]).await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn hides_a_point_that_the_source_has_dropped(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn hides_a_point_that_the_source_has_dropped() {
+    let server = TestServer::start().await;
     let mut location = create_location("A");
     location["evses"] = json!([create_evse("1"), create_evse("2")]);
     import_locations(&server, &[location]).await;
@@ -127,9 +126,9 @@ async fn hides_a_point_that_the_source_has_dropped(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_later_edition_updates_the_status(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_later_edition_updates_the_status() {
+    let server = TestServer::start().await;
     let mut location = create_location("A");
     import_locations(&server, &[location.clone()]).await;
     location["evses"][0]["status"] = json!("FAULTED");
@@ -141,9 +140,9 @@ async fn a_later_edition_updates_the_status(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn equal_ids_of_two_parties_are_two_stations(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn equal_ids_of_two_parties_are_two_stations() {
+    let server = TestServer::start().await;
     let mut other_location = create_location("A");
     other_location["party_id"] = json!("BBB");
 
@@ -155,25 +154,25 @@ async fn equal_ids_of_two_parties_are_two_stations(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_euro_tariff_gives_a_price_with_vat(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_euro_tariff_gives_a_price_with_vat() {
+    let server = TestServer::start().await;
 
     assert_eq!(import_price(&server, "EUR", 0.5).await, json!([[0.605]]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_tariff_in_another_currency_gives_no_price(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_tariff_in_another_currency_gives_no_price() {
+    let server = TestServer::start().await;
 
     for price in [5.9, 0.5] {
         assert_eq!(import_price(&server, "SEK", price).await, json!([[null]]));
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn reads_an_envelope_with_numeric_coordinates_and_a_text_operator(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reads_an_envelope_with_numeric_coordinates_and_a_text_operator() {
+    let server = TestServer::start().await;
     let location = json!({
         "id": 7, "country": "ESP", "coordinates": { "latitude": 27.84, "longitude": -15.46 }, "operator": "Carga SL",
         "parking_type": "EX_OTHER", "evses": [create_evse("1")],
@@ -194,9 +193,9 @@ async fn reads_an_envelope_with_numeric_coordinates_and_a_text_operator(pool: Pg
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_a_bad_location_by_number_and_field_and_loads_the_rest(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reports_a_bad_location_by_number_and_field_and_loads_the_rest() {
+    let server = TestServer::start().await;
     let mut bad_location = create_location("B");
     bad_location["evses"][0]["uid"] = json!(true);
 
@@ -217,9 +216,9 @@ async fn reports_a_bad_location_by_number_and_field_and_loads_the_rest(pool: PgP
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_the_later_revision_of_a_repeated_id(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn keeps_the_later_revision_of_a_repeated_id() {
+    let server = TestServer::start().await;
     let revisions =
         [("a", "2026-08-30T00:00:00Z"), ("A", "2026-08-31T00:00:00Z")].map(|(id, time)| {
             let mut location = create_location(id);

@@ -3,7 +3,6 @@ use ohmward_server::ocpi::poll_due_partners;
 use ohmward_server::sessions::process_deadlines;
 use reqwest::Method;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::*;
@@ -23,12 +22,12 @@ struct Charge {
 }
 
 impl Charge {
-    async fn request(pool: PgPool) -> Self {
-        Self::request_with_answer(pool, "ACCEPTED").await
+    async fn request() -> Self {
+        Self::request_with_answer("ACCEPTED").await
     }
 
-    async fn request_with_answer(pool: PgPool, answer: &str) -> Self {
-        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+    async fn request_with_answer(answer: &str) -> Self {
+        let (processor, server) = FakeProcessor::start_with_server().await;
         let partner = FakePartner::register(&server).await;
         partner.push_station().await;
         partner.answer_commands(answer).await;
@@ -50,8 +49,8 @@ impl Charge {
         }
     }
 
-    async fn start(pool: PgPool) -> Self {
-        let charge = Self::request(pool).await;
+    async fn start() -> Self {
+        let charge = Self::request().await;
         charge.push_session("ACTIVE", 0, 0.0).await;
         charge
     }
@@ -108,9 +107,9 @@ impl Charge {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn start_command_names_the_connector_and_the_session(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn start_command_names_the_connector_and_the_session() {
+    let charge = Charge::request().await;
 
     let command = &charge.start_command;
 
@@ -125,25 +124,25 @@ async fn start_command_names_the_connector_and_the_session(pool: PgPool) {
     assert_eq!(command["authorization_reference"], charge.id.to_string());
 }
 
-#[sqlx::test(migrations = false)]
-async fn accepted_result_does_not_confirm_the_start(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn accepted_result_does_not_confirm_the_start() {
+    let charge = Charge::request().await;
 
     expect_data(charge.post_start_result(&charge.partner, "ACCEPTED").await);
 
     assert_eq!(charge.get().await["state"], "pending");
 }
 
-#[sqlx::test(migrations = false)]
-async fn active_session_confirms_the_start(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn active_session_confirms_the_start() {
+    let charge = Charge::start().await;
 
     assert_eq!(charge.get().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejected_command_releases_the_preauthorisation(pool: PgPool) {
-    let charge = Charge::request_with_answer(pool, "REJECTED").await;
+#[tokio::test]
+async fn rejected_command_releases_the_preauthorisation() {
+    let charge = Charge::request_with_answer("REJECTED").await;
 
     wait_until("the session fails", async || {
         charge.get().await["state"] == "failed"
@@ -153,9 +152,9 @@ async fn rejected_command_releases_the_preauthorisation(pool: PgPool) {
     assert_eq!(charge.list_payments().await, ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn negative_result_fails_the_session(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn negative_result_fails_the_session() {
+    let charge = Charge::request().await;
 
     expect_data(
         charge
@@ -166,9 +165,9 @@ async fn negative_result_fails_the_session(pool: PgPool) {
     assert_eq!(charge.get().await["failureReason"], "start_refused");
 }
 
-#[sqlx::test(migrations = false)]
-async fn session_without_a_reference_is_matched_by_token_and_evse(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn session_without_a_reference_is_matched_by_token_and_evse() {
+    let charge = Charge::request().await;
     let mut session = charge.create_session("ACTIVE", 0, 0.0);
     session["authorization_reference"] = Value::Null;
     session["cdr_token"] = charge.start_command["token"].clone();
@@ -178,9 +177,9 @@ async fn session_without_a_reference_is_matched_by_token_and_evse(pool: PgPool) 
     assert_eq!(charge.get().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn session_patch_updates_energy_power_and_battery_level(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn session_patch_updates_energy_power_and_battery_level() {
+    let charge = Charge::start().await;
     let patch = json!({
         "kwh": 15.0,
         "charging_periods": [{ "dimensions": [
@@ -200,9 +199,9 @@ async fn session_patch_updates_energy_power_and_battery_level(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stop_command_names_the_session_of_the_partner(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn stop_command_names_the_session_of_the_partner() {
+    let charge = Charge::start().await;
 
     charge
         .user
@@ -217,9 +216,9 @@ async fn stop_command_names_the_session_of_the_partner(pool: PgPool) {
     assert_eq!(command["session_id"], format_partner_session_id(charge.id));
 }
 
-#[sqlx::test(migrations = false)]
-async fn completed_session_is_captured(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn completed_session_is_captured() {
+    let charge = Charge::start().await;
 
     charge.push_session("COMPLETED", 60, 20.0).await;
 
@@ -229,9 +228,9 @@ async fn completed_session_is_captured(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn completed_session_sets_the_final_battery_level(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn completed_session_sets_the_final_battery_level() {
+    let charge = Charge::start().await;
     let mut session = charge.create_session("COMPLETED", 60, 20.0);
     session["charging_periods"] =
         json!([{ "dimensions": [{ "type": "STATE_OF_CHARGE", "volume": 81 }] }]);
@@ -241,9 +240,9 @@ async fn completed_session_sets_the_final_battery_level(pool: PgPool) {
     assert_eq!(charge.get().await["carSocPct"], 81);
 }
 
-#[sqlx::test(migrations = false)]
-async fn session_that_ends_at_a_faulted_evse_fails_with_its_energy(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn session_that_ends_at_a_faulted_evse_fails_with_its_energy() {
+    let charge = Charge::start().await;
     expect_data(charge.partner.push_status("OUTOFORDER").await);
 
     charge.push_session("COMPLETED", 10, 4.0).await;
@@ -255,18 +254,18 @@ async fn session_that_ends_at_a_faulted_evse_fails_with_its_energy(pool: PgPool)
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_session_is_not_billed(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn invalid_session_is_not_billed() {
+    let charge = Charge::start().await;
 
     charge.push_session("INVALID", 10, 4.0).await;
 
     assert_eq!(charge.list_payments().await, ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn start_after_the_timeout_is_stopped(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn start_after_the_timeout_is_stopped() {
+    let charge = Charge::request().await;
     charge.server.advance_clock(TimeDelta::seconds(75));
     process_deadlines(charge.server.state.clone())
         .await
@@ -281,9 +280,9 @@ async fn start_after_the_timeout_is_stopped(pool: PgPool) {
     assert_eq!(charge.get().await["failureReason"], "timeout");
 }
 
-#[sqlx::test(migrations = false)]
-async fn poll_recovers_an_end_whose_push_was_lost(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn poll_recovers_an_end_whose_push_was_lost() {
+    let charge = Charge::start().await;
     let sessions = json!([charge.create_session("COMPLETED", 60, 20.0)]);
     charge
         .partner
@@ -298,9 +297,9 @@ async fn poll_recovers_an_end_whose_push_was_lost(pool: PgPool) {
     assert_eq!(charge.get().await["state"], "completed");
 }
 
-#[sqlx::test(migrations = false)]
-async fn cdr_corrects_the_bill(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn cdr_corrects_the_bill() {
+    let charge = Charge::start().await;
     charge.push_session("COMPLETED", 60, 20.0).await;
 
     expect_data(charge.post_cdr("C1", 18.0).await);
@@ -308,9 +307,9 @@ async fn cdr_corrects_the_bill(pool: PgPool) {
     assert_eq!(charge.get().await["costEur"], 9.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_cdr_id_changes_nothing(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn repeated_cdr_id_changes_nothing() {
+    let charge = Charge::start().await;
     expect_data(charge.post_cdr("C1", 18.0).await);
 
     expect_data(charge.post_cdr("c1", 40.0).await);
@@ -318,9 +317,9 @@ async fn repeated_cdr_id_changes_nothing(pool: PgPool) {
     assert_eq!(charge.get().await["costEur"], 9.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn credit_cdr_flags_the_session_and_keeps_its_bill(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn credit_cdr_flags_the_session_and_keeps_its_bill() {
+    let charge = Charge::start().await;
     expect_data(charge.post_cdr("C1", 18.0).await);
 
     expect_data(charge.post_credit_cdr("C1", 18.0).await);
@@ -332,9 +331,9 @@ async fn credit_cdr_flags_the_session_and_keeps_its_bill(pool: PgPool) {
     assert_eq!(charge.get().await["costEur"], 9.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn replacement_cdr_applies_when_the_credit_arrives_after_it(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn replacement_cdr_applies_when_the_credit_arrives_after_it() {
+    let charge = Charge::start().await;
     expect_data(charge.post_cdr("C1", 18.0).await);
 
     expect_data(charge.post_cdr("C2", 12.0).await);
@@ -343,9 +342,9 @@ async fn replacement_cdr_applies_when_the_credit_arrives_after_it(pool: PgPool) 
     assert_eq!(charge.get().await["receipt"]["totalEur"], 6.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn cdr_can_be_read_at_the_returned_location(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn cdr_can_be_read_at_the_returned_location() {
+    let charge = Charge::start().await;
     let response = charge.post_cdr("C/1", 18.0).await;
     let path = response.headers["Location"]
         .to_str()
@@ -359,9 +358,9 @@ async fn cdr_can_be_read_at_the_returned_location(pool: PgPool) {
     assert_eq!(cdr["id"], "C/1");
 }
 
-#[sqlx::test(migrations = false)]
-async fn another_partner_cannot_affect_the_session(pool: PgPool) {
-    let charge = Charge::request(pool).await;
+#[tokio::test]
+async fn another_partner_cannot_affect_the_session() {
+    let charge = Charge::request().await;
     let other = FakePartner::register_party(&charge.server, "OTH").await;
 
     let result = charge.post_start_result(&other, "REJECTED").await;
@@ -383,9 +382,9 @@ async fn another_partner_cannot_affect_the_session(pool: PgPool) {
     assert_eq!(charge.get().await["state"], "pending");
 }
 
-#[sqlx::test(migrations = false)]
-async fn impossible_energy_is_billed_at_the_limit_of_the_connector(pool: PgPool) {
-    let charge = Charge::start(pool).await;
+#[tokio::test]
+async fn impossible_energy_is_billed_at_the_limit_of_the_connector() {
+    let charge = Charge::start().await;
 
     charge.push_session("ACTIVE", 5, 1e28).await;
     charge.push_session("COMPLETED", 10, 1e28).await;

@@ -2,7 +2,6 @@ use ohmward_server::ocpi::issue_registration_token;
 use ohmward_server::stations::SourceKind;
 use reqwest::Method;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestResponse, TestServer};
@@ -42,9 +41,9 @@ async fn post_credentials(server: &TestServer, token: &str, credentials: Value) 
     .await
 }
 
-#[sqlx::test(migrations = false)]
-async fn registration_posts_our_credentials_with_the_encoded_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn registration_posts_our_credentials_with_the_encoded_token() {
+    let server = TestServer::start().await;
 
     let partner = FakePartner::register(&server).await;
 
@@ -58,9 +57,9 @@ async fn registration_posts_our_credentials_with_the_encoded_token(pool: PgPool)
     assert_eq!(credentials["roles"][0]["role"], "EMSP");
 }
 
-#[sqlx::test(migrations = false)]
-async fn invited_partner_registers_and_gets_a_working_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn invited_partner_registers_and_gets_a_working_token() {
+    let server = TestServer::start().await;
     let api = PartnerApi::start("ABC").await;
 
     let response = post_credentials(
@@ -75,9 +74,9 @@ async fn invited_partner_registers_and_gets_a_working_token(pool: PgPool) {
     assert_eq!(expect_data(tokens), json!([]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn registration_revokes_the_registration_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn registration_revokes_the_registration_token() {
+    let server = TestServer::start().await;
     let api = PartnerApi::start("ABC").await;
     let token = invite_partner(&server).await;
 
@@ -86,9 +85,9 @@ async fn registration_revokes_the_registration_token(pool: PgPool) {
     assert_statuses(&get_versions(&server, &token).await, 401, 2000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn registration_token_is_refused_by_functional_modules(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn registration_token_is_refused_by_functional_modules() {
+    let server = TestServer::start().await;
     let token = invite_partner(&server).await;
 
     let response = send_with_token(&server, Method::GET, "2.2.1/tokens", &token, Value::Null).await;
@@ -96,9 +95,9 @@ async fn registration_token_is_refused_by_functional_modules(pool: PgPool) {
     assert_statuses(&response, 401, 2000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn partner_without_version_2_2_1_cannot_register(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn partner_without_version_2_2_1_cannot_register() {
+    let server = TestServer::start().await;
     let api = PartnerApi::start("ABC").await;
     let versions = json!([{ "version": "2.1.1", "url": api.mock.uri() }]);
     api.answer_get("/versions", create_envelope(versions)).await;
@@ -113,9 +112,9 @@ async fn partner_without_version_2_2_1_cannot_register(pool: PgPool) {
     assert_statuses(&response, 200, 3002);
 }
 
-#[sqlx::test(migrations = false)]
-async fn party_of_another_partner_cannot_be_claimed(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn party_of_another_partner_cannot_be_claimed() {
+    let server = TestServer::start().await;
     FakePartner::register_party(&server, "ABC").await;
     let api = PartnerApi::start("abc").await;
 
@@ -129,9 +128,9 @@ async fn party_of_another_partner_cannot_be_claimed(pool: PgPool) {
     assert_statuses(&response, 200, 2001);
 }
 
-#[sqlx::test(migrations = false)]
-async fn registered_partner_cannot_post_credentials_again(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn registered_partner_cannot_post_credentials_again() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
 
     let response = partner
@@ -145,9 +144,9 @@ async fn registered_partner_cannot_post_credentials_again(pool: PgPool) {
     assert_statuses(&response, 405, 2000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn put_replaces_the_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn put_replaces_the_token() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     expect_data(partner.send(Method::GET, "tokens", Value::Null).await);
 
@@ -169,9 +168,9 @@ async fn put_replaces_the_token(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn rotation_command_replaces_the_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rotation_command_replaces_the_token() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
 
     server
@@ -188,9 +187,9 @@ async fn rotation_command_replaces_the_token(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn token_is_accepted_without_base64(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn token_is_accepted_without_base64() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     let request = server.guest().build_request(Method::GET, "/ocpi/versions");
 
@@ -201,9 +200,9 @@ async fn token_is_accepted_without_base64(pool: PgPool) {
     assert_statuses(&response, 200, 1000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn response_repeats_the_request_id_and_swaps_the_routing_headers(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn response_repeats_the_request_id_and_swaps_the_routing_headers() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     let request = build_ocpi_request(&server.guest(), Method::GET, "2.2.1/tokens", &partner.token)
         .header("X-Request-ID", "request 1")
@@ -215,9 +214,9 @@ async fn response_repeats_the_request_id_and_swaps_the_routing_headers(pool: PgP
     assert_eq!(headers["OCPI-to-party-id"], "CPO");
 }
 
-#[sqlx::test(migrations = false)]
-async fn partner_that_unregisters_loses_its_stations(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn partner_that_unregisters_loses_its_stations() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     partner.push_station().await;
 
@@ -234,9 +233,9 @@ async fn partner_that_unregisters_loses_its_stations(pool: PgPool) {
     assert_eq!(station.status, 404);
 }
 
-#[sqlx::test(migrations = false)]
-async fn removal_command_notifies_the_partner_and_revokes_its_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn removal_command_notifies_the_partner_and_revokes_its_token() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
 
     server
@@ -251,9 +250,9 @@ async fn removal_command_notifies_the_partner_and_revokes_its_token(pool: PgPool
     assert_statuses(&get_versions(&server, &partner.token).await, 401, 2000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn removal_restores_a_station_that_was_merged_into_the_partners(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn removal_restores_a_station_that_was_merged_into_the_partners() {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     let fixture = StationFixture::new(52.09, 5.12).with_source_kind(SourceKind::Register);
     let register_station = fixture.clone().insert(&server).await;

@@ -1,6 +1,5 @@
 use reqwest::Method;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestResponse, TestServer};
@@ -24,16 +23,16 @@ pub async fn get_point(server: &TestServer, partner: &FakePartner) -> Value {
     get_station(server, partner, "L1").await.expect_success()["chargePoints"][0].clone()
 }
 
-async fn start_with_station(pool: PgPool) -> (TestServer, FakePartner) {
-    let server = TestServer::start(pool).await;
+async fn start_with_station() -> (TestServer, FakePartner) {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     partner.push_station().await;
     (server, partner)
 }
 
-#[sqlx::test(migrations = false)]
-async fn pushed_location_is_startable_at_its_tariff(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn pushed_location_is_startable_at_its_tariff() {
+    let (server, partner) = start_with_station().await;
 
     let connector = &get_point(&server, &partner).await["connectors"][0];
 
@@ -43,9 +42,9 @@ async fn pushed_location_is_startable_at_its_tariff(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn put_answers_created_and_then_ok(pool: PgPool) {
-    let (_server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn put_answers_created_and_then_ok() {
+    let (_server, partner) = start_with_station().await;
 
     let first = partner
         .put_object("locations", partner.create_location("L2"))
@@ -58,18 +57,18 @@ async fn put_answers_created_and_then_ok(pool: PgPool) {
     assert_statuses(&second, 200, 1000);
 }
 
-#[sqlx::test(migrations = false)]
-async fn status_patch_changes_the_point(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn status_patch_changes_the_point() {
+    let (server, partner) = start_with_station().await;
 
     expect_data(partner.push_status("CHARGING").await);
 
     assert_eq!(get_point(&server, &partner).await["status"], "occupied");
 }
 
-#[sqlx::test(migrations = false)]
-async fn get_returns_the_latest_status_whatever_the_case_of_the_ids(pool: PgPool) {
-    let (_server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn get_returns_the_latest_status_whatever_the_case_of_the_ids() {
+    let (_server, partner) = start_with_station().await;
     expect_data(partner.push_status("CHARGING").await);
 
     let evse = expect_data(
@@ -81,9 +80,9 @@ async fn get_returns_the_latest_status_whatever_the_case_of_the_ids(pool: PgPool
     assert_eq!(evse["status"], "CHARGING");
 }
 
-#[sqlx::test(migrations = false)]
-async fn connector_patch_keeps_the_latest_status(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn connector_patch_keeps_the_latest_status() {
+    let (server, partner) = start_with_station().await;
     expect_data(partner.push_status("CHARGING").await);
     let patch = json!({ "max_electric_power": 50_000, "last_updated": server.state.clock.now() });
 
@@ -100,9 +99,9 @@ async fn connector_patch_keeps_the_latest_status(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn removed_evse_hides_its_station_until_it_returns(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn removed_evse_hides_its_station_until_it_returns() {
+    let (server, partner) = start_with_station().await;
 
     expect_data(partner.push_status("REMOVED").await);
     let while_removed = get_station(&server, &partner, "L1").await.status;
@@ -112,9 +111,9 @@ async fn removed_evse_hides_its_station_until_it_returns(pool: PgPool) {
     assert_eq!(get_point(&server, &partner).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn changed_tariff_reprices_its_locations(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn changed_tariff_reprices_its_locations() {
+    let (server, partner) = start_with_station().await;
 
     expect_data(
         partner
@@ -128,9 +127,9 @@ async fn changed_tariff_reprices_its_locations(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn deleted_tariff_makes_the_price_unknown(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn deleted_tariff_makes_the_price_unknown() {
+    let (server, partner) = start_with_station().await;
 
     expect_data(
         partner
@@ -144,9 +143,9 @@ async fn deleted_tariff_makes_the_price_unknown(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn patch_without_last_updated_is_invalid(pool: PgPool) {
-    let (_server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn patch_without_last_updated_is_invalid() {
+    let (_server, partner) = start_with_station().await;
 
     let response = partner
         .send(
@@ -159,9 +158,9 @@ async fn patch_without_last_updated_is_invalid(pool: PgPool) {
     assert_statuses(&response, 200, 2001);
 }
 
-#[sqlx::test(migrations = false)]
-async fn patch_of_an_unknown_evse_is_an_unknown_location(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn patch_of_an_unknown_evse_is_an_unknown_location() {
+    let (server, partner) = start_with_station().await;
     let patch = json!({ "status": "CHARGING", "last_updated": server.state.clock.now() });
 
     let response = partner
@@ -171,9 +170,9 @@ async fn patch_of_an_unknown_evse_is_an_unknown_location(pool: PgPool) {
     assert_statuses(&response, 404, 2003);
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_location_changes_nothing(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn invalid_location_changes_nothing() {
+    let (server, partner) = start_with_station().await;
     let patch = json!({
         "name": "Moved",
         "coordinates": { "latitude": "0", "longitude": "0" },
@@ -191,9 +190,9 @@ async fn invalid_location_changes_nothing(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn unparsable_body_is_a_bad_request(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn unparsable_body_is_a_bad_request() {
+    let (server, partner) = start_with_station().await;
     let request = build_ocpi_request(
         &server.guest(),
         Method::PUT,
@@ -206,9 +205,9 @@ async fn unparsable_body_is_a_bad_request(pool: PgPool) {
     assert_statuses(&response, 400, 2001);
 }
 
-#[sqlx::test(migrations = false)]
-async fn partner_cannot_use_the_urls_of_another_party(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn partner_cannot_use_the_urls_of_another_party() {
+    let (server, partner) = start_with_station().await;
     let other_partner = FakePartner::register_party(&server, "OTH").await;
     let patch = json!({ "status": "OUTOFORDER", "last_updated": server.state.clock.now() });
 
@@ -220,9 +219,9 @@ async fn partner_cannot_use_the_urls_of_another_party(pool: PgPool) {
     assert_eq!(get_point(&server, &partner).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn body_must_name_the_party_of_the_url(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn body_must_name_the_party_of_the_url() {
+    let (server, partner) = start_with_station().await;
     let other_partner = FakePartner::register_party(&server, "OTH").await;
 
     let response = other_partner
@@ -232,9 +231,9 @@ async fn body_must_name_the_party_of_the_url(pool: PgPool) {
     assert_statuses(&response, 200, 2001);
 }
 
-#[sqlx::test(migrations = false)]
-async fn tariff_of_another_partner_with_the_same_id_does_not_apply(pool: PgPool) {
-    let (server, partner) = start_with_station(pool).await;
+#[tokio::test]
+async fn tariff_of_another_partner_with_the_same_id_does_not_apply() {
+    let (server, partner) = start_with_station().await;
     let other_partner = FakePartner::register_party(&server, "OTH").await;
     expect_data(
         other_partner

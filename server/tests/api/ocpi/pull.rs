@@ -1,15 +1,14 @@
 use chrono::TimeDelta;
 use ohmward_server::ocpi::{poll_due_partners, pull_due_partners};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use wiremock::ResponseTemplate;
 
 use super::fixtures::*;
 use super::locations::{get_point, get_station};
 use crate::harness::TestServer;
 
-async fn start_with_partner(pool: PgPool) -> (TestServer, FakePartner) {
-    let server = TestServer::start(pool).await;
+async fn start_with_partner() -> (TestServer, FakePartner) {
+    let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     (server, partner)
 }
@@ -49,9 +48,9 @@ async fn poll_after_minutes(server: &TestServer, minutes: i64) {
     poll_due_partners(server.state.clone()).await.unwrap();
 }
 
-#[sqlx::test(migrations = false)]
-async fn pulled_location_has_the_price_of_the_pulled_tariff(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn pulled_location_has_the_price_of_the_pulled_tariff() {
+    let (server, partner) = start_with_partner().await;
     partner
         .api
         .answer_get(
@@ -69,9 +68,9 @@ async fn pulled_location_has_the_price_of_the_pulled_tariff(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn pull_follows_the_link_header(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn pull_follows_the_link_header() {
+    let (server, partner) = start_with_partner().await;
     serve_first_page(&partner, "/page-2").await;
     serve_second_page(&partner).await;
 
@@ -80,9 +79,9 @@ async fn pull_follows_the_link_header(pool: PgPool) {
     assert_eq!(get_station(&server, &partner, "L2").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn pull_does_not_follow_a_link_to_another_origin(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn pull_does_not_follow_a_link_to_another_origin() {
+    let (server, partner) = start_with_partner().await;
     let other_api = PartnerApi::start("OTH").await;
     serve_first_page(&partner, &format!("{}/locations", other_api.mock.uri())).await;
 
@@ -92,9 +91,9 @@ async fn pull_does_not_follow_a_link_to_another_origin(pool: PgPool) {
     assert_eq!(other_api.list_requests("/locations").await.len(), 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn interrupted_pull_resumes_at_the_failed_page(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn interrupted_pull_resumes_at_the_failed_page() {
+    let (server, partner) = start_with_partner().await;
     serve_first_page(&partner, "/page-2").await;
     run_pull(&server).await.unwrap_err();
     serve_second_page(&partner).await;
@@ -106,9 +105,9 @@ async fn interrupted_pull_resumes_at_the_failed_page(pool: PgPool) {
     assert_eq!(get_station(&server, &partner, "L2").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_objects_do_not_discard_their_page(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn invalid_objects_do_not_discard_their_page() {
+    let (server, partner) = start_with_partner().await;
     let mut with_nul = partner.create_location("L2");
     with_nul["evses"][0]["connectors"][0]["tariff_ids"] = json!(["\0"]);
     serve_locations(
@@ -122,9 +121,9 @@ async fn invalid_objects_do_not_discard_their_page(pool: PgPool) {
     assert_eq!(get_station(&server, &partner, "L1").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn pull_skips_the_locations_of_undeclared_parties(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn pull_skips_the_locations_of_undeclared_parties() {
+    let (server, partner) = start_with_partner().await;
     let mut location = partner.create_location("L1");
     location["party_id"] = json!("OTH");
     serve_locations(&partner, json!([location])).await;
@@ -138,9 +137,9 @@ async fn pull_skips_the_locations_of_undeclared_parties(pool: PgPool) {
     assert_eq!(count, 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn complete_pull_removes_a_location_that_is_no_longer_listed(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn complete_pull_removes_a_location_that_is_no_longer_listed() {
+    let (server, partner) = start_with_partner().await;
     partner.push_station().await;
     server.advance_clock(TimeDelta::seconds(1));
 
@@ -149,9 +148,9 @@ async fn complete_pull_removes_a_location_that_is_no_longer_listed(pool: PgPool)
     assert_eq!(get_station(&server, &partner, "L1").await.status, 404);
 }
 
-#[sqlx::test(migrations = false)]
-async fn failed_pull_removes_nothing(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn failed_pull_removes_nothing() {
+    let (server, partner) = start_with_partner().await;
     partner.push_station().await;
     let error = json!({ "status_code": 3000, "timestamp": server.state.clock.now() });
     partner
@@ -167,9 +166,9 @@ async fn failed_pull_removes_nothing(pool: PgPool) {
     assert_eq!(get_station(&server, &partner, "L1").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn new_partner_is_pulled_in_the_background(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn new_partner_is_pulled_in_the_background() {
+    let (server, partner) = start_with_partner().await;
     serve_locations(&partner, json!([partner.create_location("L1")])).await;
 
     pull_due_partners(server.state.clone()).await.unwrap();
@@ -177,9 +176,9 @@ async fn new_partner_is_pulled_in_the_background(pool: PgPool) {
     assert_eq!(get_station(&server, &partner, "L1").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn one_failed_contact_keeps_the_statuses(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn one_failed_contact_keeps_the_statuses() {
+    let (server, partner) = start_with_partner().await;
     partner.push_station().await;
     partner
         .api
@@ -191,9 +190,9 @@ async fn one_failed_contact_keeps_the_statuses(pool: PgPool) {
     assert_eq!(get_point(&server, &partner).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn lost_partner_makes_its_points_unknown(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn lost_partner_makes_its_points_unknown() {
+    let (server, partner) = start_with_partner().await;
     partner.push_station().await;
     partner
         .api
@@ -205,9 +204,9 @@ async fn lost_partner_makes_its_points_unknown(pool: PgPool) {
     assert_eq!(get_point(&server, &partner).await["status"], "unknown");
 }
 
-#[sqlx::test(migrations = false)]
-async fn contact_after_a_lost_connection_restores_the_statuses(pool: PgPool) {
-    let (server, partner) = start_with_partner(pool).await;
+#[tokio::test]
+async fn contact_after_a_lost_connection_restores_the_statuses() {
+    let (server, partner) = start_with_partner().await;
     let locations = json!([partner.create_location("L1")]);
     serve_locations(&partner, locations.clone()).await;
     run_pull(&server).await.unwrap();

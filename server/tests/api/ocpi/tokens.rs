@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use ohmward_server::ocpi::poll_due_partners;
 use reqwest::Method;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::card_processor::fixtures::FakeProcessor;
@@ -21,8 +20,8 @@ struct TokenFixture {
 }
 
 impl TokenFixture {
-    async fn start(pool: PgPool) -> Self {
-        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+    async fn start() -> Self {
+        let (processor, server) = FakeProcessor::start_with_server().await;
         let partner = FakePartner::register(&server).await;
         partner.push_station().await;
         let user = server.create_user().await;
@@ -52,9 +51,9 @@ impl TokenFixture {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn allowed_token_has_a_preauthorisation(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn allowed_token_has_a_preauthorisation() {
+    let fixture = TokenFixture::start().await;
 
     let info = expect_data(fixture.authorize(&UID.to_lowercase()).await);
 
@@ -65,9 +64,9 @@ async fn allowed_token_has_a_preauthorisation(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn charge_started_by_a_token_appears_in_the_app(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn charge_started_by_a_token_appears_in_the_app() {
+    let fixture = TokenFixture::start().await;
     let info = expect_data(fixture.authorize(UID).await);
     let session_id = info["authorization_reference"]
         .as_str()
@@ -92,9 +91,9 @@ async fn charge_started_by_a_token_appears_in_the_app(pool: PgPool) {
     assert_eq!(session["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_request_returns_the_same_authorisation(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn repeated_request_returns_the_same_authorisation() {
+    let fixture = TokenFixture::start().await;
     let first = expect_data(fixture.authorize(UID).await);
 
     let second = expect_data(fixture.authorize(UID).await);
@@ -102,9 +101,9 @@ async fn repeated_request_returns_the_same_authorisation(pool: PgPool) {
     assert_eq!(second, first);
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_after_a_cancelled_session_gets_a_new_preauthorisation(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn request_after_a_cancelled_session_gets_a_new_preauthorisation() {
+    let fixture = TokenFixture::start().await;
     let info = expect_data(fixture.authorize(UID).await);
     let session_id = info["authorization_reference"].as_str().unwrap();
     fixture
@@ -122,9 +121,9 @@ async fn request_after_a_cancelled_session_gets_a_new_preauthorisation(pool: PgP
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn declined_card_means_no_credit(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn declined_card_means_no_credit() {
+    let fixture = TokenFixture::start().await;
     fixture.processor.decline_payments();
 
     assert_eq!(
@@ -133,9 +132,9 @@ async fn declined_card_means_no_credit(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn blocked_token_is_refused_at_once(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn blocked_token_is_refused_at_once() {
+    let fixture = TokenFixture::start().await;
 
     fixture.block_token().await;
 
@@ -145,16 +144,16 @@ async fn blocked_token_is_refused_at_once(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn unknown_token_is_not_found(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn unknown_token_is_not_found() {
+    let fixture = TokenFixture::start().await;
 
     assert_statuses(&fixture.authorize("FFFFFFFF").await, 404, 2004);
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_without_a_location_has_not_enough_information(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn request_without_a_location_has_not_enough_information() {
+    let fixture = TokenFixture::start().await;
 
     let response = fixture
         .partner
@@ -168,9 +167,9 @@ async fn request_without_a_location_has_not_enough_information(pool: PgPool) {
     assert_statuses(&response, 200, 2002);
 }
 
-#[sqlx::test(migrations = false)]
-async fn token_is_not_allowed_at_a_connector_without_a_price(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn token_is_not_allowed_at_a_connector_without_a_price() {
+    let fixture = TokenFixture::start().await;
     expect_data(
         fixture
             .partner
@@ -184,9 +183,9 @@ async fn token_is_not_allowed_at_a_connector_without_a_price(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn app_token_is_allowed_for_its_start_command(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn app_token_is_allowed_for_its_start_command() {
+    let fixture = TokenFixture::start().await;
     let (partner, user) = (&fixture.partner, &fixture.user);
     let body = json!({ "connectorId": partner.derive_connector_id("L1") });
     let session = user.post("/sessions", body).await.expect_success();
@@ -206,9 +205,9 @@ async fn app_token_is_allowed_for_its_start_command(pool: PgPool) {
     assert_eq!(info["authorization_reference"], session["id"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn token_list_links_to_its_next_page(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn token_list_links_to_its_next_page() {
+    let fixture = TokenFixture::start().await;
     create_active_token(&fixture.server, &fixture.user, "FFFFFFFF").await;
     let first_page = fixture
         .partner
@@ -237,9 +236,9 @@ async fn token_list_links_to_its_next_page(pool: PgPool) {
     assert_eq!(expect_data(second_page)[0]["uid"], "FFFFFFFF");
 }
 
-#[sqlx::test(migrations = false)]
-async fn each_change_of_a_token_is_pushed_once(pool: PgPool) {
-    let fixture = TokenFixture::start(pool).await;
+#[tokio::test]
+async fn each_change_of_a_token_is_pushed_once() {
+    let fixture = TokenFixture::start().await;
     let poll = async || {
         fixture.server.advance_clock(TimeDelta::minutes(1));
         poll_due_partners(fixture.server.state.clone())

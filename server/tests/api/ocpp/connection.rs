@@ -1,7 +1,6 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use ohmward_server::ocpp::expire_silent_chargers;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use tokio_tungstenite::tungstenite::Error;
 
 use super::fixtures::*;
@@ -29,16 +28,16 @@ async fn wait_for_status(server: &TestServer, status: &str) {
     wait_until(status, async || get_point(server).await["status"] == status).await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn unknown_identity_is_not_found(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn unknown_identity_is_not_found() {
+    let server = start_with_station().await;
 
     assert_eq!(get_refusal_status(&server, "CP-2", PASSWORD).await, 404);
 }
 
-#[sqlx::test(migrations = false)]
-async fn wrong_password_is_unauthorized(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn wrong_password_is_unauthorized() {
+    let server = start_with_station().await;
 
     assert_eq!(
         get_refusal_status(&server, IDENTITY, "another password of 16").await,
@@ -46,9 +45,9 @@ async fn wrong_password_is_unauthorized(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn hex_password_is_accepted_as_bytes(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn hex_password_is_accepted_as_bytes() {
+    let server = start_with_station().await;
 
     let result = TestCharger::try_connect(
         &server,
@@ -61,9 +60,9 @@ async fn hex_password_is_accepted_as_bytes(pool: PgPool) {
     assert!(result.is_ok());
 }
 
-#[sqlx::test(migrations = false)]
-async fn charger_without_a_subprotocol_uses_1_6(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn charger_without_a_subprotocol_uses_1_6() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::try_connect(&server, IDENTITY, PASSWORD.as_bytes(), None)
         .await
         .unwrap();
@@ -73,9 +72,9 @@ async fn charger_without_a_subprotocol_uses_1_6(pool: PgPool) {
     assert_eq!(get_point(&server).await["status"], "occupied");
 }
 
-#[sqlx::test(migrations = false)]
-async fn boot_returns_the_interval_and_the_time_in_milliseconds(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn boot_returns_the_interval_and_the_time_in_milliseconds() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V201).await;
 
     let result = charger.call("BootNotification", json!({})).await;
@@ -88,9 +87,9 @@ async fn boot_returns_the_interval_and_the_time_in_milliseconds(pool: PgPool) {
     assert!(time_pattern.is_match(result["currentTime"].as_str().unwrap()));
 }
 
-#[sqlx::test(migrations = false)]
-async fn configuration_is_sent_after_the_first_boot_only(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn configuration_is_sent_after_the_first_boot_only() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
     charger.call("BootNotification", json!({})).await;
     let first_call = charger
@@ -105,9 +104,9 @@ async fn configuration_is_sent_after_the_first_boot_only(pool: PgPool) {
     assert_eq!(charger.count_received_calls(), 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn unknown_action_is_not_implemented(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn unknown_action_is_not_implemented() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
 
     assert_eq!(
@@ -116,9 +115,9 @@ async fn unknown_action_is_not_implemented(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_payload_gets_the_error_code_of_its_version(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn invalid_payload_gets_the_error_code_of_its_version() {
+    let server = start_with_station().await;
 
     for (protocol, code) in [(V16, "FormationViolation"), (V201, "FormatViolation")] {
         let mut charger = TestCharger::connect(&server, protocol).await;
@@ -126,9 +125,9 @@ async fn invalid_payload_gets_the_error_code_of_its_version(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_json_does_not_end_the_connection(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn invalid_json_does_not_end_the_connection() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
 
     charger.send_text("[2,").await;
@@ -136,9 +135,9 @@ async fn invalid_json_does_not_end_the_connection(pool: PgPool) {
     assert!(charger.call("Heartbeat", Value::Null).await["currentTime"].is_string());
 }
 
-#[sqlx::test(migrations = false)]
-async fn disconnection_makes_the_points_unknown(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn disconnection_makes_the_points_unknown() {
+    let server = start_with_station().await;
     let charger = connect_available_charger(&server).await;
 
     drop(charger);
@@ -146,9 +145,9 @@ async fn disconnection_makes_the_points_unknown(pool: PgPool) {
     wait_for_status(&server, "unknown").await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn reconnection_restores_the_last_reported_status(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn reconnection_restores_the_last_reported_status() {
+    let server = start_with_station().await;
     drop(connect_available_charger(&server).await);
     wait_for_status(&server, "unknown").await;
 
@@ -157,10 +156,10 @@ async fn reconnection_restores_the_last_reported_status(pool: PgPool) {
     assert_eq!(get_point(&server).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn connection_to_another_instance_replaces_the_old_one(pool: PgPool) {
-    let server = start_with_station(pool.clone()).await;
-    let other_server = TestServer::start(pool).await;
+#[tokio::test]
+async fn connection_to_another_instance_replaces_the_old_one() {
+    let server = start_with_station().await;
+    let other_server = server.start_other_instance(|_| {}).await;
     let mut old_charger = connect_available_charger(&server).await;
 
     let _new_charger = TestCharger::connect(&other_server, V16).await;
@@ -169,9 +168,9 @@ async fn connection_to_another_instance_replaces_the_old_one(pool: PgPool) {
     assert_eq!(get_point(&server).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn one_missed_heartbeat_keeps_the_status(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn one_missed_heartbeat_keeps_the_status() {
+    let server = start_with_station().await;
     let _charger = connect_available_charger(&server).await;
 
     expire_chargers_after_minutes(&server, 9).await;
@@ -179,9 +178,9 @@ async fn one_missed_heartbeat_keeps_the_status(pool: PgPool) {
     assert_eq!(get_point(&server).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn charger_silent_for_15_minutes_is_unknown_with_its_last_seen_time(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn charger_silent_for_15_minutes_is_unknown_with_its_last_seen_time() {
+    let server = start_with_station().await;
     let mut charger = connect_available_charger(&server).await;
     server.advance_clock(TimeDelta::minutes(5));
     charger.call("Heartbeat", json!({})).await;
@@ -195,9 +194,9 @@ async fn charger_silent_for_15_minutes_is_unknown_with_its_last_seen_time(pool: 
     assert_eq!((last_seen_at - updated_at).num_minutes(), 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn silent_charger_is_excluded_by_available_only(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn silent_charger_is_excluded_by_available_only() {
+    let server = start_with_station().await;
     let _charger = connect_available_charger(&server).await;
     let count_available = async || {
         let path = r#"/stations?bbox=8,50.3,8.2,50.5&filters={"availableOnly":true}"#;
@@ -219,9 +218,9 @@ async fn silent_charger_is_excluded_by_available_only(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn heartbeat_after_a_silence_restores_the_status(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn heartbeat_after_a_silence_restores_the_status() {
+    let server = start_with_station().await;
     let mut charger = connect_available_charger(&server).await;
     expire_chargers_after_minutes(&server, 15).await;
 

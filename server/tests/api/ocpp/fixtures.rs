@@ -8,7 +8,6 @@ use chrono::{DateTime, TimeDelta, Utc};
 use futures::{SinkExt, StreamExt};
 use ohmward_server::stations::{Source, derive_station_id};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use tokio::net::TcpStream;
 use tokio_tungstenite::tungstenite::client::IntoClientRequest;
 use tokio_tungstenite::tungstenite::{Error, Message};
@@ -46,8 +45,8 @@ pub async fn import_stations(server: &TestServer, records: Value) -> anyhow::Res
         .await
 }
 
-pub async fn start_with_station(pool: PgPool) -> TestServer {
-    let server = TestServer::start(pool).await;
+pub async fn start_with_station() -> TestServer {
+    let server = TestServer::start().await;
     import_stations(&server, json!([create_station_record()]))
         .await
         .unwrap();
@@ -172,8 +171,8 @@ pub struct OwnCharge {
 }
 
 impl OwnCharge {
-    pub async fn prepare(pool: PgPool, protocol: &'static str) -> Self {
-        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+    pub async fn prepare(protocol: &'static str) -> Self {
+        let (processor, server) = FakeProcessor::start_with_server().await;
         import_stations(&server, json!([create_station_record()]))
             .await
             .unwrap();

@@ -1,12 +1,11 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::TestServer;
 
-#[sqlx::test(migrations = false)]
-async fn imported_station_is_on_the_own_platform_with_an_unknown_status(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn imported_station_is_on_the_own_platform_with_an_unknown_status() {
+    let server = start_with_station().await;
 
     let station = get_station(&server).await.expect_success();
 
@@ -16,9 +15,9 @@ async fn imported_station_is_on_the_own_platform_with_an_unknown_status(pool: Pg
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn second_import_keeps_the_connection_and_the_status(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn second_import_keeps_the_connection_and_the_status() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
     charger.report_status("Available").await;
 
@@ -30,9 +29,9 @@ async fn second_import_keeps_the_connection_and_the_status(pool: PgPool) {
     assert_eq!(get_point(&server).await["status"], "available");
 }
 
-#[sqlx::test(migrations = false)]
-async fn new_password_disconnects_the_charger(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn new_password_disconnects_the_charger() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
     let mut record = create_station_record();
     record["chargers"][0]["password"] = json!("a new password of 16");
@@ -42,9 +41,9 @@ async fn new_password_disconnects_the_charger(pool: PgPool) {
     assert_eq!(charger.receive_frame().await, None);
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_file_names_the_field(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn invalid_file_names_the_field() {
+    let server = TestServer::start().await;
     let mut record = create_station_record();
     record["chargers"][0]["password"] = json!("short");
 
@@ -56,9 +55,9 @@ async fn invalid_file_names_the_field(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn charger_of_another_station_cannot_be_reused(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn charger_of_another_station_cannot_be_reused() {
+    let server = start_with_station().await;
     let mut record = create_station_record();
     record["id"] = json!("S2");
 
@@ -70,9 +69,9 @@ async fn charger_of_another_station_cannot_be_reused(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn removal_hides_the_station_and_disconnects_its_charger(pool: PgPool) {
-    let server = start_with_station(pool).await;
+#[tokio::test]
+async fn removal_hides_the_station_and_disconnects_its_charger() {
+    let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
 
     server

@@ -1,9 +1,8 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
-use crate::harness::{TestServer, wait_until};
+use crate::harness::wait_until;
 use crate::rfid::fixtures::create_active_token;
 
 const RFID_UID: &str = "04A22B9C";
@@ -44,23 +43,23 @@ async fn send_samples(charge: &mut OwnCharge, transaction_id: &Value, minute: i6
 }
 
 /// Returns a running charge and its `transactionId`.
-async fn start_charging(pool: PgPool) -> (OwnCharge, Value) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+async fn start_charging() -> (OwnCharge, Value) {
+    let mut charge = OwnCharge::prepare(V16).await;
     let id_tag = accept_start(&mut charge).await;
     let transaction_id = start_transaction(&mut charge, &id_tag, 0).await["transactionId"].clone();
     (charge, transaction_id)
 }
 
-#[sqlx::test(migrations = false)]
-async fn start_transaction_confirms_the_start(pool: PgPool) {
-    let (charge, _) = start_charging(pool).await;
+#[tokio::test]
+async fn start_transaction_confirms_the_start() {
+    let (charge, _) = start_charging().await;
 
     assert_eq!(charge.get_session().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn tag_of_a_remote_start_is_authorised(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn tag_of_a_remote_start_is_authorised() {
+    let mut charge = OwnCharge::prepare(V16).await;
     let id_tag = accept_start(&mut charge).await;
 
     let result = charge
@@ -71,9 +70,9 @@ async fn tag_of_a_remote_start_is_authorised(pool: PgPool) {
     assert_eq!(result["idTagInfo"]["status"], "Accepted");
 }
 
-#[sqlx::test(migrations = false)]
-async fn tag_of_a_remote_start_is_valid_once(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn tag_of_a_remote_start_is_valid_once() {
+    let mut charge = OwnCharge::prepare(V16).await;
     let id_tag = accept_start(&mut charge).await;
     start_transaction(&mut charge, &id_tag, 0).await;
 
@@ -82,9 +81,9 @@ async fn tag_of_a_remote_start_is_valid_once(pool: PgPool) {
     assert_eq!(result["idTagInfo"]["status"], "Invalid");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejected_command_fails_the_session(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn rejected_command_fails_the_session() {
+    let mut charge = OwnCharge::prepare(V16).await;
     charge.request_start().await;
 
     charge
@@ -98,12 +97,13 @@ async fn rejected_command_fails_the_session(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn charger_on_one_instance_receives_commands_from_another(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool.clone(), V16).await;
-    let other_server =
-        TestServer::start_with_settings(pool, |settings| charge.processor.configure(settings))
-            .await;
+#[tokio::test]
+async fn charger_on_one_instance_receives_commands_from_another() {
+    let mut charge = OwnCharge::prepare(V16).await;
+    let other_server = charge
+        .server
+        .start_other_instance(|settings| charge.processor.configure(settings))
+        .await;
     charge.charger = TestCharger::connect(&other_server, V16).await;
     let id_tag = accept_start(&mut charge).await;
     let transaction = start_transaction(&mut charge, &id_tag, 0).await;
@@ -117,9 +117,9 @@ async fn charger_on_one_instance_receives_commands_from_another(pool: PgPool) {
     assert_eq!(command["transactionId"], transaction["transactionId"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn meter_values_update_energy_power_and_battery_level(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn meter_values_update_energy_power_and_battery_level() {
+    let (mut charge, transaction_id) = start_charging().await;
     let samples = json!([
         { "value": "6.146", "unit": "kWh" },
         { "value": "120500", "measurand": "Power.Active.Import" },
@@ -135,18 +135,18 @@ async fn meter_values_update_energy_power_and_battery_level(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn meter_values_without_a_transaction_id_reach_the_running_session(pool: PgPool) {
-    let (mut charge, _) = start_charging(pool).await;
+#[tokio::test]
+async fn meter_values_without_a_transaction_id_reach_the_running_session() {
+    let (mut charge, _) = start_charging().await;
 
     send_samples(&mut charge, &Value::Null, 5, json!([{ "value": "6146" }])).await;
 
     assert_eq!(charge.get_session().await["kwh"], 5.146);
 }
 
-#[sqlx::test(migrations = false)]
-async fn battery_level_is_hidden_until_valid_and_survives_an_impossible_value(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn battery_level_is_hidden_until_valid_and_survives_an_impossible_value() {
+    let (mut charge, transaction_id) = start_charging().await;
     let mut shown_levels = Vec::new();
 
     for (minute, (measurand, value)) in (1..).zip([
@@ -163,9 +163,9 @@ async fn battery_level_is_hidden_until_valid_and_survives_an_impossible_value(po
     assert_eq!(shown_levels, [None, None, Some(55), Some(55)]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn other_drivers_see_the_battery_level_at_the_point(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn other_drivers_see_the_battery_level_at_the_point() {
+    let (mut charge, transaction_id) = start_charging().await;
     charge.charger.report_status("Charging").await;
 
     send_samples(
@@ -179,9 +179,9 @@ async fn other_drivers_see_the_battery_level_at_the_point(pool: PgPool) {
     assert_eq!(get_point(&charge.server).await["currentSocPct"], 55.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_start_returns_the_same_transaction(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn repeated_start_returns_the_same_transaction() {
+    let mut charge = OwnCharge::prepare(V16).await;
     let id_tag = accept_start(&mut charge).await;
     let first = start_transaction(&mut charge, &id_tag, 0).await;
 
@@ -190,9 +190,9 @@ async fn repeated_start_returns_the_same_transaction(pool: PgPool) {
     assert_eq!(second, first);
 }
 
-#[sqlx::test(migrations = false)]
-async fn conflicting_stops_give_one_capture_of_the_first_values(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn conflicting_stops_give_one_capture_of_the_first_values() {
+    let (mut charge, transaction_id) = start_charging().await;
 
     stop_transaction(&mut charge, &transaction_id, 21_000, "Local").await;
     stop_transaction(&mut charge, &transaction_id, 25_000, "Local").await;
@@ -204,9 +204,9 @@ async fn conflicting_stops_give_one_capture_of_the_first_values(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stop_queued_during_a_disconnection_completes_the_session(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn stop_queued_during_a_disconnection_completes_the_session() {
+    let (mut charge, transaction_id) = start_charging().await;
     charge.server.advance_clock(TimeDelta::hours(3));
     charge.charger = TestCharger::connect(&charge.server, V16).await;
 
@@ -219,9 +219,9 @@ async fn stop_queued_during_a_disconnection_completes_the_session(pool: PgPool) 
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn transaction_data_sets_the_final_battery_level(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn transaction_data_sets_the_final_battery_level() {
+    let (mut charge, transaction_id) = start_charging().await;
     let timestamp = charge.get_time(60);
     let payload = json!({
         "transactionId": transaction_id, "meterStop": 21_000, "timestamp": timestamp,
@@ -233,18 +233,18 @@ async fn transaction_data_sets_the_final_battery_level(pool: PgPool) {
     assert_eq!(charge.get_session().await["carSocPct"], 81);
 }
 
-#[sqlx::test(migrations = false)]
-async fn stop_of_an_unknown_transaction_is_acknowledged_and_ignored(pool: PgPool) {
-    let (mut charge, _) = start_charging(pool).await;
+#[tokio::test]
+async fn stop_of_an_unknown_transaction_is_acknowledged_and_ignored() {
+    let (mut charge, _) = start_charging().await;
 
     stop_transaction(&mut charge, &json!(-1), 21_000, "Local").await;
 
     assert_eq!(charge.get_session().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn fault_fails_the_session_and_bills_the_delivered_energy(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn fault_fails_the_session_and_bills_the_delivered_energy() {
+    let (mut charge, transaction_id) = start_charging().await;
 
     charge.charger.report_status("Faulted").await;
     stop_transaction(&mut charge, &transaction_id, 5000, "Other").await;
@@ -256,9 +256,9 @@ async fn fault_fails_the_session_and_bills_the_delivered_energy(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
-    let (mut charge, _) = start_charging(pool).await;
+#[tokio::test]
+async fn fault_of_the_whole_charger_fails_the_session() {
+    let (mut charge, _) = start_charging().await;
     let status = json!({ "connectorId": 0, "errorCode": "InternalError", "status": "Faulted" });
 
     charge.charger.call("StatusNotification", status).await;
@@ -266,9 +266,9 @@ async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
     assert_eq!(charge.get_session().await["failureReason"], "station_error");
 }
 
-#[sqlx::test(migrations = false)]
-async fn start_after_the_timeout_is_refused_and_stopped(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn start_after_the_timeout_is_refused_and_stopped() {
+    let mut charge = OwnCharge::prepare(V16).await;
     let id_tag = accept_start(&mut charge).await;
     charge.server.advance_clock(TimeDelta::seconds(75));
 
@@ -282,9 +282,9 @@ async fn start_after_the_timeout_is_refused_and_stopped(pool: PgPool) {
     assert_eq!(command["transactionId"], result["transactionId"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn rfid_token_starts_a_preauthorised_session(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn rfid_token_starts_a_preauthorised_session() {
+    let mut charge = OwnCharge::prepare(V16).await;
     create_active_token(&charge.server, &charge.user, RFID_UID).await;
 
     start_transaction(&mut charge, &json!(RFID_UID.to_lowercase()), 0).await;
@@ -294,9 +294,9 @@ async fn rfid_token_starts_a_preauthorised_session(pool: PgPool) {
     assert_eq!(charge.list_payments().await, ["requires_capture 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn rfid_token_with_a_declined_card_is_refused_and_stopped(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn rfid_token_with_a_declined_card_is_refused_and_stopped() {
+    let mut charge = OwnCharge::prepare(V16).await;
     create_active_token(&charge.server, &charge.user, RFID_UID).await;
     charge.processor.decline_payments();
 
@@ -309,9 +309,9 @@ async fn rfid_token_with_a_declined_card_is_refused_and_stopped(pool: PgPool) {
     assert_eq!(result["idTagInfo"]["status"], "Blocked");
 }
 
-#[sqlx::test(migrations = false)]
-async fn unknown_rfid_token_is_invalid(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V16).await;
+#[tokio::test]
+async fn unknown_rfid_token_is_invalid() {
+    let mut charge = OwnCharge::prepare(V16).await;
 
     let result = charge
         .charger
@@ -321,9 +321,9 @@ async fn unknown_rfid_token_is_invalid(pool: PgPool) {
     assert_eq!(result["idTagInfo"]["status"], "Invalid");
 }
 
-#[sqlx::test(migrations = false)]
-async fn register_that_ends_below_its_start_is_not_billed(pool: PgPool) {
-    let (mut charge, transaction_id) = start_charging(pool).await;
+#[tokio::test]
+async fn register_that_ends_below_its_start_is_not_billed() {
+    let (mut charge, transaction_id) = start_charging().await;
 
     stop_transaction(&mut charge, &transaction_id, 400, "Local").await;
 

@@ -1,5 +1,4 @@
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::rfid::fixtures::create_active_token;
@@ -45,23 +44,23 @@ async fn accept_start(charge: &mut OwnCharge, charging_state: &str) -> Value {
     event
 }
 
-async fn start_charging(pool: PgPool) -> OwnCharge {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+async fn start_charging() -> OwnCharge {
+    let mut charge = OwnCharge::prepare(V201).await;
     let event = accept_start(&mut charge, "Charging").await;
     charge.charger.call("TransactionEvent", event).await;
     charge
 }
 
-#[sqlx::test(migrations = false)]
-async fn charging_state_confirms_the_start(pool: PgPool) {
-    let charge = start_charging(pool).await;
+#[tokio::test]
+async fn charging_state_confirms_the_start() {
+    let charge = start_charging().await;
 
     assert_eq!(charge.get_session().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn transaction_that_starts_before_the_cable_is_in_confirms_nothing(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+#[tokio::test]
+async fn transaction_that_starts_before_the_cable_is_in_confirms_nothing() {
+    let mut charge = OwnCharge::prepare(V201).await;
     let event = accept_start(&mut charge, "Idle").await;
 
     charge.charger.call("TransactionEvent", event).await;
@@ -69,9 +68,9 @@ async fn transaction_that_starts_before_the_cable_is_in_confirms_nothing(pool: P
     assert_eq!(charge.get_session().await["state"], "pending");
 }
 
-#[sqlx::test(migrations = false)]
-async fn energy_confirms_the_start_without_a_charging_state(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+#[tokio::test]
+async fn energy_confirms_the_start_without_a_charging_state() {
+    let mut charge = OwnCharge::prepare(V201).await;
     let event = accept_start(&mut charge, "Idle").await;
     charge.charger.call("TransactionEvent", event).await;
 
@@ -80,9 +79,9 @@ async fn energy_confirms_the_start_without_a_charging_state(pool: PgPool) {
     assert_eq!(charge.get_session().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn transaction_that_started_at_plug_in_joins_a_later_remote_start(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+#[tokio::test]
+async fn transaction_that_started_at_plug_in_joins_a_later_remote_start() {
+    let mut charge = OwnCharge::prepare(V201).await;
     let mut plug_in = create_event(&charge, "Started", "CablePluggedIn", -5, 1000);
     plug_in["evse"] = json!({ "id": 1 });
     charge.charger.call("TransactionEvent", plug_in).await;
@@ -100,9 +99,9 @@ async fn transaction_that_started_at_plug_in_joins_a_later_remote_start(pool: Pg
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stop_command_names_the_transaction_of_the_charger(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn stop_command_names_the_transaction_of_the_charger() {
+    let mut charge = start_charging().await;
 
     charge.request_stop().await;
 
@@ -115,18 +114,18 @@ async fn stop_command_names_the_transaction_of_the_charger(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stop_at_the_charger_awaits_the_final_values(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn stop_at_the_charger_awaits_the_final_values() {
+    let mut charge = start_charging().await;
 
     send_event(&mut charge, "Updated", "StopAuthorized", 30, 11_000).await;
 
     assert_eq!(charge.get_session().await["state"], "stopping");
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_and_late_events_give_one_capture(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn repeated_and_late_events_give_one_capture() {
+    let mut charge = start_charging().await;
 
     send_event(&mut charge, "Ended", "EVDeparted", 60, 21_000).await;
     send_event(&mut charge, "Updated", "MeterValuePeriodic", 30, 11_000).await;
@@ -138,9 +137,9 @@ async fn repeated_and_late_events_give_one_capture(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn ended_event_sets_the_final_battery_level(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn ended_event_sets_the_final_battery_level() {
+    let mut charge = start_charging().await;
     let mut event = create_event(&charge, "Ended", "EVDeparted", 60, 21_000);
     event["meterValue"][0]["sampledValue"] =
         json!([{ "value": 21_000 }, { "value": 81, "measurand": "SoC" }]);
@@ -150,9 +149,9 @@ async fn ended_event_sets_the_final_battery_level(pool: PgPool) {
     assert_eq!(charge.get_session().await["carSocPct"], 81);
 }
 
-#[sqlx::test(migrations = false)]
-async fn end_that_overtakes_the_start_is_billed_in_full(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+#[tokio::test]
+async fn end_that_overtakes_the_start_is_billed_in_full() {
+    let mut charge = OwnCharge::prepare(V201).await;
     let started = accept_start(&mut charge, "Charging").await;
 
     send_event(&mut charge, "Ended", "EVDeparted", 60, 21_000).await;
@@ -165,9 +164,9 @@ async fn end_that_overtakes_the_start_is_billed_in_full(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn abnormal_end_fails_the_session_and_bills_the_delivered_energy(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn abnormal_end_fails_the_session_and_bills_the_delivered_energy() {
+    let mut charge = start_charging().await;
 
     send_event(&mut charge, "Ended", "AbnormalCondition", 10, 5000).await;
 
@@ -178,18 +177,18 @@ async fn abnormal_end_fails_the_session_and_bills_the_delivered_energy(pool: PgP
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn faulted_connector_fails_the_session(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn faulted_connector_fails_the_session() {
+    let mut charge = start_charging().await;
 
     charge.charger.report_status("Faulted").await;
 
     assert_eq!(charge.get_session().await["failureReason"], "station_error");
 }
 
-#[sqlx::test(migrations = false)]
-async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn fault_of_the_whole_charger_fails_the_session() {
+    let mut charge = start_charging().await;
     charge.charger.report_status("Occupied").await;
     let status = json!({ "evseId": 0, "connectorId": 0, "connectorStatus": "Faulted" });
 
@@ -198,9 +197,9 @@ async fn fault_of_the_whole_charger_fails_the_session(pool: PgPool) {
     assert_eq!(charge.get_session().await["failureReason"], "station_error");
 }
 
-#[sqlx::test(migrations = false)]
-async fn fault_of_an_unused_connector_leaves_the_session_charging(pool: PgPool) {
-    let mut charge = start_charging(pool).await;
+#[tokio::test]
+async fn fault_of_an_unused_connector_leaves_the_session_charging() {
+    let mut charge = start_charging().await;
     charge.charger.report_status("Occupied").await;
     let status = json!({ "evseId": 1, "connectorId": 2, "connectorStatus": "Faulted" });
 
@@ -209,9 +208,9 @@ async fn fault_of_an_unused_connector_leaves_the_session_charging(pool: PgPool) 
     assert_eq!(charge.get_session().await["state"], "charging");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rfid_token_starts_a_session_once_its_evse_is_known(pool: PgPool) {
-    let mut charge = OwnCharge::prepare(pool, V201).await;
+#[tokio::test]
+async fn rfid_token_starts_a_session_once_its_evse_is_known() {
+    let mut charge = OwnCharge::prepare(V201).await;
     create_active_token(&charge.server, &charge.user, "04A22B9C").await;
     let mut authorized = create_event(&charge, "Started", "Authorized", 0, 1000);
     authorized["idToken"] = json!({ "idToken": "04a22b9c", "type": "ISO14443" });

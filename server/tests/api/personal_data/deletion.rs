@@ -44,9 +44,9 @@ async fn list_tables_containing(pool: &PgPool, text: &str) -> Vec<String> {
     matches
 }
 
-#[sqlx::test(migrations = false)]
-async fn every_user_id_column_is_deleted_or_detached_with_its_user(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn every_user_id_column_is_deleted_or_detached_with_its_user() {
+    let server = TestServer::start().await;
     let query =
         "SELECT attrelid::regclass::text FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
          WHERE attname = 'user_id' AND relkind = 'r' AND NOT EXISTS (
@@ -61,9 +61,9 @@ async fn every_user_id_column_is_deleted_or_detached_with_its_user(pool: PgPool)
     assert_eq!(unlinked_tables, [""; 0]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn removes_the_identifiers_of_the_driver_from_every_table(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn removes_the_identifiers_of_the_driver_from_every_table() {
+    let account = PopulatedAccount::create().await;
     let (server, user) = (&account.charging.server, &account.charging.user);
 
     request_deletion(user).await;
@@ -83,9 +83,9 @@ async fn removes_the_identifiers_of_the_driver_from_every_table(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_the_receipts(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn keeps_the_receipts() {
+    let account = PopulatedAccount::create().await;
     let server = &account.charging.server;
 
     request_deletion(&account.charging.user).await;
@@ -95,9 +95,9 @@ async fn keeps_the_receipts(pool: PgPool) {
     assert!(tables.contains(&"receipts".to_owned()));
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_the_customer_at_the_card_processor(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn deletes_the_customer_at_the_card_processor() {
+    let fixture = ChargingFixture::start().await;
 
     request_deletion(&fixture.user).await;
     run_deletion_after_days(&fixture.server, 14).await;
@@ -108,9 +108,9 @@ async fn deletes_the_customer_at_the_card_processor(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_revokes_every_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn request_revokes_every_token() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let second_phone = sign_in_again(&server, &user).await;
 
@@ -122,9 +122,9 @@ async fn request_revokes_every_token(pool: PgPool) {
         .assert_error(401, "unauthenticated");
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_stops_renewals_and_alerts(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn request_stops_renewals_and_alerts() {
+    let account = PopulatedAccount::create().await;
 
     request_deletion(&account.charging.user).await;
 
@@ -136,9 +136,9 @@ async fn request_stops_renewals_and_alerts(pool: PgPool) {
     assert_eq!(client.get("/alerts/settings").await.body["enabled"], false);
 }
 
-#[sqlx::test(migrations = false)]
-async fn login_within_14_days_reports_the_request(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn login_within_14_days_reports_the_request() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     request_deletion(&user).await;
@@ -149,9 +149,9 @@ async fn login_within_14_days_reports_the_request(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn account_states_the_time_of_deletion(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn account_states_the_time_of_deletion() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     request_deletion(&user).await;
@@ -163,9 +163,9 @@ async fn account_states_the_time_of_deletion(pool: PgPool) {
     assert_eq!(deletes_at - requested_at, TimeDelta::days(14));
 }
 
-#[sqlx::test(migrations = false)]
-async fn cancelled_request_keeps_the_account(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn cancelled_request_keeps_the_account() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     request_deletion(&user).await;
     let client = sign_in_again(&server, &user).await;
@@ -176,9 +176,9 @@ async fn cancelled_request_keeps_the_account(pool: PgPool) {
     client.get("/account").await.expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn waits_for_a_running_session(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn waits_for_a_running_session() {
+    let fixture = ChargingFixture::start().await;
     fixture.start_charging().await;
 
     request_deletion(&fixture.user).await;

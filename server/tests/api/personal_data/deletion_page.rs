@@ -1,5 +1,4 @@
 use reqwest::Method;
-use sqlx::PgPool;
 
 use crate::harness::{PASSWORD, TestInbox, TestResponse, TestServer};
 
@@ -14,9 +13,9 @@ async fn submit_form(server: &TestServer, path: &str, fields: &[(&str, &str)]) -
     String::from_utf8(response.bytes).unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn mailed_code_schedules_the_deletion(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn mailed_code_schedules_the_deletion() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     inbox.take_messages(&server).await;
     submit_form(&server, "/delete-account", &[("email", &user.email)]).await;
@@ -35,9 +34,9 @@ async fn mailed_code_schedules_the_deletion(pool: PgPool) {
         .assert_error(401, "unauthenticated");
 }
 
-#[sqlx::test(migrations = false)]
-async fn wrong_code_changes_nothing(pool: PgPool) {
-    let (_inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn wrong_code_changes_nothing() {
+    let (_inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
 
     let page = submit_form(
@@ -51,18 +50,18 @@ async fn wrong_code_changes_nothing(pool: PgPool) {
     user.get("/account").await.expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn escapes_the_typed_address(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn escapes_the_typed_address() {
+    let server = TestServer::start().await;
 
     let page = submit_form(&server, "/delete-account", &[("email", "\"><b>")]).await;
 
     assert!(page.contains("&quot;&gt;&lt;b&gt;"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn follows_the_browser_language(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn follows_the_browser_language() {
+    let server = TestServer::start().await;
     let request = server
         .guest()
         .build_request(Method::GET, "/delete-account")
@@ -73,9 +72,9 @@ async fn follows_the_browser_language(pool: PgPool) {
     assert!(page.contains("Mein Konto löschen"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletion_code_does_not_verify_the_address(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn deletion_code_does_not_verify_the_address() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     inbox.take_messages(&server).await;
     submit_form(&server, "/delete-account", &[("email", &user.email)]).await;

@@ -2,7 +2,6 @@ use std::collections::BTreeSet;
 
 use ohmward_server::personal_data::EXPORTED_TABLES;
 use rust_decimal::dec;
-use sqlx::PgPool;
 
 use super::fixtures::PopulatedAccount;
 use crate::harness::TestServer;
@@ -17,9 +16,9 @@ const TABLES_NOT_EXPORTED_AS_ROWS: [&str; 5] = [
     "sessions",
 ];
 
-#[sqlx::test(migrations = false)]
-async fn covers_every_table_that_refers_to_a_user(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn covers_every_table_that_refers_to_a_user() {
+    let server = TestServer::start().await;
     let query =
         "SELECT conrelid::regclass::text FROM pg_constraint WHERE confrelid = 'users'::regclass";
 
@@ -39,9 +38,9 @@ async fn covers_every_table_that_refers_to_a_user(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn holds_the_profile_and_the_records(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn holds_the_profile_and_the_records() {
+    let account = PopulatedAccount::create().await;
 
     let document = account.export_data().await;
 
@@ -57,9 +56,9 @@ async fn holds_the_profile_and_the_records(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn gives_each_session_its_own_receipt(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn gives_each_session_its_own_receipt() {
+    let fixture = ChargingFixture::start().await;
     fixture.complete_session(dec!(10)).await;
     fixture.complete_session(dec!(20)).await;
     fixture.start_charging().await;
@@ -70,9 +69,9 @@ async fn gives_each_session_its_own_receipt(pool: PgPool) {
     assert_eq!(totals, [None, Some(10.0), Some(5.0)]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn holds_no_credentials(pool: PgPool) {
-    let account = PopulatedAccount::create(pool).await;
+#[tokio::test]
+async fn holds_no_credentials() {
+    let account = PopulatedAccount::create().await;
 
     let document = account.export_data().await.to_string();
 

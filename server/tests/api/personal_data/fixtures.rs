@@ -4,7 +4,6 @@ use reqwest::Method;
 use reqwest::multipart::Form;
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::harness::TestResponse;
 use crate::rfid::fixtures::create_shipped_token;
@@ -24,10 +23,9 @@ pub struct PopulatedAccount {
 }
 
 impl PopulatedAccount {
-    pub async fn create(pool: PgPool) -> Self {
+    pub async fn create() -> Self {
         let charging =
-            ChargingFixture::start_with_station(pool, create_station().with_operator(NETWORK))
-                .await;
+            ChargingFixture::start_with_station(create_station().with_operator(NETWORK)).await;
         let (server, user, station_id) = (&charging.server, &charging.user, charging.station.id);
         server
             .state

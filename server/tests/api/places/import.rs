@@ -1,4 +1,3 @@
-use sqlx::PgPool;
 use tempfile::NamedTempFile;
 
 use super::fixtures::*;
@@ -9,9 +8,9 @@ async fn list_names(server: &TestServer) -> Vec<String> {
     query.fetch_all(&server.state.pool).await.unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn second_import_adds_no_duplicate(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn second_import_adds_no_duplicate() {
+    let server = TestServer::start().await;
     let row = create_city_row(1, "Berlin", BERLIN, 1000);
 
     import_geonames(&server, &row).await.unwrap();
@@ -20,9 +19,9 @@ async fn second_import_adds_no_duplicate(pool: PgPool) {
     assert_eq!(list_names(&server).await, ["Berlin"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn loads_other_rows_beside_bad_row(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn loads_other_rows_beside_bad_row() {
+    let server = TestServer::start().await;
     let rows =
         create_city_row(1, "Nowhere", (95.0, 0.0), 1) + &create_city_row(2, "Berlin", BERLIN, 1);
 
@@ -31,9 +30,9 @@ async fn loads_other_rows_beside_bad_row(pool: PgPool) {
     assert_eq!(list_names(&server).await, ["Berlin"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn reads_utf16_with_windows_line_ends(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reads_utf16_with_windows_line_ends() {
+    let server = TestServer::start().await;
     let text = format!(
         "\u{feff}{}",
         create_city_row(1, "Köln", BERLIN, 1).replace('\n', "\r\n")
@@ -45,9 +44,9 @@ async fn reads_utf16_with_windows_line_ends(pool: PgPool) {
     assert_eq!(list_names(&server).await, ["Köln"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_file_of_other_format_by_name(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_file_of_other_format_by_name() {
+    let server = TestServer::start().await;
 
     let error = import_geonames(&server, "name,lat,lon\n")
         .await
@@ -60,9 +59,9 @@ async fn refuses_file_of_other_format_by_name(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn second_osm_import_replaces_streets_and_keeps_cities(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn second_osm_import_replaces_streets_and_keeps_cities() {
+    let server = TestServer::start().await;
     import_geonames(&server, create_city_row(1, "Berlin", BERLIN, 1))
         .await
         .unwrap();
@@ -73,9 +72,9 @@ async fn second_osm_import_replaces_streets_and_keeps_cities(pool: PgPool) {
     assert_eq!(list_names(&server).await, ["Berlin", "Müllerstraße"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn truncated_osm_file_removes_nothing(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn truncated_osm_file_removes_nothing() {
+    let server = TestServer::start().await;
     import_map(&server, &create_map()).await;
     let file = NamedTempFile::new().unwrap();
     create_map().write(file.path());

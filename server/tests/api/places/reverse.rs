@@ -1,10 +1,8 @@
-use sqlx::PgPool;
-
 use super::fixtures::*;
 use crate::harness::{TestResponse, TestServer};
 
-async fn reverse_geocode(pool: PgPool, lat: f64, lon: f64) -> TestResponse {
-    let server = TestServer::start(pool).await;
+async fn reverse_geocode(lat: f64, lon: f64) -> TestResponse {
+    let server = TestServer::start().await;
     import_geonames(&server, create_city_row(1, "Berlin", BERLIN, 3_400_000))
         .await
         .unwrap();
@@ -18,32 +16,30 @@ async fn reverse_geocode(pool: PgPool, lat: f64, lon: f64) -> TestResponse {
         .await
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_nearest_address(pool: PgPool) {
-    let place = reverse_geocode(pool, 52.5197, 13.4054)
-        .await
-        .expect_success();
+#[tokio::test]
+async fn returns_nearest_address() {
+    let place = reverse_geocode(52.5197, 13.4054).await.expect_success();
 
     assert_eq!(place["name"], "Müllerstraße 3");
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_street_when_no_address_is_near(pool: PgPool) {
-    let place = reverse_geocode(pool, 52.522, 13.405).await.expect_success();
+#[tokio::test]
+async fn returns_street_when_no_address_is_near() {
+    let place = reverse_geocode(52.522, 13.405).await.expect_success();
 
     assert_eq!(place["name"], "Müllerstraße");
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_city_when_no_street_is_near(pool: PgPool) {
-    let place = reverse_geocode(pool, 52.6, 13.405).await.expect_success();
+#[tokio::test]
+async fn returns_city_when_no_street_is_near() {
+    let place = reverse_geocode(52.6, 13.405).await.expect_success();
 
     assert_eq!(place["name"], "Berlin");
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_404_far_from_any_place(pool: PgPool) {
-    reverse_geocode(pool, 90.0, 180.0)
+#[tokio::test]
+async fn answers_404_far_from_any_place() {
+    reverse_geocode(90.0, 180.0)
         .await
         .assert_error(404, "place_not_found");
 }

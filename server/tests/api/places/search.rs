@@ -1,20 +1,19 @@
 use reqwest::Method;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestResponse, TestServer};
 use crate::stations::fixtures::StationFixture;
 
-async fn start_with_munich(pool: PgPool) -> TestServer {
-    let server = TestServer::start(pool).await;
+async fn start_with_munich() -> TestServer {
+    let server = TestServer::start().await;
     let row = create_city_row(1, "Munich,München,Monaco di Baviera", MUNICH, 1_260_000);
     import_geonames(&server, row).await.unwrap();
     server
 }
 
-async fn start_with_addresses(pool: PgPool) -> TestServer {
-    let server = TestServer::start(pool).await;
+async fn start_with_addresses() -> TestServer {
+    let server = TestServer::start().await;
     let mut map = create_map();
     for (house_number, lon) in [
         ("12", 13.401),
@@ -28,9 +27,9 @@ async fn start_with_addresses(pool: PgPool) -> TestServer {
     server
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_city_with_position_and_country(pool: PgPool) {
-    let server = start_with_munich(pool).await;
+#[tokio::test]
+async fn returns_city_with_position_and_country() {
+    let server = start_with_munich().await;
 
     let expected = json!({
         "kind": "city", "name": "Munich", "description": "Germany",
@@ -39,16 +38,16 @@ async fn returns_city_with_position_and_country(pool: PgPool) {
     assert_eq!(wait_for_place(&server, "mun").await, expected);
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_city_by_other_language_with_swapped_letters(pool: PgPool) {
-    let server = start_with_munich(pool).await;
+#[tokio::test]
+async fn finds_city_by_other_language_with_swapped_letters() {
+    let server = start_with_munich().await;
 
     assert_eq!(wait_for_place(&server, "Münhcen").await["name"], "Munich");
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_unknown_last_part_of_pasted_address(pool: PgPool) {
-    let server = start_with_munich(pool).await;
+#[tokio::test]
+async fn ignores_unknown_last_part_of_pasted_address() {
+    let server = start_with_munich().await;
 
     assert_eq!(
         wait_for_place(&server, "München, Deutschland").await["name"],
@@ -56,9 +55,9 @@ async fn ignores_unknown_last_part_of_pasted_address(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn puts_nearer_of_two_equal_cities_first(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn puts_nearer_of_two_equal_cities_first() {
+    let server = TestServer::start().await;
     let rows = create_city_row(1, "Neustadt", BERLIN, 5000)
         + &create_city_row(2, "Neustadt", MUNICH, 5000);
     import_geonames(&server, rows).await.unwrap();
@@ -73,9 +72,9 @@ async fn puts_nearer_of_two_equal_cities_first(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn describes_city_with_shared_name_by_nearest_large_city(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn describes_city_with_shared_name_by_nearest_large_city() {
+    let server = TestServer::start().await;
     let rows = [
         create_city_row(1, "Neustadt", (52.8, 12.4), 5000),
         create_city_row(2, "Neustadt", (48.8, 11.8), 4000),
@@ -89,9 +88,9 @@ async fn describes_city_with_shared_name_by_nearest_large_city(pool: PgPool) {
     assert_eq!(place["description"], "near Munich, Germany");
 }
 
-#[sqlx::test(migrations = false)]
-async fn describes_place_in_accepted_language(pool: PgPool) {
-    let server = start_with_munich(pool).await;
+#[tokio::test]
+async fn describes_place_in_accepted_language() {
+    let server = start_with_munich().await;
     wait_for_place(&server, "munich").await;
 
     let request = server
@@ -102,9 +101,9 @@ async fn describes_place_in_accepted_language(pool: PgPool) {
     assert_eq!(response.body[0]["description"], "Allemagne");
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_street(pool: PgPool) {
-    let server = start_with_addresses(pool).await;
+#[tokio::test]
+async fn finds_street() {
+    let server = start_with_addresses().await;
 
     let place = wait_for_place(&server, "mullerstr").await;
 
@@ -114,9 +113,9 @@ async fn finds_street(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_full_address(pool: PgPool) {
-    let server = start_with_addresses(pool).await;
+#[tokio::test]
+async fn finds_full_address() {
+    let server = start_with_addresses().await;
 
     let place = wait_for_place(&server, "Müllerstraße 12, 13353 Berlin").await;
 
@@ -127,9 +126,9 @@ async fn finds_full_address(pool: PgPool) {
     assert!((place["lon"].as_f64().unwrap() - 13.401).abs() < 1e-6);
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_house_number_with_or_without_suffix(pool: PgPool) {
-    let server = start_with_addresses(pool).await;
+#[tokio::test]
+async fn finds_house_number_with_or_without_suffix() {
+    let server = start_with_addresses().await;
 
     for query in ["Müllerstraße 7A", "7 a Müllerstraße", "Müllerstraße 7"] {
         assert_eq!(
@@ -140,9 +139,9 @@ async fn finds_house_number_with_or_without_suffix(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_street_for_unknown_house_number(pool: PgPool) {
-    let server = start_with_addresses(pool).await;
+#[tokio::test]
+async fn returns_street_for_unknown_house_number() {
+    let server = start_with_addresses().await;
 
     assert_eq!(
         wait_for_place(&server, "Müllerstraße 3").await["kind"],
@@ -150,18 +149,18 @@ async fn returns_street_for_unknown_house_number(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_postcode(pool: PgPool) {
-    let server = start_with_addresses(pool).await;
+#[tokio::test]
+async fn finds_postcode() {
+    let server = start_with_addresses().await;
 
     let place = wait_for_place(&server, "13353").await;
 
     assert_eq!([&place["kind"], &place["name"]], ["postcode", "13353"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_station_by_operator_and_name(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn finds_station_by_operator_and_name() {
+    let server = TestServer::start().await;
     let fixture = StationFixture::new(50.38, 8.09)
         .with_name("Limburg Süd")
         .with_operator("Voltway");
@@ -173,9 +172,9 @@ async fn finds_station_by_operator_and_name(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_removed_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn omits_removed_station() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(50.38, 8.09)
         .with_name("Limburg")
         .insert(&server)
@@ -190,9 +189,9 @@ async fn omits_removed_station(pool: PgPool) {
     assert!(search_places(&server, "limburg").await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_nothing_for_query_without_letters_or_digits(pool: PgPool) {
-    let server = start_with_munich(pool).await;
+#[tokio::test]
+async fn returns_nothing_for_query_without_letters_or_digits() {
+    let server = start_with_munich().await;
     wait_for_place(&server, "munich").await;
 
     for query in ["", "%20", "%25_'"] {
@@ -200,9 +199,9 @@ async fn returns_nothing_for_query_without_letters_or_digits(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_invalid_parameter(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn names_invalid_parameter() {
+    let server = TestServer::start().await;
     let long_query = format!("query={}", "a".repeat(201));
 
     for (parameters, field) in [

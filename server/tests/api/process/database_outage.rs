@@ -3,7 +3,7 @@ use sqlx::PgPool;
 
 use super::database_proxy::DatabaseProxy;
 use super::fixtures::{BlockedRequest, ServerProcess, sign_up};
-use crate::harness::{TestInbox, TestServer, TestSocket, wait_until};
+use crate::harness::{TestInbox, TestServer, TestSocket, acquire_database, wait_until};
 use crate::stations::EUROPE;
 use crate::stations::fixtures::StationFixture;
 
@@ -21,9 +21,10 @@ async fn terminate_connections(pool: &PgPool) {
     assert!(result.unwrap().rows_affected() > 0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_answers_503(pool: PgPool) {
-    let (proxy, server) = DatabaseProxy::start_with_server(&pool, &[]).await;
+#[tokio::test]
+async fn request_answers_503() {
+    let pool = acquire_database().await;
+    let (proxy, server) = DatabaseProxy::start_with_server(&pool).await;
 
     proxy.disconnect();
 
@@ -31,9 +32,10 @@ async fn request_answers_503(pool: PgPool) {
     response.assert_error(503, "database_unavailable");
 }
 
-#[sqlx::test(migrations = false)]
-async fn health_check_fails_and_then_recovers(pool: PgPool) {
-    let (proxy, server) = DatabaseProxy::start_with_server(&pool, &[]).await;
+#[tokio::test]
+async fn health_check_fails_and_then_recovers() {
+    let pool = acquire_database().await;
+    let (proxy, server) = DatabaseProxy::start_with_server(&pool).await;
     let client = server.create_client().await;
 
     proxy.disconnect();
@@ -46,8 +48,9 @@ async fn health_check_fails_and_then_recovers(pool: PgPool) {
     assert_eq!(client.get("/health").await.status, 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn request_whose_connection_is_terminated_answers_503(pool: PgPool) {
+#[tokio::test]
+async fn request_whose_connection_is_terminated_answers_503() {
+    let pool = acquire_database().await;
     let server = ServerProcess::spawn(&pool, &[APPLICATION_NAME]).await;
     let request = BlockedRequest::start(&pool, server.create_client().await).await;
 
@@ -57,8 +60,9 @@ async fn request_whose_connection_is_terminated_answers_503(pool: PgPool) {
     response.assert_error(503, "database_unavailable");
 }
 
-#[sqlx::test(migrations = false)]
-async fn requests_and_jobs_resume_after_the_connections_are_terminated(pool: PgPool) {
+#[tokio::test]
+async fn requests_and_jobs_resume_after_the_connections_are_terminated() {
+    let pool = acquire_database().await;
     let inbox = TestInbox::start().await;
     let environment = [
         APPLICATION_NAME,
@@ -80,10 +84,10 @@ async fn requests_and_jobs_resume_after_the_connections_are_terminated(pool: PgP
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn map_shows_a_station_that_was_added_during_the_outage(pool: PgPool) {
-    let other_instance = TestServer::start(pool.clone()).await;
-    let (proxy, server) = DatabaseProxy::start_with_server(&pool, &[]).await;
+#[tokio::test]
+async fn map_shows_a_station_that_was_added_during_the_outage() {
+    let other_instance = TestServer::start().await;
+    let (proxy, server) = DatabaseProxy::start_with_server(&other_instance.state.pool).await;
     let client = server.create_client().await;
     proxy.disconnect();
     server.wait_for_log(LISTENER_LOST).await;
@@ -98,8 +102,9 @@ async fn map_shows_a_station_that_was_added_during_the_outage(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn connected_app_is_told_to_refetch(pool: PgPool) {
+#[tokio::test]
+async fn connected_app_is_told_to_refetch() {
+    let pool = acquire_database().await;
     let server = ServerProcess::spawn(&pool, &[APPLICATION_NAME]).await;
     let url = server.wait_for_url().await;
     let mut socket = TestSocket::connect_to_url(&url, "/stations", json!({}))

@@ -12,10 +12,7 @@ pub struct DatabaseProxy {
 
 impl DatabaseProxy {
     /// Returns once the server listens.
-    pub async fn start_with_server(
-        pool: &PgPool,
-        environment: &[(&str, &str)],
-    ) -> (Self, ServerProcess) {
+    pub async fn start_with_server(pool: &PgPool) -> (Self, ServerProcess) {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let options = pool.connect_options();
         let proxy_url = (*options)
@@ -32,8 +29,7 @@ impl DatabaseProxy {
             }
         });
 
-        let environment = [environment, &[("DATABASE_URL", proxy_url.as_str())]].concat();
-        let server = ServerProcess::spawn(pool, &environment).await;
+        let server = ServerProcess::spawn(pool, &[("DATABASE_URL", proxy_url.as_str())]).await;
         server.wait_for_address().await;
         (Self { is_connected }, server)
     }

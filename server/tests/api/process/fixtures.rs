@@ -3,7 +3,6 @@
 use std::process::{ExitStatus, Stdio};
 use std::sync::{Arc, Mutex};
 
-use ohmward_server::database;
 use serde_json::json;
 use sqlx::{ConnectOptions, PgPool, Postgres, Transaction};
 use tempfile::TempDir;
@@ -22,7 +21,6 @@ pub struct ServerProcess {
 impl ServerProcess {
     /// Starts `serve` on the database of `pool`. `environment` adds or replaces settings.
     pub async fn spawn(pool: &PgPool, environment: &[(&str, &str)]) -> Self {
-        database::migrate(pool).await.unwrap();
         let database_url = pool.connect_options().to_url_lossy();
         let working_directory = TempDir::new().unwrap();
         let mut child = Command::new(env!("CARGO_BIN_EXE_ohmward-server"))

@@ -3,7 +3,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::ServerProcess;
-use crate::harness::{TestClient, TestSocket};
+use crate::harness::{TestClient, TestSocket, acquire_database};
 
 async fn spawn_with_metrics(pool: &PgPool) -> ServerProcess {
     ServerProcess::spawn(pool, &[("METRICS_ADDRESS", "127.0.0.1:0")]).await
@@ -19,8 +19,9 @@ async fn read_metric(server: &ServerProcess, series: &str) -> f64 {
         .unwrap_or_else(|| panic!("{series} is missing from:\n{text}"))
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_requests_by_route_pattern_and_status(pool: PgPool) {
+#[tokio::test]
+async fn counts_requests_by_route_pattern_and_status() {
+    let pool = acquire_database().await;
     let server = spawn_with_metrics(&pool).await;
     let client = server.create_client().await;
 
@@ -32,8 +33,9 @@ async fn counts_requests_by_route_pattern_and_status(pool: PgPool) {
     assert_eq!(read_metric(&server, series).await, 2.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_sockets(pool: PgPool) {
+#[tokio::test]
+async fn counts_sockets() {
+    let pool = acquire_database().await;
     let server = spawn_with_metrics(&pool).await;
     let url = server.wait_for_url().await;
 
@@ -42,15 +44,17 @@ async fn counts_sockets(pool: PgPool) {
     assert_eq!(read_metric(&server, "sockets").await, 1.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_database_connections(pool: PgPool) {
+#[tokio::test]
+async fn counts_database_connections() {
+    let pool = acquire_database().await;
     let server = spawn_with_metrics(&pool).await;
 
     assert!(read_metric(&server, "database_connections").await >= 1.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn public_address_serves_no_metrics(pool: PgPool) {
+#[tokio::test]
+async fn public_address_serves_no_metrics() {
+    let pool = acquire_database().await;
     let server = spawn_with_metrics(&pool).await;
 
     let response = server.create_client().await.get("/metrics").await;

@@ -1,10 +1,9 @@
 use reqwest::Method;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::database_proxy::DatabaseProxy;
 use super::fixtures::{BlockedRequest, ServerProcess};
-use crate::harness::{TestClient, TestSocket, wait_until};
+use crate::harness::{TestClient, TestSocket, acquire_database, wait_until};
 
 async fn wait_until_health_check_is_refused(client: &TestClient) {
     wait_until("the health check's connection is refused", async || {
@@ -14,8 +13,9 @@ async fn wait_until_health_check_is_refused(client: &TestClient) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn open_request_completes_after_the_health_check_fails(pool: PgPool) {
+#[tokio::test]
+async fn open_request_completes_after_the_health_check_fails() {
+    let pool = acquire_database().await;
     let mut server = ServerProcess::spawn(&pool, &[]).await;
     let client = server.create_client().await;
     let request = BlockedRequest::start(&pool, client.clone()).await;
@@ -27,8 +27,9 @@ async fn open_request_completes_after_the_health_check_fails(pool: PgPool) {
     assert!(server.wait_for_exit().await.success());
 }
 
-#[sqlx::test(migrations = false)]
-async fn exits_while_a_socket_is_connected(pool: PgPool) {
+#[tokio::test]
+async fn exits_while_a_socket_is_connected() {
+    let pool = acquire_database().await;
     let mut server = ServerProcess::spawn(&pool, &[]).await;
     let url = server.wait_for_url().await;
     let _socket = TestSocket::connect_to_url(&url, "/stations", json!({}))
@@ -40,9 +41,10 @@ async fn exits_while_a_socket_is_connected(pool: PgPool) {
     assert!(server.wait_for_exit().await.success());
 }
 
-#[sqlx::test(migrations = false)]
-async fn exits_while_the_database_is_unavailable(pool: PgPool) {
-    let (proxy, mut server) = DatabaseProxy::start_with_server(&pool, &[]).await;
+#[tokio::test]
+async fn exits_while_the_database_is_unavailable() {
+    let pool = acquire_database().await;
+    let (proxy, mut server) = DatabaseProxy::start_with_server(&pool).await;
     proxy.disconnect();
 
     server.send_sigterm().await;

@@ -6,6 +6,7 @@ use sqlx::PgPool;
 use tempfile::TempDir;
 
 use super::fixtures::ServerProcess;
+use crate::harness::acquire_database;
 
 fn generate_certificate() -> CertifiedKey<KeyPair> {
     rcgen::generate_simple_self_signed(["127.0.0.1".to_owned()]).unwrap()
@@ -29,8 +30,9 @@ async fn spawn_with_tls(
     (ServerProcess::spawn(pool, &environment).await, directory)
 }
 
-#[sqlx::test(migrations = false)]
-async fn serves_https_with_the_configured_certificate(pool: PgPool) {
+#[tokio::test]
+async fn serves_https_with_the_configured_certificate() {
+    let pool = acquire_database().await;
     let CertifiedKey { cert, signing_key } = generate_certificate();
     let (server, _directory) = spawn_with_tls(&pool, &cert, &signing_key).await;
     let client = reqwest::Client::builder()
@@ -44,8 +46,9 @@ async fn serves_https_with_the_configured_certificate(pool: PgPool) {
     assert_eq!(response.status(), 200);
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_plain_http(pool: PgPool) {
+#[tokio::test]
+async fn refuses_plain_http() {
+    let pool = acquire_database().await;
     let CertifiedKey { cert, signing_key } = generate_certificate();
     let (server, _directory) = spawn_with_tls(&pool, &cert, &signing_key).await;
 
@@ -55,8 +58,9 @@ async fn refuses_plain_http(pool: PgPool) {
     assert!(error.is_request() && !error.is_connect(), "{error:?}");
 }
 
-#[sqlx::test(migrations = false)]
-async fn exits_when_the_key_belongs_to_another_certificate(pool: PgPool) {
+#[tokio::test]
+async fn exits_when_the_key_belongs_to_another_certificate() {
+    let pool = acquire_database().await;
     let other_key = generate_certificate().signing_key;
 
     let (mut server, _directory) =

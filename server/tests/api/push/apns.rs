@@ -1,12 +1,11 @@
 use chrono::{TimeDelta, Utc};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestServer, TestUser};
 
-async fn start_with_device(pool: PgPool) -> (PushService, TestServer, TestUser) {
-    let (push, server) = PushService::start_with_server(pool).await;
+async fn start_with_device() -> (PushService, TestServer, TestUser) {
+    let (push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
     register_device(&user).await;
     (push, server, user)
@@ -22,9 +21,9 @@ async fn list_provider_tokens(push: &PushService) -> Vec<String> {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_alert_with_data_in_body_key(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn sends_alert_with_data_in_body_key() {
+    let (push, server, user) = start_with_device().await;
 
     send_message(&server, &user).await;
 
@@ -35,9 +34,9 @@ async fn sends_alert_with_data_in_body_key(pool: PgPool) {
     assert_eq!(push.list_notifications().await, [expected]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn signs_provider_token_with_key_and_team_id(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn signs_provider_token_with_key_and_team_id() {
+    let (push, server, user) = start_with_device().await;
 
     send_message(&server, &user).await;
 
@@ -48,9 +47,9 @@ async fn signs_provider_token_with_key_and_team_id(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reuses_provider_token_for_less_than_an_hour(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn reuses_provider_token_for_less_than_an_hour() {
+    let (push, server, user) = start_with_device().await;
 
     for _ in 0..3 {
         send_message(&server, &user).await;
@@ -62,9 +61,9 @@ async fn reuses_provider_token_for_less_than_an_hour(pool: PgPool) {
     assert_ne!(tokens[1], tokens[2]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn retries_with_new_provider_token_after_expiry(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn retries_with_new_provider_token_after_expiry() {
+    let (push, server, user) = start_with_device().await;
     push.fail_next_request(APNS_PATH, 403, json!({ "reason": "ExpiredProviderToken" }))
         .await;
 
@@ -76,9 +75,9 @@ async fn retries_with_new_provider_token_after_expiry(pool: PgPool) {
     assert_ne!(tokens[0], tokens[1]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn retries_after_server_error(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn retries_after_server_error() {
+    let (push, server, user) = start_with_device().await;
     push.fail_next_request(APNS_PATH, 503, json!({ "reason": "ServiceUnavailable" }))
         .await;
 
@@ -89,9 +88,9 @@ async fn retries_after_server_error(pool: PgPool) {
     assert_eq!(push.list_notifications().await.len(), 2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn drops_station_alert_after_ten_minutes(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn drops_station_alert_after_ten_minutes() {
+    let (push, server, user) = start_with_device().await;
 
     enqueue_message(&server, &user).await;
     server.advance_clock(TimeDelta::minutes(10));
@@ -100,9 +99,9 @@ async fn drops_station_alert_after_ten_minutes(pool: PgPool) {
     assert!(push.list_notifications().await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_unregistered_token(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn deletes_unregistered_token() {
+    let (push, server, user) = start_with_device().await;
     let error = json!({ "reason": "Unregistered", "timestamp": Utc::now().timestamp_millis() });
     push.fail_next_request(APNS_PATH, 410, error).await;
 
@@ -112,9 +111,9 @@ async fn deletes_unregistered_token(pool: PgPool) {
     assert_eq!(push.list_notifications().await.len(), 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_token_registered_after_it_became_invalid(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn keeps_token_registered_after_it_became_invalid() {
+    let (push, server, user) = start_with_device().await;
     let yesterday = Utc::now() - TimeDelta::days(1);
     let error = json!({ "reason": "Unregistered", "timestamp": yesterday.timestamp_millis() });
     push.fail_next_request(APNS_PATH, 410, error).await;
@@ -125,9 +124,9 @@ async fn keeps_token_registered_after_it_became_invalid(pool: PgPool) {
     assert_eq!(push.list_notifications().await.len(), 2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn neither_retries_nor_deletes_bad_device_token(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn neither_retries_nor_deletes_bad_device_token() {
+    let (push, server, user) = start_with_device().await;
     push.fail_next_request(APNS_PATH, 400, json!({ "reason": "BadDeviceToken" }))
         .await;
 

@@ -1,21 +1,20 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::{TestServer, TestUser};
 
-async fn start_with_device(pool: PgPool) -> (PushService, TestServer, TestUser) {
-    let (push, server) = PushService::start_with_server(pool).await;
+async fn start_with_device() -> (PushService, TestServer, TestUser) {
+    let (push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
     let request = json!({ "platform": "android", "token": "device:token" });
     user.put("/push-token", request).await.expect_success();
     (push, server, user)
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_notification_with_data_as_json_string(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn sends_notification_with_data_as_json_string() {
+    let (push, server, user) = start_with_device().await;
 
     send_message(&server, &user).await;
 
@@ -32,9 +31,9 @@ async fn sends_notification_with_data_as_json_string(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn exchanges_service_account_assertion_for_access_token(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn exchanges_service_account_assertion_for_access_token() {
+    let (push, server, user) = start_with_device().await;
 
     send_message(&server, &user).await;
 
@@ -53,9 +52,9 @@ async fn exchanges_service_account_assertion_for_access_token(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reuses_access_token(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn reuses_access_token() {
+    let (push, server, user) = start_with_device().await;
 
     send_message(&server, &user).await;
     send_message(&server, &user).await;
@@ -63,9 +62,9 @@ async fn reuses_access_token(pool: PgPool) {
     assert_eq!(push.list_requests(OAUTH_PATH).await.len(), 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn retries_with_new_access_token_after_401(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn retries_with_new_access_token_after_401() {
+    let (push, server, user) = start_with_device().await;
     push.fail_next_request(
         FCM_PATH,
         401,
@@ -81,9 +80,9 @@ async fn retries_with_new_access_token_after_401(pool: PgPool) {
     assert_eq!(push.list_requests(FCM_PATH).await.len(), 2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_unregistered_token(pool: PgPool) {
-    let (push, server, user) = start_with_device(pool).await;
+#[tokio::test]
+async fn deletes_unregistered_token() {
+    let (push, server, user) = start_with_device().await;
     let detail = json!({
         "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError",
         "errorCode": "UNREGISTERED",

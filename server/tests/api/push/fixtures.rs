@@ -9,7 +9,6 @@ use base64::prelude::{BASE64_STANDARD, BASE64_URL_SAFE_NO_PAD, Engine};
 use ohmward_server::push::{self, PushMessage, PushSubject};
 use ohmward_server::settings::Settings;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use tempfile::TempDir;
 use uuid::Uuid;
 use wiremock::matchers::{path, path_regex};
@@ -51,10 +50,9 @@ impl PushService {
         }
     }
 
-    pub async fn start_with_server(pool: PgPool) -> (Self, TestServer) {
+    pub async fn start_with_server() -> (Self, TestServer) {
         let service = Self::start().await;
-        let server =
-            TestServer::start_with_settings(pool, |settings| service.configure(settings)).await;
+        let server = TestServer::start_with_settings(|settings| service.configure(settings)).await;
         (service, server)
     }
 

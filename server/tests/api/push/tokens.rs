@@ -1,12 +1,11 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::TestServer;
 
-#[sqlx::test(migrations = false)]
-async fn sign_out_stops_queued_notification(pool: PgPool) {
-    let (push, server) = PushService::start_with_server(pool).await;
+#[tokio::test]
+async fn sign_out_stops_queued_notification() {
+    let (push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
     register_device(&user).await;
     enqueue_message(&server, &user).await;
@@ -17,9 +16,9 @@ async fn sign_out_stops_queued_notification(pool: PgPool) {
     assert!(push.list_notifications().await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn deleting_token_stops_notifications(pool: PgPool) {
-    let (push, server) = PushService::start_with_server(pool).await;
+#[tokio::test]
+async fn deleting_token_stops_notifications() {
+    let (push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
     register_device(&user).await;
 
@@ -29,9 +28,9 @@ async fn deleting_token_stops_notifications(pool: PgPool) {
     assert!(push.list_notifications().await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn new_token_replaces_previous_one(pool: PgPool) {
-    let (push, server) = PushService::start_with_server(pool).await;
+#[tokio::test]
+async fn new_token_replaces_previous_one() {
+    let (push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
     register_device(&user).await;
 
@@ -43,9 +42,9 @@ async fn new_token_replaces_previous_one(pool: PgPool) {
     assert_eq!(paths, [format!("{APNS_PATH}{token}")]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn device_stops_receiving_for_previous_user(pool: PgPool) {
-    let (push, server) = PushService::start_with_server(pool).await;
+#[tokio::test]
+async fn device_stops_receiving_for_previous_user() {
+    let (push, server) = PushService::start_with_server().await;
     let (previous_user, user) = (server.create_user().await, server.create_user().await);
     let token = register_device(&previous_user).await;
 
@@ -57,9 +56,9 @@ async fn device_stops_receiving_for_previous_user(pool: PgPool) {
     assert!(push.list_notifications().await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_ios_token_that_is_not_hexadecimal(pool: PgPool) {
-    let (_push, server) = PushService::start_with_server(pool).await;
+#[tokio::test]
+async fn rejects_ios_token_that_is_not_hexadecimal() {
+    let (_push, server) = PushService::start_with_server().await;
     let user = server.create_user().await;
 
     let response = user
@@ -69,9 +68,9 @@ async fn rejects_ios_token_that_is_not_hexadecimal(pool: PgPool) {
     response.assert_invalid_field("token");
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_503_when_platform_is_not_configured(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_503_when_platform_is_not_configured() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let response = user

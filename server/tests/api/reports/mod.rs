@@ -5,7 +5,6 @@ use ohmward_server::reports::export_reports;
 use reqwest::Method;
 use reqwest::multipart::Form;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::harness::{TestResponse, TestServer, TestUser};
@@ -18,8 +17,8 @@ struct Scenario {
 }
 
 impl Scenario {
-    async fn start(pool: PgPool) -> Self {
-        let server = TestServer::start(pool).await;
+    async fn start() -> Self {
+        let server = TestServer::start().await;
         let user = server.create_user().await;
         let station_id = StationFixture::new(52.0, 5.0).insert(&server).await.id;
         Self {
@@ -47,9 +46,9 @@ fn create_form() -> Form {
     Form::new().text("category", "damaged")
 }
 
-#[sqlx::test(migrations = false)]
-async fn operator_sees_report(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn operator_sees_report() {
+    let scenario = Scenario::start().await;
 
     scenario
         .send_report(create_form().text("description", "Kabel\r\ndefekt "))
@@ -69,9 +68,9 @@ async fn operator_sees_report(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_description_in_characters(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn counts_description_in_characters() {
+    let scenario = Scenario::start().await;
     let create_long_form = |length| create_form().text("description", "ü".repeat(length));
 
     scenario
@@ -84,9 +83,9 @@ async fn counts_description_in_characters(pool: PgPool) {
         .assert_invalid_field("description");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_missing_or_unknown_category(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn rejects_missing_or_unknown_category() {
+    let scenario = Scenario::start().await;
 
     for form in [
         Form::new().text("description", "Broken"),
@@ -99,9 +98,9 @@ async fn rejects_missing_or_unknown_category(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_json_body(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn rejects_json_body() {
+    let scenario = Scenario::start().await;
     let path = format!("/stations/{}/reports", scenario.station_id);
 
     scenario
@@ -111,11 +110,11 @@ async fn rejects_json_body(pool: PgPool) {
         .assert_error(400, "invalid_body");
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_404_for_unknown_station(pool: PgPool) {
+#[tokio::test]
+async fn answers_404_for_unknown_station() {
     let scenario = Scenario {
         station_id: Uuid::new_v4(),
-        ..Scenario::start(pool).await
+        ..Scenario::start().await
     };
 
     scenario
@@ -124,9 +123,9 @@ async fn answers_404_for_unknown_station(pool: PgPool) {
         .assert_error(404, "station_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn accepts_ten_reports_an_hour(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn accepts_ten_reports_an_hour() {
+    let scenario = Scenario::start().await;
     for _ in 0..10 {
         scenario.send_report(create_form()).await.expect_success();
     }

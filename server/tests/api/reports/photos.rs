@@ -5,7 +5,6 @@ use image::codecs::jpeg::JpegEncoder;
 use image::{GenericImageView, ImageEncoder, ImageFormat, RgbImage};
 use ohmward_server::reports::delete_user_photos;
 use reqwest::multipart::Part;
-use sqlx::PgPool;
 
 use super::{Scenario, create_form};
 use crate::harness::TestResponse;
@@ -64,9 +63,9 @@ async fn store_photo(scenario: &Scenario, photo: Vec<u8>) -> PathBuf {
         .join(reports[0]["photoPath"].as_str().unwrap())
 }
 
-#[sqlx::test(migrations = false)]
-async fn removes_metadata(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn removes_metadata() {
+    let scenario = Scenario::start().await;
     assert!(contains_location(&encode_camera_photo()));
 
     let path = store_photo(&scenario, encode_camera_photo()).await;
@@ -74,18 +73,18 @@ async fn removes_metadata(pool: PgPool) {
     assert!(!contains_location(&std::fs::read(path).unwrap()));
 }
 
-#[sqlx::test(migrations = false)]
-async fn stores_photo_upright(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn stores_photo_upright() {
+    let scenario = Scenario::start().await;
 
     let path = store_photo(&scenario, encode_camera_photo()).await;
 
     assert_eq!(image::open(path).unwrap().dimensions(), (8, 16));
 }
 
-#[sqlx::test(migrations = false)]
-async fn accepts_png_and_webp(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn accepts_png_and_webp() {
+    let scenario = Scenario::start().await;
 
     for format in [ImageFormat::Png, ImageFormat::WebP] {
         send_photo(&scenario, encode_image(16, format))
@@ -94,9 +93,9 @@ async fn accepts_png_and_webp(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_other_file_named_jpeg_and_saves_no_report(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn rejects_other_file_named_jpeg_and_saves_no_report() {
+    let scenario = Scenario::start().await;
 
     send_photo(&scenario, b"%PDF-1.7".to_vec())
         .await
@@ -105,27 +104,27 @@ async fn rejects_other_file_named_jpeg_and_saves_no_report(pool: PgPool) {
     assert!(scenario.list_reports().await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_photo_over_10_mib(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn rejects_photo_over_10_mib() {
+    let scenario = Scenario::start().await;
 
     send_photo(&scenario, vec![0; 10 * 1024 * 1024 + 1])
         .await
         .assert_error(413, "photo_too_large");
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_photo_over_8192_pixels_wide(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn rejects_photo_over_8192_pixels_wide() {
+    let scenario = Scenario::start().await;
 
     send_photo(&scenario, encode_image(8193, ImageFormat::Png))
         .await
         .assert_error(413, "photo_too_large");
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_the_photos_of_a_user(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn deletes_the_photos_of_a_user() {
+    let scenario = Scenario::start().await;
     let path = store_photo(&scenario, encode_camera_photo()).await;
 
     delete_user_photos(&scenario.server.state, scenario.user.id)
@@ -135,9 +134,9 @@ async fn deletes_the_photos_of_a_user(pool: PgPool) {
     assert!(!path.exists());
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletion_keeps_the_photos_of_other_users(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn deletion_keeps_the_photos_of_other_users() {
+    let scenario = Scenario::start().await;
     let path = store_photo(&scenario, encode_camera_photo()).await;
     let other_user = scenario.server.create_user().await;
 

@@ -2,7 +2,6 @@ pub mod fixtures;
 
 use ohmward_server::rfid;
 use serde_json::json;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use self::fixtures::{create_active_token, create_order_request, create_shipped_token};
@@ -16,9 +15,9 @@ async fn find_token_owner(server: &TestServer) -> Option<Uuid> {
         .unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn order_is_listed_as_ordered_with_a_normalized_postcode(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn order_is_listed_as_ordered_with_a_normalized_postcode() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     user.post("/rfid-orders", create_order_request("3512jc"))
@@ -30,9 +29,9 @@ async fn order_is_listed_as_ordered_with_a_normalized_postcode(pool: PgPool) {
     assert_eq!(order["address"]["postalCode"], "3512 JC");
 }
 
-#[sqlx::test(migrations = false)]
-async fn order_mails_a_confirmation(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn order_mails_a_confirmation() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     inbox.take_messages(&server).await;
 
@@ -43,9 +42,9 @@ async fn order_mails_a_confirmation(pool: PgPool) {
     assert!(inbox.take_messages(&server).await[0].contains("3512 JC Utrecht"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_postcode_of_another_country(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_a_postcode_of_another_country() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let response = user
@@ -55,9 +54,9 @@ async fn rejects_a_postcode_of_another_country(pool: PgPool) {
     response.assert_invalid_field("address.postalCode");
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_orders_that_await_activation(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn limits_orders_that_await_activation() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let orders = (0..5).map(|_| user.post("/rfid-orders", create_order_request("3512 JC")));
@@ -74,9 +73,9 @@ async fn limits_orders_that_await_activation(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn shipped_token_is_inactive_and_its_number_hidden(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn shipped_token_is_inactive_and_its_number_hidden() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     create_shipped_token(&server, &user, UID).await;
@@ -88,9 +87,9 @@ async fn shipped_token_is_inactive_and_its_number_hidden(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn activation_ignores_case_and_separators(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn activation_ignores_case_and_separators() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let order_id = create_shipped_token(&server, &user, UID).await;
 
@@ -104,9 +103,9 @@ async fn activation_ignores_case_and_separators(pool: PgPool) {
     assert_eq!(find_token_owner(&server).await, Some(user.id));
 }
 
-#[sqlx::test(migrations = false)]
-async fn activation_rejects_a_wrong_number(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn activation_rejects_a_wrong_number() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let order_id = create_shipped_token(&server, &user, UID).await;
 
@@ -120,9 +119,9 @@ async fn activation_rejects_a_wrong_number(pool: PgPool) {
     response.assert_error(422, "wrong_token_number");
 }
 
-#[sqlx::test(migrations = false)]
-async fn blocked_token_is_inactive_at_once(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn blocked_token_is_inactive_at_once() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let order_id = create_active_token(&server, &user, UID).await;
 
@@ -133,9 +132,9 @@ async fn blocked_token_is_inactive_at_once(pool: PgPool) {
     assert_eq!(find_token_owner(&server).await, None);
 }
 
-#[sqlx::test(migrations = false)]
-async fn delivery_command_updates_the_status(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn delivery_command_updates_the_status() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let order_id = create_shipped_token(&server, &user, UID).await;
 

@@ -1,6 +1,5 @@
 use ohmward_routing::fixtures::OsmFixture;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::{create_request, create_streets};
 use crate::harness::{TestResponse, TestServer};
@@ -15,15 +14,15 @@ async fn request_directions(server: &TestServer, changes: Value) -> TestResponse
     server.guest().post("/directions", request).await
 }
 
-async fn start_server(pool: PgPool, osm: &OsmFixture) -> TestServer {
-    let server = TestServer::start(pool).await;
+async fn start_server(osm: &OsmFixture) -> TestServer {
+    let server = TestServer::start().await;
     server.state.road_network.set_graph(osm.build_graph());
     server
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_the_distance_duration_and_polyline(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn returns_the_distance_duration_and_polyline() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     let body = request_directions(&server, json!({}))
         .await
@@ -38,9 +37,9 @@ async fn returns_the_distance_duration_and_polyline(pool: PgPool) {
     assert_eq!(body["polyline"], expected_polyline.unwrap());
 }
 
-#[sqlx::test(migrations = false)]
-async fn describes_each_step(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn describes_each_step() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     let body = request_directions(&server, json!({}))
         .await
@@ -63,9 +62,9 @@ async fn describes_each_step(pool: PgPool) {
     assert_eq!(body["steps"][1], expected_step);
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_the_access_to_a_destination_off_the_road(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn reports_the_access_to_a_destination_off_the_road() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     let body = request_directions(
         &server,
@@ -83,14 +82,14 @@ async fn reports_the_access_to_a_destination_off_the_road(pool: PgPool) {
     assert_eq!(body["destinationAccess"], expected_access);
 }
 
-#[sqlx::test(migrations = false)]
-async fn routes_a_long_trip(pool: PgPool) {
+#[tokio::test]
+async fn routes_a_long_trip() {
     let mut osm = OsmFixture::new();
     osm.add_way(
         &[(52.0, 5.0), (51.0, 5.0)],
         &[("highway", "motorway"), ("oneway", "no")],
     );
-    let server = start_server(pool, &osm).await;
+    let server = start_server(&osm).await;
 
     let body = request_directions(
         &server,
@@ -102,9 +101,9 @@ async fn routes_a_long_trip(pool: PgPool) {
     assert_eq!(body["distanceKm"], 111.195);
 }
 
-#[sqlx::test(migrations = false)]
-async fn departs_in_the_direction_of_the_heading(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn departs_in_the_direction_of_the_heading() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     let body = request_directions(
         &server,
@@ -116,15 +115,15 @@ async fn departs_in_the_direction_of_the_heading(pool: PgPool) {
     assert_eq!(body["steps"][1]["maneuver"], "u_turn");
 }
 
-#[sqlx::test(migrations = false)]
-async fn avoids_tolls_on_request(pool: PgPool) {
+#[tokio::test]
+async fn avoids_tolls_on_request() {
     let mut osm = create_streets("Noordweg");
     osm.add_way(&[(52.0, 4.99), (52.0, 5.0)], &[("highway", "residential")]);
     osm.add_way(
         &[(52.0, 5.0), (52.01, 5.02)],
         &[("highway", "trunk"), ("toll", "yes")],
     );
-    let server = start_server(pool, &osm).await;
+    let server = start_server(&osm).await;
     let origin = json!({ "lat": 52.0, "lon": 4.995 });
 
     let fastest = request_directions(&server, json!({ "origin": origin }))
@@ -137,9 +136,9 @@ async fn avoids_tolls_on_request(pool: PgPool) {
     assert_eq!([&fastest["hasToll"], &toll_free["hasToll"]], [true, false]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_the_end_that_is_far_from_every_road(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn names_the_end_that_is_far_from_every_road() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     let response =
         request_directions(&server, json!({ "destination": { "lat": 90, "lon": 180 } })).await;
@@ -148,11 +147,11 @@ async fn names_the_end_that_is_far_from_every_road(pool: PgPool) {
     response.assert_invalid_field("destination");
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_ends_that_no_road_connects(pool: PgPool) {
+#[tokio::test]
+async fn reports_ends_that_no_road_connects() {
     let mut osm = create_streets("Noordweg");
     osm.add_way(&[(53.0, 5.0), (53.1, 5.0)], &[("highway", "primary")]);
-    let server = start_server(pool, &osm).await;
+    let server = start_server(&osm).await;
 
     let response = request_directions(
         &server,
@@ -163,9 +162,9 @@ async fn reports_ends_that_no_road_connects(pool: PgPool) {
     response.assert_error(422, "no_route");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_an_invalid_field(pool: PgPool) {
-    let server = start_server(pool, &create_streets("Noordweg")).await;
+#[tokio::test]
+async fn names_an_invalid_field() {
+    let server = start_server(&create_streets("Noordweg")).await;
 
     for (changes, field) in [
         (json!({ "origin": { "lat": 91, "lon": 5 } }), "origin.lat"),
@@ -179,9 +178,9 @@ async fn names_an_invalid_field(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_503_without_a_graph(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_503_without_a_graph() {
+    let server = TestServer::start().await;
 
     request_directions(&server, json!({}))
         .await

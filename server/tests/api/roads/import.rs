@@ -3,7 +3,6 @@ use std::fs;
 use ohmward_routing::fixtures::OsmFixture;
 use ohmward_server::roads::{get_graph_path, load_graph};
 use serde_json::Value;
-use sqlx::PgPool;
 use tempfile::{NamedTempFile, TempDir};
 
 use super::{create_request, create_streets};
@@ -21,11 +20,11 @@ async fn import_fixture(server: &TestServer, osm: &OsmFixture) {
     import_file(server, &file).await.unwrap();
 }
 
-async fn start_with_storage(pool: PgPool, storage_directory: &TempDir) -> TestServer {
-    TestServer::start_with_settings(pool, |settings| {
-        settings.storage_directory = storage_directory.path().into()
-    })
-    .await
+async fn start_on_shared_storage(importer: &TestServer) -> TestServer {
+    let storage_directory = importer.state.settings.storage_directory.clone();
+    importer
+        .start_other_instance(|settings| settings.storage_directory = storage_directory)
+        .await
 }
 
 async fn get_first_road_name(server: &TestServer) -> Value {
@@ -37,26 +36,21 @@ async fn get_first_road_name(server: &TestServer) -> Value {
         .clone()
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_server_loads_the_imported_graph_at_start(pool: PgPool) {
-    let storage_directory = TempDir::new().unwrap();
-    import_fixture(
-        &start_with_storage(pool.clone(), &storage_directory).await,
-        &create_streets("Noordweg"),
-    )
-    .await;
+#[tokio::test]
+async fn a_server_loads_the_imported_graph_at_start() {
+    let importer = TestServer::start().await;
+    import_fixture(&importer, &create_streets("Noordweg")).await;
 
-    let server = start_with_storage(pool, &storage_directory).await;
+    let server = start_on_shared_storage(&importer).await;
 
     assert_eq!(get_first_road_name(&server).await, "Noordweg");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_running_server_picks_up_a_replaced_graph(pool: PgPool) {
-    let storage_directory = TempDir::new().unwrap();
-    let importer = start_with_storage(pool.clone(), &storage_directory).await;
+#[tokio::test]
+async fn a_running_server_picks_up_a_replaced_graph() {
+    let importer = TestServer::start().await;
     import_fixture(&importer, &create_streets("Old name")).await;
-    let server = start_with_storage(pool, &storage_directory).await;
+    let server = start_on_shared_storage(&importer).await;
 
     import_fixture(&importer, &create_streets("New name")).await;
 
@@ -66,9 +60,9 @@ async fn a_running_server_picks_up_a_replaced_graph(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_failed_import_keeps_the_previous_graph(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_failed_import_keeps_the_previous_graph() {
+    let server = TestServer::start().await;
     import_fixture(&server, &create_streets("Noordweg")).await;
     let file = NamedTempFile::new().unwrap();
     fs::write(&file, "not a PBF file").unwrap();
@@ -86,12 +80,15 @@ async fn a_failed_import_keeps_the_previous_graph(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_server_with_an_unreadable_graph_starts_and_answers_503(pool: PgPool) {
+#[tokio::test]
+async fn a_server_with_an_unreadable_graph_starts_and_answers_503() {
     let storage_directory = TempDir::new().unwrap();
     fs::write(get_graph_path(storage_directory.path()), "not a graph").unwrap();
 
-    let server = start_with_storage(pool, &storage_directory).await;
+    let server = TestServer::start_with_settings(|settings| {
+        settings.storage_directory = storage_directory.path().into()
+    })
+    .await;
 
     server
         .guest()

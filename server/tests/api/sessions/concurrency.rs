@@ -1,7 +1,6 @@
 use futures::future::join_all;
 use itertools::Itertools;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::{ChargingFixture, create_station};
 use crate::harness::TestResponse;
@@ -17,12 +16,12 @@ fn list_statuses(responses: &[TestResponse]) -> Vec<(usize, u16)> {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn simultaneous_starts_by_one_user_give_one_session_and_one_hold(pool: PgPool) {
+#[tokio::test]
+async fn simultaneous_starts_by_one_user_give_one_session_and_one_hold() {
     let station = (0..5).fold(create_station(), |station, index| {
         station.with_evse(&format!("DE*A*E{index}"))
     });
-    let fixture = &ChargingFixture::start_with_station(pool, station).await;
+    let fixture = &ChargingFixture::start_with_station(station).await;
 
     let requests = (0..REQUEST_COUNT).map(|index| async move {
         fixture
@@ -41,9 +40,9 @@ async fn simultaneous_starts_by_one_user_give_one_session_and_one_hold(pool: PgP
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn simultaneous_starts_with_one_key_all_return_the_same_session(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn simultaneous_starts_with_one_key_all_return_the_same_session() {
+    let fixture = ChargingFixture::start().await;
 
     let responses =
         join_all((0..REQUEST_COUNT).map(|_| fixture.request_start_with_key(0, "key"))).await;
@@ -60,9 +59,9 @@ async fn simultaneous_starts_with_one_key_all_return_the_same_session(pool: PgPo
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn two_users_on_one_point_give_one_session(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn two_users_on_one_point_give_one_session() {
+    let fixture = ChargingFixture::start().await;
     let other_user = fixture.create_user_with_card().await;
     let body = json!({ "connectorId": fixture.station.connector_ids[0] });
 

@@ -5,7 +5,6 @@ use ohmward_server::sessions::{self, FinalValues, MeterReading, StationEvent};
 use reqwest::Method;
 use rust_decimal::Decimal;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::card_processor::fixtures::FakeProcessor;
@@ -37,13 +36,13 @@ pub fn create_station() -> StationFixture {
 }
 
 impl ChargingFixture {
-    pub async fn start(pool: PgPool) -> Self {
-        Self::start_with_station(pool, create_station()).await
+    pub async fn start() -> Self {
+        Self::start_with_station(create_station()).await
     }
 
-    pub async fn start_with_station(pool: PgPool, station: StationFixture) -> Self {
+    pub async fn start_with_station(station: StationFixture) -> Self {
         let (processor, push) = (FakeProcessor::start().await, PushService::start().await);
-        let server = TestServer::start_with_settings(pool, |settings| {
+        let server = TestServer::start_with_settings(|settings| {
             processor.configure(settings);
             push.configure(settings);
         })

@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::ChargingFixture;
 
@@ -14,9 +13,9 @@ fn list_energies(page: &Value) -> Vec<f64> {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn pages_through_sessions_newest_first(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn pages_through_sessions_newest_first() {
+    let fixture = ChargingFixture::start().await;
     for energy_kwh in [dec!(1), dec!(2), dec!(3)] {
         fixture.complete_session(energy_kwh).await;
     }
@@ -36,9 +35,9 @@ async fn pages_through_sessions_newest_first(pool: PgPool) {
     assert_eq!(second_page["nextCursor"], Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn excludes_the_sessions_of_other_users(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn excludes_the_sessions_of_other_users() {
+    let fixture = ChargingFixture::start().await;
     fixture.complete_session(dec!(20)).await;
     let other_user = fixture.server.create_user().await;
 
@@ -62,9 +61,9 @@ async fn excludes_the_sessions_of_other_users(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_month_begins_in_the_requested_time_zone(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn the_month_begins_in_the_requested_time_zone() {
+    let fixture = ChargingFixture::start().await;
     // 23:30 on 31 January in Berlin.
     fixture
         .server

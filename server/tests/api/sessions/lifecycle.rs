@@ -3,14 +3,13 @@ use ohmward_server::sessions::{self, StationEvent};
 use ohmward_server::stations::{ConnectorType, PointStatus};
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::{ChargingFixture, create_station};
-use crate::harness::{TestServer, wait_until};
+use crate::harness::wait_until;
 
-#[sqlx::test(migrations = false)]
-async fn shows_live_energy_and_cost(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn shows_live_energy_and_cost() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
 
     session.report_reading(10, dec!(16), None).await;
@@ -26,9 +25,9 @@ async fn shows_live_energy_and_cost(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stopping_commands_the_station(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn stopping_commands_the_station() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
 
     assert_eq!(session.stop().await["state"], "stopping");
@@ -36,9 +35,9 @@ async fn stopping_commands_the_station(pool: PgPool) {
     session.wait_for_command("STOP_SESSION").await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn final_values_complete_the_session_and_capture_its_cost(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn final_values_complete_the_session_and_capture_its_cost() {
+    let fixture = ChargingFixture::start().await;
 
     let session = fixture.complete_session(dec!(20)).await.get().await;
 
@@ -52,9 +51,9 @@ async fn final_values_complete_the_session_and_capture_its_cost(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn notifies_the_driver_when_charging_ends(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn notifies_the_driver_when_charging_ends() {
+    let fixture = ChargingFixture::start().await;
 
     fixture.complete_session(dec!(20)).await;
 
@@ -64,18 +63,18 @@ async fn notifies_the_driver_when_charging_ends(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_cost_of_zero_releases_the_hold(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_cost_of_zero_releases_the_hold() {
+    let fixture = ChargingFixture::start().await;
 
     fixture.complete_session(dec!(0)).await;
 
     assert_eq!(fixture.processor.list_payments(), ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn fails_and_releases_the_hold_after_60_seconds(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn fails_and_releases_the_hold_after_60_seconds() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_pending().await;
 
     fixture.advance_clock(TimeDelta::seconds(60)).await;
@@ -84,9 +83,9 @@ async fn fails_and_releases_the_hold_after_60_seconds(pool: PgPool) {
     assert_eq!(fixture.processor.list_payments(), ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn fails_at_once_when_the_partner_rejects_the_start(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn fails_at_once_when_the_partner_rejects_the_start() {
+    let fixture = ChargingFixture::start().await;
     fixture.partner.answer_commands("REJECTED").await;
 
     let session = fixture.start_pending().await;
@@ -97,9 +96,9 @@ async fn fails_at_once_when_the_partner_rejects_the_start(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn stopping_a_pending_session_releases_the_hold(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn stopping_a_pending_session_releases_the_hold() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_pending().await;
 
     assert_eq!(session.stop().await["failureReason"], "cancelled");
@@ -108,9 +107,9 @@ async fn stopping_a_pending_session_releases_the_hold(pool: PgPool) {
     assert_eq!(fixture.processor.list_payments(), ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn stops_a_station_that_confirms_after_75_seconds_and_tells_the_driver(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn stops_a_station_that_confirms_after_75_seconds_and_tells_the_driver() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_pending().await;
     fixture.advance_clock(TimeDelta::seconds(75)).await;
 
@@ -123,13 +122,11 @@ async fn stops_a_station_that_confirms_after_75_seconds_and_tells_the_driver(poo
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn bills_the_energy_of_a_late_start_as_a_separate_payment(pool: PgPool) {
-    let fixture = ChargingFixture::start_with_station(
-        pool,
-        create_station().with_price(dec!(0.5), dec!(0.1)),
-    )
-    .await;
+#[tokio::test]
+async fn bills_the_energy_of_a_late_start_as_a_separate_payment() {
+    let fixture =
+        ChargingFixture::start_with_station(create_station().with_price(dec!(0.5), dec!(0.1)))
+            .await;
     let session = fixture.start_pending().await;
     fixture.advance_clock(TimeDelta::seconds(75)).await;
 
@@ -142,13 +139,11 @@ async fn bills_the_energy_of_a_late_start_as_a_separate_payment(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_error_bills_only_the_energy(pool: PgPool) {
-    let fixture = ChargingFixture::start_with_station(
-        pool,
-        create_station().with_price(dec!(0.5), dec!(0.1)),
-    )
-    .await;
+#[tokio::test]
+async fn a_station_error_bills_only_the_energy() {
+    let fixture =
+        ChargingFixture::start_with_station(create_station().with_price(dec!(0.5), dec!(0.1)))
+            .await;
     let session = fixture.start_charging().await;
 
     session
@@ -162,16 +157,17 @@ async fn a_station_error_bills_only_the_energy(pool: PgPool) {
     assert_eq!(session["receipt"]["totalEur"], 3.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn another_instance_completes_a_session_whose_final_values_never_arrive(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool.clone()).await;
+#[tokio::test]
+async fn another_instance_completes_a_session_whose_final_values_never_arrive() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     session.report_reading(10, dec!(16), None).await;
     session.stop().await;
 
-    let new_server =
-        TestServer::start_with_settings(pool, |settings| fixture.processor.configure(settings))
-            .await;
+    let new_server = fixture
+        .server
+        .start_other_instance(|settings| fixture.processor.configure(settings))
+        .await;
     new_server.advance_clock(TimeDelta::minutes(15));
     sessions::process_deadlines(new_server.state.clone())
         .await
@@ -186,9 +182,9 @@ async fn another_instance_completes_a_session_whose_final_values_never_arrive(po
     fixture.request_start(json!({})).await.expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn keeps_the_first_of_two_conflicting_final_values(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn keeps_the_first_of_two_conflicting_final_values() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
 
     session.end(30, dec!(20)).await;
@@ -204,9 +200,9 @@ async fn keeps_the_first_of_two_conflicting_final_values(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn shows_only_a_plausible_battery_level(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn shows_only_a_plausible_battery_level() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
 
     let mut levels = Vec::new();
@@ -218,9 +214,9 @@ async fn shows_only_a_plausible_battery_level(pool: PgPool) {
     assert_eq!(levels, [Value::Null, json!(55), json!(55)]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn estimates_the_time_to_80_percent(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn estimates_the_time_to_80_percent() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
 
     session.report_reading(1, dec!(1), Some(dec!(64))).await;
@@ -233,10 +229,10 @@ async fn estimates_the_time_to_80_percent(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn bills_no_more_energy_than_the_connector_can_deliver(pool: PgPool) {
+#[tokio::test]
+async fn bills_no_more_energy_than_the_connector_can_deliver() {
     let station = create_station().with_point(ConnectorType::Type2, 22.0, PointStatus::Available);
-    let fixture = ChargingFixture::start_with_station(pool, station).await;
+    let fixture = ChargingFixture::start_with_station(station).await;
     let session = fixture.start_charging().await;
 
     session.end(54, dec!(25.6)).await;
@@ -248,9 +244,9 @@ async fn bills_no_more_energy_than_the_connector_can_deliver(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stops_at_the_battery_limit(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn stops_at_the_battery_limit() {
+    let fixture = ChargingFixture::start().await;
     let body = fixture
         .request_start(json!({ "limit": { "stopAtSocPct": 80 } }))
         .await
@@ -267,9 +263,9 @@ async fn stops_at_the_battery_limit(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn stops_when_an_amount_limit_is_set_below_the_cost(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn stops_when_an_amount_limit_is_set_below_the_cost() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     session.report_reading(10, dec!(12), None).await;
 
@@ -285,9 +281,9 @@ async fn stops_when_an_amount_limit_is_set_below_the_cost(pool: PgPool) {
     assert_eq!(body["state"], "stopping");
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_confirmed_and_failed_starts_but_not_cancelled_ones(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn counts_confirmed_and_failed_starts_but_not_cancelled_ones() {
+    let fixture = ChargingFixture::start().await;
     fixture.complete_session(dec!(1)).await;
     fixture
         .start_pending()

@@ -1,6 +1,5 @@
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::ChargingFixture;
 use crate::harness::{TestServer, TestSocket, TestUser, wait_until};
@@ -23,19 +22,19 @@ async fn receive_session_where(
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_an_invalid_token(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_an_invalid_token() {
+    let server = TestServer::start().await;
 
     let result = TestSocket::connect(&server, "/sessions", json!({ "token": "invalid" })).await;
 
     assert!(result.is_err_and(|packet| packet.contains("unauthenticated")));
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_meter_values_to_a_socket_on_another_instance(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool.clone()).await;
-    let other_server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sends_meter_values_to_a_socket_on_another_instance() {
+    let fixture = ChargingFixture::start().await;
+    let other_server = fixture.server.start_other_instance(|_| {}).await;
     let mut socket = connect_socket(&other_server, &fixture.user).await;
 
     fixture
@@ -48,9 +47,9 @@ async fn sends_meter_values_to_a_socket_on_another_instance(pool: PgPool) {
     assert_eq!(session["costEur"], 8.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_the_outcome_of_the_capture(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn sends_the_outcome_of_the_capture() {
+    let fixture = ChargingFixture::start().await;
     let mut socket = connect_socket(&fixture.server, &fixture.user).await;
 
     fixture.complete_session(dec!(20)).await;
@@ -62,9 +61,9 @@ async fn sends_the_outcome_of_the_capture(pool: PgPool) {
     assert_eq!(session["payment"]["releasedEur"], 40.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn does_not_send_the_sessions_of_other_users(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn does_not_send_the_sessions_of_other_users() {
+    let fixture = ChargingFixture::start().await;
     let other_user = fixture.create_user_with_card().await;
     let mut socket = connect_socket(&fixture.server, &other_user).await;
 
@@ -78,9 +77,9 @@ async fn does_not_send_the_sessions_of_other_users(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn closes_the_socket_of_a_revoked_token(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn closes_the_socket_of_a_revoked_token() {
+    let fixture = ChargingFixture::start().await;
     let session = fixture.start_charging().await;
     let _socket = connect_socket(&fixture.server, &fixture.user).await;
     fixture

@@ -1,15 +1,14 @@
 use ohmward_server::stations::{ConnectorType, PointStatus};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::{ChargingFixture, create_station};
 use crate::billing::fixtures::reconcile_bills;
 use crate::card_processor::fixtures::Fault;
 
-#[sqlx::test(migrations = false)]
-async fn quotes_the_price_and_the_preauthorisation(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn quotes_the_price_and_the_preauthorisation() {
+    let fixture = ChargingFixture::start().await;
 
     let quote = fixture
         .user
@@ -29,9 +28,9 @@ async fn quotes_the_price_and_the_preauthorisation(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn holds_50_euros_and_commands_the_station(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn holds_50_euros_and_commands_the_station() {
+    let fixture = ChargingFixture::start().await;
 
     let session = fixture.start_pending().await;
 
@@ -43,9 +42,9 @@ async fn holds_50_euros_and_commands_the_station(pool: PgPool) {
     session.wait_for_command("START_SESSION").await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn requires_a_card(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn requires_a_card() {
+    let fixture = ChargingFixture::start().await;
     let user = fixture.server.create_user().await;
 
     let response = user
@@ -58,9 +57,9 @@ async fn requires_a_card(pool: PgPool) {
     response.assert_error(402, "payment_method_required");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_refused_card_leaves_no_session(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_refused_card_leaves_no_session() {
+    let fixture = ChargingFixture::start().await;
     fixture.processor.decline_payments();
 
     fixture
@@ -85,9 +84,9 @@ async fn a_refused_card_leaves_no_session(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_key_of_a_refused_start_can_be_used_again(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn the_key_of_a_refused_start_can_be_used_again() {
+    let fixture = ChargingFixture::start().await;
     fixture.processor.decline_payments();
     fixture.request_start_with_key(0, "key").await;
     fixture.processor.approve_payments();
@@ -97,9 +96,9 @@ async fn the_key_of_a_refused_start_can_be_used_again(pool: PgPool) {
     assert_eq!(response.status, 201);
 }
 
-#[sqlx::test(migrations = false)]
-async fn uses_the_chosen_card(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn uses_the_chosen_card() {
+    let fixture = ChargingFixture::start().await;
     let card_id = fixture.processor.add_card(&fixture.user).await;
     let cards = fixture.user.get("/payment-methods").await.body;
 
@@ -114,9 +113,9 @@ async fn uses_the_chosen_card(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_the_card_of_another_user(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn rejects_the_card_of_another_user() {
+    let fixture = ChargingFixture::start().await;
     let card_id = fixture
         .processor
         .add_card(&fixture.server.create_user().await)
@@ -129,9 +128,9 @@ async fn rejects_the_card_of_another_user(pool: PgPool) {
     response.assert_invalid_field("paymentMethodId");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_each_invalid_field(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn names_each_invalid_field() {
+    let fixture = ChargingFixture::start().await;
 
     fixture
         .user
@@ -165,9 +164,9 @@ async fn names_each_invalid_field(pool: PgPool) {
     assert!(fixture.processor.list_payments().is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_confirmed_price_that_differs(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn rejects_a_confirmed_price_that_differs() {
+    let fixture = ChargingFixture::start().await;
     let confirm_price = |per_kwh: f64| json!({ "confirmedPrice": { "pricePerKwh": per_kwh, "pricePerMin": 0, "discountPct": 0 } });
 
     fixture
@@ -180,9 +179,9 @@ async fn rejects_a_confirmed_price_that_differs(pool: PgPool) {
         .expect_success();
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_connector_without_a_price(pool: PgPool) {
-    let fixture = ChargingFixture::start_with_station(pool, create_station().without_price()).await;
+#[tokio::test]
+async fn refuses_a_connector_without_a_price() {
+    let fixture = ChargingFixture::start_with_station(create_station().without_price()).await;
 
     fixture
         .request_start(json!({}))
@@ -190,10 +189,10 @@ async fn refuses_a_connector_without_a_price(pool: PgPool) {
         .assert_error(409, "connector_not_startable");
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_point_that_is_out_of_service(pool: PgPool) {
+#[tokio::test]
+async fn refuses_a_point_that_is_out_of_service() {
     let station = create_station().with_point(ConnectorType::Ccs, 150.0, PointStatus::OutOfService);
-    let fixture = ChargingFixture::start_with_station(pool, station).await;
+    let fixture = ChargingFixture::start_with_station(station).await;
 
     fixture
         .request_start(json!({}))
@@ -201,9 +200,9 @@ async fn refuses_a_point_that_is_out_of_service(pool: PgPool) {
         .assert_error(409, "point_out_of_service");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_repeated_key_returns_the_same_session(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_repeated_key_returns_the_same_session() {
+    let fixture = ChargingFixture::start().await;
     let first = fixture
         .request_start_with_key(0, "key")
         .await
@@ -217,10 +216,9 @@ async fn a_repeated_key_returns_the_same_session(pool: PgPool) {
     assert_eq!(second["id"], first["id"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_a_key_that_was_used_for_another_connector(pool: PgPool) {
+#[tokio::test]
+async fn rejects_a_key_that_was_used_for_another_connector() {
     let fixture = ChargingFixture::start_with_station(
-        pool,
         create_station().with_evse("DE*A*E1").with_evse("DE*A*E2"),
     )
     .await;
@@ -235,9 +233,9 @@ async fn rejects_a_key_that_was_used_for_another_connector(pool: PgPool) {
         .assert_error(422, "idempotency_key_reused");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_lost_answer_gives_one_hold(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn a_lost_answer_gives_one_hold() {
+    let fixture = ChargingFixture::start().await;
     fixture.processor.inject_faults(Fault::ErrorAfter, 1);
 
     fixture.request_start(json!({})).await.expect_success();
@@ -248,9 +246,9 @@ async fn a_lost_answer_gives_one_hold(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn releases_a_hold_whose_outcome_stayed_unknown(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn releases_a_hold_whose_outcome_stayed_unknown() {
+    let fixture = ChargingFixture::start().await;
     fixture.processor.inject_faults(Fault::ErrorAfter, 5);
 
     fixture
@@ -263,9 +261,9 @@ async fn releases_a_hold_whose_outcome_stayed_unknown(pool: PgPool) {
     assert_eq!(fixture.processor.list_payments(), ["cancelled 0/5000"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_card_of_a_running_session_cannot_be_removed(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn the_card_of_a_running_session_cannot_be_removed() {
+    let fixture = ChargingFixture::start().await;
     fixture.start_charging().await;
 
     let response = fixture
@@ -276,9 +274,9 @@ async fn the_card_of_a_running_session_cannot_be_removed(pool: PgPool) {
     response.assert_error(409, "payment_method_in_use");
 }
 
-#[sqlx::test(migrations = false)]
-async fn hides_a_session_from_other_users(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn hides_a_session_from_other_users() {
+    let fixture = ChargingFixture::start().await;
     let path = fixture.start_charging().await.path;
     let other_user = fixture.server.create_user().await;
 

@@ -1,5 +1,4 @@
 use ohmward_server::sessions::{self, TokenRefusal};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::ChargingFixture;
@@ -7,8 +6,8 @@ use crate::rfid::fixtures::create_active_token;
 
 const UID: &str = "04A1B2C3";
 
-async fn start_with_token(pool: PgPool) -> ChargingFixture {
-    let fixture = ChargingFixture::start(pool).await;
+async fn start_with_token() -> ChargingFixture {
+    let fixture = ChargingFixture::start().await;
     create_active_token(&fixture.server, &fixture.user, UID).await;
     fixture
 }
@@ -20,9 +19,9 @@ async fn present_token(fixture: &ChargingFixture, uid: &str) -> Result<Uuid, Tok
         .unwrap()
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_token_start_appears_in_the_app_with_a_hold(pool: PgPool) {
-    let fixture = start_with_token(pool).await;
+#[tokio::test]
+async fn a_token_start_appears_in_the_app_with_a_hold() {
+    let fixture = start_with_token().await;
 
     let session_id = present_token(&fixture, UID).await.unwrap();
 
@@ -36,17 +35,17 @@ async fn a_token_start_appears_in_the_app_with_a_hold(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_repeated_reference_returns_the_same_session(pool: PgPool) {
-    let fixture = start_with_token(pool).await;
+#[tokio::test]
+async fn a_repeated_reference_returns_the_same_session() {
+    let fixture = start_with_token().await;
     let session_id = present_token(&fixture, UID).await.unwrap();
 
     assert_eq!(present_token(&fixture, UID).await, Ok(session_id));
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_an_unknown_token(pool: PgPool) {
-    let fixture = start_with_token(pool).await;
+#[tokio::test]
+async fn refuses_an_unknown_token() {
+    let fixture = start_with_token().await;
 
     assert_eq!(
         present_token(&fixture, "FFFFFFFF").await,
@@ -54,9 +53,9 @@ async fn refuses_an_unknown_token(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_token_whose_card_declines(pool: PgPool) {
-    let fixture = start_with_token(pool).await;
+#[tokio::test]
+async fn refuses_a_token_whose_card_declines() {
+    let fixture = start_with_token().await;
     fixture.processor.decline_payments();
 
     assert_eq!(
@@ -65,9 +64,9 @@ async fn refuses_a_token_whose_card_declines(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_a_token_while_its_driver_is_charging(pool: PgPool) {
-    let fixture = start_with_token(pool).await;
+#[tokio::test]
+async fn refuses_a_token_while_its_driver_is_charging() {
+    let fixture = start_with_token().await;
     fixture.start_charging().await;
 
     let result = sessions::check_token(&fixture.server.state, UID)

@@ -3,7 +3,6 @@ use ohmward_server::stations::ConnectorType::{Ccs, Type2};
 use ohmward_server::stations::PointStatus::{Available, Occupied};
 use ohmward_server::stations::{CarReading, SourceKind, record_car_reading};
 use serde_json::Value;
-use sqlx::PgPool;
 
 use super::fixtures::{InsertedStation, StationFixture};
 use super::get_detail;
@@ -35,9 +34,9 @@ async fn get_point(server: &TestServer, station: &InsertedStation) -> Value {
     get_detail(server, station.id).await["chargePoints"][0].clone()
 }
 
-#[sqlx::test(migrations = false)]
-async fn shows_a_reading_that_is_2_minutes_old(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn shows_a_reading_that_is_2_minutes_old() {
+    let server = TestServer::start().await;
     let station = insert_with_reading(&server, create_occupied_station(), 74.0).await;
 
     server.advance_clock(TimeDelta::minutes(2));
@@ -45,9 +44,9 @@ async fn shows_a_reading_that_is_2_minutes_old(pool: PgPool) {
     assert_eq!(get_point(&server, &station).await["currentSocPct"], 74.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_a_reading_that_is_10_minutes_old(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn omits_a_reading_that_is_10_minutes_old() {
+    let server = TestServer::start().await;
     let station = insert_with_reading(&server, create_occupied_station(), 74.0).await;
 
     server.advance_clock(TimeDelta::minutes(10));
@@ -63,9 +62,9 @@ async fn omits_a_reading_that_is_10_minutes_old(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_a_reading_of_another_platform(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn omits_a_reading_of_another_platform() {
+    let server = TestServer::start().await;
 
     let station = insert_with_reading(
         &server,
@@ -80,9 +79,9 @@ async fn omits_a_reading_of_another_platform(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_a_state_of_charge_above_100(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn ignores_a_state_of_charge_above_100() {
+    let server = TestServer::start().await;
 
     let station = insert_with_reading(&server, create_occupied_station(), 255.0).await;
 
@@ -92,9 +91,9 @@ async fn ignores_a_state_of_charge_above_100(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn does_not_show_the_reading_of_the_previous_car(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn does_not_show_the_reading_of_the_previous_car() {
+    let server = TestServer::start().await;
     let station = insert_with_reading(&server, create_occupied_station(), 74.0).await;
 
     station.set_status(&server, 0, Available).await;
@@ -106,9 +105,9 @@ async fn does_not_show_the_reading_of_the_previous_car(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn estimates_when_a_car_on_a_dc_point_reaches_80_percent(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn estimates_when_a_car_on_a_dc_point_reaches_80_percent() {
+    let server = TestServer::start().await;
     let fixture = StationFixture::new(52.09, 5.12).with_point(Ccs, 26.0, Occupied);
     let station = insert_with_reading(&server, fixture, 60.0).await;
 
@@ -128,9 +127,9 @@ async fn estimates_when_a_car_on_a_dc_point_reaches_80_percent(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn gives_no_estimate_on_an_ac_point(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn gives_no_estimate_on_an_ac_point() {
+    let server = TestServer::start().await;
     let fixture = StationFixture::new(52.09, 5.12).with_point(Type2, 22.0, Occupied);
 
     let station = insert_with_reading(&server, fixture, 60.0).await;

@@ -1,7 +1,6 @@
 use ohmward_server::stations::SourceKind;
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::StationFixture;
@@ -13,9 +12,9 @@ async fn get_first_connector(server: &TestServer, fixture: StationFixture) -> Va
     get_detail(server, station.id).await["chargePoints"][0]["connectors"][0].clone()
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_points_with_their_connectors(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn returns_points_with_their_connectors() {
+    let server = TestServer::start().await;
     let fixture = StationFixture::new(52.09, 5.12)
         .with_evse("NL*OHM*E1")
         .with_price(dec!(0.2841), dec!(0.02));
@@ -38,9 +37,9 @@ async fn returns_points_with_their_connectors(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_register_station_is_not_startable(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_register_station_is_not_startable() {
+    let server = TestServer::start().await;
 
     let connector = get_first_connector(
         &server,
@@ -51,9 +50,9 @@ async fn a_register_station_is_not_startable(pool: PgPool) {
     assert_eq!(connector["isStartable"], false);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_connector_without_a_price_is_not_startable(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_connector_without_a_price_is_not_startable() {
+    let server = TestServer::start().await;
 
     let connector =
         get_first_connector(&server, StationFixture::new(52.09, 5.12).without_price()).await;
@@ -64,9 +63,9 @@ async fn a_connector_without_a_price_is_not_startable(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn evaluates_opening_hours_in_the_time_zone_of_the_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn evaluates_opening_hours_in_the_time_zone_of_the_station() {
+    let server = TestServer::start().await;
     let lisbon_station = StationFixture::new(38.72, -9.14)
         .with_opening_hours("08:00-22:00")
         .insert(&server)
@@ -81,9 +80,9 @@ async fn evaluates_opening_hours_in_the_time_zone_of_the_station(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_unknown_id_is_not_found(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_unknown_id_is_not_found() {
+    let server = TestServer::start().await;
 
     server
         .guest()
@@ -92,9 +91,9 @@ async fn an_unknown_id_is_not_found(pool: PgPool) {
         .assert_error(404, "station_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_malformed_id_is_refused(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_malformed_id_is_refused() {
+    let server = TestServer::start().await;
 
     server
         .guest()

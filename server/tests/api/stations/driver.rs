@@ -4,7 +4,6 @@ use ohmward_server::stations::ConnectorType::{Ccs, Chademo, Type2};
 use ohmward_server::stations::PointStatus::Available;
 use ohmward_server::stations::SourceKind;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::{InsertedStation, StationFixture};
 use super::get_detail;
@@ -41,9 +40,9 @@ async fn get_own_detail(user: &TestUser, station: &InsertedStation) -> Value {
         .expect_success()
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_subscriber_sees_the_discounted_price_beside_the_list_price(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_subscriber_sees_the_discounted_price_beside_the_list_price() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let user = create_subscriber(&server, &station).await;
 
@@ -55,9 +54,9 @@ async fn a_subscriber_sees_the_discounted_price_beside_the_list_price(pool: PgPo
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_nearby_list_shows_the_discounted_price(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_nearby_list_shows_the_discounted_price() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let user = create_subscriber(&server, &station).await;
 
@@ -69,9 +68,9 @@ async fn the_nearby_list_shows_the_discounted_price(pool: PgPool) {
     assert_eq!(body["stations"][0]["pricePerKwh"], 0.4);
 }
 
-#[sqlx::test(migrations = false)]
-async fn no_discount_applies_where_the_driver_pays_at_the_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn no_discount_applies_where_the_driver_pays_at_the_station() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12)
         .with_source_kind(SourceKind::Feed)
         .insert(&server)
@@ -89,9 +88,9 @@ async fn no_discount_applies_where_the_driver_pays_at_the_station(pool: PgPool) 
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_expected_charge_uses_the_fastest_connector_that_fits_the_car(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_expected_charge_uses_the_fastest_connector_that_fits_the_car() {
+    let server = TestServer::start().await;
     let fixture = StationFixture::new(52.09, 5.12).with_point(Chademo, 100.0, Available);
     let station = fixture
         .with_point(Ccs, 24.0, Available)
@@ -107,9 +106,9 @@ async fn the_expected_charge_uses_the_fastest_connector_that_fits_the_car(pool: 
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn there_is_no_expected_charge_when_no_connector_fits(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn there_is_no_expected_charge_when_no_connector_fits() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12)
         .with_point(Chademo, 50.0, Available)
         .insert(&server)
@@ -120,9 +119,9 @@ async fn there_is_no_expected_charge_when_no_connector_fits(pool: PgPool) {
     assert_eq!(detail["expectedCharge"], Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_guest_gets_the_expected_charge_of_a_typical_car(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_guest_gets_the_expected_charge_of_a_typical_car() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
 
     assert_eq!(

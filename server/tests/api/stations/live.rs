@@ -1,7 +1,6 @@
 use ohmward_server::stations::PointStatus::{Available, Occupied};
 use ohmward_server::stations::{StatusUpdate, update_statuses};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::collect_field;
 use super::fixtures::StationFixture;
@@ -20,9 +19,9 @@ async fn watch(server: &TestServer, request: Value) -> TestSocket {
     socket
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_changed_pins_of_the_watched_area_only(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sends_changed_pins_of_the_watched_area_only() {
+    let server = TestServer::start().await;
     let outside = StationFixture::new(53.2, 6.5).insert(&server).await;
     let inside = StationFixture::new(52.09, 5.12).insert(&server).await;
     let mut socket = watch(&server, json!({ "bbox": UTRECHT })).await;
@@ -38,9 +37,9 @@ async fn sends_changed_pins_of_the_watched_area_only(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn removes_a_pin_that_no_longer_matches_the_filters(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn removes_a_pin_that_no_longer_matches_the_filters() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let mut socket = watch(
         &server,
@@ -56,9 +55,9 @@ async fn removes_a_pin_that_no_longer_matches_the_filters(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn sends_changes_of_a_watched_station_outside_the_area(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn sends_changes_of_a_watched_station_outside_the_area() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(53.2, 6.5).insert(&server).await;
     let mut socket = watch(
         &server,
@@ -74,9 +73,9 @@ async fn sends_changes_of_a_watched_station_outside_the_area(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn loses_nothing_of_a_burst_larger_than_the_socket_buffer(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn loses_nothing_of_a_burst_larger_than_the_socket_buffer() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let mut socket = watch(&server, json!({ "bbox": UTRECHT })).await;
     let now = server.state.clock.now();
@@ -110,9 +109,9 @@ async fn loses_nothing_of_a_burst_larger_than_the_socket_buffer(pool: PgPool) {
     assert_eq!(collect_field(&received, "status"), json!(statuses));
 }
 
-#[sqlx::test(migrations = false)]
-async fn asks_for_a_refetch_when_a_station_is_added_to_the_area(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn asks_for_a_refetch_when_a_station_is_added_to_the_area() {
+    let server = TestServer::start().await;
     let mut socket = watch(&server, json!({ "bbox": UTRECHT })).await;
 
     StationFixture::new(52.09, 5.12).insert(&server).await;
@@ -120,9 +119,9 @@ async fn asks_for_a_refetch_when_a_station_is_added_to_the_area(pool: PgPool) {
     assert_eq!(socket.receive_event("refetch").await, Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_an_invalid_watch_with_the_field(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_an_invalid_watch_with_the_field() {
+    let server = TestServer::start().await;
     let mut socket = TestSocket::connect(&server, "/stations", json!({}))
         .await
         .unwrap();
@@ -137,9 +136,9 @@ async fn answers_an_invalid_watch_with_the_field(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn makes_a_client_with_a_full_buffer_refetch(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn makes_a_client_with_a_full_buffer_refetch() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let mut slow_socket = watch(&server, json!({ "bbox": UTRECHT })).await;
     let namespace = server.state.io.of("/stations").unwrap();

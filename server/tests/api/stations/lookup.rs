@@ -1,5 +1,4 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::StationFixture;
 use super::get_with_query;
@@ -9,9 +8,9 @@ async fn look_up(server: &TestServer, code: &str) -> TestResponse {
     get_with_query(server, "/charge-points/lookup", &[("code", code)]).await
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_a_point_by_typed_id_or_qr_text(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn finds_a_point_by_typed_id_or_qr_text() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12)
         .with_evse("NL*OHM*E100*1")
         .with_evse("NL*OHM*E100*2")
@@ -35,18 +34,18 @@ async fn finds_a_point_by_typed_id_or_qr_text(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_unknown_code_is_not_found(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_unknown_code_is_not_found() {
+    let server = TestServer::start().await;
 
     look_up(&server, "https://example.com/menu")
         .await
         .assert_error(404, "charge_point_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn does_not_guess_between_two_stations_with_one_id(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn does_not_guess_between_two_stations_with_one_id() {
+    let server = TestServer::start().await;
     for lat in [52.0, 53.0] {
         StationFixture::new(lat, 6.0)
             .with_evse("NL*OHM*E100*1")

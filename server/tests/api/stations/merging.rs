@@ -4,7 +4,6 @@ use ohmward_server::stations::PointStatus::Unknown;
 use ohmward_server::stations::SourceKind::{Directory, Partner, Register};
 use ohmward_server::stations::{SourceKind, remove_stations, update_merges_and_surroundings};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::{InsertedStation, StationFixture};
 use super::{collect_field, get_detail, list_pins};
@@ -25,9 +24,9 @@ async fn is_merged_into(
     get_detail(server, station.id).await["id"] == json!(target.id)
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_live_source_wins_whichever_came_first(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_live_source_wins_whichever_came_first() {
+    let server = TestServer::start().await;
     let register = create_station(Register, 0.0).insert(&server).await;
 
     let partner = create_station(Partner, 40.0).insert(&server).await;
@@ -35,9 +34,9 @@ async fn the_live_source_wins_whichever_came_first(pool: PgPool) {
     assert!(is_merged_into(&server, &register, &partner).await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_merged_station_adds_only_the_points_with_new_ids(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_merged_station_adds_only_the_points_with_new_ids() {
+    let server = TestServer::start().await;
     let partner = create_station(Partner, 0.0)
         .with_evse("FR*ABC*E1*A")
         .insert(&server)
@@ -56,9 +55,9 @@ async fn a_merged_station_adds_only_the_points_with_new_ids(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_same_operator_beyond_50_m_stays_separate(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_same_operator_beyond_50_m_stays_separate() {
+    let server = TestServer::start().await;
     let partner = create_station(Partner, 0.0).insert(&server).await;
 
     let register = create_station(Register, 55.0).insert(&server).await;
@@ -66,9 +65,9 @@ async fn the_same_operator_beyond_50_m_stays_separate(pool: PgPool) {
     assert!(!is_merged_into(&server, &register, &partner).await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_site_without_operator_joins_a_fuller_station_and_adds_no_points(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_site_without_operator_joins_a_fuller_station_and_adds_no_points() {
+    let server = TestServer::start().await;
     let register = create_station(Register, 0.0).insert(&server).await;
 
     let site = create_station(Directory, 30.0)
@@ -83,9 +82,9 @@ async fn a_site_without_operator_joins_a_fuller_station_and_adds_no_points(pool:
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_devices_of_a_register_add_up_to_one_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_devices_of_a_register_add_up_to_one_station() {
+    let server = TestServer::start().await;
     let first = create_station(Register, 0.0).insert(&server).await;
 
     create_station(Register, 10.0)
@@ -96,9 +95,9 @@ async fn the_devices_of_a_register_add_up_to_one_station(pool: PgPool) {
     assert_eq!(get_detail(&server, first.id).await["pointCount"], 2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn service_areas_named_after_opposite_sides_stay_separate(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn service_areas_named_after_opposite_sides_stay_separate() {
+    let server = TestServer::start().await;
     let partner = create_station(Partner, 0.0)
         .with_name("Aire du Bois Sud")
         .insert(&server)
@@ -112,9 +111,9 @@ async fn service_areas_named_after_opposite_sides_stay_separate(pool: PgPool) {
     assert!(!is_merged_into(&server, &register, &partner).await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn stations_on_opposite_carriageways_stay_separate(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn stations_on_opposite_carriageways_stay_separate() {
+    let server = TestServer::start().await;
     let (south, north) = (48.85, 48.85 + 45.0 / METRES_PER_DEGREE);
     let mut osm = OsmFixture::new();
     osm.add_way(
@@ -137,9 +136,9 @@ async fn stations_on_opposite_carriageways_stay_separate(pool: PgPool) {
     assert!(!is_merged_into(&server, &register, &partner).await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_merged_station_reappears_when_its_target_is_dropped(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_merged_station_reappears_when_its_target_is_dropped() {
+    let server = TestServer::start().await;
     let partner = create_station(Partner, 0.0).insert(&server).await;
     let register = create_station(Register, 10.0).insert(&server).await;
 

@@ -1,15 +1,14 @@
 use ohmward_server::stations::ConnectorType::Type2;
 use ohmward_server::stations::PointStatus::Available;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::StationFixture;
 use super::{collect_field, get_with_query};
 use crate::harness::TestServer;
 
-#[sqlx::test(migrations = false)]
-async fn lists_the_nearest_first_with_their_distance(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn lists_the_nearest_first_with_their_distance() {
+    let server = TestServer::start().await;
     StationFixture::new(52.02, 5.0).insert(&server).await;
     StationFixture::new(51.99, 5.0).insert(&server).await;
 
@@ -25,9 +24,9 @@ async fn lists_the_nearest_first_with_their_distance(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_total_count_ignores_the_limit_but_not_the_radius(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_total_count_ignores_the_limit_but_not_the_radius() {
+    let server = TestServer::start().await;
     for lat in [52.01, 52.02, 52.5] {
         StationFixture::new(lat, 5.0).insert(&server).await;
     }
@@ -47,9 +46,9 @@ async fn the_total_count_ignores_the_limit_but_not_the_radius(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn applies_the_filters(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn applies_the_filters() {
+    let server = TestServer::start().await;
     StationFixture::new(52.01, 5.0)
         .with_point(Type2, 11.0, Available)
         .insert(&server)
@@ -71,9 +70,9 @@ async fn applies_the_filters(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_position_that_is_not_a_number_is_refused(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_position_that_is_not_a_number_is_refused() {
+    let server = TestServer::start().await;
 
     server
         .guest()
@@ -82,9 +81,9 @@ async fn a_position_that_is_not_a_number_is_refused(pool: PgPool) {
         .assert_invalid_field("lat");
 }
 
-#[sqlx::test(migrations = false)]
-async fn lists_the_networks_that_match_the_query_largest_first(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn lists_the_networks_that_match_the_query_largest_first() {
+    let server = TestServer::start().await;
     for (lat, operator) in [
         (52.0, "Énergie Sud"),
         (52.1, "Nord Energie"),

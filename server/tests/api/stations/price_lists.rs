@@ -1,7 +1,6 @@
 use ohmward_server::stations::ConnectorType::{Ccs, Type2};
 use ohmward_server::stations::PointStatus::Available;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::fixtures::{InsertedStation, StationFixture};
 use super::get_detail;
@@ -41,9 +40,9 @@ async fn list_prices(server: &TestServer, station: &InsertedStation) -> Value {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_price_list_replaces_the_tariff_of_its_current_type(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_price_list_replaces_the_tariff_of_its_current_type() {
+    let server = TestServer::start().await;
     let station = insert_station(&server).await;
 
     set_dc_price(&server, "voltera", "0,69").await.unwrap();
@@ -51,9 +50,9 @@ async fn a_price_list_replaces_the_tariff_of_its_current_type(pool: PgPool) {
     assert_eq!(list_prices(&server, &station).await, json!([0.69, 0.5]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_new_price_reaches_the_nearby_list(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_new_price_reaches_the_nearby_list() {
+    let server = TestServer::start().await;
     insert_station(&server).await;
 
     set_dc_price(&server, "Voltera", "0.69").await.unwrap();
@@ -69,9 +68,9 @@ async fn a_new_price_reaches_the_nearby_list(pool: PgPool) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn removing_a_price_restores_the_tariff(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn removing_a_price_restores_the_tariff() {
+    let server = TestServer::start().await;
     let station = insert_station(&server).await;
     set_dc_price(&server, "Voltera", "0.69").await.unwrap();
 
@@ -90,9 +89,9 @@ async fn removing_a_price_restores_the_tariff(pool: PgPool) {
     assert_eq!(list_prices(&server, &station).await, json!([0.5, 0.5]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_price_above_the_limit_is_refused(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_price_above_the_limit_is_refused() {
+    let server = TestServer::start().await;
     insert_station(&server).await;
 
     let error = set_dc_price(&server, "Voltera", "69").await.unwrap_err();
@@ -100,9 +99,9 @@ async fn a_price_above_the_limit_is_refused(pool: PgPool) {
     assert!(error.to_string().contains("--per-kwh"), "{error}");
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_unknown_network_is_refused(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_unknown_network_is_refused() {
+    let server = TestServer::start().await;
 
     let error = set_dc_price(&server, "Nobody", "0.69").await.unwrap_err();
 

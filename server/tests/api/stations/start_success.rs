@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use rust_decimal::dec;
 use serde_json::Value;
-use sqlx::PgPool;
 
 use super::get_detail;
 use crate::sessions::fixtures::ChargingFixture;
@@ -16,18 +15,18 @@ async fn get_start_success_pct(fixture: &ChargingFixture) -> Value {
     get_detail(&fixture.server, fixture.station.id).await["startSuccessPct"].clone()
 }
 
-#[sqlx::test(migrations = false)]
-async fn is_hidden_below_5_attempts(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn is_hidden_below_5_attempts() {
+    let fixture = ChargingFixture::start().await;
 
     complete_sessions(&fixture, 4).await;
 
     assert_eq!(get_start_success_pct(&fixture).await, Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn is_the_share_of_confirmed_starts(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn is_the_share_of_confirmed_starts() {
+    let fixture = ChargingFixture::start().await;
     complete_sessions(&fixture, 4).await;
 
     fixture.start_pending().await;

@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use ohmward_server::stations::PointStatus::{self, Available, Occupied, OutOfService};
 use ohmward_server::stations::{Source, StatusUpdate, mark_source_unknown, update_statuses};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::{InsertedStation, StationFixture};
@@ -43,9 +42,9 @@ async fn wait_for_pin_statuses(server: &TestServer, expected: Value) {
     .await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn ignores_an_update_older_than_the_stored_status(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn ignores_an_update_older_than_the_stored_status() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let newer = create_update(&server, &station, Occupied, TimeDelta::minutes(-1));
     let older = create_update(&server, &station, OutOfService, TimeDelta::minutes(-2));
@@ -55,9 +54,9 @@ async fn ignores_an_update_older_than_the_stored_status(pool: PgPool) {
     assert_eq!(get_detail(&server, station.id).await["status"], "occupied");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_timestamp_in_the_future_does_not_block_later_updates(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_timestamp_in_the_future_does_not_block_later_updates() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     apply_updates(
         &server,
@@ -87,9 +86,9 @@ async fn a_timestamp_in_the_future_does_not_block_later_updates(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_an_unknown_point(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn reports_an_unknown_point() {
+    let server = TestServer::start().await;
     let update = StatusUpdate {
         point_id: Uuid::new_v4(),
         status: Available,
@@ -99,9 +98,9 @@ async fn reports_an_unknown_point(pool: PgPool) {
     assert!(!server.state.stations.report_status(update).await.unwrap());
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_lost_source_makes_its_points_unknown(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_lost_source_makes_its_points_unknown() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
 
     mark_own_platform_unknown(&server).await;
@@ -109,9 +108,9 @@ async fn a_lost_source_makes_its_points_unknown(pool: PgPool) {
     wait_for_pin_statuses(&server, json!(["unknown"])).await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_last_status_applies_again_after_a_lost_source_returns(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_last_status_applies_again_after_a_lost_source_returns() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
     let update = create_update(&server, &station, Occupied, TimeDelta::hours(-1));
     apply_updates(&server, &[update]).await;
@@ -122,10 +121,10 @@ async fn the_last_status_applies_again_after_a_lost_source_returns(pool: PgPool)
     assert_eq!(get_detail(&server, station.id).await["status"], "occupied");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_change_reaches_the_index_of_another_instance(pool: PgPool) {
-    let server = TestServer::start(pool.clone()).await;
-    let other_server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_change_reaches_the_index_of_another_instance() {
+    let server = TestServer::start().await;
+    let other_server = server.start_other_instance(|_| {}).await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;
 
     station.set_status(&server, 0, Occupied).await;
@@ -133,9 +132,9 @@ async fn a_change_reaches_the_index_of_another_instance(pool: PgPool) {
     wait_for_pin_statuses(&other_server, json!(["occupied"])).await;
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_index_is_rebuilt_after_a_lost_database_connection(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_index_is_rebuilt_after_a_lost_database_connection() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
     let change_without_event = "UPDATE charge_points SET status = 'occupied'";
     let terminate_listener = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity

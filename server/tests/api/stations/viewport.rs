@@ -2,15 +2,14 @@ use ohmward_server::stations::ConnectorType::{Ccs, Type2};
 use ohmward_server::stations::PointStatus::{Available, Occupied};
 use ohmward_server::stations::{Source, SourceStation, upsert_stations};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::StationFixture;
 use super::{EUROPE, collect_field, get_with_query, list_pins};
 use crate::harness::{TestServer, wait_until};
 
-#[sqlx::test(migrations = false)]
-async fn returns_only_the_stations_inside_the_bbox(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn returns_only_the_stations_inside_the_bbox() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12)
         .with_name("Inside")
         .insert(&server)
@@ -32,9 +31,9 @@ async fn returns_only_the_stations_inside_the_bbox(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_pin_counts_only_matching_points_and_minimum_power_is_inclusive(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_pin_counts_only_matching_points_and_minimum_power_is_inclusive() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12)
         .with_point(Ccs, 150.0, Available)
         .with_point(Ccs, 150.0, Occupied)
@@ -51,9 +50,9 @@ async fn a_pin_counts_only_matching_points_and_minimum_power_is_inclusive(pool: 
     assert_eq!([&pins[0]["availableCount"], &pins[0]["pointCount"]], [1, 2]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_pin_shows_the_highest_matching_power(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_pin_shows_the_highest_matching_power() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12)
         .with_point(Ccs, 150.0, Available)
         .with_point(Type2, 22.0, Available)
@@ -65,9 +64,9 @@ async fn a_pin_shows_the_highest_matching_power(pool: PgPool) {
     assert_eq!(pins[0]["maxPowerKw"], 22.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn all_connector_filters_must_hold_for_one_connector(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn all_connector_filters_must_hold_for_one_connector() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12)
         .with_point(Ccs, 150.0, Occupied)
         .with_point(Ccs, 50.0, Available)
@@ -83,9 +82,9 @@ async fn all_connector_filters_must_hold_for_one_connector(pool: PgPool) {
     assert!(pins.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn highway_only_keeps_highway_stations(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn highway_only_keeps_highway_stations() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
     StationFixture::new(52.19, 5.12)
         .with(|station| station.on_highway = true)
@@ -97,9 +96,9 @@ async fn highway_only_keeps_highway_stations(pool: PgPool) {
     assert_eq!(collect_field(&pins, "onHighway"), json!([true]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn hospitality_only_keeps_stations_at_a_hotel(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn hospitality_only_keeps_stations_at_a_hotel() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
     let hotel = StationFixture::new(52.19, 5.12).with_name("Hotel Lindenhof");
     hotel
@@ -112,9 +111,9 @@ async fn hospitality_only_keeps_stations_at_a_hotel(pool: PgPool) {
     assert_eq!(collect_field(&pins, "name"), json!(["Hotel Lindenhof"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn network_ids_keep_the_stations_of_those_networks(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn network_ids_keep_the_stations_of_those_networks() {
+    let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12)
         .with_operator("Ampera")
         .insert(&server)
@@ -129,9 +128,9 @@ async fn network_ids_keep_the_stations_of_those_networks(pool: PgPool) {
     assert_eq!(collect_field(&pins, "id"), json!([station.id]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_continent_is_covered_by_at_most_300_markers(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_continent_is_covered_by_at_most_300_markers() {
+    let server = TestServer::start().await;
     let stations: Vec<SourceStation> = (0..900)
         .map(|index| StationFixture::new(40.0 + f64::from(index / 30) * 0.7, f64::from(index % 30)))
         .map(|fixture| fixture.with_point(Ccs, 50.0, Available).station)
@@ -168,9 +167,9 @@ async fn a_continent_is_covered_by_at_most_300_markers(pool: PgPool) {
     assert!(marker_count <= 300, "{marker_count}");
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_invalid_bbox_is_refused(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_invalid_bbox_is_refused() {
+    let server = TestServer::start().await;
 
     for bbox in [
         "",
@@ -188,9 +187,9 @@ async fn an_invalid_bbox_is_refused(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_invalid_filter_is_refused_by_name(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn an_invalid_filter_is_refused_by_name() {
+    let server = TestServer::start().await;
     let cases = [
         ("{", "filters"),
         (r#"{"minPowerKw":-1}"#, "minPowerKw"),

@@ -5,7 +5,6 @@ mod savings;
 use chrono::TimeDelta;
 use ohmward_server::subscriptions::{get_discounts, settle_due_subscriptions};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use self::fixtures::{create_plan, subscribe};
 use crate::card_processor::fixtures::FakeProcessor;
@@ -24,8 +23,8 @@ struct Scenario {
 }
 
 impl Scenario {
-    async fn start(pool: PgPool) -> Self {
-        let (processor, server) = FakeProcessor::start_with_server(pool).await;
+    async fn start() -> Self {
+        let (processor, server) = FakeProcessor::start_with_server().await;
         Self::start_on_server(processor, server).await
     }
 
@@ -45,8 +44,8 @@ impl Scenario {
         }
     }
 
-    async fn start_subscribed(pool: PgPool) -> Self {
-        let scenario = Self::start(pool).await;
+    async fn start_subscribed() -> Self {
+        let scenario = Self::start().await;
         subscribe(&scenario.user, &scenario.plan)
             .await
             .expect_success();
@@ -81,9 +80,9 @@ impl Scenario {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn subscribing_charges_the_fee_of_the_plan_not_of_the_request(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn subscribing_charges_the_fee_of_the_plan_not_of_the_request() {
+    let scenario = Scenario::start().await;
     let request = json!({ "planId": scenario.plan["id"], "discountPct": 99, "monthlyEur": 0.01 });
 
     let subscription = scenario
@@ -96,9 +95,9 @@ async fn subscribing_charges_the_fee_of_the_plan_not_of_the_request(pool: PgPool
     assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn declined_first_payment_leaves_no_subscription(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn declined_first_payment_leaves_no_subscription() {
+    let scenario = Scenario::start().await;
     scenario.processor.decline_payments();
 
     subscribe(&scenario.user, &scenario.plan)
@@ -108,9 +107,9 @@ async fn declined_first_payment_leaves_no_subscription(pool: PgPool) {
     assert_eq!(scenario.get_subscription().await, Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn concurrent_requests_give_one_subscription_and_one_payment(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn concurrent_requests_give_one_subscription_and_one_payment() {
+    let scenario = Scenario::start().await;
 
     let responses =
         futures::future::join_all((0..5).map(|_| subscribe(&scenario.user, &scenario.plan))).await;
@@ -125,9 +124,9 @@ async fn concurrent_requests_give_one_subscription_and_one_payment(pool: PgPool)
     assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn renews_once_a_month(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn renews_once_a_month() {
+    let scenario = Scenario::start_subscribed().await;
 
     scenario.settle_after_days(31).await;
     scenario.settle_after_days(1).await;
@@ -138,9 +137,9 @@ async fn renews_once_a_month(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn cancelled_subscription_stays_active_for_the_paid_month(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn cancelled_subscription_stays_active_for_the_paid_month() {
+    let scenario = Scenario::start_subscribed().await;
 
     scenario.cancel_subscription().await;
     scenario.settle_after_days(26).await;
@@ -149,9 +148,9 @@ async fn cancelled_subscription_stays_active_for_the_paid_month(pool: PgPool) {
     assert!(scenario.has_discount().await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn cancelled_subscription_ends_without_another_payment(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn cancelled_subscription_ends_without_another_payment() {
+    let scenario = Scenario::start_subscribed().await;
 
     scenario.cancel_subscription().await;
     scenario.settle_after_days(31).await;
@@ -160,9 +159,9 @@ async fn cancelled_subscription_ends_without_another_payment(pool: PgPool) {
     assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn subscribing_again_within_the_paid_month_resumes_for_free(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn subscribing_again_within_the_paid_month_resumes_for_free() {
+    let scenario = Scenario::start_subscribed().await;
     scenario.cancel_subscription().await;
 
     let subscription = subscribe(&scenario.user, &scenario.plan)
@@ -173,9 +172,9 @@ async fn subscribing_again_within_the_paid_month_resumes_for_free(pool: PgPool) 
     assert_eq!(scenario.processor.list_payments(), [FEE_PAYMENT]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn expires_after_three_daily_declines(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn expires_after_three_daily_declines() {
+    let scenario = Scenario::start_subscribed().await;
     scenario.processor.decline_payments();
 
     let mut statuses = Vec::new();
@@ -188,9 +187,9 @@ async fn expires_after_three_daily_declines(pool: PgPool) {
     assert!(!scenario.has_discount().await);
 }
 
-#[sqlx::test(migrations = false)]
-async fn renewal_recovers_after_a_decline(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn renewal_recovers_after_a_decline() {
+    let scenario = Scenario::start_subscribed().await;
     scenario.processor.decline_payments();
     scenario.settle_after_days(31).await;
     assert_eq!(scenario.get_subscription().await["isPaymentOverdue"], true);
@@ -201,9 +200,9 @@ async fn renewal_recovers_after_a_decline(pool: PgPool) {
     assert_eq!(scenario.get_subscription().await["isPaymentOverdue"], false);
 }
 
-#[sqlx::test(migrations = false)]
-async fn withdrawn_plan_takes_no_new_subscriber(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn withdrawn_plan_takes_no_new_subscriber() {
+    let scenario = Scenario::start().await;
 
     scenario
         .server

@@ -2,7 +2,6 @@ use chrono::{Datelike, Utc};
 use ohmward_server::billing;
 use rust_decimal::dec;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::Scenario;
 use super::fixtures::{create_plan, subscribe};
@@ -19,9 +18,9 @@ async fn list_receipts(user: &TestUser) -> Vec<Value> {
     receipts
 }
 
-#[sqlx::test(migrations = false)]
-async fn states_the_vat_of_the_seller_country(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn states_the_vat_of_the_seller_country() {
+    let scenario = Scenario::start_subscribed().await;
 
     let [receipt] = list_receipts(&scenario.user).await.try_into().unwrap();
 
@@ -31,10 +30,10 @@ async fn states_the_vat_of_the_seller_country(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn is_mailed_as_a_pdf_file(pool: PgPool) {
+#[tokio::test]
+async fn is_mailed_as_a_pdf_file() {
     let (processor, inbox) = (FakeProcessor::start().await, TestInbox::start().await);
-    let server = TestServer::start_with_settings(pool, |settings| {
+    let server = TestServer::start_with_settings(|settings| {
         processor.configure(settings);
         inbox.configure(settings);
     })
@@ -58,9 +57,9 @@ async fn is_mailed_as_a_pdf_file(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn renewal_gets_its_own_receipt(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn renewal_gets_its_own_receipt() {
+    let scenario = Scenario::start_subscribed().await;
 
     scenario.settle_after_days(31).await;
 
@@ -68,9 +67,9 @@ async fn renewal_gets_its_own_receipt(pool: PgPool) {
     assert_eq!(collect_field(&receipts, "isCurrent"), json!([true, true]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn declined_fee_gets_no_receipt(pool: PgPool) {
-    let scenario = Scenario::start(pool).await;
+#[tokio::test]
+async fn declined_fee_gets_no_receipt() {
+    let scenario = Scenario::start().await;
     scenario.processor.decline_payments();
 
     subscribe(&scenario.user, &scenario.plan).await;
@@ -78,9 +77,9 @@ async fn declined_fee_gets_no_receipt(pool: PgPool) {
     assert!(list_receipts(&scenario.user).await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn repeated_settlement_issues_no_second_receipt(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn repeated_settlement_issues_no_second_receipt() {
+    let scenario = Scenario::start_subscribed().await;
     let receipts = list_receipts(&scenario.user).await;
 
     let arguments = ["bills", "settle", receipts[0]["billId"].as_str().unwrap()];
@@ -89,9 +88,9 @@ async fn repeated_settlement_issues_no_second_receipt(pool: PgPool) {
     assert_eq!(list_receipts(&scenario.user).await, receipts);
 }
 
-#[sqlx::test(migrations = false)]
-async fn refund_replaces_the_receipt(pool: PgPool) {
-    let scenario = Scenario::start_subscribed(pool).await;
+#[tokio::test]
+async fn refund_replaces_the_receipt() {
+    let scenario = Scenario::start_subscribed().await;
     let state = &scenario.server.state;
     let key: String = sqlx::query_scalar("SELECT idempotency_key FROM bills")
         .fetch_one(&state.pool)
@@ -108,9 +107,9 @@ async fn refund_replaces_the_receipt(pool: PgPool) {
     assert_eq!(second["totalEur"].as_f64(), Some(0.0));
 }
 
-#[sqlx::test(migrations = false)]
-async fn continues_the_numbers_of_session_receipts(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn continues_the_numbers_of_session_receipts() {
+    let fixture = ChargingFixture::start().await;
     let plan = create_plan(&fixture.server, "Test network").await;
     fixture.complete_session(dec!(1)).await;
 

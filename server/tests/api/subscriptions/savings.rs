@@ -2,7 +2,6 @@
 
 use chrono::TimeDelta;
 use rust_decimal::dec;
-use sqlx::PgPool;
 
 use super::NETWORK;
 use super::fixtures::{create_plan, subscribe};
@@ -10,8 +9,8 @@ use crate::harness::TestUser;
 use crate::sessions::fixtures::{ChargingFixture, create_station};
 use crate::stations::fixtures::StationFixture;
 
-async fn start_at_network(pool: PgPool) -> ChargingFixture {
-    ChargingFixture::start_with_station(pool, create_station().with_operator(NETWORK)).await
+async fn start_at_network() -> ChargingFixture {
+    ChargingFixture::start_with_station(create_station().with_operator(NETWORK)).await
 }
 
 async fn get_savings_eur(user: &TestUser) -> Option<f64> {
@@ -19,9 +18,9 @@ async fn get_savings_eur(user: &TestUser) -> Option<f64> {
     plans[0].get("savedLast3MonthsEur").unwrap().as_f64()
 }
 
-#[sqlx::test(migrations = false)]
-async fn savings_are_the_discount_less_three_fees(pool: PgPool) {
-    let fixture = start_at_network(pool).await;
+#[tokio::test]
+async fn savings_are_the_discount_less_three_fees() {
+    let fixture = start_at_network().await;
     create_plan(&fixture.server, NETWORK).await;
 
     fixture.complete_session(dec!(80)).await;
@@ -30,9 +29,9 @@ async fn savings_are_the_discount_less_three_fees(pool: PgPool) {
     assert_eq!(get_savings_eur(&fixture.user).await, Some(2.03));
 }
 
-#[sqlx::test(migrations = false)]
-async fn savings_of_a_subscriber_use_the_undiscounted_price(pool: PgPool) {
-    let fixture = start_at_network(pool).await;
+#[tokio::test]
+async fn savings_of_a_subscriber_use_the_undiscounted_price() {
+    let fixture = start_at_network().await;
     let plan = create_plan(&fixture.server, NETWORK).await;
     subscribe(&fixture.user, &plan).await.expect_success();
 
@@ -41,9 +40,9 @@ async fn savings_of_a_subscriber_use_the_undiscounted_price(pool: PgPool) {
     assert_eq!(get_savings_eur(&fixture.user).await, Some(-12.97));
 }
 
-#[sqlx::test(migrations = false)]
-async fn savings_exclude_sessions_older_than_three_months(pool: PgPool) {
-    let fixture = start_at_network(pool).await;
+#[tokio::test]
+async fn savings_exclude_sessions_older_than_three_months() {
+    let fixture = start_at_network().await;
     create_plan(&fixture.server, NETWORK).await;
     fixture.complete_session(dec!(20)).await;
 
@@ -52,9 +51,9 @@ async fn savings_exclude_sessions_older_than_three_months(pool: PgPool) {
     assert_eq!(get_savings_eur(&fixture.user).await, None);
 }
 
-#[sqlx::test(migrations = false)]
-async fn savings_exclude_sessions_on_other_networks(pool: PgPool) {
-    let fixture = ChargingFixture::start(pool).await;
+#[tokio::test]
+async fn savings_exclude_sessions_on_other_networks() {
+    let fixture = ChargingFixture::start().await;
     StationFixture::new(52.0, 5.0)
         .with_operator(NETWORK)
         .insert(&fixture.server)

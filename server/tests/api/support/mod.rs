@@ -1,11 +1,10 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use crate::harness::{SUPPORT_EMAIL, TestInbox, TestServer};
 
-#[sqlx::test(migrations = false)]
-async fn mails_a_suggestion_to_support(pool: PgPool) {
-    let (inbox, server) = TestInbox::start_with_server(pool).await;
+#[tokio::test]
+async fn mails_a_suggestion_to_support() {
+    let (inbox, server) = TestInbox::start_with_server().await;
     let user = server.create_user().await;
     inbox.take_messages(&server).await;
 
@@ -19,9 +18,9 @@ async fn mails_a_suggestion_to_support(pool: PgPool) {
     assert!(message.contains("Add bicycle chargers"));
 }
 
-#[sqlx::test(migrations = false)]
-async fn suggestion_limit_counts_characters(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn suggestion_limit_counts_characters() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let at_limit = user
@@ -35,9 +34,9 @@ async fn suggestion_limit_counts_characters(pool: PgPool) {
     over_limit.assert_invalid_field("text");
 }
 
-#[sqlx::test(migrations = false)]
-async fn limits_suggestions_per_hour(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn limits_suggestions_per_hour() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     for _ in 0..10 {
         user.post("/suggestions", json!({ "text": "Idea" }))
@@ -50,9 +49,9 @@ async fn limits_suggestions_per_hour(pool: PgPool) {
         .assert_error(429, "rate_limited");
 }
 
-#[sqlx::test(migrations = false)]
-async fn app_config_has_the_configured_support_line(pool: PgPool) {
-    let server = TestServer::start_with_settings(pool, |settings| {
+#[tokio::test]
+async fn app_config_has_the_configured_support_line() {
+    let server = TestServer::start_with_settings(|settings| {
         settings.support.support_phone = Some("+442079460000".to_owned())
     })
     .await;

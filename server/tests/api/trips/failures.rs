@@ -1,14 +1,13 @@
 use serde_json::json;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::*;
 use crate::harness::TestServer;
 use crate::vehicles::fixtures::create_vehicle;
 
-#[sqlx::test(migrations = false)]
-async fn names_the_stations_at_both_ends_of_a_gap(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_the_stations_at_both_ends_of_a_gap() {
+    let server = start_server().await;
     create_station(200.0, 150.0)
         .with_name("Before")
         .insert(&server)
@@ -30,9 +29,9 @@ async fn names_the_stations_at_both_ends_of_a_gap(pool: PgPool) {
     assert_eq!(gap["requiredStartSocPct"], json!(null));
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_the_start_charge_that_bridges_a_gap(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_the_start_charge_that_bridges_a_gap() {
+    let server = start_server().await;
     create_station(255.0, 150.0).insert(&server).await;
 
     let response = request_plan(&server, 400.0, json!({})).await;
@@ -40,9 +39,9 @@ async fn names_the_start_charge_that_bridges_a_gap(pool: PgPool) {
     assert_eq!(response.body["gap"]["requiredStartSocPct"], 87);
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_chosen_stops_that_leave_a_leg_out_of_range(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn refuses_chosen_stops_that_leave_a_leg_out_of_range() {
+    let server = start_server().await;
     create_station(200.0, 150.0).insert(&server).await;
     let too_far = create_station(260.0, 150.0).insert(&server).await;
 
@@ -56,9 +55,9 @@ async fn refuses_chosen_stops_that_leave_a_leg_out_of_range(pool: PgPool) {
     response.assert_error(422, "chosen_stops_unusable");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_each_invalid_field(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_each_invalid_field() {
+    let server = start_server().await;
     let create_vehicle = |battery_kwh: f64, model_id: Option<Uuid>| json!({ "batteryKwh": battery_kwh, "consumptionKwhPer100km": 18, "connectorTypes": ["CCS"], "modelId": model_id });
     let cases = [
         ("startSocPct", json!({ "startSocPct": 0 })),
@@ -96,9 +95,9 @@ async fn names_each_invalid_field(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_a_place_that_is_far_from_every_road(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_a_place_that_is_far_from_every_road() {
+    let server = start_server().await;
 
     let response = request_plan(
         &server,
@@ -111,9 +110,9 @@ async fn names_a_place_that_is_far_from_every_road(pool: PgPool) {
     response.assert_invalid_field("waypoints[0]");
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_vehicle_of_another_user_is_unknown(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_vehicle_of_another_user_is_unknown() {
+    let server = start_server().await;
     let (owner, other_user) = (server.create_user().await, server.create_user().await);
     let request = create_request(
         100.0,
@@ -131,9 +130,9 @@ async fn the_vehicle_of_another_user_is_unknown(pool: PgPool) {
         .assert_error(404, "vehicle_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_503_without_a_road_graph(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_503_without_a_road_graph() {
+    let server = TestServer::start().await;
 
     request_plan(&server, 100.0, json!({}))
         .await

@@ -3,7 +3,6 @@
 use ohmward_routing::fixtures::OsmFixture;
 use ohmward_server::stations::{ConnectorType, PointStatus};
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::harness::{TestResponse, TestServer};
@@ -58,12 +57,12 @@ pub fn create_divided_motorway() -> OsmFixture {
     osm
 }
 
-pub async fn start_server(pool: PgPool) -> TestServer {
-    start_server_with_roads(pool, create_motorway()).await
+pub async fn start_server() -> TestServer {
+    start_server_with_roads(create_motorway()).await
 }
 
-pub async fn start_server_with_roads(pool: PgPool, osm: OsmFixture) -> TestServer {
-    let server = TestServer::start(pool).await;
+pub async fn start_server_with_roads(osm: OsmFixture) -> TestServer {
+    let server = TestServer::start().await;
     server.state.road_network.set_graph(osm.build_graph());
     server
 }

@@ -1,15 +1,14 @@
 use ohmward_server::stations::{ConnectorType, PointStatus, SourceKind};
 use rust_decimal::dec;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::stations::fixtures::StationFixture;
 use crate::vehicles::fixtures::{create_vehicle, import_model};
 
-#[sqlx::test(migrations = false)]
-async fn a_trip_within_range_has_no_stop(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_trip_within_range_has_no_stop() {
+    let server = start_server().await;
     create_station(100.0, 150.0).insert(&server).await;
 
     let plan = plan_trip(&server, 200.0, json!({})).await;
@@ -18,9 +17,9 @@ async fn a_trip_within_range_has_no_stop(pool: PgPool) {
     assert_near(&plan["arrivalSocPct"], 20.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn follows_the_energy_formula_and_charges_to_80_percent(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn follows_the_energy_formula_and_charges_to_80_percent() {
+    let server = start_server().await;
     create_station(210.0, 150.0).insert(&server).await;
 
     let plan = plan_trip(&server, 400.0, json!({})).await;
@@ -32,9 +31,9 @@ async fn follows_the_energy_formula_and_charges_to_80_percent(pool: PgPool) {
     assert_near(&plan["arrivalSocPct"], 23.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn plans_with_a_saved_vehicle(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn plans_with_a_saved_vehicle() {
+    let server = start_server().await;
     let user = server.create_user().await;
     let request = create_request(
         100.0,
@@ -46,9 +45,9 @@ async fn plans_with_a_saved_vehicle(pool: PgPool) {
     assert_near(&plan["arrivalSocPct"], 50.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_catalogue_car_charges_along_its_own_curve(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_catalogue_car_charges_along_its_own_curve() {
+    let server = start_server().await;
     create_station(200.0, 350.0).insert(&server).await;
     let mut request = create_request(400.0, json!({}));
     request["vehicle"]["modelId"] = import_model(&server).await;
@@ -62,9 +61,9 @@ async fn a_catalogue_car_charges_along_its_own_curve(pool: PgPool) {
     assert_near(&plan["stops"][0]["chargeMin"], 54.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_objective_decides_between_a_fast_and_a_cheap_station(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_objective_decides_between_a_fast_and_a_cheap_station() {
+    let server = start_server().await;
     let fast = create_station(200.0, 150.0).insert(&server).await;
     let cheap = create_station(201.0, 50.0)
         .with_price(dec!(0.3), dec!(0))
@@ -81,9 +80,9 @@ async fn the_objective_decides_between_a_fast_and_a_cheap_station(pool: PgPool) 
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_the_totals_of_every_objective(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn reports_the_totals_of_every_objective() {
+    let server = start_server().await;
     for (north_km, power_kw) in [(150.0, 150.0), (200.0, 50.0), (320.0, 150.0)] {
         create_station(north_km, power_kw).insert(&server).await;
     }
@@ -100,9 +99,9 @@ async fn reports_the_totals_of_every_objective(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_unknown_price_counts_as_the_median_and_is_marked(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn an_unknown_price_counts_as_the_median_and_is_marked() {
+    let server = start_server().await;
     create_station(200.0, 150.0)
         .without_price()
         .insert(&server)
@@ -118,9 +117,9 @@ async fn an_unknown_price_counts_as_the_median_and_is_marked(pool: PgPool) {
     assert_eq!(plan["isCostEstimated"], true);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_cost_is_null_when_no_price_is_known(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_cost_is_null_when_no_price_is_known() {
+    let server = start_server().await;
     create_station(200.0, 150.0)
         .without_price()
         .insert(&server)
@@ -132,9 +131,9 @@ async fn the_cost_is_null_when_no_price_is_known(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_cost_includes_the_subscription_discount(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_cost_includes_the_subscription_discount() {
+    let server = start_server().await;
     let user = server.create_user().await;
     let station = create_station(200.0, 150.0).insert(&server).await;
     let subscribe = "WITH plan AS (
@@ -157,9 +156,9 @@ async fn the_cost_includes_the_subscription_discount(pool: PgPool) {
     assert_near(&plan["costEur"], 36.0 * 0.4);
 }
 
-#[sqlx::test(migrations = false)]
-async fn shorter_stops_charge_only_what_the_next_leg_needs(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn shorter_stops_charge_only_what_the_next_leg_needs() {
+    let server = start_server().await;
     create_station(200.0, 150.0).insert(&server).await;
 
     let plan = plan_trip(&server, 300.0, json!({ "shorterStops": true })).await;
@@ -167,18 +166,18 @@ async fn shorter_stops_charge_only_what_the_next_leg_needs(pool: PgPool) {
     assert_near(&plan["stops"][0]["chargeToPct"], 40.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn extra_consumption_shortens_the_range(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn extra_consumption_shortens_the_range() {
+    let server = start_server().await;
 
     let plan = plan_trip(&server, 100.0, json!({ "extraConsumptionPct": 50 })).await;
 
     assert_near(&plan["arrivalSocPct"], 35.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn startable_only_skips_a_station_from_a_register(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn startable_only_skips_a_station_from_a_register() {
+    let server = start_server().await;
     create_station(200.0, 150.0)
         .with_source_kind(SourceKind::Register)
         .insert(&server)
@@ -190,9 +189,9 @@ async fn startable_only_skips_a_station_from_a_register(pool: PgPool) {
     assert_eq!(list_stop_ids(&plan), [startable.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn an_ac_station_bridges_a_gap_with_no_more_than_the_needed_charge(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn an_ac_station_bridges_a_gap_with_no_more_than_the_needed_charge() {
+    let server = start_server().await;
     let (lat, lon) = get_position(200.0, 0.0);
     StationFixture::new(lat, lon)
         .with_point(ConnectorType::Type2, 22.0, PointStatus::Available)
@@ -204,9 +203,9 @@ async fn an_ac_station_bridges_a_gap_with_no_more_than_the_needed_charge(pool: P
     assert_near(&plan["stops"][0]["chargeToPct"], 40.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn reports_the_arrival_at_a_waypoint(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn reports_the_arrival_at_a_waypoint() {
+    let server = start_server().await;
 
     let plan = plan_trip(
         &server,
@@ -219,9 +218,9 @@ async fn reports_the_arrival_at_a_waypoint(pool: PgPool) {
     assert_near(&plan["waypoints"][0]["arrivalSocPct"], 50.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_round_trip_can_stop_twice_at_one_station(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_round_trip_can_stop_twice_at_one_station() {
+    let server = start_server().await;
     let station = create_station(200.0, 150.0).insert(&server).await;
 
     let plan = plan_trip(
@@ -234,9 +233,9 @@ async fn a_round_trip_can_stop_twice_at_one_station(pool: PgPool) {
     assert_eq!(list_stop_ids(&plan), [station.id, station.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_cheapest_plan_does_not_charge_on_ac_when_a_fast_charger_will_do(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_cheapest_plan_does_not_charge_on_ac_when_a_fast_charger_will_do() {
+    let server = start_server().await;
     let fast = create_station(205.0, 150.0).insert(&server).await;
     let (lat, lon) = get_position(200.0, 0.0);
     StationFixture::new(lat, lon)

@@ -1,6 +1,5 @@
 use ohmward_routing::fixtures::OsmFixture;
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 
@@ -8,9 +7,9 @@ const SERVICE_TAGS: &[(&str, &str)] = &[("highway", "service")];
 const FERRY_TAGS: &[(&str, &str)] = &[("route", "ferry"), ("motorcar", "yes")];
 const TOLL_TAGS: &[(&str, &str)] = &[("highway", "motorway"), ("oneway", "no"), ("toll", "yes")];
 
-#[sqlx::test(migrations = false)]
-async fn prefers_a_station_ahead_to_one_across_the_motorway(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+#[tokio::test]
+async fn prefers_a_station_ahead_to_one_across_the_motorway() {
+    let server = start_server_with_roads(create_divided_motorway()).await;
     create_station_beside(200.0, -0.08, 150.0)
         .insert(&server)
         .await;
@@ -22,9 +21,9 @@ async fn prefers_a_station_ahead_to_one_across_the_motorway(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_station_across_the_motorway_costs_its_real_detour(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_divided_motorway()).await;
+#[tokio::test]
+async fn a_station_across_the_motorway_costs_its_real_detour() {
+    let server = start_server_with_roads(create_divided_motorway()).await;
     create_station_beside(200.0, -0.08, 150.0)
         .insert(&server)
         .await;
@@ -34,15 +33,15 @@ async fn a_station_across_the_motorway_costs_its_real_detour(pool: PgPool) {
     assert_near(&plan["stops"][0]["detourKm"], 18.2);
 }
 
-#[sqlx::test(migrations = false)]
-async fn counts_the_energy_of_the_service_road_to_a_station_beside_the_motorway(pool: PgPool) {
+#[tokio::test]
+async fn counts_the_energy_of_the_service_road_to_a_station_beside_the_motorway() {
     let mut osm = create_motorway();
     add_road(
         &mut osm,
         &[(210.0, 0.0), (210.0, 0.04), (199.9, 0.04)],
         SERVICE_TAGS,
     );
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
     create_station_beside(200.0, 0.04, 150.0)
         .insert(&server)
         .await;
@@ -53,11 +52,9 @@ async fn counts_the_energy_of_the_service_road_to_a_station_beside_the_motorway(
     assert_near(&plan["stops"][0]["arrivalSocPct"], 14.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_way_to_a_station_off_the_known_roads_counts_140_percent_of_its_straight_distance(
-    pool: PgPool,
-) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_way_to_a_station_off_the_known_roads_counts_140_percent_of_its_straight_distance() {
+    let server = start_server().await;
     create_station_beside(200.0, 5.0, 150.0)
         .insert(&server)
         .await;
@@ -68,15 +65,15 @@ async fn the_way_to_a_station_off_the_known_roads_counts_140_percent_of_its_stra
     assert_near(&plan["distanceKm"], 414.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn leaves_the_direct_route_when_it_has_no_charger(pool: PgPool) {
+#[tokio::test]
+async fn leaves_the_direct_route_when_it_has_no_charger() {
     let mut osm = create_motorway();
     add_road(
         &mut osm,
         &[(10.0, 0.0), (200.0, 70.0), (390.0, 0.0)],
         MOTORWAY_TAGS,
     );
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
     let station = create_station_beside(200.0, 70.0, 150.0)
         .insert(&server)
         .await;
@@ -87,9 +84,9 @@ async fn leaves_the_direct_route_when_it_has_no_charger(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn drives_back_to_a_station_when_none_ahead_is_in_reach(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn drives_back_to_a_station_when_none_ahead_is_in_reach() {
+    let server = start_server().await;
     let behind = create_station(5.0, 150.0).insert(&server).await;
 
     let plan = plan_trip(
@@ -102,13 +99,13 @@ async fn drives_back_to_a_station_when_none_ahead_is_in_reach(pool: PgPool) {
     assert_eq!(list_stop_ids(&plan), [behind.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_ferry_uses_no_energy(pool: PgPool) {
+#[tokio::test]
+async fn a_ferry_uses_no_energy() {
     let mut osm = OsmFixture::new();
     add_road(&mut osm, &[(0.0, 0.0), (50.0, 0.0)], MOTORWAY_TAGS);
     add_road(&mut osm, &[(50.0, 0.0), (350.0, 0.0)], FERRY_TAGS);
     add_road(&mut osm, &[(350.0, 0.0), (400.0, 0.0)], MOTORWAY_TAGS);
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
 
     assert_near(
         &plan_trip(&server, 400.0, json!({})).await["arrivalSocPct"],
@@ -116,8 +113,8 @@ async fn a_ferry_uses_no_energy(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn avoids_a_toll_road_on_request(pool: PgPool) {
+#[tokio::test]
+async fn avoids_a_toll_road_on_request() {
     let mut osm = OsmFixture::new();
     add_road(&mut osm, &[(0.0, 0.0), (10.0, 0.0)], MOTORWAY_TAGS);
     add_road(&mut osm, &[(10.0, 0.0), (90.0, 0.0)], TOLL_TAGS);
@@ -126,7 +123,7 @@ async fn avoids_a_toll_road_on_request(pool: PgPool) {
         &[(10.0, 0.0), (50.0, 30.0), (90.0, 0.0), (100.0, 0.0)],
         MOTORWAY_TAGS,
     );
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
 
     assert_eq!(
         plan_trip(&server, 100.0, json!({})).await["legs"][0]["hasToll"],
@@ -138,8 +135,8 @@ async fn avoids_a_toll_road_on_request(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn avoids_a_ferry_on_request(pool: PgPool) {
+#[tokio::test]
+async fn avoids_a_ferry_on_request() {
     let mut osm = OsmFixture::new();
     add_road(
         &mut osm,
@@ -154,7 +151,7 @@ async fn avoids_a_ferry_on_request(pool: PgPool) {
         MOTORWAY_TAGS,
     );
     add_road(&mut osm, &[(10.0, 0.0), (15.0, 0.0)], FERRY_TAGS);
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
 
     let default_plan = plan_trip(&server, 25.0, json!({})).await;
     let plan = plan_trip(&server, 25.0, json!({ "avoidFerries": true })).await;
@@ -174,9 +171,9 @@ fn create_motorway_beside_toll_road() -> OsmFixture {
     osm
 }
 
-#[sqlx::test(migrations = false)]
-async fn prefers_a_slower_station_to_one_on_an_avoided_road(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_motorway_beside_toll_road()).await;
+#[tokio::test]
+async fn prefers_a_slower_station_to_one_on_an_avoided_road() {
+    let server = start_server_with_roads(create_motorway_beside_toll_road()).await;
     create_station_beside(200.0, 5.0, 150.0)
         .insert(&server)
         .await;
@@ -187,9 +184,9 @@ async fn prefers_a_slower_station_to_one_on_an_avoided_road(pool: PgPool) {
     assert_eq!(list_stop_ids(&plan), [toll_free.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn stops_on_an_avoided_road_when_there_is_no_other_station(pool: PgPool) {
-    let server = start_server_with_roads(pool, create_motorway_beside_toll_road()).await;
+#[tokio::test]
+async fn stops_on_an_avoided_road_when_there_is_no_other_station() {
+    let server = start_server_with_roads(create_motorway_beside_toll_road()).await;
     let station = create_station_beside(200.0, 5.0, 150.0)
         .insert(&server)
         .await;
@@ -199,15 +196,15 @@ async fn stops_on_an_avoided_road_when_there_is_no_other_station(pool: PgPool) {
     assert_eq!(list_stop_ids(&plan), [station.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn takes_a_longer_road_whose_charger_saves_more_time(pool: PgPool) {
+#[tokio::test]
+async fn takes_a_longer_road_whose_charger_saves_more_time() {
     let mut osm = create_motorway();
     add_road(
         &mut osm,
         &[(10.0, 0.0), (200.0, 40.0), (390.0, 0.0)],
         MOTORWAY_TAGS,
     );
-    let server = start_server_with_roads(pool, osm).await;
+    let server = start_server_with_roads(osm).await;
     create_station(200.0, 50.0).insert(&server).await;
     let faster = create_station_beside(200.0, 40.0, 150.0)
         .insert(&server)

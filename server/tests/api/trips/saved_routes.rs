@@ -1,12 +1,11 @@
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::vehicles::fixtures::create_vehicle;
 
-#[sqlx::test(migrations = false)]
-async fn a_saved_route_reopens_with_its_stops_after_a_better_station_appears(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_saved_route_reopens_with_its_stops_after_a_better_station_appears() {
+    let server = start_server().await;
     let user = server.create_user().await;
     let saved_station = create_station(200.0, 50.0).insert(&server).await;
     user.post("/saved-routes", create_request(400.0, json!({})))
@@ -23,9 +22,9 @@ async fn a_saved_route_reopens_with_its_stops_after_a_better_station_appears(poo
     assert_eq!(list_stop_ids(&plan), [saved_station.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_saved_route_outlives_its_vehicle(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_saved_route_outlives_its_vehicle() {
+    let server = start_server().await;
     let user = server.create_user().await;
     let vehicle_id = create_vehicle(&user).await;
     let request = create_request(100.0, json!({ "vehicle": null, "vehicleId": vehicle_id }));
@@ -43,9 +42,9 @@ async fn a_saved_route_outlives_its_vehicle(pool: PgPool) {
     assert_near(&plan["arrivalSocPct"], 50.0);
 }
 
-#[sqlx::test(migrations = false)]
-async fn deletes_a_saved_route(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn deletes_a_saved_route() {
+    let server = start_server().await;
     let user = server.create_user().await;
     let route = user
         .post("/saved-routes", create_request(100.0, json!({})))
@@ -59,9 +58,9 @@ async fn deletes_a_saved_route(pool: PgPool) {
     assert_eq!(user.get("/saved-routes").await.body, json!([]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn another_user_cannot_read_or_delete_a_saved_route(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn another_user_cannot_read_or_delete_a_saved_route() {
+    let server = start_server().await;
     let (owner, other_user) = (server.create_user().await, server.create_user().await);
     let route = owner
         .post("/saved-routes", create_request(100.0, json!({})))
@@ -76,9 +75,9 @@ async fn another_user_cannot_read_or_delete_a_saved_route(pool: PgPool) {
         .assert_error(404, "saved_route_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_guest_cannot_save_a_route(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn a_guest_cannot_save_a_route() {
+    let server = start_server().await;
 
     let response = server
         .guest()

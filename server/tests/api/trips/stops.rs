@@ -1,6 +1,5 @@
 use ohmward_server::stations::{ConnectorType, PointStatus};
 use serde_json::json;
-use sqlx::PgPool;
 
 use super::fixtures::*;
 use crate::harness::TestServer;
@@ -27,9 +26,9 @@ fn create_station_without_plug_type(north_km: f64) -> StationFixture {
     })
 }
 
-#[sqlx::test(migrations = false)]
-async fn skips_a_station_whose_plug_does_not_fit(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn skips_a_station_whose_plug_does_not_fit() {
+    let server = start_server().await;
     create_single_point(200.0, ConnectorType::Chademo, PointStatus::Available)
         .insert(&server)
         .await;
@@ -41,9 +40,9 @@ async fn skips_a_station_whose_plug_does_not_fit(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn skips_a_station_whose_fitting_point_is_removed(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn skips_a_station_whose_fitting_point_is_removed() {
+    let server = start_server().await;
     create_single_point(200.0, ConnectorType::Ccs, PointStatus::Available)
         .with_point(ConnectorType::Chademo, 150.0, PointStatus::Available)
         .with(|station| station.points[0].is_listed = false)
@@ -57,9 +56,9 @@ async fn skips_a_station_whose_fitting_point_is_removed(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn skips_a_station_that_is_out_of_service(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn skips_a_station_that_is_out_of_service() {
+    let server = start_server().await;
     create_single_point(200.0, ConnectorType::Ccs, PointStatus::OutOfService)
         .insert(&server)
         .await;
@@ -71,9 +70,9 @@ async fn skips_a_station_that_is_out_of_service(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn skips_a_station_that_is_open_now_but_closed_on_arrival(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn skips_a_station_that_is_open_now_but_closed_on_arrival() {
+    let server = start_server().await;
     server.set_clock("2027-01-15T21:00:00+01:00".parse().unwrap());
     create_station(200.0, 150.0)
         .with_opening_hours("08:00-22:00")
@@ -87,9 +86,9 @@ async fn skips_a_station_that_is_open_now_but_closed_on_arrival(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn prefers_a_site_with_several_points(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn prefers_a_site_with_several_points() {
+    let server = start_server().await;
     create_single_point(200.0, ConnectorType::Ccs, PointStatus::Available)
         .insert(&server)
         .await;
@@ -101,9 +100,9 @@ async fn prefers_a_site_with_several_points(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn avoids_a_nearby_station_that_is_fully_occupied(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn avoids_a_nearby_station_that_is_fully_occupied() {
+    let server = start_server().await;
     let occupied = create_station(20.0, 150.0).insert(&server).await;
     let available = create_station(25.0, 150.0).insert(&server).await;
     for point_index in 0..2 {
@@ -118,9 +117,9 @@ async fn avoids_a_nearby_station_that_is_fully_occupied(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn prefers_a_slower_confirmed_plug_to_an_unconfirmed_one(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn prefers_a_slower_confirmed_plug_to_an_unconfirmed_one() {
+    let server = start_server().await;
     create_station_without_plug_type(200.0)
         .insert(&server)
         .await;
@@ -132,9 +131,9 @@ async fn prefers_a_slower_confirmed_plug_to_an_unconfirmed_one(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn uses_and_marks_an_unconfirmed_plug_when_there_is_no_other(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn uses_and_marks_an_unconfirmed_plug_when_there_is_no_other() {
+    let server = start_server().await;
     create_station_without_plug_type(200.0)
         .insert(&server)
         .await;
@@ -145,9 +144,9 @@ async fn uses_and_marks_an_unconfirmed_plug_when_there_is_no_other(pool: PgPool)
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_a_backup_that_is_reached_with_3_percent(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_a_backup_that_is_reached_with_3_percent() {
+    let server = start_server().await;
     create_station(230.0, 150.0).insert(&server).await;
     let backup = create_station(255.0, 150.0).insert(&server).await;
 
@@ -157,9 +156,9 @@ async fn names_a_backup_that_is_reached_with_3_percent(pool: PgPool) {
     assert_near(&stop["backup"]["arrivalSocPct"], 3.5);
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_no_backup_that_is_in_reach_only_in_a_straight_line(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn names_no_backup_that_is_in_reach_only_in_a_straight_line() {
+    let server = start_server().await;
     create_station(230.0, 150.0).insert(&server).await;
     create_station_beside(250.0, 8.0, 150.0)
         .insert(&server)
@@ -171,9 +170,9 @@ async fn names_no_backup_that_is_in_reach_only_in_a_straight_line(pool: PgPool) 
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn choosing_an_alternative_changes_the_duration_by_the_announced_time(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn choosing_an_alternative_changes_the_duration_by_the_announced_time() {
+    let server = start_server().await;
     create_station(200.0, 150.0).insert(&server).await;
     let slower = create_station(220.0, 50.0).insert(&server).await;
     let plan = plan_trip(&server, 400.0, json!({})).await;
@@ -188,9 +187,9 @@ async fn choosing_an_alternative_changes_the_duration_by_the_announced_time(pool
     assert_near(&changed_plan["durationMin"], expected_min);
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_live_status_of_a_stop_counts_only_points_with_its_plug(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn the_live_status_of_a_stop_counts_only_points_with_its_plug() {
+    let server = start_server().await;
     let station = create_station(200.0, 150.0)
         .with_point(ConnectorType::Type2, 22.0, PointStatus::Available)
         .insert(&server)
@@ -210,9 +209,9 @@ async fn the_live_status_of_a_stop_counts_only_points_with_its_plug(pool: PgPool
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn lists_the_places_near_a_stop_that_are_open_on_arrival(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn lists_the_places_near_a_stop_that_are_open_on_arrival() {
+    let server = TestServer::start().await;
     server.set_clock("2027-01-15T11:00:00+01:00".parse().unwrap());
     let mut map = create_motorway();
     for (east_km, amenity, hours) in [
@@ -237,9 +236,9 @@ async fn lists_the_places_near_a_stop_that_are_open_on_arrival(pool: PgPool) {
     assert_eq!(plan["stops"][0]["nearby"], json!(["food"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_the_only_station_of_a_cluster_that_saves_a_second_stop(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn finds_the_only_station_of_a_cluster_that_saves_a_second_stop() {
+    let server = start_server().await;
     create_station(222.0, 150.0).insert(&server).await;
     let slower = create_station(230.0, 100.0).insert(&server).await;
     create_station(400.0, 150.0).insert(&server).await;
@@ -249,9 +248,9 @@ async fn finds_the_only_station_of_a_cluster_that_saves_a_second_stop(pool: PgPo
     assert_eq!(list_stop_ids(&plan), [slower.id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn uses_a_slower_station_beside_one_that_is_closed_on_arrival(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn uses_a_slower_station_beside_one_that_is_closed_on_arrival() {
+    let server = start_server().await;
     server.set_clock("2027-01-15T21:00:00+01:00".parse().unwrap());
     create_station(200.0, 150.0)
         .with_opening_hours("08:00-22:00")
@@ -268,9 +267,9 @@ async fn uses_a_slower_station_beside_one_that_is_closed_on_arrival(pool: PgPool
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn uses_the_slower_stations_at_both_edges_of_a_gap(pool: PgPool) {
-    let server = start_server(pool).await;
+#[tokio::test]
+async fn uses_the_slower_stations_at_both_edges_of_a_gap() {
+    let server = start_server().await;
     create_station(186.0, 150.0).insert(&server).await;
     let before = create_station(200.0, 100.0).insert(&server).await;
     let after = create_station(495.0, 100.0).insert(&server).await;

@@ -1,5 +1,4 @@
 use serde_json::json;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::{create_model_record, import_models};
@@ -19,9 +18,9 @@ async fn search_names(server: &TestServer, query: &str) -> Vec<String> {
     names.collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_the_figures_of_an_imported_model(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn returns_the_figures_of_an_imported_model() {
+    let server = TestServer::start().await;
     import_models(&server, &[create_model_record("Kia", "EV6")]).await;
 
     let models = server
@@ -37,9 +36,9 @@ async fn returns_the_figures_of_an_imported_model(pool: PgPool) {
     assert_eq!(models, json!([expected]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn search_ignores_case_accents_punctuation_and_word_order(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn search_ignores_case_accents_punctuation_and_word_order() {
+    let server = TestServer::start().await;
     import_models(
         &server,
         &[
@@ -52,17 +51,17 @@ async fn search_ignores_case_accents_punctuation_and_word_order(pool: PgPool) {
     assert_eq!(search_names(&server, "EC4 citroen").await, ["Citroën ë-C4"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn search_finds_volkswagen_by_its_abbreviation(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn search_finds_volkswagen_by_its_abbreviation() {
+    let server = TestServer::start().await;
     import_models(&server, &[create_model_record("Volkswagen", "ID.3")]).await;
 
     assert_eq!(search_names(&server, "VW id3").await, ["Volkswagen ID.3"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_second_import_updates_the_model(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_second_import_updates_the_model() {
+    let server = TestServer::start().await;
     let mut record = create_model_record("Kia", "EV6");
     import_models(&server, std::slice::from_ref(&record)).await;
 
@@ -72,9 +71,9 @@ async fn a_second_import_updates_the_model(pool: PgPool) {
     assert_eq!(search_names(&server, "kia").await, ["Kia EV6 GT"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn import_keeps_only_valid_cars(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn import_keeps_only_valid_cars() {
+    let server = TestServer::start().await;
     let mut motorbike = create_model_record("Zero", "SR");
     motorbike["vehicle_type"] = json!("motorbike");
     let mut implausible = create_model_record("DS", "3");
@@ -94,9 +93,9 @@ async fn import_keeps_only_valid_cars(pool: PgPool) {
     assert_eq!(search_names(&server, "").await, ["Kia EV6"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn a_model_gets_a_valid_uuid_when_its_source_id_has_no_version(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn a_model_gets_a_valid_uuid_when_its_source_id_has_no_version() {
+    let server = TestServer::start().await;
     let mut record = create_model_record("Kia", "EV6");
     record["id"] = json!("55bc398d-4462-e98e-6ffa-7e23aedd250a");
     import_models(&server, &[record]).await;

@@ -1,7 +1,6 @@
 use ohmward_server::stations::CurrentType;
 use ohmward_server::vehicles::get_default_charging_profile;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::{create_vehicle, create_vehicle_request, import_model};
@@ -17,9 +16,9 @@ async fn list_default_ids(user: &TestClient) -> Vec<Value> {
     defaults.map(|vehicle| vehicle["id"].clone()).collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn the_first_vehicle_is_the_default(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn the_first_vehicle_is_the_default() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     let first_id = create_vehicle(&user).await;
@@ -28,9 +27,9 @@ async fn the_first_vehicle_is_the_default(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [first_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn concurrent_additions_give_one_default(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn concurrent_additions_give_one_default() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
 
     futures::future::join_all((0..4).map(|_| create_vehicle(&user))).await;
@@ -38,9 +37,9 @@ async fn concurrent_additions_give_one_default(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await.len(), 1);
 }
 
-#[sqlx::test(migrations = false)]
-async fn changes_the_default(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn changes_the_default() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     create_vehicle(&user).await;
     let second_id = create_vehicle(&user).await;
@@ -52,9 +51,9 @@ async fn changes_the_default(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [second_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn deleting_the_default_promotes_another_vehicle(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn deleting_the_default_promotes_another_vehicle() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let first_id = create_vehicle(&user).await;
     let second_id = create_vehicle(&user).await;
@@ -66,9 +65,9 @@ async fn deleting_the_default_promotes_another_vehicle(pool: PgPool) {
     assert_eq!(list_default_ids(&user).await, [second_id]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn updates_a_vehicle(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn updates_a_vehicle() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let id = create_vehicle(&user).await;
     let mut request = create_vehicle_request();
@@ -81,9 +80,9 @@ async fn updates_a_vehicle(pool: PgPool) {
     assert_eq!(user.get("/vehicles").await.body[0]["batteryKwh"], 77.4);
 }
 
-#[sqlx::test(migrations = false)]
-async fn another_user_cannot_read_or_change_a_vehicle(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn another_user_cannot_read_or_change_a_vehicle() {
+    let server = TestServer::start().await;
     let (owner, other_user) = (server.create_user().await, server.create_user().await);
     let path = format!("/vehicles/{}", create_vehicle(&owner).await);
 
@@ -102,9 +101,9 @@ async fn another_user_cannot_read_or_change_a_vehicle(pool: PgPool) {
         .assert_error(404, "vehicle_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn names_each_invalid_field(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn names_each_invalid_field() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let invalid_values = [
         ("model", json!("  ")),
@@ -124,9 +123,9 @@ async fn names_each_invalid_field(pool: PgPool) {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn refuses_more_than_20_vehicles(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn refuses_more_than_20_vehicles() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     for _ in 0..20 {
         create_vehicle(&user).await;
@@ -137,9 +136,9 @@ async fn refuses_more_than_20_vehicles(pool: PgPool) {
         .assert_error(409, "too_many_vehicles");
 }
 
-#[sqlx::test(migrations = false)]
-async fn charge_time_follows_the_curve_of_the_catalogue_model(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn charge_time_follows_the_curve_of_the_catalogue_model() {
+    let server = TestServer::start().await;
     let user = server.create_user().await;
     let mut request = create_vehicle_request();
     request["modelId"] = import_model(&server).await;

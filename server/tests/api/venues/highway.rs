@@ -1,6 +1,5 @@
 use ohmward_routing::fixtures::OsmFixture;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use crate::harness::TestServer;
 use crate::places::fixtures::import_map;
@@ -27,36 +26,32 @@ fn create_motorway_map() -> OsmFixture {
     map
 }
 
-async fn derive_highway_fields(pool: PgPool, map: OsmFixture, fixture: StationFixture) -> Value {
-    let server = TestServer::start(pool).await;
+async fn derive_highway_fields(map: OsmFixture, fixture: StationFixture) -> Value {
+    let server = TestServer::start().await;
     let station = fixture.insert(&server).await;
     import_map(&server, &map).await;
     let detail = get_detail(&server, station.id).await;
     json!([detail["onHighway"], detail["roadNumber"]])
 }
 
-#[sqlx::test(migrations = false)]
-async fn station_within_2_km_of_exit_is_on_highway(pool: PgPool) {
+#[tokio::test]
+async fn station_within_2_km_of_exit_is_on_highway() {
     let fields =
-        derive_highway_fields(pool, create_motorway_map(), StationFixture::new(50.0, 8.02)).await;
+        derive_highway_fields(create_motorway_map(), StationFixture::new(50.0, 8.02)).await;
 
     assert_eq!(fields, json!([true, "A3"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn station_beside_motorway_but_far_by_road_is_not_on_highway(pool: PgPool) {
-    let fields = derive_highway_fields(
-        pool,
-        create_motorway_map(),
-        StationFixture::new(50.01, 8.002),
-    )
-    .await;
+#[tokio::test]
+async fn station_beside_motorway_but_far_by_road_is_not_on_highway() {
+    let fields =
+        derive_highway_fields(create_motorway_map(), StationFixture::new(50.01, 8.002)).await;
 
     assert_eq!(fields, json!([false, null]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn station_at_service_area_is_on_highway(pool: PgPool) {
+#[tokio::test]
+async fn station_at_service_area_is_on_highway() {
     let mut map = create_motorway_map();
     let outline = [
         (50.05, 8.001),
@@ -66,14 +61,14 @@ async fn station_at_service_area_is_on_highway(pool: PgPool) {
     ];
     map.add_way(&outline, &[("highway", "services")]);
 
-    let fields = derive_highway_fields(pool, map, StationFixture::new(50.051, 8.002)).await;
+    let fields = derive_highway_fields(map, StationFixture::new(50.051, 8.002)).await;
 
     assert_eq!(fields, json!([true, "A3"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn station_named_after_service_area_is_on_highway_without_map(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn station_named_after_service_area_is_on_highway_without_map() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(50.0, 8.0)
         .with_name("Raststätte Medenbach, BAB 3")
         .insert(&server)

@@ -1,6 +1,5 @@
 use ohmward_routing::fixtures::Member;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::move_north;
@@ -37,9 +36,9 @@ async fn get_host(server: &TestServer, station: &InsertedStation) -> Value {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn returns_details_of_sole_business_beside_station(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn returns_details_of_sole_business_beside_station() {
+    let server = TestServer::start().await;
     let mut map = create_map();
     let tags = [
         ("tourism", "hotel"),
@@ -62,9 +61,9 @@ async fn returns_details_of_sole_business_beside_station(pool: PgPool) {
     assert_eq!(fields, json!(["Lahnblick", "hotel", 4.0, "24/7"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn station_among_several_businesses_has_no_host(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn station_among_several_businesses_has_no_host() {
+    let server = TestServer::start().await;
     import_restaurants(&server, &[("Adler", 20.0), ("Krone", 30.0)]).await;
 
     let station = create_station().insert(&server).await;
@@ -72,9 +71,9 @@ async fn station_among_several_businesses_has_no_host(pool: PgPool) {
     assert_eq!(get_host(&server, &station).await, Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn minor_shop_beside_station_is_not_its_host(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn minor_shop_beside_station_is_not_its_host() {
+    let server = TestServer::start().await;
     let mut map = create_map();
     map.add_node(
         move_north(20.0),
@@ -87,9 +86,9 @@ async fn minor_shop_beside_station_is_not_its_host(pool: PgPool) {
     assert_eq!(get_host(&server, &station).await, Value::Null);
 }
 
-#[sqlx::test(migrations = false)]
-async fn prefers_business_that_station_is_named_after(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn prefers_business_that_station_is_named_after() {
+    let server = TestServer::start().await;
     import_restaurants(&server, &[("Adler", 20.0), ("Krone", 120.0)]).await;
 
     let station = create_station()
@@ -100,9 +99,9 @@ async fn prefers_business_that_station_is_named_after(pool: PgPool) {
     assert_eq!(get_host(&server, &station).await["name"], "Krone");
 }
 
-#[sqlx::test(migrations = false)]
-async fn takes_host_from_owner_and_facilities(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn takes_host_from_owner_and_facilities() {
+    let server = TestServer::start().await;
     let fixture = create_station().with(|station| {
         station.host_name = Some("De Gouden Leeuw".into());
         station.facilities = vec!["WIFI".into(), "HOTEL".into()];
@@ -114,9 +113,9 @@ async fn takes_host_from_owner_and_facilities(pool: PgPool) {
     assert_eq!(fields, json!(["De Gouden Leeuw", "hotel", null]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn drops_host_that_new_map_lacks(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn drops_host_that_new_map_lacks() {
+    let server = TestServer::start().await;
     let station = create_station().insert(&server).await;
     import_restaurants(&server, &[("Adler", 20.0)]).await;
     let venue_id = get_host(&server, &station).await["id"]
@@ -133,9 +132,9 @@ async fn drops_host_that_new_map_lacks(pool: PgPool) {
         .assert_error(404, "venue_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn hospitality_filter_follows_imported_venue(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn hospitality_filter_follows_imported_venue() {
+    let server = TestServer::start().await;
     let station = create_station().insert(&server).await;
     StationFixture::new(52.53, 13.42).insert(&server).await;
     let path = r#"/stations?bbox=13.39,52.51,13.43,52.54&filters={"hospitalityOnly":true}"#;
@@ -155,9 +154,9 @@ async fn hospitality_filter_follows_imported_venue(pool: PgPool) {
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn answers_404_for_unknown_venue(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn answers_404_for_unknown_venue() {
+    let server = TestServer::start().await;
 
     let response = server
         .guest()
@@ -167,9 +166,9 @@ async fn answers_404_for_unknown_venue(pool: PgPool) {
     response.assert_error(404, "venue_not_found");
 }
 
-#[sqlx::test(migrations = false)]
-async fn finds_host_that_is_mapped_as_multipolygon(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn finds_host_that_is_mapped_as_multipolygon() {
+    let server = TestServer::start().await;
     let mut map = create_map();
     let (lat, lon) = move_north(20.0);
     let outline = map.add_way(

@@ -1,5 +1,4 @@
 use serde_json::{Value, json};
-use sqlx::PgPool;
 
 use super::move_north;
 use crate::harness::TestServer;
@@ -20,12 +19,8 @@ fn create_cafe<'a>(name: &'a str, hours: &'a str) -> [(&'a str, &'a str); 3] {
 }
 
 /// Imports each place at its distance from the station, and lists the suggestions at noon.
-async fn list_suggestions(
-    pool: PgPool,
-    places: &[(f64, Tags<'_>)],
-    charge_minutes: u32,
-) -> Vec<Value> {
-    let server = TestServer::start(pool).await;
+async fn list_suggestions(places: &[(f64, Tags<'_>)], charge_minutes: u32) -> Vec<Value> {
+    let server = TestServer::start().await;
     server.set_clock(NOON.parse().unwrap());
     let mut map = create_map();
     for &(distance_m, tags) in places {
@@ -50,14 +45,10 @@ fn get_values<'a>(suggestions: &'a [Value], field: &str) -> Vec<&'a Value> {
         .collect()
 }
 
-#[sqlx::test(migrations = false)]
-async fn gives_walking_time_and_local_closing_time(pool: PgPool) {
-    let suggestions = list_suggestions(
-        pool,
-        &[(290.0, &create_cafe("Domblick", "08:00-22:00"))],
-        24,
-    )
-    .await;
+#[tokio::test]
+async fn gives_walking_time_and_local_closing_time() {
+    let suggestions =
+        list_suggestions(&[(290.0, &create_cafe("Domblick", "08:00-22:00"))], 24).await;
 
     let cafe = &suggestions[0];
     let fields = json!([
@@ -68,20 +59,20 @@ async fn gives_walking_time_and_local_closing_time(pool: PgPool) {
     assert_eq!(fields, json!(["coffee", 10, "22:00"]));
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_place_whose_walk_exceeds_charge_time(pool: PgPool) {
+#[tokio::test]
+async fn omits_place_whose_walk_exceeds_charge_time() {
     let places: [(f64, Tags); 2] = [
         (290.0, &[("leisure", "park")]),
         (310.0, &[("amenity", "toilets")]),
     ];
 
-    let suggestions = list_suggestions(pool, &places, 10).await;
+    let suggestions = list_suggestions(&places, 10).await;
 
     assert_eq!(get_values(&suggestions, "kind"), ["park"]);
 }
 
-#[sqlx::test(migrations = false)]
-async fn takes_nearest_open_place_of_a_kind(pool: PgPool) {
+#[tokio::test]
+async fn takes_nearest_open_place_of_a_kind() {
     let places: [(f64, Tags); 3] = [
         (100.0, &create_cafe("Closed", "18:00-23:00")),
         (200.0, &create_cafe("Near", "24/7")),
@@ -89,49 +80,45 @@ async fn takes_nearest_open_place_of_a_kind(pool: PgPool) {
     ];
 
     assert_eq!(
-        get_values(&list_suggestions(pool, &places, 30).await, "name"),
+        get_values(&list_suggestions(&places, 30).await, "name"),
         ["Near"]
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_place_that_closes_during_walk(pool: PgPool) {
-    let suggestions = list_suggestions(
-        pool,
-        &[(300.0, &create_cafe("Domblick", "08:00-12:03"))],
-        30,
-    )
-    .await;
+#[tokio::test]
+async fn omits_place_that_closes_during_walk() {
+    let suggestions =
+        list_suggestions(&[(300.0, &create_cafe("Domblick", "08:00-12:03"))], 30).await;
 
     assert!(suggestions.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn omits_business_without_readable_hours(pool: PgPool) {
+#[tokio::test]
+async fn omits_business_without_readable_hours() {
     let places: [(f64, Tags); 2] = [
         (100.0, &[("amenity", "cafe"), ("name", "No hours")]),
         (200.0, &create_cafe("Free text", "sometimes")),
     ];
 
-    assert!(list_suggestions(pool, &places, 30).await.is_empty());
+    assert!(list_suggestions(&places, 30).await.is_empty());
 }
 
-#[sqlx::test(migrations = false)]
-async fn lists_host_first(pool: PgPool) {
+#[tokio::test]
+async fn lists_host_first() {
     let places: [(f64, Tags); 2] = [
         (5.0, &[("amenity", "toilets")]),
         (35.0, &create_cafe("Domblick", "24/7")),
     ];
 
     assert_eq!(
-        get_values(&list_suggestions(pool, &places, 30).await, "isHost"),
+        get_values(&list_suggestions(&places, 30).await, "isHost"),
         [true, false]
     );
 }
 
-#[sqlx::test(migrations = false)]
-async fn rejects_negative_charge_time(pool: PgPool) {
-    let server = TestServer::start(pool).await;
+#[tokio::test]
+async fn rejects_negative_charge_time() {
+    let server = TestServer::start().await;
     let station = StationFixture::new(BERLIN.0, BERLIN.1)
         .insert(&server)
         .await;
