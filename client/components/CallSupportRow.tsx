@@ -4,6 +4,7 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { useSupportPhone } from "@/hooks/useSupportPhone";
+import { createCallUrl } from "@/lib/phoneNumber";
 
 /** Calls the 24/7 line. Renders nothing when the server has no number. */
 export function CallSupportRow() {
@@ -19,7 +20,7 @@ export function CallSupportRow() {
         icon="phone"
         title={t("support.needHelp")}
         subtitle={t("support.callHint")}
-        onPress={() => openUrl(`tel:${supportPhone}`)}
+        onPress={() => openUrl(createCallUrl(supportPhone))}
       />
     </RowGroup>
   );

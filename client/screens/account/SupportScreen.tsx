@@ -8,6 +8,7 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { useAppConfig } from "@/hooks/useAppConfig";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { useSupportPhone } from "@/hooks/useSupportPhone";
+import { createCallUrl, formatPhoneNumber } from "@/lib/phoneNumber";
 import { SuggestionForm } from "@/screens/account/SuggestionForm";
 
 function SupportLine({ phone }: { phone: string }) {
@@ -21,7 +22,7 @@ function SupportLine({ phone }: { phone: string }) {
           {t("support.hours")}
         </AppText>
         <AppText selectable variant="heading" color="onHero">
-          {phone}
+          {formatPhoneNumber(phone)}
         </AppText>
         <AppText variant="detail" color="onHeroMuted">
           {t("support.advice")}
@@ -30,7 +31,7 @@ function SupportLine({ phone }: { phone: string }) {
       <ActionButton
         label={t("support.call")}
         icon="phone"
-        onPress={() => openUrl(`tel:${phone}`)}
+        onPress={() => openUrl(createCallUrl(phone))}
       />
     </>
   );

@@ -27,6 +27,21 @@ beforeEach(() => {
   mockApi("POST", "/suggestions", {}, 201);
 });
 
+test("groups the digits of the support number", async () => {
+  await renderApp({ route: "Support" });
+
+  expect(await screen.findByText("+44 20 7946 0000")).toBeOnTheScreen();
+});
+
+test("calls a number that the operator has written with spaces", async () => {
+  mockApi("GET", "/app-config", { ...CONFIG, supportPhone: "0800 123 456" });
+  const { services } = await renderApp({ route: "Support" });
+
+  await press("Call support");
+
+  expect(services.links.openUrl).toHaveBeenCalledWith("tel:0800123456");
+});
+
 test("calls the support line", async () => {
   const { services } = await renderApp({ route: "Support" });
 
