@@ -11,6 +11,7 @@ import {
 } from "@/api/generated/zod.gen";
 import { ActionButton } from "@/components/ActionButton";
 import { DiscardGuard } from "@/components/DiscardGuard";
+import { Footnote } from "@/components/Footnote";
 import { FormErrorBanner } from "@/components/form/FormErrorBanner";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { useToast } from "@/context/ToastContext";
@@ -95,6 +96,7 @@ export default function RfidOrderScreen({
         value={format}
         onChange={(value) => form.setFieldValue("format", value)}
       />
+      <Footnote icon="truck" text={t("rfid.order.terms")} />
       <form.Field
         name="address.country"
         listeners={{ onChange: () => clearFieldErrors(form) }}
