@@ -101,7 +101,7 @@ function createSessionActions(session: Session): [CarAction, CarAction?] {
     { label: t("refresh"), command: { type: "refresh" } },
     {
       label: t("charging:stop.action"),
-      command: { type: "stopSession" },
+      command: { type: "openStopConfirmation" },
       isPrimary: true,
     },
   ];
@@ -136,5 +136,28 @@ export function createSessionTemplate(
       ),
     ],
     actions: createSessionActions(session),
+  };
+}
+
+/** The primary action declines, so that a double press on the session's Stop does not end it. */
+export function createStopConfirmationTemplate(title: string): CarTemplate {
+  return {
+    kind: "information",
+    title,
+    rows: [
+      {
+        title: t("charging:stop.title"),
+        detail: t("charging:stop.message"),
+        icon: "warning",
+      },
+    ],
+    actions: [
+      { label: t("charging:stop.action"), command: { type: "stopSession" } },
+      {
+        label: t("charging:stop.decline"),
+        command: { type: "back" },
+        isPrimary: true,
+      },
+    ],
   };
 }

@@ -216,9 +216,11 @@ export function createCommandHandler(
         return [...views, await loadConfirmation(command.connectorId, "ready")];
       case "startSession":
         return startSession(views);
+      case "openStopConfirmation":
+        return [...SESSION_VIEWS, { kind: "stopConfirmation" }];
       case "stopSession":
         await stopRunningSession();
-        return views;
+        return SESSION_VIEWS;
     }
   }
 

@@ -12,12 +12,18 @@ export function applySession(
   { getState, update }: CarStore,
   session: Session,
 ): void {
-  const held = getState().session;
+  const { session: held, views } = getState();
   const isNewer =
     held?.id === session.id
       ? session.revision >= held.revision
       : isRunning(session);
-  if (isNewer) update({ session });
+  if (!isNewer) return;
+  update({
+    session,
+    views: isRunning(session)
+      ? views
+      : views.filter(({ kind }) => kind !== "stopConfirmation"),
+  });
 }
 
 export interface SessionFeed {

@@ -28,6 +28,7 @@ export type CarView =
   | { kind: "points"; connectorTypes: ConnectorType[] | undefined }
   | ConfirmationView
   | { kind: "session" }
+  | { kind: "stopConfirmation" }
   | { kind: "message"; message: CarMessage }
   | { kind: "error"; error: unknown };
 

@@ -2,6 +2,7 @@ import { getErrorMessage } from "@/api/errors";
 import {
   createConfirmationTemplate,
   createSessionTemplate,
+  createStopConfirmationTemplate,
 } from "@/car/chargingTemplates";
 import type { CarState, CarView } from "@/car/state";
 import {
@@ -39,6 +40,8 @@ function createViewTemplate(
       return createConfirmationTemplate(view);
     case "session":
       return session && createSessionTemplate(session, isSessionLive);
+    case "stopConfirmation":
+      return createStopConfirmationTemplate(parentTitle);
     case "message":
       return createMessageTemplate(
         {

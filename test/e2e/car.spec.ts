@@ -27,6 +27,8 @@ test("a driver starts and stops a charge from the car screen", async ({
   await page.getByRole("button", { name: "Confirm and start" }).click();
   await expect(page.getByText(/^Charging · \d+ kW/)).toBeVisible();
   await page.getByRole("button", { name: "Stop charging" }).click();
+  await expect(page.getByText("Stop charging?")).toBeVisible();
+  await page.getByRole("button", { name: "Stop charging" }).click();
 
   await expect(page.getByText("Charging finished")).toBeVisible();
 });

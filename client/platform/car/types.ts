@@ -9,6 +9,7 @@ export type CarCommand =
   | { type: "choosePoint" }
   | { type: "startSession" }
   | { type: "openSession" }
+  | { type: "openStopConfirmation" }
   | { type: "stopSession" }
   | { type: "refresh" }
   | { type: "back" };

@@ -391,11 +391,37 @@ describe("session", () => {
     expect(car.getRows()).toContain("Energy: 35.4 kWh");
   });
 
-  test("Stop ends the session and shows the total", async () => {
-    mockApi("POST", `/sessions/${SESSION_ID}/stop`, createCompletedSession());
+  test("Stop asks before it ends the session", async () => {
     const car = await openRunningSession();
 
     await car.press("Stop charging");
+
+    expect(car.getRows()[0]).toMatch(/^Stop charging\?/);
+    expect(getRequests("POST", `/sessions/${SESSION_ID}/stop`)).toEqual([]);
+  });
+
+  test("Keep charging returns to the session", async () => {
+    const car = await openRunningSession();
+
+    await car.press("Stop charging", "Keep charging");
+
+    expect(car.getRows()).toContain("Energy: 35.4 kWh");
+  });
+
+  test("an end at the station closes the stop confirmation", async () => {
+    const car = await openRunningSession();
+    await car.press("Stop charging");
+
+    emitSocketEvent("/sessions", "session", createCompletedSession());
+
+    expect(car.getRows()[0]).toMatch(/^Charging finished/);
+  });
+
+  test("a confirmed Stop ends the session and shows the total", async () => {
+    mockApi("POST", `/sessions/${SESSION_ID}/stop`, createCompletedSession());
+    const car = await openRunningSession();
+
+    await car.press("Stop charging", "Stop charging");
 
     expect(car.getRows()).toContain("€22.51: Total");
   });
