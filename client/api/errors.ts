@@ -21,16 +21,15 @@ export function getErrorCode(error: unknown): string | undefined {
   return error.code === AxiosError.ECONNABORTED ? "timeout" : "unreachable";
 }
 
-/** Returns the driver's words for `error`. The server's `message` is never shown. */
-export function getErrorMessage(
-  error: unknown,
-  language: string = i18n.language,
-): string {
+/** Returns the key of the driver's words for `error`. The server's `message` is never shown. */
+export function getErrorTextKey(error: unknown): KnownErrorCode {
   const code = getErrorCode(error);
-  return i18n.t(code && isKnownErrorCode(code) ? code : "unknown", {
-    ns: "errors",
-    lng: language,
-  });
+  return code && isKnownErrorCode(code) ? code : "unknown";
+}
+
+/** For event handlers and the car screen. Rendered text needs `useErrorMessage`. */
+export function getErrorMessage(error: unknown): string {
+  return i18n.t(getErrorTextKey(error), { ns: "errors" });
 }
 
 /** Whether an immediate retry may succeed. A timeout is excluded: the driver has waited 10 s. */

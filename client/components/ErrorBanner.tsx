@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/api/errors";
 import { Banner } from "@/components/Banner";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 
 interface ErrorBannerProps {
   error: Error | null;
@@ -10,7 +10,8 @@ interface ErrorBannerProps {
 
 /** Says why an action failed. Renders nothing while `error` is null. */
 export function ErrorBanner({ error, onRetry }: ErrorBannerProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const errorMessage = useErrorMessage(error);
 
   if (!error) return null;
 
@@ -18,7 +19,7 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps) {
     <Banner
       icon="alert-circle"
       tone="danger"
-      message={getErrorMessage(error, i18n.language)}
+      message={errorMessage}
       actionLabel={t("actions.retry")}
       onAction={onRetry}
     />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/api/errors";
 import { StateMessage } from "@/components/StateMessage";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 
 interface ErrorStateProps {
   error: unknown;
@@ -9,14 +9,15 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const errorMessage = useErrorMessage(error);
 
   return (
     <StateMessage
       icon="alert-triangle"
       tone="danger"
       title={t("loadFailed")}
-      message={getErrorMessage(error, i18n.language)}
+      message={errorMessage}
       actionLabel={t("actions.retry")}
       actionIcon="refresh-cw"
       onAction={onRetry}

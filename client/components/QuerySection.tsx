@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/api/errors";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import type { QueryState } from "@/components/QueryContent";
 import { RowGroup } from "@/components/RowGroup";
 import { SkeletonRows } from "@/components/SkeletonRows";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 
 interface QuerySectionProps<Data> {
   title: string;
@@ -20,7 +20,8 @@ export function QuerySection<Data>({
   query,
   children,
 }: QuerySectionProps<Data>) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const errorMessage = useErrorMessage(query.error);
 
   if (query.data !== undefined) return children(query.data);
   if (!query.isPaused && !query.isError)
@@ -40,7 +41,7 @@ export function QuerySection<Data>({
           icon="alert-triangle"
           tone="danger"
           title={t("loadFailed")}
-          subtitle={getErrorMessage(query.error, i18n.language)}
+          subtitle={errorMessage}
           trailing={
             <IconButton
               icon="refresh-cw"

@@ -3,15 +3,18 @@ import type { Formatter } from "@/lib/formatter";
 import { i18n } from "@/lib/i18n";
 import type { MapMarker } from "@/platform/map/types";
 
-/** Live updates rebuild the marker list many times a second, so each pin is translated only once. */
-const markersByPin = new WeakMap<StationPin, MapMarker>();
+/** Live updates rebuild the marker list many times a second, so a pin is translated once per locale. */
+const cacheEntriesByPin = new WeakMap<
+  StationPin,
+  { marker: MapMarker; formatter: Formatter }
+>();
 
 export function createStationMarker(
   pin: StationPin,
   formatter: Formatter,
 ): MapMarker {
-  const cachedMarker = markersByPin.get(pin);
-  if (cachedMarker) return cachedMarker;
+  const cacheEntry = cacheEntriesByPin.get(pin);
+  if (cacheEntry?.formatter === formatter) return cacheEntry.marker;
 
   const { id, lat, lon, name, status, maxPowerKw } = pin;
   const labelValues = { name, status: i18n.t(`station:status.${status}`) };
@@ -30,7 +33,7 @@ export function createStationMarker(
             power: formatter.formatPower(maxPowerKw),
           }),
   };
-  markersByPin.set(pin, marker);
+  cacheEntriesByPin.set(pin, { marker, formatter });
   return marker;
 }
 

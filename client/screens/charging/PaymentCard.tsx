@@ -5,13 +5,14 @@ import type { SessionPayment } from "@/api/generated";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useFormatter } from "@/hooks/useFormatter";
-import { formatCardName } from "@/lib/cards";
+import { usePaymentCardName } from "@/screens/charging/usePaymentCardName";
 
 /** Says what happened to the money that was reserved for a session. */
 export function PaymentCard({ payment }: { payment: SessionPayment }) {
   const { t } = useTranslation("charging");
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
+  const cardName = usePaymentCardName(payment);
   const isOutstanding = payment.status === "outstanding";
   const isPaidInFull = payment.status === "paid" && payment.releasedEur === 0;
 
@@ -20,7 +21,7 @@ export function PaymentCard({ payment }: { payment: SessionPayment }) {
       <ListRow
         icon="credit-card"
         tone={isOutstanding ? "danger" : "info"}
-        title={formatCardName(payment)}
+        title={cardName}
         subtitle={t(`payment.${isPaidInFull ? "paidInFull" : payment.status}`, {
           reserved: formatMoney(payment.preauthorisationEur),
           paid: formatMoney(payment.paidEur),

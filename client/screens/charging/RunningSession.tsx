@@ -15,13 +15,13 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { useSetSessionLimit } from "@/hooks/useSessions";
-import { formatCardName } from "@/lib/cards";
 import { LimitRow } from "@/screens/charging/LimitRow";
 import { PowerCard } from "@/screens/charging/PowerCard";
 import { getSessionPhase } from "@/screens/charging/sessionPhase";
 import { SessionRing } from "@/screens/charging/SessionRing";
 import { StopButton } from "@/screens/charging/StopButton";
 import { TripChargeRow } from "@/screens/charging/TripChargeRow";
+import { usePaymentCardName } from "@/screens/charging/usePaymentCardName";
 
 interface SessionProps {
   session: Session;
@@ -30,6 +30,7 @@ interface SessionProps {
 function StartSteps({ session: { location, payment } }: SessionProps) {
   const { t } = useTranslation("charging");
   const { formatMoney } = useFormatter();
+  const cardName = usePaymentCardName(payment);
 
   return (
     <>
@@ -39,7 +40,7 @@ function StartSteps({ session: { location, payment } }: SessionProps) {
           title={t("active.reserved", {
             amount: formatMoney(payment.preauthorisationEur),
           })}
-          subtitle={formatCardName(payment)}
+          subtitle={cardName}
         />
         <ListRow
           icon="zap"

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorCode, getErrorMessage } from "@/api/errors";
+import { getErrorCode } from "@/api/errors";
 import type { ChargeQuote, PaymentMethod, SessionLimit } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
@@ -12,6 +12,7 @@ import { Footnote } from "@/components/Footnote";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { usePermission } from "@/hooks/usePermission";
@@ -28,6 +29,7 @@ import { CardPickerSheet } from "@/screens/wallet/cards/CardPickerSheet";
 function StartErrorBanner({ error }: { error: Error | null }) {
   const { t } = useTranslation("charging");
   const navigation = useNavigation();
+  const errorMessage = useErrorMessage(error);
 
   if (getErrorCode(error) !== "balance_outstanding")
     return <ErrorBanner error={error} />;
@@ -36,7 +38,7 @@ function StartErrorBanner({ error }: { error: Error | null }) {
     <Banner
       icon="alert-circle"
       tone="danger"
-      message={getErrorMessage(error)}
+      message={errorMessage}
       actionLabel={t("start.openWallet")}
       onAction={() =>
         navigation.dispatch(StackActions.popTo("Tabs", { screen: "Wallet" }))

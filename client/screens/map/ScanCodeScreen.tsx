@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "@/api/errors";
 import { findChargePoint } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
@@ -15,6 +14,7 @@ import { TextInputBox } from "@/components/TextInputBox";
 import { radii, spacing } from "@/constants/theme";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { usePermission } from "@/hooks/usePermission";
@@ -113,7 +113,8 @@ export default function ScanCodeScreen({
     findPoint(text);
   }
 
-  const lookupError = lookup.error ? getErrorMessage(lookup.error) : undefined;
+  const errorMessage = useErrorMessage(lookup.error);
+  const lookupError = lookup.error ? errorMessage : undefined;
 
   return (
     <ScreenLayout

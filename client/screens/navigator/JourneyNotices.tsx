@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getErrorMessage } from "@/api/errors";
 import { ActionButton } from "@/components/ActionButton";
 import { Banner } from "@/components/Banner";
 import { spacing } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { roundSocPct } from "@/lib/guidance/battery";
 import {
@@ -91,13 +91,15 @@ export function JourneyNotices({
   const { guidance } = useRuntime();
   const { formatPercent } = useFormatter();
   const { routeError, planError } = state;
+  const routeErrorMessage = useErrorMessage(routeError);
+  const planErrorMessage = useErrorMessage(planError);
 
   if (routeError && needsRoute(state)) {
     return (
       <Banner
         icon="alert-triangle"
         tone="danger"
-        message={getErrorMessage(routeError)}
+        message={routeErrorMessage}
         actionLabel={t("common:actions.retry")}
         onAction={() => guidance.retryRoute()}
       />
@@ -128,7 +130,7 @@ export function JourneyNotices({
       <Banner
         icon="alert-triangle"
         title={t("plan.outdated")}
-        message={getErrorMessage(planError)}
+        message={planErrorMessage}
       />
     );
   }

@@ -1,10 +1,11 @@
 import { isAxiosError } from "axios";
 import { useTranslation } from "react-i18next";
 
-import { getErrorCode, getErrorMessage } from "@/api/errors";
+import { getErrorCode } from "@/api/errors";
 import type { ChargingGap, PlanErrorBody, RouteRequest } from "@/api/generated";
 import { ErrorState } from "@/components/ErrorState";
 import { StateMessage } from "@/components/StateMessage";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getRefusedFields } from "@/lib/formErrors";
 
@@ -37,6 +38,7 @@ export function PlanFailure({
   const { t } = useTranslation("trip");
   const { formatDistance, formatPercent } = useFormatter();
   const { getOriginName, getPlaceName } = useTripText();
+  const errorMessage = useErrorMessage(error);
   const code = getErrorCode(error) ?? "";
   const gap = isAxiosError<PlanErrorBody>(error)
     ? error.response?.data.gap
@@ -76,7 +78,7 @@ export function PlanFailure({
       ),
     ]);
     const name = namesByField.get(getRefusedFields(error)[0] ?? "");
-    return name ? t("failure.noRoadNear", { name }) : getErrorMessage(error);
+    return name ? t("failure.noRoadNear", { name }) : errorMessage;
   }
 
   if (gap?.rangeKm === 0) {
@@ -133,7 +135,7 @@ export function PlanFailure({
         icon="zap-off"
         tone="warning"
         title={t("failure.stopsTitle")}
-        message={getErrorMessage(error)}
+        message={errorMessage}
         actionLabel={t("failure.replan")}
         actionIcon="refresh-cw"
         onAction={() => onRequestChange({ chosenStops: undefined })}
