@@ -60,6 +60,14 @@ export interface GuidanceState extends LegState {
   isMuted: boolean;
 }
 
+/** What the parts of the guidance store may do with its state. */
+export interface StateAccess {
+  getState: () => GuidanceState;
+  setState: (changes: Partial<GuidanceState>) => void;
+  /** Applies and stores a change of the journey, after which all periodic tasks are due. */
+  setJourneyState: (changes: Partial<GuidanceState>) => void;
+}
+
 export function createLegState(
   journey: Journey | null,
   progress = createProgress("onRoute"),
