@@ -1,12 +1,19 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  within,
+} from "@testing-library/react-native";
 
 export async function press(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }
 
 export async function pressInDialog(name: string) {
   const dialog = within(await screen.findByTestId("confirm-dialog"));
-  fireEvent.press(dialog.getByRole("button", { name }));
+  await fireEventAsync.press(dialog.getByRole("button", { name }));
 }
 
 export async function fillField(label: string, text: string) {

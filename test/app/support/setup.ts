@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Dimensions } from "react-native";
 
 import { resetApi } from "./api";
 import { resetNetwork } from "./network";
@@ -55,6 +56,10 @@ console.warn = (message, ...details) => {
   if (message !== "Couldn't find the scrollable node handle id!")
     warn(message, ...details);
 };
+
+// The preset's window has a font scale of 2, which selects the layouts for large text.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
 
 wrapTimersInAct();
 

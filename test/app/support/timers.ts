@@ -8,10 +8,5 @@ export function wrapTimersInAct() {
   const { setTimeout } = globalThis;
 
   globalThis.setTimeout = (callback, delayMs, ...args) =>
-    setTimeout(() => {
-      // The flag is off inside `waitFor`, where updates need no `act`.
-      if (globalThis.IS_REACT_ACT_ENVIRONMENT)
-        act(() => void callback(...args));
-      else callback(...args);
-    }, delayMs);
+    setTimeout(() => act(() => void callback(...args)), delayMs);
 }
