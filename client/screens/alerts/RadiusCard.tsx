@@ -1,13 +1,13 @@
-import Slider from "@react-native-community/slider";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
+import { AccentSlider } from "@/components/AccentSlider";
 import { AppText } from "@/components/AppText";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Surface } from "@/components/Surface";
-import { createTint, sizes, spacing } from "@/constants/theme";
+import { createTint, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 
@@ -50,7 +50,6 @@ function RadiusGraphic({ radiusKm }: { radiusKm: number }) {
 
 export function RadiusCard({ radiusKm, disabled, onChange }: RadiusCardProps) {
   const { t } = useTranslation("alerts");
-  const { colors } = useAppTheme();
   const { formatDistance } = useFormatter();
   const [draggedRadiusKm, setDraggedRadiusKm] = useState<number>();
   const visibleRadiusKm = draggedRadiusKm ?? radiusKm;
@@ -70,18 +69,13 @@ export function RadiusCard({ radiusKm, disabled, onChange }: RadiusCardProps) {
             {t("within", { distance: formatDistance(visibleRadiusKm) })}
           </AppText>
         </View>
-        <Slider
+        <AccentSlider
           aria-label={t("radiusLabel")}
-          aria-valuenow={radiusKm}
           minimumValue={MIN_RADIUS_KM}
           maximumValue={MAX_RADIUS_KM}
           step={1}
           value={radiusKm}
           disabled={disabled}
-          tapToSeek
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.accent}
           onValueChange={setDraggedRadiusKm}
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}
@@ -101,6 +95,6 @@ export function RadiusCard({ radiusKm, disabled, onChange }: RadiusCardProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   value: { flex: 1 },
-  slider: { height: sizes.touchTarget, marginTop: spacing.sm },
+  slider: { marginTop: spacing.sm },
   limits: { flexDirection: "row", justifyContent: "space-between" },
 });

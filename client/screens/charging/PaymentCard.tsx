@@ -1,17 +1,17 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { SessionPayment } from "@/api/generated";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useOpenWallet } from "@/screens/charging/useOpenWallet";
 import { usePaymentCardName } from "@/screens/charging/usePaymentCardName";
 
 /** Says what happened to the money that was reserved for a session. */
 export function PaymentCard({ payment }: { payment: SessionPayment }) {
   const { t } = useTranslation("charging");
   const { formatMoney } = useFormatter();
-  const navigation = useNavigation();
+  const openWallet = useOpenWallet();
   const cardName = usePaymentCardName(payment);
   const isOutstanding = payment.status === "outstanding";
   const isPaidInFull = payment.status === "paid" && payment.releasedEur === 0;
@@ -27,14 +27,7 @@ export function PaymentCard({ payment }: { payment: SessionPayment }) {
           paid: formatMoney(payment.paidEur),
           outstanding: formatMoney(payment.outstandingEur),
         })}
-        onPress={
-          isOutstanding
-            ? () =>
-                navigation.dispatch(
-                  StackActions.popTo("Tabs", { screen: "Wallet" }),
-                )
-            : undefined
-        }
+        onPress={isOutstanding ? openWallet : undefined}
       />
     </RowGroup>
   );

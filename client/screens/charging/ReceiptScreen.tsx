@@ -20,6 +20,7 @@ import { FailedSession } from "@/screens/charging/FailedSession";
 import { PaymentCard } from "@/screens/charging/PaymentCard";
 import { ReceiptLines } from "@/screens/charging/ReceiptLines";
 import { SessionContent } from "@/screens/charging/SessionContent";
+import { useOpenWallet } from "@/screens/charging/useOpenWallet";
 
 interface ReceiptDetailsProps {
   session: Session;
@@ -36,6 +37,7 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
     formatPercent,
   } = useFormatter();
   const navigation = useNavigation();
+  const openWallet = useOpenWallet();
   const isOnline = useIsOnline();
   const share = useShareReceipt(session.id, receipt.number);
   const { startSocPct, carSocPct } = session;
@@ -74,11 +76,7 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
           <ActionButton
             label={t("start.openWallet")}
             icon="credit-card"
-            onPress={() =>
-              navigation.dispatch(
-                StackActions.popTo("Tabs", { screen: "Wallet" }),
-              )
-            }
+            onPress={openWallet}
           />
         ) : (
           <ActionButton

@@ -23,12 +23,13 @@ import { formatCardName } from "@/lib/cards";
 import { reportError } from "@/lib/reportError";
 import { LimitRow } from "@/screens/charging/LimitRow";
 import { QuoteSummary } from "@/screens/charging/QuoteSummary";
+import { useOpenWallet } from "@/screens/charging/useOpenWallet";
 import { VehicleRow } from "@/screens/charging/VehicleRow";
 import { CardPickerSheet } from "@/screens/wallet/cards/CardPickerSheet";
 
 function StartErrorBanner({ error }: { error: Error | null }) {
   const { t } = useTranslation("charging");
-  const navigation = useNavigation();
+  const openWallet = useOpenWallet();
   const errorMessage = useErrorMessage(error);
 
   if (getErrorCode(error) !== "balance_outstanding")
@@ -40,9 +41,7 @@ function StartErrorBanner({ error }: { error: Error | null }) {
       tone="danger"
       message={errorMessage}
       actionLabel={t("start.openWallet")}
-      onAction={() =>
-        navigation.dispatch(StackActions.popTo("Tabs", { screen: "Wallet" }))
-      }
+      onAction={openWallet}
     />
   );
 }

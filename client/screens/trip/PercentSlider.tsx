@@ -1,12 +1,11 @@
-import Slider from "@react-native-community/slider";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AccentSlider } from "@/components/AccentSlider";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { sizes, spacing } from "@/constants/theme";
-import { useAppTheme } from "@/context/ThemeContext";
+import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 
 interface PercentSliderProps {
@@ -28,7 +27,6 @@ export function PercentSlider({
   onChange,
 }: PercentSliderProps) {
   const { t } = useTranslation("trip");
-  const { colors } = useAppTheme();
   const { formatPercent } = useFormatter();
   const [draggedValue, setDraggedValue] = useState<number>();
 
@@ -55,20 +53,15 @@ export function PercentSlider({
           disabled={value <= minimum}
           onPress={() => commitValue(value - step)}
         />
-        <Slider
+        <AccentSlider
           accessibilityLabel={label}
-          aria-valuenow={value}
           value={value}
           minimumValue={minimum}
           maximumValue={maximum}
           step={step}
-          tapToSeek
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.accent}
           onValueChange={setDraggedValue}
           onSlidingComplete={commitValue}
-          style={styles.slider}
+          style={styles.fill}
         />
         <IconButton
           icon="plus"
@@ -91,5 +84,4 @@ const styles = StyleSheet.create({
   },
   header: { gap: spacing.sm, marginHorizontal: 0 },
   fill: { flex: 1 },
-  slider: { flex: 1, height: sizes.touchTarget },
 });
