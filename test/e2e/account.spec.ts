@@ -1,22 +1,18 @@
-import { randomUUID } from "node:crypto";
 import { json } from "node:stream/consumers";
 
-import { signIn } from "./account-steps";
+import { createEmail, signIn, signInAtProvider } from "./account-steps";
 import { expect, test } from "./fixtures";
+import { clickAndConfirm } from "./steps";
 
 const link = "ohmward://account";
 
 test("a driver signs in with a provider", async ({ page, openApp }) => {
-  const email = `driver-${randomUUID().slice(0, 8)}@example.com`;
+  const email = createEmail();
   await openApp();
 
   const popupEvent = page.waitForEvent("popup");
   await page.getByRole("button", { name: /^Continue with/ }).click();
-  const popup = await popupEvent;
-  await popup.getByPlaceholder("Enter any login").fill(email);
-  await popup.getByPlaceholder("and password").fill("any");
-  await popup.getByRole("button", { name: "Sign-in" }).click();
-  await popup.getByRole("button", { name: "Continue" }).click();
+  await signInAtProvider(await popupEvent, email);
   await page.getByRole("tab", { name: "Account" }).click();
 
   await expect(page.getByText(email)).toBeVisible();
@@ -46,11 +42,7 @@ test("a deletion request returns to Sign-in and revokes the token", async ({
   const driver = await createDriver();
   await openApp({ driver, link });
 
-  await page.getByRole("button", { name: "Delete my account" }).click();
-  await page
-    .getByTestId("confirm-dialog")
-    .getByRole("button", { name: "Delete my account" })
-    .click();
+  await clickAndConfirm(page, "Delete my account");
 
   await expect(page.getByLabel("E-mail")).toBeVisible();
   await expect(driver.callApi("GET", "/account")).rejects.toThrow("401");

@@ -1,4 +1,5 @@
-import { expect, getFromApi, test } from "./fixtures";
+import { findPoint } from "./charging-steps";
+import { expect, test } from "./fixtures";
 
 const EVSE_ID = "NL*OHM*EAMS2";
 
@@ -8,10 +9,7 @@ test("a driver starts and stops a charge from the car screen", async ({
   createDriver,
   controlPoint,
 }) => {
-  const { stationId } = await getFromApi(
-    `/charge-points/lookup?code=${encodeURIComponent(EVSE_ID)}`,
-  );
-  const station = await getFromApi(`/stations/${stationId}`);
+  const { station } = await findPoint(EVSE_ID);
   await controlPoint(EVSE_ID).setBehaviour({ behaviour: "confirm" });
   const driver = await createDriver({ hasCard: true, hasVehicle: true });
   await openApp({

@@ -4,6 +4,14 @@ import type { Page } from "@playwright/test";
 
 import { getLedger } from "../../dev/card-processor/client";
 import { TEST_CARDS } from "../../dev/card-processor/test-cards";
+import { signIn } from "./account-steps";
+import {
+  clickCharge,
+  createStationLink,
+  findPoint,
+  startCharge,
+  stopCharge,
+} from "./charging-steps";
 import { expect, getFromApi, test, urls } from "./fixtures";
 
 const START_TIMEOUT_MS = 60_000;
@@ -22,45 +30,9 @@ async function findPartnerPoint() {
       ({ status, connectors }) =>
         status === "available" && connectors[0].isStartable,
     );
-    if (point && !station.ownPlatform) return { stationId: id, point };
+    if (point && !station.ownPlatform) return { station, point };
   }
   throw new Error("the seed has no available partner point near Utrecht");
-}
-
-async function findOwnPoint(evseId: string) {
-  const { stationId } = await getFromApi(
-    `/charge-points/lookup?code=${encodeURIComponent(evseId)}`,
-  );
-  const { chargePoints } = await getFromApi(`/stations/${stationId}`);
-  return {
-    stationId,
-    point: chargePoints.find((point) => point.evseId === evseId),
-  };
-}
-
-/** Opens the station with `point` listed first, as a scanned code does. */
-function createStationLink({ stationId, point }) {
-  return `ohmward://stations/${stationId}?chargePointId=${point.id}`;
-}
-
-function tapCharge(page: Page) {
-  return page
-    .getByRole("button", { name: /^Charge at/ })
-    .first()
-    .click();
-}
-
-async function startCharge(page: Page) {
-  await tapCharge(page);
-  await page.getByRole("button", { name: "Start charging" }).click();
-}
-
-async function stopCharge(page: Page) {
-  await page.getByRole("button", { name: "Stop charging" }).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Stop charging" })
-    .click();
 }
 
 async function getShownKwh(page: Page) {
@@ -86,7 +58,7 @@ test("acceptance 2: a guest who taps Charge sees the sign-in screen", async ({
 }) => {
   await openApp({ link: createStationLink(await findPartnerPoint()) });
 
-  await tapCharge(page);
+  await clickCharge(page);
 
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
   await expect(page.getByLabel("Password", { exact: true })).toBeVisible();
@@ -97,13 +69,11 @@ test("a guest who signs in at the gate continues to Start charge", async ({
   openApp,
   createDriver,
 }) => {
-  const { email, password } = await createDriver({ hasCard: true });
+  const driver = await createDriver({ hasCard: true });
   await openApp({ link: createStationLink(await findPartnerPoint()) });
-  await tapCharge(page);
+  await clickCharge(page);
 
-  await page.getByLabel("E-mail").fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await signIn(page, driver);
 
   await expect(
     page.getByRole("button", { name: "Start charging" }),
@@ -120,7 +90,7 @@ test("acceptance 3: a driver without a card is sent to Wallet to add one", async
     link: createStationLink(await findPartnerPoint()),
   });
 
-  await tapCharge(page);
+  await clickCharge(page);
 
   await expect(
     page.getByRole("tab", { name: "Wallet", selected: true }),
@@ -137,7 +107,7 @@ test("a card added on the processor's page leads back to Start charge", async ({
     driver: await createDriver(),
     link: createStationLink(await findPartnerPoint()),
   });
-  await tapCharge(page);
+  await clickCharge(page);
 
   const popupPromise = page.waitForEvent("popup");
   await page.getByRole("button", { name: "Add a card" }).click();
@@ -211,7 +181,7 @@ test("acceptance 6: 20 kWh at €0.50 with a 20% subscription costs €8.00", as
   createDriver,
   controlPoint,
 }) => {
-  const target = await findOwnPoint("NL*OHM*EAMS2");
+  const target = await findPoint("NL*OHM*EAMS2");
   const driver = await createDriver({ hasCard: true });
   await openApp({ driver, link: "ohmward://wallet" });
   await page.getByRole("button", { name: /^Subscriptions/ }).click();

@@ -1,13 +1,9 @@
 // One-tap sign-in through the API, against the real OpenID Connect provider of the stack.
-import { randomUUID } from "node:crypto";
-
 import { listMail } from "../../dev/mail/client";
+import { createEmail, signInAtProvider } from "./account-steps";
 import { expect, test, urls } from "./fixtures";
 
 const RETURN_URL = `${urls.preview}/status`;
-
-const createEmail = (prefix = "driver") =>
-  `${prefix}-${randomUUID().slice(0, 8)}@example.com`;
 
 function startSignIn(page, returnUrl = RETURN_URL) {
   return page.request.post(`${urls.server}/auth/providers/start`, {
@@ -26,15 +22,12 @@ async function authorize(page, email) {
   ).json();
   await page.context().clearCookies();
   await page.goto(authorizationUrl);
-  await page.getByPlaceholder("Enter any login").fill(email);
-  await page.getByPlaceholder("and password").fill("any");
-  await page.getByRole("button", { name: "Sign-in" }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
+  await signInAtProvider(page, email);
   await page.waitForURL(`${RETURN_URL}?*`);
   return { code: new URL(page.url()).searchParams.get("code"), codeVerifier };
 }
 
-async function signIn(page, email) {
+async function getSignInResponse(page, email) {
   return (await completeSignIn(page, await authorize(page, email))).json();
 }
 
@@ -43,8 +36,8 @@ test("the first sign-in creates the account that the second one opens", async ({
 }) => {
   const email = createEmail();
 
-  const first = await signIn(page, email);
-  const second = await signIn(page, email);
+  const first = await getSignInResponse(page, email);
+  const second = await getSignInResponse(page, email);
 
   expect(first.user).toMatchObject({
     email,
@@ -76,7 +69,7 @@ test("an identity joins an account that has verified the address", async ({
     code: /\d{8}/.exec(mail.text)[0],
   });
 
-  expect((await signIn(page, driver.email)).user.id).toBe(driver.id);
+  expect((await getSignInResponse(page, driver.email)).user.id).toBe(driver.id);
 });
 
 test("an identity does not join an account that has not verified the address", async ({
@@ -85,7 +78,7 @@ test("an identity does not join an account that has not verified the address", a
 }) => {
   const driver = await createDriver();
 
-  expect((await signIn(page, driver.email)).code).toBe(
+  expect((await getSignInResponse(page, driver.email)).code).toBe(
     "account_email_unverified",
   );
 });
@@ -93,7 +86,7 @@ test("an identity does not join an account that has not verified the address", a
 test("an address that the provider has not verified is refused", async ({
   page,
 }) => {
-  expect((await signIn(page, createEmail("unverified"))).code).toBe(
+  expect((await getSignInResponse(page, createEmail("unverified"))).code).toBe(
     "provider_email_unverified",
   );
 });

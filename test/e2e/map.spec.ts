@@ -3,16 +3,10 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import { callApi } from "../../dev/http";
+import { findStationLink } from "./charging-steps";
 import { expect, getFromApi, test, urls } from "./fixtures";
 
 const HUB_NAME = "Ohmward Hub Utrecht";
-
-async function findStationLink(evseId: string) {
-  const { stationId, chargePointId } = await getFromApi(
-    `/charge-points/lookup?code=${evseId}`,
-  );
-  return `ohmward://stations/${stationId}?chargePointId=${chargePointId}`;
-}
 
 function locatePin(page: Page, name: string) {
   return page.getByRole("button", { name: new RegExp(`^${name}, `) });

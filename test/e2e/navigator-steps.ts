@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import type { TripPlan } from "../../client/api/generated";
+import type { TripPlan, TripStop } from "../../client/api/generated";
+import { clickTopmostButton } from "./steps";
 import { chooseCatalogueCar, choosePlace, submitTrip } from "./trip-steps";
 
 /** 20 km a second. */
@@ -32,40 +33,25 @@ export async function planTrip(
   return submitTrip(page);
 }
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
-/** Starts a charge from the open station sheet, and waits until it runs. */
-export async function startCharge(page: Page): Promise<void> {
-  await page
-    .getByRole("button", { name: /^Charge at/ })
-    .first()
-    .click({ timeout: 90_000 });
-  await clickButton(page, "Start charging");
-  await page.getByRole("button", { name: "Stop charging" }).waitFor();
-}
-
 /** Presses the battery slider at `fraction` of its width. */
 export async function enterBatteryLevel(
   page: Page,
   fraction: number,
 ): Promise<void> {
-  await clickButton(page, /^(Battery about|Enter your battery level)/);
+  await clickTopmostButton(page, /^(Battery about|Enter your battery level)/);
   const slider = page.getByRole("dialog").getByRole("slider");
   await slider.hover();
   const { width, height } = (await slider.boundingBox())!;
   await slider.click({ position: { x: width * fraction, y: height / 2 } });
-  await clickButton(page, "Done");
+  await clickTopmostButton(page, "Done");
 }
 
-/** Stops the charge from Active charging, and returns to the navigator. */
-export async function stopCharge(page: Page): Promise<void> {
-  await clickButton(page, "Stop charging");
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Stop charging" })
-    .click();
-  await page.getByRole("heading", { name: "Receipt" }).waitFor();
-  await clickButton(page, "Close");
+/** Plans a trip as `planTrip` does, starts guidance, and returns the plan's first stop. */
+export async function startTrip(
+  page: Page,
+  destination: string,
+): Promise<TripStop> {
+  const { stops } = await planTrip(page, destination);
+  await clickTopmostButton(page, "Start");
+  return stops[0]!;
 }

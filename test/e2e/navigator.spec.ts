@@ -1,14 +1,14 @@
+import { startCharge, stopCharge } from "./charging-steps";
 import { expect, test } from "./fixtures";
 import {
-  clickButton,
   controlCar,
   enterBatteryLevel,
   FAST_FORWARD_KMH,
   listSpokenTexts,
   planTrip,
-  startCharge,
-  stopCharge,
+  startTrip,
 } from "./navigator-steps";
+import { clickTopmostButton } from "./steps";
 
 const link = "ohmward://trip";
 
@@ -22,8 +22,9 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
   const { stops } = await planTrip(page, "Frankfurt");
   expect(stops).toHaveLength(1);
 
-  await clickButton(page, "Start");
+  await clickTopmostButton(page, "Start");
   await startCharge(page);
+  await page.getByRole("button", { name: "Stop charging" }).waitFor();
   await expect
     .poll(
       async () =>
@@ -33,11 +34,12 @@ test("a driver plans a trip, drives, charges at the stop and arrives", async ({
     .toBe(Math.ceil(stops[0].chargeToPct));
   await expect(page.getByText(/^Your trip needs \d+%$/)).toBeVisible();
   await stopCharge(page);
-  await clickButton(page, "Close station");
+  await clickTopmostButton(page, "Close");
+  await clickTopmostButton(page, "Close station");
   // The stand-in charges in real time, so the driver enters the planned level.
   await enterBatteryLevel(page, 0.92);
   await expect(page.getByText("Enough charge to go on")).toBeVisible();
-  await clickButton(page, "Resume trip");
+  await clickTopmostButton(page, "Resume trip");
 
   await expect(page.getByText("You've arrived")).toBeVisible({
     timeout: 60_000,
@@ -57,8 +59,7 @@ test("a battery level that does not last to the stop leads to an earlier one", a
   openApp,
 }) => {
   await openApp({ link });
-  const [stop] = (await planTrip(page, "Frankfurt")).stops;
-  await clickButton(page, "Start");
+  const stop = await startTrip(page, "Frankfurt");
 
   await enterBatteryLevel(page, 0.3);
 
@@ -72,11 +73,10 @@ test("a skipped stop is replaced with another station", async ({
   openApp,
 }) => {
   await openApp({ link });
-  const [stop] = (await planTrip(page, "Frankfurt")).stops;
-  await clickButton(page, "Start");
+  const stop = await startTrip(page, "Frankfurt");
 
-  await clickButton(page, /^Battery about/);
-  await clickButton(page, /Skip /);
+  await clickTopmostButton(page, /^Battery about/);
+  await clickTopmostButton(page, /Skip /);
 
   const notice = page.getByText("Your stops have changed");
   await expect(notice).toBeVisible();
@@ -88,8 +88,8 @@ test("a driver picks a station in free drive, leaves the route and gets a new on
   openApp,
 }) => {
   await openApp({ link, speed: "50" });
-  await clickButton(page, /Free drive/);
-  await clickButton(page, / km · \d+ kW/);
+  await clickTopmostButton(page, /Free drive/);
+  await clickTopmostButton(page, / km · \d+ kW/);
   await expect(page.getByText(/ min · .* to /)).toBeVisible();
   await expect(page.getByText("Head for the route")).toBeHidden();
   const reroute = page.waitForResponse(

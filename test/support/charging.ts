@@ -25,17 +25,32 @@ export async function waitUntil(
   }
 }
 
-export async function getChargePoint(
+export interface LocatedPoint {
+  station: StationDetail;
+  point: ChargePoint;
+}
+
+export async function lookUpPoint(
   serverUrl: string,
   evseId: string,
-): Promise<ChargePoint> {
+): Promise<LocatedPoint> {
   const match = await callApi<ChargePointMatch>(
     `${serverUrl}/charge-points/lookup?${new URLSearchParams({ code: evseId })}`,
   );
   const station = await callApi<StationDetail>(
     `${serverUrl}/stations/${match.stationId}`,
   );
-  return station.chargePoints.find(({ id }) => id === match.chargePointId)!;
+  const point = station.chargePoints.find(
+    ({ id }) => id === match.chargePointId,
+  )!;
+  return { station, point };
+}
+
+export async function getChargePoint(
+  serverUrl: string,
+  evseId: string,
+): Promise<ChargePoint> {
+  return (await lookUpPoint(serverUrl, evseId)).point;
 }
 
 export function requestSession(
