@@ -1,13 +1,18 @@
 import { signIn } from "../e2e/account-steps";
 import { expect, test } from "../e2e/fixtures";
 import {
+  clickAndConfirm,
+  clickButton,
+  clickTopmostButton,
+  waitForText,
+} from "../e2e/steps";
+import {
   captureInvalidForm,
   captureOffline,
   captureScreen,
   captureScreenEnd,
-  clickButton,
   overrideResponse,
-  waitForText,
+  SERVER_ERROR,
 } from "./capture";
 
 const link = "ohmward://account";
@@ -36,6 +41,7 @@ test("Sign-in and Sign-up", async ({ page, openApp }) => {
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await page.getByRole("button", { name: "Create an account" }).click();
   await captureScreen(page, "sign-up");
+  await captureOffline(page, "sign-up");
 
   await page.getByRole("button", { name: "Create account" }).click();
   await captureInvalidForm(page, "sign-up-invalid");
@@ -56,8 +62,17 @@ test("Account of a guest", async ({ page, openApp }) => {
   await captureScreen(page, "account-language");
   await clickButton(page, "Close");
 
+  await clickButton(page, /^Appearance/);
+  await captureScreen(page, "account-theme");
+  await clickButton(page, "Close");
+
+  await clickButton(page, /^Navigation app/);
+  await captureScreen(page, "account-navigator");
+  await clickButton(page, "Close");
+
   await page.getByRole("button", { name: /^Support/ }).click();
   await captureScreen(page, "support");
+  await captureOffline(page, "support");
 
   await page.getByLabel(/back/i).click();
   await page.getByRole("button", { name: "About" }).click();
@@ -86,6 +101,33 @@ test("Account and Profile", async ({ page, openApp, createDriver }) => {
   await captureScreen(page, "profile-password");
 });
 
+test("Account dialogs", async ({ page, openApp, createDriver }) => {
+  await overrideResponse(page, "POST /account/deletion", SERVER_ERROR, 500);
+  await openApp({ driver: await createDriver(), link });
+  await clickButton(page, "Sign out");
+  await captureScreen(page, "account-confirm-sign-out");
+  await clickTopmostButton(page, "Cancel");
+
+  await clickAndConfirm(page, "Delete my account");
+  await waitForText(page, /problem on its side/);
+  await captureScreen(page, "account-deletion-error");
+  await clickTopmostButton(page, "Cancel");
+
+  await clickButton(page, /Edit profile/);
+  await page.getByLabel("Name").fill("Mara Visser");
+  await captureOffline(page, "profile");
+  await page.getByLabel(/back/i).click();
+  await captureScreen(page, "profile-confirm-discard");
+});
+
+test("Expired sign-in", async ({ page, openApp, createDriver }) => {
+  const driver = await createDriver();
+  await driver.callApi("POST", "/auth/logout");
+  await openApp({ driver });
+  await waitForText(page, "You were signed out.");
+  await captureScreen(page, "sign-in-expired");
+});
+
 test("Account with a long name", async ({ page, openApp, createDriver }) => {
   const driver = await createDriver({
     email: `maximiliane.vanderlinden-hohenzollern.${Date.now()}@example.com`,
@@ -108,6 +150,7 @@ test("Pending deletion", async ({ page, openApp, createDriver }) => {
   await signIn(page, driver);
   await waitForText(page, "Keep your account?");
   await captureScreen(page, "pending-deletion");
+  await captureOffline(page, "pending-deletion");
 });
 
 test("Crash", async ({ page, openApp, createDriver }) => {

@@ -4,11 +4,9 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page, type Route } from "@playwright/test";
 
 import { urls } from "../e2e/addresses";
+import { waitForText } from "../e2e/steps";
 
-export const OUTPUT_DIRECTORY = path.resolve(
-  __dirname,
-  "../../.dev/screenshots",
-);
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../.dev/screenshots");
 export const SERVER_ERROR = {
   code: "internal_error",
   message: "internal error",
@@ -21,6 +19,7 @@ const DARK = {
   viewport: PHONE,
   fontScale: 1,
 } as const;
+const LIGHT = { ...DARK, name: "light", colorScheme: "light" } as const;
 
 /** The last variant is the one in which a test continues. */
 const VARIANTS = [
@@ -31,7 +30,7 @@ const VARIANTS = [
     viewport: { width: 320, height: 568 },
   },
   { ...DARK, name: "large-text", fontScale: 2 },
-  { ...DARK, name: "light", colorScheme: "light" },
+  LIGHT,
   DARK,
 ] as const;
 
@@ -77,10 +76,10 @@ async function waitForStableLayout(): Promise<void> {
   await Promise.allSettled(transitions.map(({ finished }) => finished));
 }
 
-export async function checkAccessibility(
+async function checkAccessibility(
   page: Page,
   name: string,
-  variant: Variant = DARK,
+  variant: Variant,
 ): Promise<void> {
   const axe = new AxeBuilder({ page })
     // react-native-web takes the role from a modal that another one covers.
@@ -107,10 +106,20 @@ export async function checkAccessibility(
   expect.soft(findings, `accessibility of ${name}.${variant.name}`).toEqual([]);
 }
 
-/**
- * Saves the screen as `.dev/screenshots/NAME.VARIANT.png`, and checks both themes with axe.
- * `prepare` runs before each picture, after the variant's settings are applied.
- */
+/** Saves `.dev/screenshots/NAME.VARIANT.png`, and checks either theme with axe. */
+async function saveScreenshot(
+  page: Page,
+  name: string,
+  variant: Variant,
+): Promise<void> {
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
+  });
+  if (variant === LIGHT || variant === DARK)
+    await checkAccessibility(page, name, variant);
+}
+
+/** Saves the screen in each variant. `prepare` runs after the variant's settings are applied. */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -127,11 +136,21 @@ export async function captureScreen(
       await prepare();
       await page.evaluate(waitForStableLayout);
     }
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
-    });
-    if (variant.name === "light" || variant === DARK)
-      await checkAccessibility(page, name, variant);
+    await saveScreenshot(page, name, variant);
+  }
+}
+
+/** Waits for `text`, and saves the car's dashboard in both themes as `car-NAME.THEME.png`. */
+export async function captureDashboard(
+  page: Page,
+  name: string,
+  text: string | RegExp,
+): Promise<void> {
+  await waitForText(page, text);
+  for (const variant of [LIGHT, DARK]) {
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await page.evaluate(waitForStableLayout);
+    await saveScreenshot(page, `car-${name}`, variant);
   }
 }
 
@@ -240,14 +259,4 @@ export async function captureLoadStates(
     /That didn't load|problem on its side|Can't reach Ohmward/,
   );
   await captureScreen(page, `${name}-error`, waitForSkeletonRemoval);
-}
-
-export function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  return expect(
-    page.getByText(text).filter({ visible: true }).last(),
-  ).toBeVisible();
-}
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).first().click();
 }

@@ -1,38 +1,13 @@
-import path from "node:path";
-
-import type { Page } from "@playwright/test";
-
 import {
   createCompletedSession,
   createSession,
   SESSION_ID,
 } from "../app/charging/fixtures";
-import { expect, test } from "../e2e/fixtures";
-import {
-  checkAccessibility,
-  OUTPUT_DIRECTORY,
-  overrideResponse,
-} from "./capture";
+import { test } from "../e2e/fixtures";
+import { clickButton } from "../e2e/steps";
+import { captureDashboard, overrideResponse, SERVER_ERROR } from "./capture";
 
 test.use({ viewport: { width: 832, height: 512 } });
-
-/** Waits for `text` and saves the dashboard, which has one size and one theme. */
-async function captureDashboard(
-  page: Page,
-  name: string,
-  text: string | RegExp,
-) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await page.screenshot({
-    path: path.join(OUTPUT_DIRECTORY, `car-${name}.png`),
-    style: ".__expo_fast_refresh { display: none !important }",
-  });
-  await checkAccessibility(page, `car-${name}`);
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).first().click();
-}
 
 test("Car screen: start", async ({ page, openApp, createDriver, context }) => {
   await overrideResponse(
@@ -47,17 +22,17 @@ test("Car screen: start", async ({ page, openApp, createDriver, context }) => {
   });
   await captureDashboard(page, "nearby", / free/);
 
-  await pressButton(page, /[2-9] of \d+ free/);
+  await clickButton(page, /[2-9] of \d+ free/);
   await captureDashboard(page, "station", "Fastest plug");
-  await pressButton(page, "Start charge");
+  await clickButton(page, "Start charge");
   await captureDashboard(page, "points", "Choose your point");
-  await pressButton(page, /^Point/);
+  await clickButton(page, /^Point/);
   await captureDashboard(page, "confirmation", "We reserve");
-  await pressButton(page, "Confirm and start");
+  await clickButton(page, "Confirm and start");
   await captureDashboard(page, "refused", "Your card was declined");
 
-  await pressButton(page, "Close");
-  await pressButton(page, "Back");
+  await clickButton(page, "Close");
+  await clickButton(page, "Back");
   await context.setOffline(true);
   await captureDashboard(page, "offline", "You're offline");
 });
@@ -78,9 +53,11 @@ test("Car screen: session", async ({ page, openApp, createDriver }) => {
   });
   await captureDashboard(page, "no-location", "Your charge");
 
-  await pressButton(page, "Your charge");
+  await clickButton(page, "Your charge");
   await captureDashboard(page, "session", /^Charging ·/);
-  await pressButton(page, "Stop charging");
+  await clickButton(page, "Stop charging");
+  await captureDashboard(page, "confirm-stop", "Stop charging?");
+  await clickButton(page, "Stop charging");
   await captureDashboard(page, "completed", "Charging finished");
 });
 
@@ -93,10 +70,10 @@ test.describe("in German", () => {
       screen: "car",
     });
 
-    await pressButton(page, /[2-9] von \d+ frei/);
+    await clickButton(page, /[2-9] von \d+ frei/);
     await captureDashboard(page, "station-de", "Schnellster Stecker");
-    await pressButton(page, "Ladung starten");
-    await pressButton(page, /^(Lade)?punkt/i);
+    await clickButton(page, "Ladung starten");
+    await clickButton(page, /^(Lade)?punkt/i);
     await captureDashboard(page, "confirmation-de", "Schließe dein Auto an");
   });
 });
@@ -104,15 +81,34 @@ test.describe("in German", () => {
 test("Car screen: signed out", async ({ page, openApp }) => {
   await openApp({ screen: "car" });
 
-  await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Start charge");
+  await clickButton(page, /[2-9] of \d+ free/);
+  await clickButton(page, "Start charge");
   await captureDashboard(page, "signed-out", "Sign in to charge");
 });
 
 test("Car screen: no card", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver(), screen: "car" });
 
-  await pressButton(page, /[2-9] of \d+ free/);
-  await pressButton(page, "Start charge");
+  await clickButton(page, /[2-9] of \d+ free/);
+  await clickButton(page, "Start charge");
   await captureDashboard(page, "no-card", "No card yet");
 });
+
+const LIST_STATES = [
+  { name: "loading", text: "Finding stations…" },
+  { name: "empty", text: "No stations nearby", json: { stations: [] } },
+  {
+    name: "error",
+    text: "Stations didn't load",
+    json: SERVER_ERROR,
+    status: 500,
+  },
+];
+
+for (const { name, text, json, status } of LIST_STATES) {
+  test(`Car screen: ${name}`, async ({ page, openApp }) => {
+    await overrideResponse(page, "GET /stations/nearby", json, status);
+    await openApp({ screen: "car" });
+    await captureDashboard(page, name, text);
+  });
+}

@@ -5,6 +5,7 @@ import {
   createFailedSession,
   createPendingSession,
   createSession,
+  LOCATION,
   PAYMENT,
   QUOTE,
   RECEIPT,
@@ -12,9 +13,19 @@ import {
 } from "../app/charging/fixtures";
 import { MASTERCARD, VISA } from "../app/wallet/fixtures";
 import { expect, test } from "../e2e/fixtures";
-import { captureScreen, captureScreenEnd, overrideResponse } from "./capture";
+import { clickAndConfirm, clickButton, waitForText } from "../e2e/steps";
+import {
+  captureOffline,
+  captureScreen,
+  captureScreenEnd,
+  overrideResponse,
+  SERVER_ERROR,
+} from "./capture";
+import { LONG_STATION_NAME } from "./long-content";
 
 const QUOTE_REQUEST = `GET /connectors/${CONNECTOR_ID}/quote`;
+const SESSION_REQUEST = `GET /sessions/${SESSION_ID}`;
+const LONG_LOCATION = { ...LOCATION, stationName: LONG_STATION_NAME };
 const START_LINK = `ohmward://connectors/${CONNECTOR_ID}`;
 const SESSION_LINK = `ohmward://sessions/${SESSION_ID}`;
 
@@ -49,6 +60,38 @@ test("Start charge", async ({ page, openApp, createDriver, context }) => {
   await captureScreen(page, "start-charge-offline");
 });
 
+test("Start charge that cannot go ahead", async ({
+  page,
+  openApp,
+  createDriver,
+}) => {
+  await overrideResponse(page, QUOTE_REQUEST, {
+    ...QUOTE,
+    location: LONG_LOCATION,
+  });
+  const driver = await createDriver({ hasCard: true });
+  await openApp({ driver, link: START_LINK });
+  await waitForText(page, "CCS · 300 kW");
+  await captureScreen(page, "start-charge-long");
+
+  for (const [name, code, text] of [
+    ["price-changed", "price_changed", /^The price has just changed/],
+    ["balance", "balance_outstanding", /^Pay your open balance/],
+  ]) {
+    await overrideResponse(page, "POST /sessions", { code }, 409);
+    await clickButton(page, "Start charging");
+    await waitForText(page, text);
+    await captureScreen(page, `start-charge-${name}`);
+  }
+
+  await overrideResponse(page, "GET /sessions/active", {
+    session: createSession(),
+  });
+  await openApp({ driver, link: START_LINK });
+  await waitForText(page, /^You already have a charge running/);
+  await captureScreen(page, "start-charge-already-charging");
+});
+
 test("Links of a guest", async ({ page, openApp }) => {
   for (const [name, link] of [
     ["start-charge-guest", START_LINK],
@@ -69,7 +112,9 @@ const SESSION_STATES = {
   "charging-timeout": createFailedSession,
   "charging-fault": () =>
     createCompletedSession({ state: "failed", failureReason: "station_error" }),
+  "charging-long": () => createSession({ location: LONG_LOCATION }),
   receipt: createCompletedSession,
+  "receipt-long": () => createCompletedSession({ location: LONG_LOCATION }),
   "receipt-corrected-unpaid": () =>
     createCompletedSession({
       payment: { ...PAYMENT, status: "outstanding", outstandingEur: 5.3 },
@@ -79,7 +124,7 @@ const SESSION_STATES = {
 
 for (const [name, createState] of Object.entries(SESSION_STATES)) {
   test(name, async ({ page, openApp, createDriver }) => {
-    await overrideResponse(page, `GET /sessions/${SESSION_ID}`, createState());
+    await overrideResponse(page, SESSION_REQUEST, createState());
     await openApp({ driver: await createDriver(), link: SESSION_LINK });
     await expect(page.getByText(/€/).first()).toBeVisible();
     await captureScreen(page, name);
@@ -97,7 +142,7 @@ test("the session bar, stopping and reconnecting", async ({
   await overrideResponse(page, "GET /sessions/active", {
     session: createSession(),
   });
-  await overrideResponse(page, `GET /sessions/${SESSION_ID}`, createSession());
+  await overrideResponse(page, SESSION_REQUEST, createSession());
   await openApp({ driver: await createDriver() });
   const bar = page.getByRole("button", { name: /Open your charge: Charging/ });
   await expect(bar).toBeVisible();
@@ -106,8 +151,54 @@ test("the session bar, stopping and reconnecting", async ({
   await bar.click();
   await page.getByRole("button", { name: "Stop charging" }).click();
   await captureScreen(page, "charging-confirm-stop");
+  await clickButton(page, "Keep charging");
 
-  await page.getByRole("button", { name: "Keep charging" }).click();
+  await overrideResponse(
+    page,
+    `POST /sessions/${SESSION_ID}/stop`,
+    SERVER_ERROR,
+    500,
+  );
+  await clickAndConfirm(page, "Stop charging");
+  await waitForText(page, /problem on its side/);
+  await captureScreen(page, "charging-stop-error");
+  await clickButton(page, "Keep charging");
+
   await context.setOffline(true);
   await captureScreen(page, "charging-reconnecting");
+});
+
+test("cancelling a start", async ({ page, openApp, createDriver }) => {
+  await overrideResponse(page, SESSION_REQUEST, createPendingSession());
+  await openApp({ driver: await createDriver(), link: SESSION_LINK });
+  await clickButton(page, "Cancel start");
+  await captureScreen(page, "charging-confirm-cancel");
+});
+
+test("the receipt of a charge that ended early", async ({
+  page,
+  openApp,
+  createDriver,
+}) => {
+  await overrideResponse(
+    page,
+    SESSION_REQUEST,
+    createCompletedSession({ state: "failed", failureReason: "station_error" }),
+  );
+  await overrideResponse(
+    page,
+    `GET /sessions/${SESSION_ID}/receipt.pdf`,
+    SERVER_ERROR,
+    500,
+  );
+  await openApp({ driver: await createDriver(), link: SESSION_LINK });
+  await clickButton(page, "View receipt");
+  await captureScreen(page, "receipt-ended-early");
+  await captureOffline(page, "receipt");
+
+  await captureScreen(page, "receipt-share-error", async () => {
+    await expect(page.getByTestId("toast")).toBeHidden();
+    await clickButton(page, /PDF/);
+    await page.getByTestId("toast").waitFor();
+  });
 });

@@ -2,8 +2,9 @@
 import { CONNECTOR_ID, SESSION_ID } from "../app/charging/fixtures";
 import { SESSION_SUMMARY } from "../app/wallet/fixtures";
 import { test } from "../e2e/fixtures";
+import { clickButton } from "../e2e/steps";
 import { choosePlace } from "../e2e/trip-steps";
-import { captureLoadStates, clickButton, overrideResponse } from "./capture";
+import { captureLoadStates, overrideResponse } from "./capture";
 
 const STATION_ID = "0b6f4a52-6a1c-4c0e-8a53-3f1d2c9e7a01";
 
@@ -47,6 +48,12 @@ const SCREENS = [
     button: /Keyfob or minicard/,
     requests: ["/rfid-orders"],
   },
+  {
+    name: "free-drive",
+    path: "trip",
+    button: /Free drive/,
+    requests: ["/stations/ahead"],
+  },
   { name: "account", path: "account", requests: ["/account"] },
   {
     name: "vehicles",
@@ -82,6 +89,20 @@ for (const { name, path, button, requests } of SCREENS) {
     );
   });
 }
+
+test("receipt", async ({ page, openApp, createDriver }) => {
+  await overrideResponse(page, "GET /sessions", {
+    sessions: [SESSION_SUMMARY],
+    nextCursor: null,
+  });
+  await openApp({ driver: await createDriver(), link: "ohmward://wallet" });
+  await captureLoadStates(
+    page,
+    "receipt",
+    [`GET /sessions/${SESSION_ID}`],
+    () => clickButton(page, SESSION_SUMMARY.stationName),
+  );
+});
 
 test("history", async ({ page, openApp, createDriver }) => {
   await overrideResponse(page, "GET /sessions", {

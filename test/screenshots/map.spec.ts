@@ -1,14 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { expect, getFromApi, test } from "../e2e/fixtures";
+import { clickButton, waitForText } from "../e2e/steps";
 import {
   captureOffline,
   captureScreen,
   captureScreenEnd,
-  clickButton,
   overrideResponse,
-  waitForText,
 } from "./capture";
+import { LONG_STATION_NAME } from "./long-content";
 
 const BASEMAP_TIMEOUT_MS = 90_000;
 const MAP_LINK = "ohmward://stations";
@@ -58,6 +58,15 @@ test("map without stations", async ({ page, openApp }) => {
   await clickButton(page, "Find point");
   await waitForText(page, /don't know that charging point/);
   await captureScreen(page, "scan-unknown");
+  await captureOffline(page, "scan");
+});
+
+test("map with filters that match nothing", async ({ page, openApp }) => {
+  await openApp({ link: MAP_LINK, position: "55,3" });
+  await page.getByRole("checkbox", { name: "Highway" }).click();
+  await waitForText(page, "No stations match");
+  await waitForMap(page);
+  await captureScreen(page, "map-filtered-empty");
 });
 
 test("map without location, and search", async ({ page, openApp }) => {
@@ -97,6 +106,8 @@ test("station", async ({ page, openApp, createDriver }) => {
   await clickButton(page, /^Report a problem/);
   await page.getByRole("radio", { name: "Something is damaged" }).click();
   await captureScreen(page, "station-report");
+  await captureScreenEnd(page, "station-report");
+  await captureOffline(page, "station-report");
 });
 
 for (const [name, namePrefix] of [
@@ -119,7 +130,7 @@ test("station with long content", async ({ page, openApp }) => {
   const station = await getFromApi(`/stations/${id}`);
   await overrideResponse(page, `GET /stations/${id}`, {
     ...station,
-    name: "Aire de Service de Saint-Rambert-d'Albon Ouest, parking poids lourds",
+    name: LONG_STATION_NAME,
     operator: "Syndicat Départemental d'Énergies de la Drôme",
     address:
       "Autoroute du Soleil, direction Marseille, 26140 Saint-Rambert-d'Albon",
@@ -131,6 +142,37 @@ test("station with long content", async ({ page, openApp }) => {
   await waitForMap(page);
   await captureScreen(page, "station-long");
   await captureScreenEnd(page, "station-long");
+});
+
+test("station with many points", async ({ page, openApp }) => {
+  const { id } = await findUtrechtStation("Ohmward Hub");
+  const station = await getFromApi(`/stations/${id}`);
+  const statuses = ["available", "occupied", "out_of_service", "unknown"];
+  const chargePoints = Array.from({ length: 24 }, (_, index) => {
+    const point = station.chargePoints[index % station.chargePoints.length];
+    return {
+      ...point,
+      id: `point-${index}`,
+      evseId: `NL*OHM*EUTR${index + 1}`,
+      status: statuses[index % statuses.length],
+      connectors: [{ ...point.connectors[0], id: `connector-${index}` }],
+    };
+  });
+  await overrideResponse(page, `GET /stations/${id}`, {
+    ...station,
+    chargePoints,
+    pointCount: 24,
+    availableCount: 6,
+  });
+  await openApp({ link: `${MAP_LINK}/${id}` });
+  await waitForText(page, "Show all 24 points");
+  await waitForMap(page);
+  await captureScreenEnd(page, "station-many-points");
+
+  await clickButton(page, "Show all 24 points");
+  await captureScreen(page, "station-all-points", () =>
+    page.getByText(/UTR18/).scrollIntoViewIfNeeded(),
+  );
 });
 
 test("station that no longer exists", async ({ page, openApp }) => {

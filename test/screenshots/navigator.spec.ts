@@ -1,14 +1,13 @@
+import { startCharge, stopCharge } from "../e2e/charging-steps";
 import { expect, test } from "../e2e/fixtures";
 import {
-  clickButton,
   controlCar,
   enterBatteryLevel,
   FAST_FORWARD_KMH,
-  planTrip,
-  startCharge,
-  stopCharge,
+  startTrip,
 } from "../e2e/navigator-steps";
-import { captureScreen, overrideResponse } from "./capture";
+import { clickTopmostButton } from "../e2e/steps";
+import { captureOffline, captureScreen, overrideResponse } from "./capture";
 
 const link = "ohmward://trip";
 
@@ -20,13 +19,12 @@ test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
     link,
     speed: "20",
   });
-  const [stop] = (await planTrip(page, "Frankfurt")).stops;
-
-  await clickButton(page, "Start");
+  const stop = await startTrip(page, "Frankfurt");
   await expect(
     page.getByRole("heading", { name: /^[\d.]+ k?m$/ }),
   ).toBeVisible();
   await captureScreen(page, "navigator");
+  await captureOffline(page, "navigator");
 
   const occupiedStation = {
     ...stop.station,
@@ -37,29 +35,30 @@ test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
     occupiedStation,
     stop.backup.station,
   ]);
-  await clickButton(page, /^Battery about/);
+  await clickTopmostButton(page, /^Battery about/);
   await captureScreen(page, "navigator-battery");
-  await clickButton(page, "Done");
+  await clickTopmostButton(page, "Done");
   await page.getByRole("button", { name: "Go to backup" }).waitFor();
   await captureScreen(page, "navigator-backup");
 
   await page.unrouteAll();
-  await clickButton(page, "Keep this stop");
+  await clickTopmostButton(page, "Keep this stop");
   await controlCar(page, "setSpeed", FAST_FORWARD_KMH);
   await startCharge(page);
   await page.getByText(/^Your trip needs/).waitFor();
   await captureScreen(page, "navigator-charging");
-  await clickButton(page, "Close");
-  await clickButton(page, "Close station");
+  await clickTopmostButton(page, "Close");
+  await clickTopmostButton(page, "Close station");
   await captureScreen(page, "navigator-stop");
 
-  await clickButton(page, "View charge");
+  await clickTopmostButton(page, "View charge");
   await stopCharge(page);
+  await clickTopmostButton(page, "Close");
   await enterBatteryLevel(page, 0.92);
   await page.getByText("Enough charge to go on").waitFor();
   await captureScreen(page, "navigator-charged");
 
-  await clickButton(page, "Resume trip");
+  await clickTopmostButton(page, "Resume trip");
   await page.getByText("You've arrived").waitFor({ timeout: 60_000 });
   await captureScreen(page, "navigator-arrived");
 });
@@ -67,8 +66,7 @@ test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
 test("Navigator with a changing plan", async ({ page, openApp }) => {
   test.slow();
   await openApp({ link, speed: "20" });
-  await planTrip(page, "Frankfurt");
-  await clickButton(page, "Start");
+  await startTrip(page, "Frankfurt");
 
   await enterBatteryLevel(page, 0.3);
   await page.getByText("Your stops have changed").waitFor();
@@ -88,10 +86,10 @@ test("Navigator with a changing plan", async ({ page, openApp }) => {
   await page.getByText("Your battery may not last").waitFor();
   await captureScreen(page, "navigator-low-battery");
 
-  await clickButton(page, "Find a station");
+  await clickTopmostButton(page, "Find a station");
   await captureScreen(page, "navigator-find-station");
-  await clickButton(page, "Keep going");
-  await clickButton(page, "End");
+  await clickTopmostButton(page, "Keep going");
+  await clickTopmostButton(page, "End");
   await captureScreen(page, "navigator-end");
 });
 
@@ -102,7 +100,7 @@ test("Free drive", async ({ page, openApp, createDriver }) => {
     link,
     speed: "20",
   });
-  await clickButton(page, /Free drive/);
+  await clickTopmostButton(page, /Free drive/);
   await page
     .getByRole("button", { name: / km · \d+ kW/ })
     .first()
@@ -115,7 +113,7 @@ test("Free drive", async ({ page, openApp, createDriver }) => {
     { code: "no_route", message: "" },
     422,
   );
-  await clickButton(page, / km · \d+ kW/);
+  await clickTopmostButton(page, / km · \d+ kW/);
   await page.getByText("No route yet").waitFor();
   await captureScreen(page, "navigator-no-route");
 
@@ -129,17 +127,31 @@ test("Free drive", async ({ page, openApp, createDriver }) => {
   await captureScreen(page, "navigator-to-station");
 });
 
+test("Navigator in town", async ({ page, openApp }) => {
+  await openApp({ link, speed: "5" });
+  await clickTopmostButton(page, /Free drive/);
+  await clickTopmostButton(page, / km · \d+ kW/);
+  await page.getByRole("group", { name: /^Then: / }).waitFor();
+  await captureScreen(page, "navigator-following-step");
+
+  await overrideResponse(page, "POST /directions");
+  await controlCar(page, "setSpeed", 90);
+  await controlCar(page, "leaveRoute");
+  await page.getByText("Finding a route").waitFor();
+  await captureScreen(page, "navigator-rerouting");
+});
+
 test("Free drive without stations", async ({ page, openApp }) => {
   await overrideResponse(page, "GET /stations/ahead", []);
   await openApp({ link });
-  await clickButton(page, /Free drive/);
+  await clickTopmostButton(page, /Free drive/);
   await page.getByText(/^No station within/).waitFor();
   await captureScreen(page, "free-drive-empty");
 });
 
 test("Navigator without location", async ({ page, openApp }) => {
   await openApp({ link, deny: "location" });
-  await clickButton(page, /Free drive/);
+  await clickTopmostButton(page, /Free drive/);
   await page.getByText("The navigator needs your location").waitFor();
   await captureScreen(page, "navigator-denied");
 });

@@ -1,13 +1,12 @@
 import { expect, test } from "../e2e/fixtures";
+import { clickButton, clickTopmostButton, waitForText } from "../e2e/steps";
 import { choosePlace, submitTrip } from "../e2e/trip-steps";
 import {
   captureInvalidForm,
   captureOffline,
   captureScreen,
   captureScreenEnd,
-  clickButton,
   overrideResponse,
-  waitForText,
 } from "./capture";
 
 const link = "ohmward://trip";
@@ -25,6 +24,11 @@ test("Trip of a guest", async ({ page, openApp }) => {
     page.getByRole("button", { name: /ID\.3/ }).first(),
   ).toBeAttached();
   await captureScreen(page, "vehicle-catalogue");
+
+  await page.getByRole("textbox").fill("qqqqqq");
+  await waitForText(page, "No such model");
+  await captureScreen(page, "vehicle-catalogue-empty");
+  await page.getByRole("textbox").clear();
 
   await page.getByRole("button", { name: /ID\.3/ }).first().click();
   await page.getByRole("button", { name: /Trip options/ }).click();
@@ -57,6 +61,17 @@ test("Trip of a guest", async ({ page, openApp }) => {
   await submitTrip(page);
   await expect(page.getByText("No charger in reach")).toBeVisible();
   await captureScreen(page, "trip-plan-gap");
+
+  await overrideResponse(page, "POST /routes", { code: "no_route" }, 422);
+  await clickButton(page, "Plan with 87%");
+  await waitForText(page, "We can't plan this trip");
+  await captureScreen(page, "trip-plan-no-route");
+});
+
+test("Trip without location", async ({ page, openApp }) => {
+  await openApp({ link, deny: "location" });
+  await waitForText(page, "Choose a start");
+  await captureScreen(page, "trip-location-denied");
 });
 
 test("Trip plan", async ({ page, openApp, createDriver }) => {
@@ -81,6 +96,11 @@ test("Trip plan", async ({ page, openApp, createDriver }) => {
   await captureScreen(page, "trip-filled");
 
   await captureScreenEnd(page, "trip-filled");
+  await captureOffline(page, "trip");
+
+  await clickButton(page, /^Delete /);
+  await captureScreen(page, "trip-confirm-delete");
+  await clickTopmostButton(page, "Cancel");
 
   await submitTrip(page);
   await waitForText(page, /^1 · /);
@@ -108,4 +128,28 @@ test("Vehicles", async ({ page, openApp, createDriver }) => {
 
   await clickButton(page, /ID\.3/);
   await captureScreenEnd(page, "vehicle-edit");
+  await captureOffline(page, "vehicle-edit");
+
+  await clickButton(page, "Delete vehicle");
+  await captureScreen(page, "vehicle-confirm-delete");
+});
+
+test("Vehicles with long names", async ({ page, openApp, createDriver }) => {
+  const driver = await createDriver();
+  for (const model of [
+    "Mercedes-Benz EQS SUV 580 4MATIC Electric Art Business Class",
+    "Volkswagen ID. Buzz Cargo Pro 4MOTION long wheelbase",
+    "Renault Zoe",
+  ]) {
+    await driver.callApi("POST", "/vehicles", {
+      model,
+      batteryKwh: 108.4,
+      consumptionKwhPer100km: 23.5,
+      connectorTypes: ["CCS", "Type2", "CHAdeMO", "Schuko"],
+    });
+  }
+  await openApp({ driver, link: "ohmward://account" });
+  await clickButton(page, /^Vehicles/);
+  await waitForText(page, "Renault Zoe");
+  await captureScreen(page, "vehicles-long");
 });

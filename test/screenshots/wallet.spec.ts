@@ -9,15 +9,15 @@ import {
   WALLET,
 } from "../app/wallet/fixtures";
 import { expect, test, urls } from "../e2e/fixtures";
+import { clickButton, clickTopmostButton, waitForText } from "../e2e/steps";
 import {
   captureInvalidForm,
   captureOffline,
   captureScreen,
   captureScreenEnd,
-  clickButton,
   overrideResponse,
-  waitForText,
 } from "./capture";
+import { LONG_STATION_NAME } from "./long-content";
 
 const link = "ohmward://wallet";
 
@@ -30,7 +30,7 @@ const SESSIONS = [
     startedAt: "2027-01-07T18:00:00Z",
   },
   {
-    stationName: "Aire de Service de Saint-Rambert-d'Albon Ouest",
+    stationName: LONG_STATION_NAME,
     state: "failed",
     kwh: 0,
     costEur: 0,
@@ -72,6 +72,11 @@ test("Wallet of a new driver", async ({ page, openApp, createDriver }) => {
 
   await page.getByRole("button", { name: "Order yours" }).click();
   await captureScreen(page, "token-order");
+  await captureOffline(page, "token-order");
+
+  await clickButton(page, /^Deliver to/);
+  await captureScreen(page, "token-order-country");
+  await clickTopmostButton(page, "Close");
 
   await page.getByRole("button", { name: "Order keyfob" }).click();
   await captureInvalidForm(page, "token-order-invalid");
@@ -148,6 +153,10 @@ test.describe("a regular driver", () => {
     await page.getByRole("button", { name: /Mastercard/ }).click();
     await captureScreen(page, "wallet-card");
 
+    await clickButton(page, "Remove card");
+    await captureScreen(page, "wallet-confirm-remove-card");
+    await clickTopmostButton(page, "Cancel");
+
     await page.getByRole("button", { name: "Close" }).click();
     await page.getByRole("button", { name: "All charges" }).click();
     await captureScreen(page, "history");
@@ -188,8 +197,34 @@ test.describe("a regular driver", () => {
     await captureScreen(page, "subscriptions");
     await captureOffline(page, "subscriptions");
 
+    await clickButton(page, "Cancel subscription");
+    await captureScreen(page, "subscriptions-confirm-cancel");
+    await clickButton(page, "Keep subscription");
+
     await page.getByRole("button", { name: "Subscribe to City Pass" }).click();
     await captureScreen(page, "subscriptions-confirm");
+  });
+
+  test("an overdue and an expired subscription", async ({
+    page,
+    openApp,
+    createDriver,
+  }) => {
+    await overrideResponse(page, "GET /subscriptions", [
+      { ...SUBSCRIPTION, isPaymentOverdue: true },
+      {
+        ...SUBSCRIPTION,
+        id: "expired",
+        planName: "City Pass",
+        networkId: "city",
+        networkName: "Lumen",
+        status: "expired",
+      },
+    ]);
+    await openApp({ driver: await createDriver(), link });
+    await clickButton(page, /Highway Plus/);
+    await captureScreen(page, "subscriptions-overdue");
+    await captureScreenEnd(page, "subscriptions-overdue");
   });
 
   test("tokens", async ({ page, openApp, createDriver }) => {
@@ -197,6 +232,10 @@ test.describe("a regular driver", () => {
     await page.getByRole("button", { name: /Shipped/ }).click();
     await captureScreen(page, "tokens");
     await captureOffline(page, "tokens");
+
+    await clickButton(page, "Lost it? Block");
+    await captureScreen(page, "tokens-confirm-block");
+    await clickButton(page, "Keep it");
 
     await page.getByRole("button", { name: "Activate" }).click();
     await captureScreen(page, "token-activation");

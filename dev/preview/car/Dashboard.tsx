@@ -7,10 +7,17 @@ import {
   ScrollView,
   StyleSheet,
   Text,
+  useColorScheme,
   View,
 } from "react-native";
 
-import { fontFamilies, palettes, radii, spacing } from "@/constants/theme";
+import {
+  fontFamilies,
+  type Palette,
+  palettes,
+  radii,
+  spacing,
+} from "@/constants/theme";
 import { ROW_ICONS } from "@/platform/car/rowIcons";
 import type {
   CarInformationTemplate,
@@ -21,9 +28,16 @@ import type {
 import { getTemplates, sendCommand, subscribeToTemplates } from "./previewCar";
 
 const APP_ICON = require("../../../assets/icon.png");
-const colors = palettes.dark;
+
+/** A car switches between day and night itself. Here the browser's colour scheme does. */
+function useDashboardTheme() {
+  const colors = palettes[useColorScheme() === "light" ? "light" : "dark"];
+  return { colors, styles: createStyles(colors) };
+}
 
 function RowContent({ title, detail, icon }: CarRow) {
+  const { colors, styles } = useDashboardTheme();
+
   return (
     <>
       {icon && (
@@ -44,6 +58,8 @@ function RowContent({ title, detail, icon }: CarRow) {
 }
 
 function ListRow({ command, ...row }: CarListRow) {
+  const { colors, styles } = useDashboardTheme();
+
   if (!command)
     return (
       <View style={styles.row}>
@@ -66,6 +82,8 @@ function ListRow({ command, ...row }: CarListRow) {
 }
 
 function Information({ rows, actions }: CarInformationTemplate) {
+  const { styles } = useDashboardTheme();
+
   return (
     <>
       <ScrollView>
@@ -102,6 +120,7 @@ function Information({ rows, actions }: CarInformationTemplate) {
 /** Draws the topmost template on a head unit of 800 by 480, as CarPlay or Android Auto would. */
 export function Dashboard() {
   const { t } = useTranslation();
+  const { colors, styles } = useDashboardTheme();
   const templates = useSyncExternalStore(subscribeToTemplates, getTemplates);
   const template = templates.at(-1);
 
@@ -146,75 +165,76 @@ export function Dashboard() {
   );
 }
 
-const styles = StyleSheet.create({
-  page: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: "black",
-  },
-  headUnit: {
-    width: 800,
-    height: 480,
-    flexDirection: "row",
-    overflow: "hidden",
-    borderRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
-  dock: {
-    alignItems: "center",
-    justifyContent: "space-between",
-    padding: spacing.lg,
-    backgroundColor: colors.surface,
-  },
-  appIcon: { width: 52, height: 52, borderRadius: radii.tile },
-  content: { flex: 1, paddingHorizontal: spacing.xl },
-  header: {
-    height: 72,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
-  },
-  backButton: {
-    padding: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceRaised,
-  },
-  title: { fontFamily: fontFamilies.bold, fontSize: 26, color: colors.text },
-  label: {
-    fontFamily: fontFamilies.semiBold,
-    fontSize: 21,
-    color: colors.text,
-  },
-  detail: {
-    fontFamily: fontFamilies.regular,
-    fontSize: 18,
-    color: colors.textMuted,
-  },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  icon: { width: 40, height: 40 },
-  preloadedIcon: { position: "absolute", opacity: 0 },
-  fill: { flex: 1 },
-  actions: {
-    flexDirection: "row",
-    gap: spacing.lg,
-    marginVertical: spacing.lg,
-  },
-  action: {
-    flex: 1,
-    alignItems: "center",
-    padding: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceRaised,
-  },
-  primaryAction: { backgroundColor: colors.accent },
-  primaryLabel: { color: colors.onAccent },
-  pressed: { opacity: 0.7 },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    page: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      backgroundColor: "black",
+    },
+    headUnit: {
+      width: 800,
+      height: 480,
+      flexDirection: "row",
+      overflow: "hidden",
+      borderRadius: radii.sheet,
+      backgroundColor: colors.background,
+    },
+    dock: {
+      alignItems: "center",
+      justifyContent: "space-between",
+      padding: spacing.lg,
+      backgroundColor: colors.surface,
+    },
+    appIcon: { width: 52, height: 52, borderRadius: radii.tile },
+    content: { flex: 1, paddingHorizontal: spacing.xl },
+    header: {
+      height: 72,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.lg,
+    },
+    backButton: {
+      padding: spacing.sm,
+      borderRadius: radii.full,
+      backgroundColor: colors.surfaceRaised,
+    },
+    title: { fontFamily: fontFamilies.bold, fontSize: 26, color: colors.text },
+    label: {
+      fontFamily: fontFamilies.semiBold,
+      fontSize: 21,
+      color: colors.text,
+    },
+    detail: {
+      fontFamily: fontFamilies.regular,
+      fontSize: 18,
+      color: colors.textMuted,
+    },
+    row: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.lg,
+      paddingVertical: spacing.md,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+    icon: { width: 40, height: 40 },
+    preloadedIcon: { position: "absolute", opacity: 0 },
+    fill: { flex: 1 },
+    actions: {
+      flexDirection: "row",
+      gap: spacing.lg,
+      marginVertical: spacing.lg,
+    },
+    action: {
+      flex: 1,
+      alignItems: "center",
+      padding: spacing.lg,
+      borderRadius: radii.full,
+      backgroundColor: colors.surfaceRaised,
+    },
+    primaryAction: { backgroundColor: colors.accent },
+    primaryLabel: { color: colors.onAccent },
+    pressed: { opacity: 0.7 },
+  });
