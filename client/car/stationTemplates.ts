@@ -19,6 +19,9 @@ import { joinDetails } from "@/lib/joinDetails";
 import { isRunning } from "@/lib/sessionCache";
 import type { CarAction, CarListRow, CarTemplate } from "@/platform/car/types";
 
+type Notice =
+  "noLocation" | "offline" | "loadFailed" | "loading" | "noStations";
+
 function describeDistance(
   position: CarState["position"],
   station: Coordinates,
@@ -47,12 +50,20 @@ function getNotice({
   position,
   stations,
   hasStationsRequestFailed,
-}: CarState) {
+}: CarState): Notice | undefined {
   if (position === "unavailable") return "noLocation";
   if (!isOnline) return "offline";
   if (hasStationsRequestFailed) return "loadFailed";
   if (!stations) return "loading";
   return stations.length === 0 ? "noStations" : undefined;
+}
+
+/** Without stations there is no status that could be outdated. */
+function describeNotice(notice: Notice, hasStations: boolean): string {
+  if (!hasStations && notice === "offline") return t("common:offline.message");
+  if (!hasStations && notice === "loadFailed")
+    return t("common:errors.unknown");
+  return t(`notices.${notice}.detail`);
 }
 
 function createStationRow(
@@ -85,7 +96,7 @@ export function createNearbyTemplate(state: CarState): CarTemplate {
   if (notice) {
     rows.push({
       title: t(`notices.${notice}.title`),
-      detail: t(`notices.${notice}.detail`),
+      detail: describeNotice(notice, stations.length > 0),
       icon: "notice",
     });
   }

@@ -133,6 +133,16 @@ describe("nearby stations", () => {
     ]);
   });
 
+  test("offline from the start, the list says that it loads later", async () => {
+    setOnline(false);
+
+    const car = await connectCar();
+
+    expect(car.getRows()).toEqual([
+      "You're offline: This loads as soon as you're connected again.",
+    ]);
+  });
+
   test("the position is watched anew when the phone is locked", async () => {
     const { watchPosition } = (await connectCar()).services.location;
     const stopFirstWatch = await watchPosition.mock.results[0].value;
