@@ -15,6 +15,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSession } from "@/hooks/useSessions";
 import { useShareReceipt } from "@/hooks/useWallet";
+import { preventWrapping } from "@/lib/preventWrapping";
 import type { StackScreenProps } from "@/navigation/types";
 import { FailedSession } from "@/screens/charging/FailedSession";
 import { PaymentCard } from "@/screens/charging/PaymentCard";
@@ -103,7 +104,7 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
           </AppText>
         )}
         <AppText color="textMuted" align="center">
-          {`${session.location.stationName} · ${formatDateTime(session.startedAt)}`}
+          {`${session.location.stationName} · ${preventWrapping(formatDateTime(session.startedAt))}`}
         </AppText>
       </View>
       {hasFailed && <Banner icon="info" message={t("receipt.failedNote")} />}

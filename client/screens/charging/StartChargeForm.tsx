@@ -12,7 +12,6 @@ import { Footnote } from "@/components/Footnote";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import { usePermission } from "@/hooks/usePermission";
@@ -26,25 +25,6 @@ import { QuoteSummary } from "@/screens/charging/QuoteSummary";
 import { useOpenWallet } from "@/screens/charging/useOpenWallet";
 import { VehicleRow } from "@/screens/charging/VehicleRow";
 import { CardPickerSheet } from "@/screens/wallet/cards/CardPickerSheet";
-
-function StartErrorBanner({ error }: { error: Error | null }) {
-  const { t } = useTranslation("charging");
-  const openWallet = useOpenWallet();
-  const errorMessage = useErrorMessage(error);
-
-  if (getErrorCode(error) !== "balance_outstanding")
-    return <ErrorBanner error={error} />;
-
-  return (
-    <Banner
-      icon="alert-circle"
-      tone="danger"
-      message={errorMessage}
-      actionLabel={t("start.openWallet")}
-      onAction={openWallet}
-    />
-  );
-}
 
 interface StartChargeFormProps {
   quote: ChargeQuote;
@@ -65,6 +45,7 @@ export function StartChargeForm({
   const { t } = useTranslation(["charging", "wallet"]);
   const { formatMoney } = useFormatter();
   const navigation = useNavigation();
+  const openWallet = useOpenWallet();
   const offlineReason = useOfflineReason();
   const { isShort } = useScreenSize();
   const activeSession = useActiveSession();
@@ -118,24 +99,39 @@ export function StartChargeForm({
     setIsPickingCard(false);
   }
 
-  const footer =
-    activeSession && !isStarting ? (
+  function renderFooter() {
+    if (activeSession && !isStarting) {
+      return (
+        <>
+          <Banner
+            icon="zap"
+            tone="info"
+            message={t("start.alreadyCharging", {
+              stationName: activeSession.location.stationName,
+            })}
+          />
+          <ActionButton
+            label={t("start.viewCharge")}
+            onPress={() => openSession(activeSession.id)}
+          />
+        </>
+      );
+    }
+    if (getErrorCode(start.error) === "balance_outstanding") {
+      return (
+        <>
+          <ErrorBanner error={start.error} />
+          <ActionButton
+            label={t("start.openWallet")}
+            icon="credit-card"
+            onPress={openWallet}
+          />
+        </>
+      );
+    }
+    return (
       <>
-        <Banner
-          icon="zap"
-          tone="info"
-          message={t("start.alreadyCharging", {
-            stationName: activeSession.location.stationName,
-          })}
-        />
-        <ActionButton
-          label={t("start.viewCharge")}
-          onPress={() => openSession(activeSession.id)}
-        />
-      </>
-    ) : (
-      <>
-        <StartErrorBanner error={start.error} />
+        <ErrorBanner error={start.error} />
         {isShort && !start.error && !offlineReason && (
           <AppText variant="caption" color="textMuted" align="center">
             {t("start.holdSummary", {
@@ -157,9 +153,10 @@ export function StartChargeForm({
         />
       </>
     );
+  }
 
   return (
-    <ScreenLayout footer={footer}>
+    <ScreenLayout footer={renderFooter()}>
       <QuoteSummary quote={quote} />
       <RowGroup title={t("start.payWith")}>
         <ListRow

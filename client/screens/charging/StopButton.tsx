@@ -42,7 +42,7 @@ export function StopButton({ session }: { session: Session }) {
       <ConfirmDialog
         visible={isConfirming}
         title={t(`${action}.title`)}
-        message={t(`${action}.message`)}
+        message={t(stop.error ? "active.loadFailedNote" : `${action}.message`)}
         confirmLabel={t(`${action}.action`)}
         cancelLabel={t(`${action}.decline`)}
         isLoading={stop.isPending}

@@ -123,6 +123,16 @@ describe("Active charging", () => {
     await waitForRoute("Receipt");
   });
 
+  test("says how else to stop when the stop request fails", async () => {
+    mockApiTimeout("POST", `${SESSION_PATH}/stop`);
+    await renderSession();
+
+    await press("Stop charging");
+    await pressInDialog("Stop charging");
+
+    expect(await screen.findByText(/stop it at the station/)).toBeOnTheScreen();
+  });
+
   test("says so when the stop request fails", async () => {
     mockApiTimeout("POST", `${SESSION_PATH}/stop`);
     await renderSession();

@@ -1,8 +1,4 @@
-import {
-  screen,
-  waitFor,
-  waitForElementToBeRemoved,
-} from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { press, pressInDialog } from "../support/actions";
 import {
@@ -165,8 +161,8 @@ describe("an outstanding balance", () => {
 
     await press("Pay €5.30");
 
-    await waitForElementToBeRemoved(() =>
-      screen.queryByText("€5.30 still to pay"),
+    await waitFor(() =>
+      expect(screen.queryByText("€5.30 still to pay")).not.toBeOnTheScreen(),
     );
   });
 
