@@ -52,7 +52,7 @@ function getBackgroundColor(
   isDisabled: boolean,
 ): string {
   if (variant === "ghost") return "transparent";
-  if (variant === "onHero" && !isDisabled) return createTint(colors.onHero);
+  if (variant === "onHero") return createTint(colors.onHero);
   return variant === "danger" && !isDisabled
     ? createTint(colors.danger)
     : colors.surfaceRaised;
@@ -73,7 +73,8 @@ export function ActionButton({
   const { colors } = useAppTheme();
   const { hasLargeText } = useScreenSize();
   const isDisabled = disabled || disabledReason !== undefined;
-  const labelColor = isDisabled ? "textMuted" : LABEL_COLORS[variant];
+  const mutedColor = variant === "onHero" ? "onHeroMuted" : "textMuted";
+  const labelColor = isDisabled ? mutedColor : LABEL_COLORS[variant];
   const isCompact = size === "compact";
 
   return (

@@ -24,7 +24,7 @@ export function ProfileCard() {
       aria-label={`${user.displayName}, ${t("profile.edit")}`}
       onPress={() => navigation.navigate("Profile")}
     >
-      <ProfileHero user={user} hasChevron />
+      <ProfileHero user={user} isSummary />
     </PressableScale>
   );
 }

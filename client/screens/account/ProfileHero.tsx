@@ -9,10 +9,11 @@ import { useAppTheme } from "@/context/ThemeContext";
 
 interface ProfileHeroProps {
   user: User;
-  hasChevron?: boolean;
+  /** Shortens the texts and adds a chevron, for the card that opens Profile. */
+  isSummary?: boolean;
 }
 
-export function ProfileHero({ user, hasChevron = false }: ProfileHeroProps) {
+export function ProfileHero({ user, isSummary = false }: ProfileHeroProps) {
   const { colors } = useAppTheme();
   const [initial = ""] = user.displayName;
 
@@ -29,19 +30,23 @@ export function ProfileHero({ user, hasChevron = false }: ProfileHeroProps) {
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText variant="subheading" color="onHero" numberOfLines={2}>
+        <AppText
+          variant="subheading"
+          color="onHero"
+          numberOfLines={isSummary ? 2 : undefined}
+        >
           {user.displayName}
         </AppText>
         <AppText
           variant="detail"
           color="onHeroMuted"
-          numberOfLines={1}
+          numberOfLines={isSummary ? 1 : undefined}
           ellipsizeMode="middle"
         >
           {user.email}
         </AppText>
       </View>
-      {hasChevron && <Icon name="chevron-right" color={colors.onHeroMuted} />}
+      {isSummary && <Icon name="chevron-right" color={colors.onHeroMuted} />}
     </HeroCard>
   );
 }

@@ -32,6 +32,7 @@ export function SubscriptionCard({
   const resume = useSubscribe();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, planId, planName, networkName, isRenewing } = subscription;
+  const phase = getSubscriptionPhase(subscription);
 
   function closeDialog() {
     cancel.reset();
@@ -49,7 +50,7 @@ export function SubscriptionCard({
         </AppText>
         <AppText
           variant="detailStrong"
-          color={isRenewing ? "onHeroAccent" : "onHero"}
+          color={phase === "renewing" ? "onHeroAccent" : "onHero"}
         >
           {summarizeSubscription(subscription)}
         </AppText>
@@ -71,7 +72,7 @@ export function SubscriptionCard({
           style={styles.action}
         />
       </HeroCard>
-      {getSubscriptionPhase(subscription) === "overdue" && (
+      {phase === "overdue" && (
         <Banner
           icon="alert-circle"
           tone="danger"
