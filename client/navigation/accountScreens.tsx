@@ -13,7 +13,7 @@ export type AccountStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };
-  PendingDeletion: { requestedAt: string };
+  PendingDeletion: { deletesAt: string };
   Profile: undefined;
   Support: undefined;
   About: undefined;

@@ -10,9 +10,6 @@ import { useOfflineReason } from "@/hooks/useOfflineReason";
 import type { StackScreenProps } from "@/navigation/types";
 import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
-/** Must equal the server's grace period, which the account response does not include. */
-const GRACE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
-
 /** Offers a driver who signs in during the grace period to keep the account. */
 export default function PendingDeletionScreen({
   route,
@@ -51,9 +48,7 @@ export default function PendingDeletionScreen({
         tone="warning"
         title={t("deletion.pendingTitle")}
         message={t("deletion.pendingMessage", {
-          date: formatDate(
-            Date.parse(route.params.requestedAt) + GRACE_PERIOD_MS,
-          ),
+          date: formatDate(route.params.deletesAt),
         })}
       />
     </ScreenLayout>

@@ -40,10 +40,10 @@ export function useAuthFlow(): AuthFlow {
       queryClient.setQueryData(getAccountQueryKey(), user);
       // A guest's cached prices lack the driver's discounts.
       void queryClient.invalidateQueries();
-      const requestedAt = user.deletionRequestedAt;
-      if (requestedAt)
+      const { deletesAt } = user;
+      if (deletesAt)
         navigation.dispatch(
-          StackActions.replace("PendingDeletion", { requestedAt }),
+          StackActions.replace("PendingDeletion", { deletesAt }),
         );
       else continueSignedIn();
     },

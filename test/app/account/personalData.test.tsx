@@ -84,7 +84,7 @@ test("a driver who continues with the deletion is signed out", async () => {
 test("names the day on which a pending deletion happens", async () => {
   await renderApp({
     route: "PendingDeletion",
-    params: { requestedAt: "2027-01-10T12:00:00Z" },
+    params: { deletesAt: "2027-01-24T12:00:00Z" },
     isSignedIn: true,
   });
 

@@ -25,6 +25,7 @@ export const USER = {
   hasPassword: true,
   language: "en",
   deletionRequestedAt: null,
+  deletesAt: null,
 };
 
 interface RenderOptions {
