@@ -6,11 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { getErrorMessage } from "@/api/errors";
-import {
-  addFavourite,
-  removeFavourite,
-  type StationSummary,
-} from "@/api/generated";
+import { addFavourite, type Favourite, removeFavourite } from "@/api/generated";
 import {
   listFavouritesOptions,
   listFavouritesQueryKey,
@@ -25,7 +21,7 @@ interface FavouriteControl {
   toggleFavourite: () => void;
 }
 
-export function useFavourites(): UseQueryResult<StationSummary[]> {
+export function useFavourites(): UseQueryResult<Favourite[]> {
   const { isSignedIn } = useAuth();
   return useQuery({ ...listFavouritesOptions(), enabled: isSignedIn });
 }

@@ -1,10 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 
-import type {
-  StationFilters,
-  StationPin,
-  StationSummary,
-} from "@/api/generated";
+import type { Favourite, StationFilters, StationPin } from "@/api/generated";
 
 /** The filters that the fields of a pin cannot answer. */
 type ServerCriteria = Pick<
@@ -12,9 +8,11 @@ type ServerCriteria = Pick<
   "connectorTypes" | "hospitalityOnly" | "networkIds"
 >;
 
-/** A station in a list: a pin, with the summary's fields if they have been loaded. */
+/** A station in a list: a pin, with a summary's or favourite's fields if they have been loaded. */
 export type ListedStation = StationPin &
-  Partial<Pick<StationSummary, "pricePerKwh" | "isOpen" | "connectorTypes">> & {
+  Partial<
+    Pick<Favourite, "pricePerKwh" | "isOpen" | "connectorTypes" | "city">
+  > & {
     /** Set when the status is not live: the time at which it was loaded, in epoch milliseconds. */
     savedAt?: number;
     /** The criteria under which the server has returned the station. */

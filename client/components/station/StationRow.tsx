@@ -55,7 +55,7 @@ export function StationRow({ station, origin, onPress }: StationRowProps) {
       icon={isNarrow && isLive ? undefined : icon}
       tone={isLive && !isClosed ? tone : "neutral"}
       title={station.name}
-      subtitle={details}
+      subtitle={[station.city, details].filter(Boolean).join("\n") || undefined}
       badge={renderBadge()}
       onPress={() => onPress(station.id)}
     />

@@ -53,6 +53,14 @@ describe("list", () => {
     expect(getCurrentRoute().name).toBe("Map");
   });
 
+  test("shows each station's town", async () => {
+    mockApi("GET", "/favourites", [createSummary({ city: "Diez" })]);
+
+    await renderFavourites();
+
+    expect(await screen.findByText(/^Diez/)).toBeOnTheScreen();
+  });
+
   test("lists the nearest station first", async () => {
     mockApi("GET", "/favourites", [
       createSummary({ id: "far", lat: 52 }),
