@@ -6,7 +6,7 @@ import {
   FAST_FORWARD_KMH,
   startTrip,
 } from "../e2e/navigator-steps";
-import { clickTopmostButton } from "../e2e/steps";
+import { clickButton, clickTopmostButton } from "../e2e/steps";
 import { captureOffline, captureScreen, overrideResponse } from "./capture";
 
 const link = "ohmward://trip";
@@ -130,7 +130,7 @@ test("Free drive", async ({ page, openApp, createDriver }) => {
 test("Navigator in town", async ({ page, openApp }) => {
   await openApp({ link, speed: "5" });
   await clickTopmostButton(page, /Free drive/);
-  await clickTopmostButton(page, / km · \d+ kW/);
+  await clickButton(page, /^Ohmward Hub Utrecht .* km · /);
   await page.getByRole("group", { name: /^Then: / }).waitFor();
   await captureScreen(page, "navigator-following-step");
 

@@ -18,6 +18,7 @@ import { contentColumn, fontFamilies, radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useRecentPlaces } from "@/hooks/useRecentPlaces";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 
 const MIN_QUERY_LENGTH = 2;
@@ -33,7 +34,7 @@ const ICON_BY_KIND: Record<Place["kind"], IconName> = {
 
 interface PlaceSearchProps {
   visible: boolean;
-  /** The input's label and placeholder. */
+  /** The input's label, and its placeholder unless the screen is narrow. */
   label: string;
   /** The device's position. Results show their distance from it, and nearer ones rank higher. */
   position: Coordinates | undefined;
@@ -54,6 +55,7 @@ function SearchPage({
   const { colors, scheme } = useAppTheme();
   const { formatDistance } = useFormatter();
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useScreenSize();
   const recent = useRecentPlaces();
   const [text, setText] = useState("");
   // Fixed while the page is open, so that a moving device does not reorder the results.
@@ -136,7 +138,7 @@ function SearchPage({
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={1.5}
             maxLength={MAX_QUERY_LENGTH}
-            placeholder={label}
+            placeholder={isNarrow ? t("search.shortPlaceholder") : label}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
             value={text}

@@ -13,6 +13,7 @@ import { StationList } from "@/components/station/StationList";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { MapStations } from "@/hooks/useMapStations";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import type { Coordinates } from "@/lib/geography";
 
@@ -33,11 +34,12 @@ function EmptyRow({
   onClearFilters,
 }: Pick<NearbySheetProps, "stations" | "onClearFilters">) {
   const { t } = useTranslation("map");
+  const { isNarrow } = useScreenSize();
 
   if (stations.isUnreachable && !onClearFilters) {
     return (
       <ListRow
-        icon="cloud-off"
+        icon={isNarrow ? undefined : "cloud-off"}
         tone="neutral"
         title={t("nearby.unsavedTitle")}
         subtitle={t("nearby.unsavedMessage")}
@@ -47,7 +49,7 @@ function EmptyRow({
   if (onClearFilters) {
     return (
       <ListRow
-        icon="sliders"
+        icon={isNarrow ? undefined : "sliders"}
         tone="info"
         title={t("nearby.filteredTitle")}
         subtitle={t("nearby.filteredMessage")}
@@ -57,7 +59,7 @@ function EmptyRow({
   }
   return (
     <ListRow
-      icon="map"
+      icon={isNarrow ? undefined : "map"}
       tone="neutral"
       title={t("nearby.emptyTitle")}
       subtitle={t("nearby.emptyMessage")}

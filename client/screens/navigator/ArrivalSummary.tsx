@@ -124,5 +124,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.sm,
+    marginBottom: spacing.xs,
   },
 });

@@ -16,6 +16,7 @@ import { spacing } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { createStationJourney } from "@/lib/guidance/journey";
 import { joinDetails } from "@/lib/joinDetails";
 
@@ -36,12 +37,13 @@ function StationAheadRow({
   const { t } = useTranslation(["navigator", "station"]);
   const { formatDistance, formatPower } = useFormatter();
   const { guidance } = useRuntime();
+  const { isNarrow } = useScreenSize();
   const { station, roadDistanceKm, detourKm } = entry;
   const { icon, tone } = STATUS_APPEARANCE[station.status];
 
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       tone={isOutdated ? "neutral" : tone}
       title={station.name}
       subtitle={joinDetails([
@@ -53,7 +55,7 @@ function StationAheadRow({
         detourKm !== null &&
           t("freeDrive.detour", { distance: formatDistance(detourKm) }),
       ])}
-      trailing={<AvailabilityBadge station={station} isOutdated={isOutdated} />}
+      badge={<AvailabilityBadge station={station} isOutdated={isOutdated} />}
       onPress={() => guidance.setJourney(createStationJourney(station))}
     />
   );

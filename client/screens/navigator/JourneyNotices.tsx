@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { isDefinitiveRefusal } from "@/api/errors";
 import { ActionButton } from "@/components/ActionButton";
 import { Banner } from "@/components/Banner";
 import { spacing } from "@/constants/theme";
@@ -130,7 +131,9 @@ export function JourneyNotices({
       <Banner
         icon="alert-triangle"
         title={t("plan.outdated")}
-        message={planErrorMessage}
+        message={
+          isDefinitiveRefusal(planError) ? planErrorMessage : t("plan.retrying")
+        }
       />
     );
   }

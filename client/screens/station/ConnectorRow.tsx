@@ -99,9 +99,9 @@ export function ConnectorRow(props: ConnectorRowProps) {
       tone={isOutdated ? "neutral" : tone}
       title={title}
       subtitle={description}
-      badge={isNarrow && badge}
+      badge={badge}
       trailing={
-        hasButton ? (
+        hasButton && (
           <ActionButton
             label={t("points.charge")}
             accessibilityLabel={t("points.chargeAt", { name: title })}
@@ -109,8 +109,6 @@ export function ConnectorRow(props: ConnectorRowProps) {
             disabled={isOutdated}
             onPress={onCharge}
           />
-        ) : (
-          !isNarrow && badge
         )
       }
       onPress={isStartable && !hasButton && !isOutdated ? onCharge : undefined}

@@ -12,11 +12,10 @@ export function StationFigures({ station }: { station: StationDetail }) {
   const { t } = useTranslation("station");
   const {
     formatDuration,
-
+    formatMoney,
     formatNumber,
     formatPercent,
     formatPower,
-    formatUnitPrice,
   } = useFormatter();
   const { chargePoints, discount, expectedCharge, startSuccessPct } = station;
   const price = findHeadlinePrice(chargePoints);
@@ -24,8 +23,7 @@ export function StationFigures({ station }: { station: StationDetail }) {
 
   const tiles: ValueTile[] = [
     {
-      value:
-        price === undefined ? t("tiles.unknownPrice") : formatUnitPrice(price),
+      value: price === undefined ? t("tiles.unknownPrice") : formatMoney(price),
       label: t(discount ? "tiles.ownPrice" : "tiles.price"),
     },
   ];

@@ -49,7 +49,8 @@ export function formatOpeningHours(
     }
     if (token.trim() === ";") return "\n";
     if (token.trim() === ",") return ", ";
-    if (token === "-") return "–";
+    // The word joiner keeps a range on one line.
+    if (token === "-") return "–\u2060";
     const textKey = TEXT_KEY_BY_KEYWORD.get(token);
     return textKey ? t(textKey) : token;
   }

@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { listVisits } from "@/lib/tripPlan";
 import { joinDetails } from "@/lib/joinDetails";
 
@@ -30,6 +31,7 @@ export function PlanItinerary({
     useFormatter();
   const { describeCharge, describeCost, describeNearby, getPlaceName } =
     useTripText();
+  const { isNarrow } = useScreenSize();
 
   function describeArrival({
     arrivalAt,
@@ -60,7 +62,7 @@ export function PlanItinerary({
         visit.kind === "stop" ? (
           <ListRow
             key={visit.legIndex}
-            icon="zap"
+            icon={isNarrow ? undefined : "zap"}
             tone={isOutdated ? "neutral" : "accent"}
             title={t("plan.stopTitle", {
               number: visit.stopIndex + 1,
@@ -78,7 +80,7 @@ export function PlanItinerary({
         ) : (
           <ListRow
             key={visit.legIndex}
-            icon="map-pin"
+            icon={isNarrow ? undefined : "map-pin"}
             tone="neutral"
             title={getPlaceName(visit.place)}
             subtitle={describeArrival(visit.arrival)}
@@ -86,7 +88,7 @@ export function PlanItinerary({
         ),
       )}
       <ListRow
-        icon="flag"
+        icon={isNarrow ? undefined : "flag"}
         tone="info"
         title={getPlaceName(request.destination)}
         subtitle={describeArrival(plan)}

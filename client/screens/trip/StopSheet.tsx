@@ -8,6 +8,7 @@ import { AvailabilityBadge } from "@/components/station/AvailabilityBadge";
 import { ValueTiles } from "@/components/ValueTiles";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { joinDetails } from "@/lib/joinDetails";
 
 import { useTripText } from "./useTripText";
@@ -46,6 +47,7 @@ export function StopSheet({
   } = useFormatter();
   const { describeCharge, describeNearby } = useTripText();
   const isOnline = useIsOnline();
+  const { isNarrow } = useScreenSize();
   const { station, backup, connectorType } = stop;
 
   function formatChange(
@@ -176,7 +178,7 @@ export function StopSheet({
         {stop.alternatives.map((alternative) => (
           <ListRow
             key={`${alternative.sectionIndex}-${alternative.station.id}`}
-            icon="shuffle"
+            icon={isNarrow ? undefined : "shuffle"}
             title={alternative.station.name}
             subtitle={describeAlternative(alternative)}
             badge={
