@@ -21,7 +21,7 @@ pub enum Command {
 pub enum OrderCommand {
     /// Print the orders that await shipment, one JSON object a line
     List,
-    /// Record the shipment of an order
+    /// Record the shipment of an order, or correct its UID until the driver has activated it
     Ship {
         order_id: Uuid,
         /// The chip's UID, as printed on the token
@@ -64,8 +64,8 @@ async fn ship_order(state: &AppState, order_id: Uuid, uid: &str) -> anyhow::Resu
         "--uid {uid} must have 8, 14, 16 or 20 hex digits"
     );
     let update = sqlx::query!(
-        "UPDATE rfid_orders SET status = 'shipped', token_uid = $2, updated_at = $3
-         WHERE id = $1 AND status = 'ordered' AND blocked_at IS NULL",
+        "UPDATE rfid_orders SET status = greatest(status, 'shipped'), token_uid = $2, updated_at = $3
+         WHERE id = $1 AND status <> 'activated' AND blocked_at IS NULL",
         order_id,
         uid,
         state.clock.now(),
@@ -80,7 +80,7 @@ async fn ship_order(state: &AppState, order_id: Uuid, uid: &str) -> anyhow::Resu
     })?;
     ensure!(
         update.rows_affected() == 1,
-        "order {order_id} does not await shipment"
+        "order {order_id} does not exist, or is activated or blocked"
     );
     println!("Order {order_id} shipped with token {uid}");
     Ok(())
@@ -96,7 +96,7 @@ async fn deliver_order(state: &AppState, order_id: Uuid) -> anyhow::Result<()> {
     .await?;
     ensure!(
         update.rows_affected() == 1,
-        "order {order_id} does not have the status shipped"
+        "order {order_id} does not exist, or does not have the status shipped"
     );
     println!("Order {order_id} delivered");
     Ok(())

@@ -148,3 +148,29 @@ async fn delivery_command_updates_the_status() {
         "delivered"
     );
 }
+
+#[tokio::test]
+async fn shipping_again_corrects_a_mistyped_number() {
+    let server = TestServer::start().await;
+    let user = server.create_user().await;
+    let order_id = create_shipped_token(&server, &user, "04A22B00").await;
+
+    let arguments = ["rfid-orders", "ship", &order_id, "--uid", UID];
+    server.run_command(&arguments).await.unwrap();
+
+    let path = format!("/rfid-orders/{order_id}/activation");
+    user.post(&path, json!({ "tokenUid": UID })).await;
+    assert_eq!(find_token_owner(&server).await, Some(user.id));
+}
+
+#[tokio::test]
+async fn shipping_again_cannot_change_an_activated_token() {
+    let server = TestServer::start().await;
+    let user = server.create_user().await;
+    let order_id = create_active_token(&server, &user, UID).await;
+
+    let arguments = ["rfid-orders", "ship", &order_id, "--uid", "04A22B00"];
+    server.run_command(&arguments).await.unwrap_err();
+
+    assert_eq!(find_token_owner(&server).await, Some(user.id));
+}
