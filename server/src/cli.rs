@@ -2,6 +2,7 @@
 
 use anyhow::Context;
 use clap::{Parser, Subcommand};
+use rust_decimal::Decimal;
 
 use crate::accounts::TokenKeys;
 use crate::clock::Clock;
@@ -65,6 +66,11 @@ pub enum ImportCommand {
     Places(places::ImportPlacesArguments),
     /// Import the vehicle catalogue from an Open EV Data file
     Vehicles(vehicles::ImportVehiclesArguments),
+}
+
+/// Parses an argument that has a decimal comma or point.
+pub fn parse_decimal(text: &str) -> Result<Decimal, rust_decimal::Error> {
+    Decimal::from_str_exact(&text.replace(',', "."))
 }
 
 pub async fn run_command(command: Command) -> anyhow::Result<()> {

@@ -9,6 +9,7 @@ use super::lifecycle::{Event, FlagReason};
 use super::resource::create_resource;
 use super::store::{SessionRecord, load_sessions};
 use crate::billing::round_to_cents;
+use crate::cli::parse_decimal;
 use crate::state::AppState;
 
 #[derive(Debug, clap::Subcommand)]
@@ -67,7 +68,7 @@ pub async fn run_command(
 }
 
 fn parse_amount(text: &str) -> anyhow::Result<Decimal> {
-    let amount: Decimal = text.replace(',', ".").parse()?;
+    let amount = parse_decimal(text)?;
     ensure!(
         amount > Decimal::ZERO && amount == round_to_cents(amount),
         "must be positive, with at most 2 decimals"

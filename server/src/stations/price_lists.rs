@@ -6,6 +6,7 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::{CurrentType, Price, find_network_id, publish_station_changes};
+use crate::cli::parse_decimal;
 
 #[derive(Debug, clap::Subcommand)]
 pub enum PriceListCommand {
@@ -13,9 +14,9 @@ pub enum PriceListCommand {
     Set {
         #[command(flatten)]
         key: PriceListKey,
-        #[arg(long, value_parser = parse_amount)]
+        #[arg(long, value_parser = parse_decimal)]
         per_kwh: Decimal,
-        #[arg(long, value_parser = parse_amount, default_value = "0")]
+        #[arg(long, value_parser = parse_decimal, default_value = "0")]
         per_min: Decimal,
     },
     /// Remove a network's price
@@ -34,10 +35,6 @@ pub struct PriceListKey {
     network: String,
     #[arg(long, ignore_case = true)]
     current_type: CurrentType,
-}
-
-fn parse_amount(text: &str) -> Result<Decimal, rust_decimal::Error> {
-    Decimal::from_str_exact(&text.replace(',', "."))
 }
 
 pub(super) async fn run_command(pool: &PgPool, command: PriceListCommand) -> anyhow::Result<()> {

@@ -3,8 +3,11 @@
 use anyhow::{Context, ensure};
 use rust_decimal::Decimal;
 
+use crate::cli::parse_decimal;
 use crate::state::AppState;
 use crate::stations::find_network_id;
+
+const MAX_MONTHLY_EUR: Decimal = Decimal::ONE_THOUSAND;
 
 #[derive(Debug, clap::Subcommand)]
 pub enum Command {
@@ -29,10 +32,10 @@ pub struct PlanTerms {
     /// The name of the network that the plan covers
     #[arg(long)]
     network: String,
-    #[arg(long)]
+    #[arg(long, value_parser = parse_decimal)]
     discount_pct: Decimal,
     /// The monthly fee, VAT included
-    #[arg(long)]
+    #[arg(long, value_parser = parse_decimal)]
     monthly_eur: Decimal,
 }
 
@@ -81,8 +84,10 @@ async fn set_plan(state: &AppState, terms: PlanTerms) -> anyhow::Result<()> {
         "--discount-pct {discount_pct} must be above 0 and at most 100"
     );
     ensure!(
-        monthly_eur > Decimal::ZERO && monthly_eur.normalize().scale() <= 2,
-        "--monthly-eur {monthly_eur} must be above 0 and in whole cents"
+        monthly_eur > Decimal::ZERO
+            && monthly_eur <= MAX_MONTHLY_EUR
+            && monthly_eur.normalize().scale() <= 2,
+        "--monthly-eur {monthly_eur} must be above 0, at most {MAX_MONTHLY_EUR} and in whole cents"
     );
     let network_id = find_network_id(&state.pool, &network)
         .await?

@@ -52,6 +52,12 @@ impl Scenario {
         scenario
     }
 
+    async fn set_plan_fee(&self, monthly_eur: &str) -> anyhow::Result<()> {
+        let command = ["plans", "set", "Plus", "--discount-pct=20"];
+        let options = ["--network", NETWORK, "--monthly-eur", monthly_eur];
+        self.server.run_command(&[command, options].concat()).await
+    }
+
     async fn get_subscription(&self) -> Value {
         self.user.get("/subscriptions").await.expect_success()[0].clone()
     }
@@ -213,4 +219,27 @@ async fn withdrawn_plan_takes_no_new_subscriber() {
     subscribe(&scenario.user, &scenario.plan)
         .await
         .assert_error(404, "plan_not_found");
+}
+
+#[tokio::test]
+async fn plan_fee_takes_a_decimal_comma() {
+    let scenario = Scenario::start().await;
+
+    scenario.set_plan_fee("7,99").await.unwrap();
+
+    let plans = scenario
+        .user
+        .get("/subscription-plans")
+        .await
+        .expect_success();
+    assert_eq!(plans[0]["monthlyEur"], 7.99);
+}
+
+#[tokio::test]
+async fn plan_fee_above_the_limit_is_refused() {
+    let scenario = Scenario::start().await;
+
+    let error = scenario.set_plan_fee("1000.01").await.unwrap_err();
+
+    assert!(error.to_string().contains("--monthly-eur"), "{error}");
 }
