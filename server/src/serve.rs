@@ -21,6 +21,7 @@ const SHUTDOWN_GRACE_PERIOD: Duration = Duration::from_secs(25);
 
 pub async fn run_server(state: AppState) -> anyhow::Result<()> {
     check_encryption(&state.settings)?;
+    let tls_config = load_tls_config(&state.settings).await?;
     start_services(&state).await?;
 
     let address = state.settings.listen_address;
@@ -36,7 +37,7 @@ pub async fn run_server(state: AppState) -> anyhow::Result<()> {
     let worker = tokio::spawn(jobs::run_worker(state.clone()));
     tracing::info!("listening on {}", listener.local_addr()?);
     tokio::try_join!(
-        serve_requests(listener, state.clone()),
+        serve_requests(listener, tls_config, state.clone()),
         shut_down_on_signal(&state, terminate)
     )?;
     Ok(worker.await?)
@@ -61,7 +62,11 @@ pub async fn start_services(state: &AppState) -> anyhow::Result<()> {
 }
 
 /// Serves until `state.shutdown` is cancelled and the open requests have finished.
-pub async fn serve_requests(listener: TcpListener, state: AppState) -> anyhow::Result<()> {
+pub async fn serve_requests(
+    listener: TcpListener,
+    tls_config: Option<RustlsConfig>,
+    state: AppState,
+) -> anyhow::Result<()> {
     let handle = Handle::new();
     let server = axum_server::from_tcp(listener.into_std()?)?.handle(handle.clone());
     let shutdown = state.shutdown.clone();
@@ -71,7 +76,7 @@ pub async fn serve_requests(listener: TcpListener, state: AppState) -> anyhow::R
     });
 
     let service = router::create_router(&state).into_make_service_with_connect_info::<SocketAddr>();
-    match load_tls_config(&state.settings).await? {
+    match tls_config {
         Some(config) => {
             server
                 .acceptor(RustlsAcceptor::new(config).acceptor(NoDelayAcceptor))

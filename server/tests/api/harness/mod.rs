@@ -80,7 +80,7 @@ impl TestServer {
         let url = format!("http://{}", settings.listen_address);
         let state = AppState::new(pool, settings, token_keys, clock).unwrap();
         serve::start_services(&state).await.unwrap();
-        tokio::spawn(serve::serve_requests(listener, state.clone()));
+        tokio::spawn(serve::serve_requests(listener, None, state.clone()));
 
         Self {
             state,
