@@ -9,7 +9,7 @@ use std::sync::atomic::{AtomicUsize, Ordering};
 
 use itertools::Itertools;
 use ohmward_server::database;
-use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
 use sqlx::{AssertSqlSafe, ConnectOptions, PgPool};
 
 use super::wait_until;
@@ -47,7 +47,11 @@ pub async fn acquire_database() -> PgPool {
 
 async fn create_database() -> PgPool {
     let url = dotenvy::var("DATABASE_URL").expect("DATABASE_URL is not set");
-    let options: PgConnectOptions = url.parse().unwrap();
+    let mut options: PgConnectOptions = url.parse().unwrap();
+    if matches!(options.get_ssl_mode(), PgSslMode::Prefer) {
+        // Each test opens several connections, and TLS handshakes are slow in a debug build.
+        options = options.ssl_mode(PgSslMode::Disable);
+    }
     let name = format!(
         "{}_{}",
         options.get_database().unwrap_or("ohmward"),
