@@ -6,6 +6,7 @@ use std::path::PathBuf;
 
 use axum::http::HeaderValue;
 use clap::Parser;
+use regex::Regex;
 use secrecy::SecretString;
 use url::Url;
 
@@ -95,10 +96,10 @@ impl Settings {
         Self::try_parse_from::<_, &str>([]).map_err(|error| {
             let message = error.to_string();
             let cause = message.split("\n\n").next().unwrap_or_default();
-            anyhow::anyhow!(
-                "invalid environment: {}",
-                cause.trim_start_matches("error: ")
-            )
+            // clap names a setting `--database-url <DATABASE_URL>`, but only the variable exists.
+            let flag = Regex::new(r"--[a-z-]+ <(\w+)>").expect("the pattern is valid");
+            let cause = flag.replace_all(cause.trim_start_matches("error: "), "$1");
+            anyhow::anyhow!("invalid environment: {cause}")
         })
     }
 
