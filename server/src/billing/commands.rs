@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::bills::load_bill;
 use super::money::convert_to_euros;
+use super::receipts::{self, ReceiptsCommand};
 use super::settlement::settle_bill;
 use crate::state::AppState;
 
@@ -12,6 +13,9 @@ pub enum Command {
     /// Inspect and settle bills
     #[command(subcommand)]
     Bills(BillsCommand),
+    /// List receipts, and act on those of subscription fees
+    #[command(subcommand)]
+    Receipts(ReceiptsCommand),
 }
 
 #[derive(Debug, clap::Subcommand)]
@@ -22,13 +26,17 @@ pub enum BillsCommand {
     Settle { bill_id: Uuid },
 }
 
-pub async fn run_command(state: &AppState, Command::Bills(command): Command) -> anyhow::Result<()> {
+pub async fn run_command(state: &AppState, command: Command) -> anyhow::Result<()> {
     match command {
-        BillsCommand::Unsettled => print_unsettled_bills(state).await,
-        BillsCommand::Settle { bill_id } => {
+        Command::Bills(BillsCommand::Unsettled) => print_unsettled_bills(state).await,
+        Command::Bills(BillsCommand::Settle { bill_id }) => {
+            if let Err(sqlx::Error::RowNotFound) = load_bill(&state.pool, bill_id).await {
+                anyhow::bail!("no bill has the id {bill_id}");
+            }
             settle_bill(state, bill_id).await?;
             print_payments(state, bill_id).await
         }
+        Command::Receipts(command) => receipts::run_command(state, command).await,
     }
 }
 
@@ -52,10 +60,7 @@ async fn print_unsettled_bills(state: &AppState) -> anyhow::Result<()> {
 }
 
 async fn print_payments(state: &AppState, bill_id: Uuid) -> anyhow::Result<()> {
-    let bill = match load_bill(&state.pool, bill_id).await {
-        Err(sqlx::Error::RowNotFound) => anyhow::bail!("no bill has the id {bill_id}"),
-        result => result?,
-    };
+    let bill = load_bill(&state.pool, bill_id).await?;
     println!("payment_id\tkind\tstatus\tamount_eur\tnet_eur");
     for payment in bill.ledger.payments {
         let (amount_eur, net_eur) = (

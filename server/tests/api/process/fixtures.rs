@@ -12,6 +12,16 @@ use tokio::task::JoinHandle;
 
 use crate::harness::{PASSWORD, TestClient, TestResponse, WAIT_TIMEOUT, wait_until};
 
+/// Returns a command that runs the binary without the settings of the test's own environment.
+pub fn create_command(working_directory: &TempDir) -> Command {
+    let mut command = Command::new(env!("CARGO_BIN_EXE_ohmward-server"));
+    command
+        .current_dir(working_directory)
+        .env_clear()
+        .kill_on_drop(true);
+    command
+}
+
 pub struct ServerProcess {
     child: Child,
     log_lines: Arc<Mutex<Vec<String>>>,
@@ -23,17 +33,14 @@ impl ServerProcess {
     pub async fn spawn(pool: &PgPool, environment: &[(&str, &str)]) -> Self {
         let database_url = pool.connect_options().to_url_lossy();
         let working_directory = TempDir::new().unwrap();
-        let mut child = Command::new(env!("CARGO_BIN_EXE_ohmward-server"))
+        let mut child = create_command(&working_directory)
             .arg("serve")
-            .current_dir(&working_directory)
-            .env_clear()
             .env("DATABASE_URL", database_url.as_str())
             .env("DATABASE_POOL_SIZE", "4")
             .env("JWT_SECRET", "test secret of the child process")
             .env("LISTEN_ADDRESS", "127.0.0.1:0")
             .envs(environment.iter().copied())
             .stderr(Stdio::piped())
-            .kill_on_drop(true)
             .spawn()
             .unwrap();
 

@@ -1,5 +1,6 @@
-//! Tests of `ohmward-server serve` as a child process.
+//! Tests of `ohmward-server` as a child process.
 
+mod commands;
 mod database_outage;
 mod database_proxy;
 mod fixtures;

@@ -1,5 +1,4 @@
 use chrono::{Datelike, Utc};
-use ohmward_server::billing;
 use rust_decimal::dec;
 use serde_json::{Value, json};
 
@@ -18,6 +17,29 @@ async fn list_receipts(user: &TestUser) -> Vec<Value> {
     receipts
 }
 
+/// Runs the `receipts` subcommand `name` on the user's first fee receipt.
+async fn run_receipt_command(scenario: &Scenario, name: &str) {
+    let receipts = list_receipts(&scenario.user).await;
+    let arguments = ["receipts", name, receipts[0]["number"].as_str().unwrap()];
+    scenario.server.run_command(&arguments).await.unwrap();
+}
+
+/// Subscribes. The inbox then receives only the mail about the fee.
+async fn start_with_inbox() -> (Scenario, TestInbox) {
+    let (processor, inbox) = (FakeProcessor::start().await, TestInbox::start().await);
+    let server = TestServer::start_with_settings(|settings| {
+        processor.configure(settings);
+        inbox.configure(settings);
+    })
+    .await;
+    let scenario = Scenario::start_on_server(processor, server).await;
+    inbox.take_messages(&scenario.server).await;
+    subscribe(&scenario.user, &scenario.plan)
+        .await
+        .expect_success();
+    (scenario, inbox)
+}
+
 #[tokio::test]
 async fn states_the_vat_of_the_seller_country() {
     let scenario = Scenario::start_subscribed().await;
@@ -32,18 +54,7 @@ async fn states_the_vat_of_the_seller_country() {
 
 #[tokio::test]
 async fn is_mailed_as_a_pdf_file() {
-    let (processor, inbox) = (FakeProcessor::start().await, TestInbox::start().await);
-    let server = TestServer::start_with_settings(|settings| {
-        processor.configure(settings);
-        inbox.configure(settings);
-    })
-    .await;
-    let scenario = Scenario::start_on_server(processor, server).await;
-    inbox.take_messages(&scenario.server).await;
-
-    subscribe(&scenario.user, &scenario.plan)
-        .await
-        .expect_success();
+    let (scenario, inbox) = start_with_inbox().await;
 
     let [message] = inbox
         .take_messages(&scenario.server)
@@ -55,6 +66,21 @@ async fn is_mailed_as_a_pdf_file() {
     for text in [&scenario.user.email, &file_name, base64_of_pdf_signature] {
         assert!(message.contains(text), "{text} is missing from {message}");
     }
+}
+
+#[tokio::test]
+async fn operator_mails_it_again() {
+    let (scenario, inbox) = start_with_inbox().await;
+    inbox.take_messages(&scenario.server).await;
+
+    run_receipt_command(&scenario, "mail-fee").await;
+
+    let [message] = inbox
+        .take_messages(&scenario.server)
+        .await
+        .try_into()
+        .unwrap();
+    assert!(message.contains("-000001.pdf"), "{message}");
 }
 
 #[tokio::test]
@@ -91,18 +117,12 @@ async fn repeated_settlement_issues_no_second_receipt() {
 #[tokio::test]
 async fn refund_replaces_the_receipt() {
     let scenario = Scenario::start_subscribed().await;
-    let state = &scenario.server.state;
-    let key: String = sqlx::query_scalar("SELECT idempotency_key FROM bills")
-        .fetch_one(&state.pool)
-        .await
-        .unwrap();
 
-    billing::cancel_off_session_charge(state, &key)
-        .await
-        .unwrap();
+    run_receipt_command(&scenario, "refund-fee").await;
     scenario.server.run_jobs().await;
 
     let [first, second] = list_receipts(&scenario.user).await.try_into().unwrap();
+    assert_eq!(scenario.processor.list_refunds(), ["succeeded 499"]);
     assert_eq!(second["replacesNumber"], first["number"]);
     assert_eq!(second["totalEur"].as_f64(), Some(0.0));
 }
