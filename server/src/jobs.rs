@@ -3,8 +3,8 @@
 use std::time::Duration;
 
 use graphile_worker::{
-    JobSpec, RawJobSpec, TaskHandler, Worker, WorkerContext, WorkerOptions, WorkerRecoveryConfig,
-    WorkerUtils,
+    BatchTaskHandler, JobSpec, TaskHandler, Worker, WorkerContext, WorkerOptions,
+    WorkerRecoveryConfig, WorkerUtils,
 };
 use sqlx::{PgConnection, PgPool};
 use tokio_cron_scheduler::{Job, JobScheduler};
@@ -44,25 +44,17 @@ impl JobQueue {
         Ok(())
     }
 
-    /// Like [`Self::enqueue`], for many jobs in one statement.
-    pub async fn enqueue_all<T: TaskHandler>(
+    /// Like [`Self::enqueue`], for one job that handles all of `items`.
+    pub async fn enqueue_batch<T: BatchTaskHandler>(
         &self,
         connection: &mut PgConnection,
-        jobs: &[(T, &JobSpec)],
+        items: Vec<T>,
+        spec: JobSpec,
     ) -> anyhow::Result<()> {
-        // The typed `add_jobs` logs a warning for each job unless a worker has created the utilities.
-        let mut raw_jobs = Vec::new();
-        for (job, spec) in jobs {
-            raw_jobs.push(RawJobSpec {
-                identifier: T::IDENTIFIER.to_owned(),
-                payload: serde_json::to_value(job)?,
-                spec: (*spec).clone(),
-            });
-        }
         self.0
             .clone()
             .with_executor(connection)
-            .add_raw_jobs(&raw_jobs)
+            .add_batch_job(items, spec)
             .await?;
         Ok(())
     }

@@ -1,12 +1,18 @@
-//! The durable job that delivers one notification to one device.
+//! The durable jobs that deliver notifications to devices.
+
+use std::collections::HashMap;
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
-use graphile_worker::{IntoTaskHandlerResult, JobSpec, TaskHandler, WorkerContext};
+use futures::future::join_all;
+use graphile_worker::{
+    BatchTaskHandler, BatchTaskResult, IntoBatchTaskHandlerResult, IntoTaskHandlerResult, JobSpec,
+    TaskHandler, WorkerContext,
+};
 use itertools::Itertools;
 use reqwest::StatusCode;
 use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::tokens::PushPlatform;
@@ -14,11 +20,24 @@ use super::{PushMessage, PushSubject};
 use crate::jobs;
 use crate::state::AppState;
 
+/// Alerts come in bursts, which the queue could not work off at two commits for each.
+const ALERTS_PER_JOB: usize = 25;
+
+/// One notification for one device.
 #[derive(Serialize, Deserialize)]
 pub struct DeliverNotification {
     auth_session_id: Uuid,
     message: PushMessage,
     expires_at: DateTime<Utc>,
+}
+
+/// One item of a batch job, of which the queue retries only the failed items.
+#[derive(Serialize, Deserialize)]
+pub struct DeliverAlert(DeliverNotification);
+
+struct Device {
+    platform: PushPlatform,
+    token: String,
 }
 
 #[derive(Clone, Copy)]
@@ -58,46 +77,96 @@ pub async fn enqueue_notifications(
     .into_iter()
     .into_group_map_by(|device| device.user_id);
 
-    let session_spec = JobSpec::default();
-    let alert_spec = JobSpec {
-        priority: Some(jobs::ALERT_DELIVERY_PRIORITY),
-        ..JobSpec::default()
-    };
-    let mut deliveries = Vec::new();
+    let mut alerts = Vec::new();
     for (user_id, message) in messages {
-        let spec = match message.subject {
-            PushSubject::Station(_) => &alert_spec,
-            PushSubject::Session(_) => &session_spec,
-        };
         for device in devices_by_user.get(user_id).into_iter().flatten() {
             let job = DeliverNotification {
                 auth_session_id: device.auth_session_id,
                 message: message.clone(),
                 expires_at: now + message.subject.get_time_to_live(),
             };
-            deliveries.push((job, spec));
+            match message.subject {
+                PushSubject::Station(_) => alerts.push(DeliverAlert(job)),
+                PushSubject::Session(_) => {
+                    let spec = JobSpec::default();
+                    state.jobs.enqueue(connection, job, spec).await?;
+                }
+            }
         }
     }
-    state.jobs.enqueue_all(connection, &deliveries).await
+    let spec = JobSpec {
+        priority: Some(jobs::ALERT_DELIVERY_PRIORITY),
+        ..JobSpec::default()
+    };
+    while !alerts.is_empty() {
+        let batch = alerts.split_off(alerts.len().saturating_sub(ALERTS_PER_JOB));
+        state
+            .jobs
+            .enqueue_batch(connection, batch, spec.clone())
+            .await?;
+    }
+    Ok(())
 }
 
 impl TaskHandler for DeliverNotification {
     const IDENTIFIER: &'static str = "deliver_notification";
 
     async fn run(self, context: WorkerContext) -> impl IntoTaskHandlerResult {
-        deliver_notification(jobs::get_state(&context), &self).await
+        let state = jobs::get_state(&context);
+        let devices = load_devices(&state.pool, &[self.auth_session_id]).await?;
+        deliver_notification(state, &self, &devices).await
     }
 }
 
-async fn deliver_notification(state: &AppState, job: &DeliverNotification) -> anyhow::Result<()> {
-    let now = state.clock.now();
-    let device = sqlx::query!(
-        r#"SELECT platform AS "platform: PushPlatform", token FROM push_tokens
-           WHERE auth_session_id = $1"#,
-        job.auth_session_id,
+impl BatchTaskHandler for DeliverAlert {
+    const IDENTIFIER: &'static str = "deliver_alerts";
+
+    async fn run_batch(
+        alerts: Vec<Self>,
+        context: WorkerContext,
+    ) -> impl IntoBatchTaskHandlerResult {
+        let state = jobs::get_state(&context);
+        let auth_session_ids = alerts.iter().map(|Self(job)| job.auth_session_id);
+        let devices = match load_devices(&state.pool, &auth_session_ids.collect_vec()).await {
+            Ok(devices) => devices,
+            Err(error) => return BatchTaskResult::FailAll(error.into()),
+        };
+        let deliveries = alerts
+            .iter()
+            .map(|Self(job)| deliver_notification(state, job, &devices));
+        BatchTaskResult::ItemResults(join_all(deliveries).await)
+    }
+}
+
+/// Returns the devices that are still signed in, by the id of their sign-in.
+async fn load_devices(
+    pool: &PgPool,
+    auth_session_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, Device>> {
+    let rows = sqlx::query!(
+        r#"SELECT auth_session_id, platform AS "platform: PushPlatform", token FROM push_tokens
+           WHERE auth_session_id = ANY($1)"#,
+        auth_session_ids,
     )
-    .fetch_optional(&state.pool)
+    .fetch_all(pool)
     .await?;
+    let devices = rows.into_iter().map(|row| {
+        let device = Device {
+            platform: row.platform,
+            token: row.token,
+        };
+        (row.auth_session_id, device)
+    });
+    Ok(devices.collect())
+}
+
+async fn deliver_notification(
+    state: &AppState,
+    job: &DeliverNotification,
+    devices: &HashMap<Uuid, Device>,
+) -> anyhow::Result<()> {
+    let now = state.clock.now();
+    let device = devices.get(&job.auth_session_id);
     let Some(device) = device.filter(|_| now < job.expires_at) else {
         return Ok(());
     };

@@ -86,5 +86,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 }
 
 pub fn register_jobs(options: WorkerOptions) -> WorkerOptions {
-    options.define_job::<delivery::DeliverNotification>()
+    options
+        .define_job::<delivery::DeliverNotification>()
+        .define_batch_job::<delivery::DeliverAlert>()
 }

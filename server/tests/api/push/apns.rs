@@ -89,6 +89,30 @@ async fn retries_after_server_error() {
 }
 
 #[tokio::test]
+async fn retries_only_the_failed_alert_of_a_batch() {
+    let (push, server, user) = start_with_device().await;
+    push.fail_next_request(APNS_PATH, 503, json!({ "reason": "ServiceUnavailable" }))
+        .await;
+
+    enqueue_messages(&server, &user, 3).await;
+    server.run_jobs().await;
+    server.advance_clock(TimeDelta::minutes(1));
+    server.run_jobs().await;
+
+    assert_eq!(push.list_notifications().await.len(), 4);
+}
+
+#[tokio::test]
+async fn delivers_more_alerts_than_one_batch_holds() {
+    let (push, server, user) = start_with_device().await;
+
+    enqueue_messages(&server, &user, 60).await;
+    server.run_jobs().await;
+
+    assert_eq!(push.list_notifications().await.len(), 60);
+}
+
+#[tokio::test]
 async fn drops_station_alert_after_ten_minutes() {
     let (push, server, user) = start_with_device().await;
 

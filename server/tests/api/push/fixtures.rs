@@ -116,15 +116,23 @@ pub async fn register_device(user: &TestUser) -> String {
 }
 
 pub async fn enqueue_message(server: &TestServer, user: &TestUser) {
+    enqueue_messages(server, user, 1).await;
+}
+
+pub async fn enqueue_messages(server: &TestServer, user: &TestUser, count: usize) {
     let message = PushMessage {
         title: "Title".into(),
         body: "Text".into(),
         subject: PushSubject::Station(STATION_ID),
     };
     let mut connection = server.state.pool.acquire().await.unwrap();
-    push::enqueue_notifications(&server.state, &mut connection, &[(user.id, message)])
-        .await
-        .unwrap();
+    push::enqueue_notifications(
+        &server.state,
+        &mut connection,
+        &vec![(user.id, message); count],
+    )
+    .await
+    .unwrap();
 }
 
 pub async fn send_message(server: &TestServer, user: &TestUser) {
