@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 
 use super::cell::PositionSummary;
 use super::entry::Entry;
-use super::{IndexedStation, StationIndex};
+use super::{CELLS_PER_DEGREE, IndexedStation, StationIndex};
 use crate::stations::{BoundingBox, StationFilters};
 
 /// More pins than this overlap on a phone, so they are clustered.
@@ -40,7 +40,7 @@ pub struct Viewport {
 
 /// One axis of a grid that is anchored at 0°, so that panning does not move its cells.
 struct GridAxis {
-    /// The cell size is 2 to the power of half of this.
+    /// The cell size is about 2 to the power of half of this.
     level: i32,
     cells_per_degree: f64,
     first_cell: f64,
@@ -50,7 +50,7 @@ struct GridAxis {
 impl GridAxis {
     fn new(start: f64, end: f64, max_cell_count: f64) -> Self {
         let level = (((end - start).max(1e-6) / max_cell_count).log2() * 2.0).ceil();
-        let cells_per_degree = (-level / 2.0).exp2();
+        let cells_per_degree = 1.0 / align_with_index_cells((level / 2.0).exp2());
         let first_cell = (start * cells_per_degree).floor();
         let cell_count = (end * cells_per_degree - first_cell) as usize + 1;
         Self {
@@ -67,6 +67,16 @@ impl GridAxis {
 
     fn format_cell(&self, index: usize) -> String {
         format!("{}:{}", self.level, self.first_cell as i64 + index as i64)
+    }
+}
+
+/// Rounds a large size up to whole cells of the index, which a cluster can add without reading them.
+fn align_with_index_cells(size_degrees: f64) -> f64 {
+    let index_cell_count = size_degrees * CELLS_PER_DEGREE;
+    if index_cell_count < 2.0 {
+        size_degrees
+    } else {
+        index_cell_count.ceil() / CELLS_PER_DEGREE
     }
 }
 
