@@ -9,6 +9,7 @@ mod report;
 mod sink;
 mod table;
 mod values;
+mod writer;
 
 use std::fs::File;
 use std::io::Read;
@@ -25,13 +26,15 @@ use tokio::sync::mpsc;
 
 pub use self::report::{ImportReport, RowNote};
 use self::sink::{ReadOutcome, StationSink};
+use self::writer::write_batches;
+use crate::notifications;
+use crate::places::IndexOutdated;
 use crate::roads::load_graph;
 use crate::state::AppState;
 use crate::stations::{
-    Source, SourceKind, SourceStation, UpsertOutcome, merge_stations, publish_station_changes,
-    retain_stations, write_stations,
+    BoundingBox, Source, SourceKind, find_extent, merge_stations, publish_station_changes,
+    retain_stations,
 };
-use crate::venues::update_station_surroundings;
 
 /// A file cut at the end of a row looks complete, except that much of its source disappears.
 const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
@@ -107,13 +110,25 @@ pub async fn import_station_file(
     let sink = StationSink::new(source.id, sender);
     let reader_arguments = arguments.clone();
     let reader = tokio::task::spawn_blocking(move || read_files(&reader_arguments, sink, now));
-    let written = write_batches(&mut transaction, &source, batches, now).await?;
+    let (written, surroundings_ids) = write_batches(
+        &state.pool,
+        &mut transaction,
+        graph.as_ref(),
+        &source,
+        batches,
+        now,
+    )
+    .await?;
     let (read, tariff_rejections) = reader.await??;
 
-    let station_ids = read.stations.keys().copied().collect_vec();
-    let retained_ids = [&station_ids[..], &read.retained_ids].concat();
+    let retained_ids = read
+        .stations
+        .keys()
+        .chain(&read.retained_ids)
+        .copied()
+        .collect_vec();
     let dropped_ids = retain_stations(&mut transaction, source.id, &retained_ids).await?;
-    let lacks_final_line_break = read.lacks_final_line_break;
+    let (file_extent, lacks_final_line_break) = (read.extent, read.lacks_final_line_break);
     let mut report = ImportReport::new(read, &written, dropped_ids.len(), tariff_rejections);
     if !arguments.allow_mass_removal {
         let previous_count = report.updated_count + report.unchanged_count + report.removed_count;
@@ -121,24 +136,26 @@ pub async fn import_station_file(
             .with_context(|| format!("cannot import {}", arguments.file.display()))?;
     }
 
-    let source_station_ids = [&station_ids[..], &dropped_ids].concat();
-    let mut changed_ids = [
-        written.added_ids,
-        written.updated_ids,
-        written.removed_ids,
-        dropped_ids,
-    ]
-    .concat();
-    update_statistics(&mut transaction, changed_ids.len()).await?;
-    let merge = merge_stations(&mut transaction, graph.as_ref(), &source_station_ids).await?;
+    let mut changed_ids = [written.updated_ids, written.removed_ids, dropped_ids].concat();
+    update_statistics(
+        &mut transaction,
+        changed_ids.len() + written.added_ids.len(),
+    )
+    .await?;
+    let changed_extent = find_extent(&mut transaction, &changed_ids).await?;
+    let area = file_extent
+        .into_iter()
+        .chain(changed_extent)
+        .reduce(BoundingBox::union);
+    let merge = merge_stations(&mut transaction, graph.as_ref(), area).await?;
+    report.merged_count = merge.merged_counts.get(&source.id).copied().unwrap_or(0);
+
+    changed_ids.extend(written.added_ids);
+    changed_ids.extend(surroundings_ids);
     changed_ids.extend(merge.changed_ids);
     publish_station_changes(&mut transaction, &changed_ids).await?;
-    report.merged_count = merge.merged_counts.get(&source.id).copied().unwrap_or(0);
+    notifications::publish(&mut *transaction, &IndexOutdated::Stations).await?;
     transaction.commit().await?;
-
-    update_station_surroundings(&state.pool, graph.as_ref(), Some(&station_ids))
-        .await
-        .context("the stations were imported, but not their surroundings: run the import again")?;
     Ok(report)
 }
 
@@ -209,22 +226,6 @@ fn read_file<T>(
         .strip_bom(true)
         .build(progress.wrap_read(file));
     read(&mut decoder).with_context(|| format!("cannot import {}", path.display()))
-}
-
-async fn write_batches(
-    connection: &mut PgConnection,
-    source: &Source,
-    mut batches: mpsc::Receiver<Vec<SourceStation>>,
-    now: DateTime<Utc>,
-) -> sqlx::Result<UpsertOutcome> {
-    let mut total = UpsertOutcome::default();
-    while let Some(stations) = batches.recv().await {
-        let outcome = write_stations(connection, source, &stations, now).await?;
-        total.added_ids.extend(outcome.added_ids);
-        total.updated_ids.extend(outcome.updated_ids);
-        total.removed_ids.extend(outcome.removed_ids);
-    }
-    Ok(total)
 }
 
 fn check_removal_count(

@@ -1,21 +1,33 @@
 //! Collects the stations that a format reader produces, and passes them on in batches.
 
-use std::collections::HashMap;
+use std::collections::{BTreeMap, HashMap};
 
 use chrono::{DateTime, Utc};
 use tokio::sync::mpsc;
 use uuid::Uuid;
 
 use super::report::RowNote;
-use crate::stations::{SourceStation, VerifiedPosition, derive_station_id, verify_position};
+use crate::stations::{
+    BoundingBox, SourceStation, VerifiedPosition, derive_station_id, verify_position,
+};
+use crate::venues::StationSite;
 
 /// A batch is written in id order, so a larger one visits each index page less often.
 const BATCH_POINT_COUNT: usize = 30_000;
+
+#[derive(Default)]
+pub struct Batch {
+    pub stations: Vec<SourceStation>,
+    /// The sites of the listed `stations`, by id.
+    pub sites: BTreeMap<Uuid, StationSite>,
+}
 
 /// What a reader found besides the stations themselves.
 #[derive(Default)]
 pub struct ReadOutcome {
     pub stations: HashMap<Uuid, StationRow>,
+    /// The area of the listed stations.
+    pub extent: Option<BoundingBox>,
     pub corrections: Vec<RowNote>,
     pub rejections: Vec<RowNote>,
     /// The stations of rejected rows, which stay as they are stored.
@@ -34,18 +46,18 @@ pub struct StationRow {
 
 pub struct StationSink {
     source_id: Uuid,
-    sender: mpsc::Sender<Vec<SourceStation>>,
-    batch: Vec<SourceStation>,
+    sender: mpsc::Sender<Batch>,
+    batch: Batch,
     batch_point_count: usize,
     outcome: ReadOutcome,
 }
 
 impl StationSink {
-    pub fn new(source_id: Uuid, sender: mpsc::Sender<Vec<SourceStation>>) -> Self {
+    pub fn new(source_id: Uuid, sender: mpsc::Sender<Batch>) -> Self {
         Self {
             source_id,
             sender,
-            batch: Vec::new(),
+            batch: Batch::default(),
             batch_point_count: 0,
             outcome: ReadOutcome::default(),
         }
@@ -81,12 +93,24 @@ impl StationSink {
                 point_count,
             },
         );
+        self.add_to_batch(id, station);
+        Ok(())
+    }
+
+    fn add_to_batch(&mut self, id: Uuid, station: SourceStation) {
+        if station.is_listed() {
+            let position = BoundingBox::from_position(station.lat, station.lon);
+            self.outcome.extent = Some(self.outcome.extent.unwrap_or(position).union(position));
+            self.batch.sites.insert(id, StationSite::new(id, &station));
+        } else {
+            // The batch may hold an earlier revision that was listed.
+            self.batch.sites.remove(&id);
+        }
         self.batch_point_count += station.points.len().max(1);
-        self.batch.push(station);
+        self.batch.stations.push(station);
         if self.batch_point_count >= BATCH_POINT_COUNT {
             self.send_batch();
         }
-        Ok(())
     }
 
     /// Verifies a row's position and reports a correction.

@@ -149,8 +149,7 @@ pub async fn reprice_locations(
 /// Merges duplicates of the saved stations and derives their surroundings.
 pub async fn finish_locations(state: &AppState, station_ids: &[Uuid]) -> anyhow::Result<()> {
     let road_graph = state.road_network.get_graph().ok();
-    stations::update_merges_and_surroundings(&state.pool, road_graph.as_deref(), station_ids)
-        .await?;
+    stations::update_merges_and_surroundings(&state.pool, road_graph.as_ref(), station_ids).await?;
     Ok(())
 }
 

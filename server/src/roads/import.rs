@@ -1,6 +1,7 @@
 //! The `import osm` command.
 
 use std::path::PathBuf;
+use std::sync::Arc;
 use std::time::Instant;
 
 use anyhow::Context;
@@ -38,7 +39,7 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
             statistics.component_count,
             get_elapsed_s()
         );
-        anyhow::Ok(graph)
+        anyhow::Ok(Arc::new(graph))
     })
     .await??;
 

@@ -31,8 +31,8 @@ impl RoadNetwork {
         })
     }
 
-    pub fn set_graph(&self, graph: RoadGraph) {
-        self.graph.store(Some(Arc::new(graph)));
+    pub fn set_graph(&self, graph: impl Into<Arc<RoadGraph>>) {
+        self.graph.store(Some(graph.into()));
     }
 }
 
@@ -41,11 +41,11 @@ pub fn get_graph_path(storage_directory: &Path) -> PathBuf {
 }
 
 /// Returns `None` if no graph has been imported. Blocks while it reads the file.
-pub fn load_graph(storage_directory: &Path) -> anyhow::Result<Option<RoadGraph>> {
+pub fn load_graph(storage_directory: &Path) -> anyhow::Result<Option<Arc<RoadGraph>>> {
     let path = get_graph_path(storage_directory);
     match RoadGraph::load(&path) {
         Err(GraphFileError::Io(error)) if error.kind() == ErrorKind::NotFound => Ok(None),
-        result => result.map(Some).with_context(|| {
+        result => result.map(Arc::new).map(Some).with_context(|| {
             format!(
                 "cannot load {}: run `ohmward-server import osm` again",
                 path.display()

@@ -43,6 +43,13 @@ impl BoundingBox {
         self.north = self.north.max(lat);
     }
 
+    /// Returns the smallest box that contains both.
+    pub fn union(mut self, other: Self) -> Self {
+        self.include(other.south, other.west);
+        self.include(other.north, other.east);
+        self
+    }
+
     /// Returns a box that contains every position within `distance_m` of this one.
     pub fn expand(&self, distance_m: f64) -> Self {
         let lat_margin = distance_m / Self::METRES_PER_DEGREE;

@@ -129,8 +129,11 @@ pub async fn get_station(
         .iter()
         .flat_map(|point| &point.connectors)
         .any(|connector| connector.is_startable);
-    let (attempt_count, confirmed_count) =
-        count_recent_starts(&mut *connection, station.id).await?;
+    let (attempt_count, confirmed_count) = if is_startable {
+        count_recent_starts(&mut *connection, station.id).await?
+    } else {
+        (0, 0)
+    };
     let expected_charge =
         estimate_charge(&mut connection, user_id, &charge_points, query.from_soc_pct).await?;
 

@@ -9,7 +9,7 @@ const MIN_CODE_DIGIT_COUNT: usize = 4;
 const MIN_NUMERIC_CODE_DIGIT_COUNT: usize = 6;
 
 /// Returns the source's name without the operator's internal codes, or else the address.
-pub(super) fn get_display_name(station: &SourceStation) -> String {
+pub fn get_display_name(station: &SourceStation) -> String {
     let name = station
         .name
         .as_deref()

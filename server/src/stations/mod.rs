@@ -35,10 +35,11 @@ use utoipa_axum::routes;
 
 pub use self::bounding_box::BoundingBox;
 pub use self::detail::resolve_station_id;
+pub use self::display_name::get_display_name;
 pub use self::events::publish_station_changes;
 pub use self::filters::StationFilters;
 pub use self::index::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
-pub use self::merge::{MergeOutcome, merge_stations, update_merges_and_surroundings};
+pub use self::merge::{MergeOutcome, find_extent, merge_stations, update_merges_and_surroundings};
 pub use self::networks::{derive_network_id, find_network_id};
 pub use self::offer::{ConnectorOffer, format_address, get_connector_offer};
 pub use self::pricing::Price;

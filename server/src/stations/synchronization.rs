@@ -34,22 +34,23 @@ pub(super) async fn follow_events(state: &AppState, mut subscription: Subscripti
             }
         };
         while let Err(error) = result {
-            tracing::warn!("cannot update the station index: {error}");
+            tracing::warn!("cannot update the station index: {error:#}");
             tokio::time::sleep(RETRY_DELAY).await;
             result = reload_index(state).await;
         }
     }
 }
 
-pub(super) async fn reload_index(state: &AppState) -> sqlx::Result<()> {
+pub(super) async fn reload_index(state: &AppState) -> anyhow::Result<()> {
     let index = load_index(&state.pool).await?;
-    // The previous index is freed after the lock is released.
-    let _previous = std::mem::replace(&mut *state.stations.write_index(), index);
+    let previous = std::mem::replace(&mut *state.stations.write_index(), index);
+    // Freeing a million allocations would stall this thread's requests.
+    tokio::task::spawn_blocking(|| drop(previous));
     state.stations.watchers.request_refetch_everywhere();
     Ok(())
 }
 
-async fn reload_stations(state: &AppState, station_ids: &[Uuid]) -> sqlx::Result<()> {
+async fn reload_stations(state: &AppState, station_ids: &[Uuid]) -> anyhow::Result<()> {
     let update = load_update(&state.pool, station_ids).await?;
     let affected = state.stations.write_index().apply_update(update);
     state.stations.watchers.request_refetch(&affected);

@@ -6,11 +6,11 @@ use geo::Point;
 use itertools::Itertools;
 use ohmward_places::osm::{VenueTags, VenueType};
 use ohmward_places::station_text::{find_named_venue, mentions_name};
-use sqlx::PgConnection;
+use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::site::{StationSite, collect_positions};
 use super::storage::NewVenue;
-use super::surroundings::StationRow;
 use super::venue::VenueCategory;
 
 /// For a business that the station's name or owner mentions.
@@ -55,13 +55,10 @@ impl Host {
 
 /// Returns the OpenStreetMap businesses around each station, nearest first, by station id.
 pub async fn load_nearby_businesses(
-    connection: &mut PgConnection,
-    stations: &[StationRow],
+    pool: &PgPool,
+    stations: &[StationSite],
 ) -> sqlx::Result<HashMap<Uuid, Vec<NearbyBusiness>>> {
-    let (ids, lats, lons): (Vec<_>, Vec<_>, Vec<_>) = stations
-        .iter()
-        .map(|station| (station.id, station.lat, station.lon))
-        .multiunzip();
+    let (ids, lats, lons) = collect_positions(stations);
     let businesses = sqlx::query_as!(
         NearbyBusiness,
         r#"SELECT station.id AS "station_id!", venues.id, name AS "name!",
@@ -77,14 +74,14 @@ pub async fn load_nearby_businesses(
         &lons,
         NAMED_HOST_RADIUS_M,
     )
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await?;
     Ok(businesses
         .into_iter()
         .into_group_map_by(|business| business.station_id))
 }
 
-pub fn find_host(station: &StationRow, businesses: &[NearbyBusiness]) -> Option<Host> {
+pub fn find_host(station: &StationSite, businesses: &[NearbyBusiness]) -> Option<Host> {
     let is_named = |business: &&NearbyBusiness| {
         let mut texts = [&station.name].into_iter().chain(&station.host_name);
         texts.any(|text| mentions_name(text, &business.name))
@@ -105,7 +102,7 @@ pub fn find_host(station: &StationRow, businesses: &[NearbyBusiness]) -> Option<
 }
 
 /// A station's facilities count even when nothing names the business.
-pub fn is_hospitality(station: &StationRow, host: Option<&Host>) -> bool {
+pub fn is_hospitality(station: &StationSite, host: Option<&Host>) -> bool {
     let host_category = host.and_then(|host| match host {
         Host::Mapped { category, .. } => Some(*category),
         Host::Stated(venue) => VenueCategory::from_type(venue.tags.venue_type),
@@ -117,7 +114,7 @@ pub fn is_hospitality(station: &StationRow, host: Option<&Host>) -> bool {
         .any(VenueCategory::is_hospitality)
 }
 
-fn find_stated_venue(station: &StationRow) -> Option<NewVenue> {
+fn find_stated_venue(station: &StationSite) -> Option<NewVenue> {
     let owner = station
         .host_name
         .as_ref()
@@ -141,7 +138,7 @@ fn find_stated_venue(station: &StationRow) -> Option<NewVenue> {
     })
 }
 
-fn find_facility_type(station: &StationRow) -> Option<VenueType> {
+fn find_facility_type(station: &StationSite) -> Option<VenueType> {
     let mut types = FACILITY_TYPES.into_iter();
     let (_, venue_type) =
         types.find(|(name, _)| station.facilities.iter().any(|value| value == name))?;

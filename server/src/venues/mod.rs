@@ -1,6 +1,7 @@
 //! The surroundings of stations: highways, host venues and places to spend a stop.
 
 mod host;
+mod site;
 mod storage;
 mod suggestions;
 mod surroundings;
@@ -9,9 +10,10 @@ mod venue;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use self::site::StationSite;
 pub use self::storage::OsmImport;
 pub use self::suggestions::{StopKind, StopSuggestion, list_stop_kinds, list_stop_suggestions};
-pub use self::surroundings::update_station_surroundings;
+pub use self::surroundings::{derive_surroundings, save_surroundings, update_station_surroundings};
 
 use crate::state::AppState;
 

@@ -1,14 +1,19 @@
 //! Derives each station's highway flag, road number and host venue.
 
+use std::collections::HashMap;
+use std::sync::Arc;
+
 use futures::{StreamExt, TryStreamExt, stream};
 use itertools::Itertools;
 use ohmward_places::station_text::find_motorway_mention;
 use ohmward_routing::{Coordinate, RoadGraph};
 use rayon::prelude::*;
 use sqlx::{PgConnection, PgPool};
+use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::host::{Host, find_host, is_hospitality, load_nearby_businesses};
+use super::site::{StationSite, collect_positions, load_sites};
 use super::storage::upsert_venues;
 use crate::notifications;
 use crate::places::IndexOutdated;
@@ -18,22 +23,13 @@ const MAX_EXIT_DISTANCE_M: f64 = 2_000.0;
 const BATCH_SIZE: usize = 20_000;
 const CONCURRENT_BATCH_COUNT: usize = 3;
 
-pub(super) struct StationRow {
-    pub id: Uuid,
-    pub name: String,
-    pub operator: Option<String>,
-    pub host_name: Option<String>,
-    pub facilities: Vec<String>,
-    pub lat: f64,
-    pub lon: f64,
-    address: String,
-    source_says_on_highway: bool,
-    is_at_service_area: bool,
-    service_area_road_number: Option<String>,
+struct ServiceArea {
+    station_id: Uuid,
+    road_number: Option<String>,
 }
 
-struct Surroundings {
-    station_id: Uuid,
+pub struct Surroundings {
+    pub station_id: Uuid,
     on_highway: bool,
     road_number: Option<String>,
     is_hospitality: bool,
@@ -43,7 +39,7 @@ struct Surroundings {
 /// Updates `station_ids`, or all stations for `None`, and makes their names searchable.
 pub async fn update_station_surroundings(
     pool: &PgPool,
-    graph: Option<&RoadGraph>,
+    graph: Option<&Arc<RoadGraph>>,
     station_ids: Option<&[Uuid]>,
 ) -> anyhow::Result<()> {
     // In id order, so that concurrent updates lock rows in the same order.
@@ -57,7 +53,9 @@ pub async fn update_station_surroundings(
     };
     let derivations = ids
         .chunks(BATCH_SIZE)
-        .map(|batch| derive_batch(pool, graph, batch))
+        .map(|batch| async {
+            derive_surroundings(pool, graph, load_sites(pool, batch).await?).await
+        })
         .collect_vec();
     let batches: Vec<_> = stream::iter(derivations)
         .buffered(CONCURRENT_BATCH_COUNT)
@@ -75,29 +73,29 @@ pub async fn update_station_surroundings(
     Ok(())
 }
 
-async fn derive_batch(
+/// Reads only committed venues and service areas, so the stations need not be stored yet.
+pub async fn derive_surroundings(
     pool: &PgPool,
-    graph: Option<&RoadGraph>,
-    ids: &[Uuid],
-) -> sqlx::Result<Vec<Surroundings>> {
-    let mut connection = pool.acquire().await?;
-    let stations = load_stations(&mut connection, ids).await?;
-    let businesses = load_nearby_businesses(&mut connection, &stations).await?;
-    Ok(stations
-        .par_iter()
-        .map(|station| {
-            let host = find_host(
-                station,
-                businesses.get(&station.id).map_or(&[], Vec::as_slice),
-            );
-            derive_surroundings(station, graph, host)
-        })
-        .collect())
+    graph: Option<&Arc<RoadGraph>>,
+    sites: Vec<StationSite>,
+) -> anyhow::Result<Vec<Surroundings>> {
+    let businesses = load_nearby_businesses(pool, &sites).await?;
+    let service_areas = load_service_areas(pool, &sites).await?;
+    let graph = graph.cloned();
+    let derivation = spawn_blocking(move || {
+        let surroundings = sites.par_iter().map(|site| {
+            let host = find_host(site, businesses.get(&site.id).map_or(&[], Vec::as_slice));
+            describe_site(site, graph.as_deref(), service_areas.get(&site.id), host)
+        });
+        surroundings.collect()
+    });
+    Ok(derivation.await?)
 }
 
-fn derive_surroundings(
-    station: &StationRow,
+fn describe_site(
+    station: &StationSite,
     graph: Option<&RoadGraph>,
+    service_area: Option<&ServiceArea>,
     host: Option<Host>,
 ) -> Surroundings {
     let host_name = station.host_name.as_deref().unwrap_or_default();
@@ -110,8 +108,9 @@ fn derive_surroundings(
     let is_stated = station.source_says_on_highway || mention.is_on_motorway;
     Surroundings {
         station_id: station.id,
-        on_highway: is_stated || station.is_at_service_area || exit.is_some(),
-        road_number: (station.service_area_road_number.clone())
+        on_highway: is_stated || service_area.is_some() || exit.is_some(),
+        road_number: service_area
+            .and_then(|area| area.road_number.clone())
             .or(exit.and_then(|exit| exit.road_number))
             .or(mention.road_number.filter(|_| is_stated))
             .map(|road_number| road_number.replace(' ', "")),
@@ -120,28 +119,31 @@ fn derive_surroundings(
     }
 }
 
-async fn load_stations(
-    connection: &mut PgConnection,
-    ids: &[Uuid],
-) -> sqlx::Result<Vec<StationRow>> {
-    sqlx::query_as!(
-        StationRow,
-        r#"SELECT id, name, operator, host_name, facilities, lat, lon, address,
-               on_highway AS source_says_on_highway, area.bounds IS NOT NULL AS "is_at_service_area!",
-               area.road_number AS "service_area_road_number?"
-           FROM stations
-           LEFT JOIN LATERAL (
-               SELECT * FROM motorway_service_areas WHERE bounds && box(point(lon, lat)) LIMIT 1
-           ) AS area ON true
-           WHERE id = ANY($1) ORDER BY id"#,
-        ids,
+/// Returns the motorway service area of each site that lies in one, by station id.
+async fn load_service_areas(
+    pool: &PgPool,
+    sites: &[StationSite],
+) -> sqlx::Result<HashMap<Uuid, ServiceArea>> {
+    let (ids, lats, lons) = collect_positions(sites);
+    let areas = sqlx::query_as!(
+        ServiceArea,
+        r#"SELECT station.id AS "station_id!", road_number
+           FROM unnest($1::uuid[], $2::float8[], $3::float8[]) AS station (id, lat, lon),
+               LATERAL (SELECT * FROM motorway_service_areas WHERE bounds && box(point(lon, lat)) LIMIT 1) AS area"#,
+        &ids,
+        &lats,
+        &lons,
     )
-    .fetch_all(connection)
-    .await
+    .fetch_all(pool)
+    .await?;
+    Ok(areas
+        .into_iter()
+        .map(|area| (area.station_id, area))
+        .collect())
 }
 
 /// Returns the ids of the stations whose surroundings changed.
-async fn save_surroundings(
+pub async fn save_surroundings(
     connection: &mut PgConnection,
     batch: Vec<Surroundings>,
 ) -> sqlx::Result<Vec<Uuid>> {

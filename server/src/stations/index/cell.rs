@@ -26,8 +26,7 @@ impl PositionSummary {
         self.station_count += other.station_count;
         self.lat_sum += other.lat_sum;
         self.lon_sum += other.lon_sum;
-        self.bounds.include(other.bounds.south, other.bounds.west);
-        self.bounds.include(other.bounds.north, other.bounds.east);
+        self.bounds = self.bounds.union(other.bounds);
         self
     }
 }

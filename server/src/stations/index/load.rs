@@ -7,6 +7,7 @@ use std::sync::Arc;
 
 use futures::TryStreamExt;
 use sqlx::{PgPool, PgTransaction};
+use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
@@ -19,8 +20,18 @@ pub struct LoadedStations {
     stations: Vec<IndexedStation>,
 }
 
-pub async fn load_index(pool: &PgPool) -> sqlx::Result<StationIndex> {
-    let update = load_stations(pool, None).await?;
+/// Uses other tasks and threads, because reading and indexing a continent takes seconds.
+pub async fn load_index(pool: &PgPool) -> anyhow::Result<StationIndex> {
+    let (station_pool, point_pool) = (pool.clone(), pool.clone());
+    let (stations, points) = tokio::try_join!(
+        tokio::spawn(async move { load_station_rows(&station_pool, None).await }),
+        tokio::spawn(async move { load_points(&point_pool, None).await }),
+    )?;
+    let (stations, points) = (stations?, points?);
+    Ok(spawn_blocking(|| build_index(attach_points(stations, points))).await?)
+}
+
+fn build_index(update: LoadedStations) -> StationIndex {
     let mut index = StationIndex::default();
     index.slots.reserve(update.stations.len());
     index.primary_ids = update
@@ -35,7 +46,7 @@ pub async fn load_index(pool: &PgPool) -> sqlx::Result<StationIndex> {
     for cell in index.cells.values_mut() {
         cell.entries.shrink_to_fit();
     }
-    Ok(index)
+    index
 }
 
 /// Reads `station_ids` and the stations into which they are merged.
@@ -46,7 +57,11 @@ pub async fn load_update(pool: &PgPool, station_ids: &[Uuid]) -> sqlx::Result<Lo
     )
     .fetch_all(pool)
     .await?;
-    load_stations(pool, Some(&affected_ids)).await
+    let (stations, points) = tokio::try_join!(
+        load_station_rows(pool, Some(&affected_ids)),
+        load_points(pool, Some(&affected_ids))
+    )?;
+    Ok(attach_points(stations, points))
 }
 
 impl StationIndex {
@@ -70,22 +85,19 @@ impl StationIndex {
     }
 }
 
-/// Reads `station_ids`, or all stations for `None`.
-async fn load_stations(
-    pool: &PgPool,
-    station_ids: Option<&[Uuid]>,
-) -> sqlx::Result<LoadedStations> {
-    let (mut update, mut points) = tokio::try_join!(
-        load_station_rows(pool, station_ids),
-        load_points(pool, station_ids)
-    )?;
+/// Drops the stations that have no visible point.
+fn attach_points(
+    mut update: LoadedStations,
+    mut points: HashMap<Uuid, Vec<IndexedPoint>>,
+) -> LoadedStations {
     update.stations.retain_mut(|station| {
         station.points = points.remove(&station.id).unwrap_or_default().into();
         !station.points.is_empty()
     });
-    Ok(update)
+    update
 }
 
+/// Reads `station_ids`, or all stations for `None`.
 async fn load_station_rows(
     pool: &PgPool,
     station_ids: Option<&[Uuid]>,

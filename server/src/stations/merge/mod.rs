@@ -5,11 +5,13 @@ mod divided_road;
 mod rules;
 
 use std::collections::HashMap;
+use std::sync::Arc;
 
 use futures::TryStreamExt;
 use itertools::Itertools;
 use ohmward_routing::RoadGraph;
 use sqlx::{PgConnection, PgPool};
+use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use self::divided_road::is_across_divided_road;
@@ -36,26 +38,35 @@ pub struct MergeOutcome {
     pub merged_counts: HashMap<Uuid, usize>,
 }
 
+struct MergeChanges {
+    /// The id and new `merged_into_id` of each station that changes.
+    stations: Vec<(Uuid, Option<Uuid>)>,
+    /// The id and new `is_duplicate` of each point that changes.
+    points: Vec<(Uuid, bool)>,
+    outcome: MergeOutcome,
+}
+
 /// Derives what depends on other data, after changes to `station_ids` have been committed.
 pub async fn update_merges_and_surroundings(
     pool: &PgPool,
-    graph: Option<&RoadGraph>,
+    graph: Option<&Arc<RoadGraph>>,
     station_ids: &[Uuid],
 ) -> anyhow::Result<()> {
     let mut transaction = pool.begin().await?;
-    let outcome = merge_stations(&mut transaction, graph, station_ids).await?;
+    let area = find_extent(&mut transaction, station_ids).await?;
+    let outcome = merge_stations(&mut transaction, graph, area).await?;
     publish_station_changes(&mut transaction, &outcome.changed_ids).await?;
     transaction.commit().await?;
     update_station_surroundings(pool, graph, Some(station_ids)).await
 }
 
-/// Updates the merges in the area of `station_ids`.
+/// Updates the merges that changes to the stations within `area` can affect.
 pub async fn merge_stations(
     connection: &mut PgConnection,
-    graph: Option<&RoadGraph>,
-    station_ids: &[Uuid],
-) -> sqlx::Result<MergeOutcome> {
-    let Some(area) = find_extent(connection, station_ids).await? else {
+    graph: Option<&Arc<RoadGraph>>,
+    area: Option<BoundingBox>,
+) -> anyhow::Result<MergeOutcome> {
+    let Some(area) = area else {
         return Ok(MergeOutcome::default());
     };
     sqlx::query!("SELECT pg_advisory_xact_lock($1)", MERGE_LOCK_KEY)
@@ -65,13 +76,27 @@ pub async fn merge_stations(
     // The records in the outer margin are read only as targets of those inside.
     let area = area.expand(MAX_EVSE_DISTANCE_M);
     let (records, states) = load_records(connection, &area.expand(MAX_EVSE_DISTANCE_M)).await?;
-    let decisions = decide_merges(&records, |a, b| is_across_divided_road(graph, a, b));
+    let graph = graph.cloned();
+    let changes =
+        spawn_blocking(move || find_changes(&records, &states, &area, graph.as_deref())).await?;
+    write_changes(connection, changes.stations, changes.points).await?;
+    Ok(changes.outcome)
+}
+
+/// Compares the merges that the rules give within `area` with the stored ones.
+fn find_changes(
+    records: &[Record],
+    states: &[StoredState],
+    area: &BoundingBox,
+    graph: Option<&RoadGraph>,
+) -> MergeChanges {
+    let decisions = decide_merges(records, |a, b| is_across_divided_road(graph, a, b));
 
     let mut station_changes = Vec::new();
     let mut point_changes = Vec::new();
     let mut changed_ids = Vec::new();
     let mut merged_counts = HashMap::new();
-    for ((record, state), decision) in records.iter().zip(&states).zip(&decisions) {
+    for ((record, state), decision) in records.iter().zip(states).zip(&decisions) {
         if !area.contains(record.position.lat, record.position.lon) {
             continue;
         }
@@ -99,15 +124,18 @@ pub async fn merge_stations(
             }
         }
     }
-    write_changes(connection, station_changes, point_changes).await?;
-    Ok(MergeOutcome {
-        changed_ids: changed_ids.into_iter().unique().collect(),
-        merged_counts,
-    })
+    MergeChanges {
+        stations: station_changes,
+        points: point_changes,
+        outcome: MergeOutcome {
+            changed_ids: changed_ids.into_iter().unique().collect(),
+            merged_counts,
+        },
+    }
 }
 
 /// Includes the stations merged into `station_ids`, which stay behind when their target moves.
-async fn find_extent(
+pub async fn find_extent(
     connection: &mut PgConnection,
     station_ids: &[Uuid],
 ) -> sqlx::Result<Option<BoundingBox>> {

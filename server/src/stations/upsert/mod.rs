@@ -10,7 +10,8 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use self::rows::{
-    Row, collect_ids, list_children, write_connector_rows, write_point_rows, write_station_rows,
+    Row, collect_ids, insert_connector_rows, insert_point_rows, list_children,
+    upsert_connector_rows, upsert_point_rows, upsert_station_rows,
 };
 use super::events::publish_station_changes;
 use super::status::{StatusUpdate, apply_status_updates};
@@ -19,9 +20,11 @@ use super::{
     derive_point_id,
 };
 
-/// The ids of the stations that an upsert changed, not counting changes of status.
+/// The ids of the stations by what an upsert did to them. A change of status is no update.
 #[derive(Debug, Default)]
 pub struct UpsertOutcome {
+    /// The records that are older than the stored ones, and were ignored.
+    pub outdated_ids: Vec<Uuid>,
     pub added_ids: Vec<Uuid>,
     pub updated_ids: Vec<Uuid>,
     pub removed_ids: Vec<Uuid>,
@@ -69,17 +72,18 @@ pub async fn write_stations(
     .await?
     .into_iter()
     .collect();
-    let (stations, unlisted): (Vec<_>, Vec<_>) = stations_by_id
+    let (current, outdated): (Vec<_>, Vec<_>) = stations_by_id
         .into_iter()
-        .filter(|(id, record)| record.revised_at >= stored_times.get(id).copied())
         .map(|(id, record)| Row {
             id,
             parent_id: source.id,
             record,
         })
-        .partition(|row| row.record.is_listed());
+        .partition(|row| row.record.revised_at >= stored_times.get(&row.id).copied());
+    let (stations, unlisted): (Vec<_>, Vec<_>) =
+        current.into_iter().partition(|row| row.record.is_listed());
 
-    let written = write_station_rows(connection, source.id, &stations, now).await?;
+    let written = upsert_station_rows(connection, source.id, &stations, now).await?;
     let (added_ids, mut updated_ids): (Vec<_>, Vec<_>) = written.iter().partition_map(|station| {
         if station.is_inserted {
             Either::Left(station.id)
@@ -94,8 +98,8 @@ pub async fn write_stations(
 
     if !added.is_empty() {
         let (points, connectors) = list_points_and_connectors(&added);
-        write_point_rows(connection, &points, true, now).await?;
-        write_connector_rows(connection, &connectors, true).await?;
+        insert_point_rows(connection, &points, now).await?;
+        insert_connector_rows(connection, &connectors).await?;
     }
     if !existing.is_empty() {
         updated_ids.extend(update_children(connection, source, &existing, now).await?);
@@ -104,6 +108,7 @@ pub async fn write_stations(
     }
     let removed_ids = unlist_stations(connection, &collect_ids(&unlisted)).await?;
     Ok(UpsertOutcome {
+        outdated_ids: collect_ids(&outdated),
         added_ids,
         updated_ids,
         removed_ids,
@@ -135,8 +140,8 @@ async fn update_children(
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Uuid>> {
     let (points, connectors) = list_points_and_connectors(stations);
-    let mut changed_ids = write_point_rows(connection, &points, false, now).await?;
-    let changed_point_ids = write_connector_rows(connection, &connectors, false).await?;
+    let mut changed_ids = upsert_point_rows(connection, &points, now).await?;
+    let changed_point_ids = upsert_connector_rows(connection, &connectors).await?;
     let station_ids_by_point: HashMap<Uuid, Uuid> =
         points.iter().map(|row| (row.id, row.parent_id)).collect();
     changed_ids.extend(
@@ -179,13 +184,14 @@ pub async fn retain_stations(
     source_id: Uuid,
     station_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {
-    let dropped_ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM stations WHERE source_id = $1 AND is_listed EXCEPT SELECT unnest($2::uuid[])"#,
+    let mut dropped_ids = sqlx::query_scalar!(
+        "SELECT id FROM stations WHERE source_id = $1 AND is_listed",
         source_id,
-        station_ids,
     )
     .fetch_all(&mut *connection)
     .await?;
+    let retained_ids: HashSet<&Uuid> = station_ids.iter().collect();
+    dropped_ids.retain(|id| !retained_ids.contains(id));
     remove_stations(connection, &dropped_ids).await
 }
 

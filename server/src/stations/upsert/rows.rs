@@ -1,16 +1,16 @@
 //! The statements that insert or update the rows of stations, points and connectors.
 //!
-//! The children of a station that was just inserted cannot exist. With `are_new` they skip the
-//! conflict check, which takes a quarter of an insert's time.
+//! The children of a station that was just inserted cannot exist, so their inserts skip the conflict
+//! check, which takes a quarter of the time. `unnest` stands in the select lists, where it yields
+//! rows directly; in `FROM` it would first copy each array into a temporary table.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::stations::display_name::get_display_name;
 use crate::stations::networks::insert_networks;
 use crate::stations::{
-    SourceConnector, SourcePoint, SourceStation, find_time_zone, normalize_evse_id,
+    SourceConnector, SourcePoint, SourceStation, find_time_zone, get_display_name,
 };
 
 /// A record with its derived id and the id of its parent row.
@@ -59,7 +59,7 @@ pub struct WrittenStation {
 }
 
 /// Returns the stations that were inserted or changed.
-pub async fn write_station_rows(
+pub async fn upsert_station_rows(
     connection: &mut PgConnection,
     source_id: Uuid,
     rows: &[Row<'_, SourceStation>],
@@ -75,16 +75,11 @@ pub async fn write_station_rows(
              time_zone, lat, lon, opening_hours, on_highway, host_name, facilities, source_id, updated_at
          )
          SELECT
-             id, party, reference, name, operator, network_id, address, postal_code, city, country_code,
-             time_zone, lat, lon, opening_hours, on_highway, host_name, string_to_array(facilities, ','), $19, time
-         FROM unnest(
-             $1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[], $6::uuid[], $7::text[], $8::text[],
-             $9::text[], $10::text[], $11::text[], $12::float8[], $13::float8[], $14::text[], $15::bool[],
-             $16::text[], $17::text[], $18::timestamptz[]
-         ) AS input (
-             id, party, reference, name, operator, network_id, address, postal_code, city, country_code,
-             time_zone, lat, lon, opening_hours, on_highway, host_name, facilities, time
-         )
+             unnest($1::uuid[]), unnest($2::text[]), unnest($3::text[]), unnest($4::text[]), unnest($5::text[]),
+             unnest($6::uuid[]), unnest($7::text[]), unnest($8::text[]), unnest($9::text[]), unnest($10::text[]),
+             unnest($11::text[]), unnest($12::float8[]), unnest($13::float8[]), unnest($14::text[]),
+             unnest($15::bool[]), unnest($16::text[]), string_to_array(unnest($17::text[]), ','), $19,
+             unnest($18::timestamptz[])
          ON CONFLICT (id) DO UPDATE SET
              party = excluded.party, reference = excluded.reference, name = excluded.name,
              operator = excluded.operator, network_id = excluded.network_id, address = excluded.address,
@@ -127,30 +122,47 @@ pub async fn write_station_rows(
     .await
 }
 
-/// Returns the station ids of the points that were inserted or changed, or none if `are_new`. A
-/// status that has a timestamp is left to `apply_status_updates`.
-pub async fn write_point_rows(
+pub async fn insert_point_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourcePoint>],
-    are_new: bool,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO charge_points (
+             id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
+         )
+         SELECT
+             unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::text[]), unnest($5::text[]),
+             unnest($6::text[]), unnest($7::bool[]), unnest($8::point_status[]), unnest($9::timestamptz[])",
+        &collect_ids(rows),
+        &collect_parent_ids(rows),
+        collect_column(rows, |point| point.reference.as_str()) as _,
+        collect_column(rows, |point| point.evse_id.as_deref()) as _,
+        collect_column(rows, SourcePoint::get_evse_key) as _,
+        collect_column(rows, |point| point.label.as_deref()) as _,
+        &collect_column(rows, SourcePoint::is_visible),
+        collect_column(rows, |point| point.status) as _,
+        collect_column(rows, |point| point.get_status_time(now)) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the station ids of the points that were inserted or changed. A status that has a
+/// timestamp is left to `apply_status_updates`.
+pub async fn upsert_point_rows(
+    connection: &mut PgConnection,
+    rows: &[Row<'_, SourcePoint>],
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "WITH input AS NOT MATERIALIZED (
-             SELECT * FROM unnest(
-                 $1::uuid[], $2::uuid[], $3::text[], $4::text[], $5::text[], $6::text[], $7::bool[],
-                 $8::point_status[], $9::timestamptz[]
-             )
-         ), inserted AS (
-             INSERT INTO charge_points (
-                 id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
-             )
-             SELECT * FROM input WHERE $10
-         )
-         INSERT INTO charge_points AS old (
+        "INSERT INTO charge_points AS old (
              id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
          )
-         SELECT * FROM input WHERE NOT $10
+         SELECT
+             unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::text[]), unnest($5::text[]),
+             unnest($6::text[]), unnest($7::bool[]), unnest($8::point_status[]), unnest($9::timestamptz[])
          ON CONFLICT (id) DO UPDATE SET
              reference = excluded.reference, evse_id = excluded.evse_id, evse_key = excluded.evse_key,
              label = excluded.label, is_listed = excluded.is_listed,
@@ -164,39 +176,53 @@ pub async fn write_point_rows(
         &collect_parent_ids(rows),
         collect_column(rows, |point| point.reference.as_str()) as _,
         collect_column(rows, |point| point.evse_id.as_deref()) as _,
-        collect_column(rows, |point| point.evse_id.as_deref().and_then(normalize_evse_id)) as _,
+        collect_column(rows, SourcePoint::get_evse_key) as _,
         collect_column(rows, |point| point.label.as_deref()) as _,
         &collect_column(rows, SourcePoint::is_visible),
         collect_column(rows, |point| point.status) as _,
-        collect_column(rows, |point| point.status_updated_at.map(|time| time.min(now))) as _,
-        are_new,
+        collect_column(rows, |point| point.get_status_time(now)) as _,
     )
     .fetch_all(connection)
     .await
 }
 
-/// Returns the point ids of the connectors that were inserted or changed, or none if `are_new`.
-pub async fn write_connector_rows(
+pub async fn insert_connector_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourceConnector>],
-    are_new: bool,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "WITH input AS NOT MATERIALIZED (
-             SELECT * FROM unnest(
-                 $1::uuid[], $2::uuid[], $3::text[], $4::connector_type[], $5::current_type[], $6::float8[],
-                 $7::numeric[], $8::numeric[]
-             )
-         ), inserted AS (
-             INSERT INTO connectors (
-                 id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
-             )
-             SELECT * FROM input WHERE $9
-         )
-         INSERT INTO connectors AS old (
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO connectors (
              id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
          )
-         SELECT * FROM input WHERE NOT $9
+         SELECT
+             unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::connector_type[]),
+             unnest($5::current_type[]), unnest($6::float8[]), unnest($7::numeric[]), unnest($8::numeric[])",
+        &collect_ids(rows),
+        &collect_parent_ids(rows),
+        collect_column(rows, |connector| connector.reference.as_str()) as _,
+        collect_column(rows, |connector| connector.connector_type) as _,
+        collect_column(rows, |connector| connector.current_type) as _,
+        collect_column(rows, |connector| connector.power_kw) as _,
+        collect_column(rows, |connector| connector.price.map(|price| price.per_kwh)) as _,
+        collect_column(rows, |connector| connector.price.map(|price| price.per_min)) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the point ids of the connectors that were inserted or changed.
+pub async fn upsert_connector_rows(
+    connection: &mut PgConnection,
+    rows: &[Row<'_, SourceConnector>],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "INSERT INTO connectors AS old (
+             id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
+         )
+         SELECT
+             unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::connector_type[]),
+             unnest($5::current_type[]), unnest($6::float8[]), unnest($7::numeric[]), unnest($8::numeric[])
          ON CONFLICT (id) DO UPDATE SET
              reference = excluded.reference, connector_type = excluded.connector_type,
              current_type = excluded.current_type, power_kw = excluded.power_kw,
@@ -211,7 +237,6 @@ pub async fn write_connector_rows(
         collect_column(rows, |connector| connector.power_kw) as _,
         collect_column(rows, |connector| connector.price.map(|price| price.per_kwh)) as _,
         collect_column(rows, |connector| connector.price.map(|price| price.per_min)) as _,
-        are_new,
     )
     .fetch_all(connection)
     .await

@@ -233,3 +233,29 @@ async fn keeps_the_later_revision_of_a_repeated_id() {
         );
     }
 }
+
+#[tokio::test]
+async fn derives_the_highway_flag_from_the_imported_name() {
+    let server = TestServer::start().await;
+    let mut location = create_location("A");
+    location["name"] = json!("Raststätte Spessart Nord A3");
+
+    let details = import_locations(&server, &[location]).await;
+
+    assert_eq!(details[0]["onHighway"], true);
+}
+
+#[tokio::test]
+async fn an_outdated_revision_does_not_change_the_highway_flag() {
+    let server = TestServer::start().await;
+    let mut current = create_location("A");
+    current["last_updated"] = json!("2026-08-31T00:00:00Z");
+    let mut outdated = current.clone();
+    outdated["last_updated"] = json!("2026-08-30T00:00:00Z");
+    outdated["name"] = json!("Raststätte Spessart Nord A3");
+    import_locations(&server, &[current]).await;
+
+    let details = import_locations(&server, &[outdated]).await;
+
+    assert_eq!(details[0]["onHighway"], false);
+}

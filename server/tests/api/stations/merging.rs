@@ -1,3 +1,5 @@
+use std::sync::Arc;
+
 use ohmward_routing::fixtures::OsmFixture;
 use ohmward_server::stations::ConnectorType::Type2;
 use ohmward_server::stations::PointStatus::Unknown;
@@ -129,7 +131,8 @@ async fn stations_on_opposite_carriageways_stay_separate() {
     let partner = create_station(Partner, 0.0).insert(&server).await;
     let register = create_station(Register, 45.0).insert(&server).await;
 
-    update_merges_and_surroundings(&server.state.pool, Some(&osm.build_graph()), &[register.id])
+    let graph = Arc::new(osm.build_graph());
+    update_merges_and_surroundings(&server.state.pool, Some(&graph), &[register.id])
         .await
         .unwrap();
 
