@@ -9,8 +9,10 @@ import { Banner } from "@/components/Banner";
 import { IconTile } from "@/components/IconTile";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { Skeleton } from "@/components/Skeleton";
+import { SkeletonRows } from "@/components/SkeletonRows";
 import { type ValueTile, ValueTiles } from "@/components/ValueTiles";
-import { spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSession } from "@/hooks/useSessions";
@@ -125,9 +127,27 @@ function ReceiptDetails({ session, receipt }: ReceiptDetailsProps) {
   );
 }
 
+function ReceiptSkeleton() {
+  return (
+    <>
+      <View style={[styles.summary, styles.skeletonSummary]}>
+        <Skeleton width={64} height={64} radius={radii.card} />
+        <Skeleton width={160} height={40} />
+        <Skeleton width={200} height={16} />
+      </View>
+      <Skeleton height={66} radius={radii.card} />
+      <Skeleton height={160} radius={radii.card} />
+      <SkeletonRows rowCount={1} />
+    </>
+  );
+}
+
 export default function ReceiptScreen({ route }: StackScreenProps<"Receipt">) {
   return (
-    <SessionContent query={useSession(route.params.sessionId)}>
+    <SessionContent
+      query={useSession(route.params.sessionId)}
+      skeleton={<ReceiptSkeleton />}
+    >
       {(session) =>
         session.receipt ? (
           <ReceiptDetails session={session} receipt={session.receipt} />
@@ -141,4 +161,5 @@ export default function ReceiptScreen({ route }: StackScreenProps<"Receipt">) {
 
 const styles = StyleSheet.create({
   summary: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
+  skeletonSummary: { gap: spacing.md },
 });

@@ -1,39 +1,29 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { Session } from "@/api/generated";
 import { CallSupportRow } from "@/components/CallSupportRow";
-import { Footnote } from "@/components/Footnote";
 import { GuestState } from "@/components/GuestState";
 import { QueryScreen } from "@/components/QueryScreen";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { Skeleton } from "@/components/Skeleton";
-import { SkeletonRows } from "@/components/SkeletonRows";
-import { radii } from "@/constants/theme";
 import { useAuth } from "@/context/AuthContext";
-
-export function SessionSkeleton() {
-  return (
-    <>
-      <View style={styles.centred}>
-        <Skeleton width={240} height={240} radius={radii.full} />
-      </View>
-      <Skeleton height={66} radius={radii.card} />
-      <Skeleton height={138} radius={radii.card} />
-      <SkeletonRows rowCount={1} />
-    </>
-  );
-}
 
 interface SessionContentProps {
   query: UseQueryResult<Session>;
+  skeleton: ReactNode;
+  /** Shown above the support row when the session cannot be loaded. */
+  failureNote?: ReactNode;
   children: (session: Session) => ReactNode;
 }
 
 /** `QueryScreen` for a session, which a guest can reach through a link. */
-export function SessionContent({ query, children }: SessionContentProps) {
+export function SessionContent({
+  query,
+  skeleton,
+  failureNote,
+  children,
+}: SessionContentProps) {
   const { t } = useTranslation("charging");
   const { isSignedIn } = useAuth();
 
@@ -51,10 +41,10 @@ export function SessionContent({ query, children }: SessionContentProps) {
   return (
     <QueryScreen
       query={query}
-      skeleton={<SessionSkeleton />}
+      skeleton={skeleton}
       failureHelp={
         <>
-          <Footnote icon="info" text={t("active.loadFailedNote")} />
+          {failureNote}
           <CallSupportRow />
         </>
       }
@@ -63,7 +53,3 @@ export function SessionContent({ query, children }: SessionContentProps) {
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { alignItems: "center" },
-});

@@ -5,7 +5,6 @@ import type { StationAhead } from "@/api/generated";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
-import { ErrorBanner } from "@/components/ErrorBanner";
 import { ListRow } from "@/components/ListRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowGroup } from "@/components/RowGroup";
@@ -62,7 +61,7 @@ function StationAheadRow({
 }
 
 export function FreeDrivePanel({ entries, error, onEnd }: FreeDrivePanelProps) {
-  const { t } = useTranslation("navigator");
+  const { t } = useTranslation(["navigator", "common"]);
   const isOnline = useIsOnline();
   const isOutdated = !isOnline || error !== null;
 
@@ -79,7 +78,12 @@ export function FreeDrivePanel({ entries, error, onEnd }: FreeDrivePanelProps) {
           onPress={onEnd}
         />
       </View>
-      {isOnline ? <ErrorBanner error={error} /> : <OfflineBanner />}
+      <OfflineBanner
+        message={entries ? undefined : t("common:offline.message")}
+      />
+      {isOnline && error && (
+        <Banner icon="cloud-off" message={t("freeDrive.loadFailed")} />
+      )}
       {!entries && !isOutdated && <SkeletonRows />}
       {entries?.length === 0 && (
         <Banner icon="map-pin" tone="neutral" message={t("freeDrive.empty")} />
