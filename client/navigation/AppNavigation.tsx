@@ -92,7 +92,8 @@ export default function AppNavigation() {
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}
-          options={{ headerShown: false }}
+          // The title names the back button of the next screen for VoiceOver.
+          options={{ headerShown: false, title: t("appName") }}
         />
         {renderAccountScreens(t)}
         {renderChargingScreens(t)}

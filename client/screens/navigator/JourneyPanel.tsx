@@ -26,6 +26,7 @@ import {
 } from "@/lib/guidance/state";
 import { getRemainder } from "@/lib/guidance/track";
 import { joinDetails } from "@/lib/joinDetails";
+import { preventWrapping } from "@/lib/preventWrapping";
 
 import { EndTripDialog } from "./EndTripDialog";
 import { JourneyNotices } from "./JourneyNotices";
@@ -55,7 +56,9 @@ function StopRow({ state, stop }: StopProps) {
   const station = stopStatus?.station ?? stop.station;
   const { icon, tone } = STATUS_APPEARANCE[station.status];
   const distance =
-    track && !visit && formatDistance(getRemainder(track, progress).distanceKm);
+    track &&
+    !visit &&
+    preventWrapping(formatDistance(getRemainder(track, progress).distanceKm));
   const startSocPct = visit
     ? getBattery(state)?.socPct
     : estimateArrivalSocPct(state);

@@ -13,6 +13,7 @@ import {
   getPointLabel,
 } from "@/lib/chargePoints";
 import { joinDetails } from "@/lib/joinDetails";
+import { preventWrapping } from "@/lib/preventWrapping";
 
 const DONE_SOC_PCT = 80;
 
@@ -80,7 +81,9 @@ export function ConnectorRow(props: ConnectorRowProps) {
   const { status } = point;
   const { icon, tone } = STATUS_APPEARANCE[status];
   const power =
-    connector.powerKw === null ? "" : ` ${formatPower(connector.powerKw)}`;
+    connector.powerKw === null
+      ? ""
+      : ` ${preventWrapping(formatPower(connector.powerKw))}`;
   const plug = `${t(`connectorTypes.${connector.type ?? "unknown"}`)}${power}`;
   const pointLabel = getPointLabel(point);
   const title = pointLabel ? `${pointLabel} · ${plug}` : plug;
