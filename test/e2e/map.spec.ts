@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test";
 import { callApi } from "../../dev/http";
 import { findStationLink } from "./charging-steps";
 import { expect, getFromApi, test, urls } from "./fixtures";
+import { clickButton, setDeviceLocale } from "./steps";
 
 const HUB_NAME = "Ohmward Hub Utrecht";
 
@@ -236,4 +237,22 @@ test("a problem report with a photo reaches the server", async ({
   await page.getByRole("button", { name: "Send report" }).click();
 
   await expect(page.getByText("We've got your report.")).toBeVisible();
+});
+
+// Jest runs without the React Compiler, whose memoization can keep the previous text.
+test("an error on screen follows a change of language", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ link: "ohmward://stations" });
+  await clickButton(page, "Scan code");
+  await page.getByRole("textbox").fill("DE*XXX*E0");
+  await clickButton(page, "Find point");
+  await page.getByText("We don't know that charging point").waitFor();
+
+  await setDeviceLocale(page, "de-DE");
+
+  await expect(
+    page.getByText("Diesen Ladepunkt kennen wir nicht"),
+  ).toBeVisible();
 });

@@ -27,3 +27,15 @@ export async function clickAndConfirm(page: Page, name: string): Promise<void> {
     .getByRole("button", { name })
     .click();
 }
+
+/** Changes the phone's language while the app runs. */
+export function setDeviceLocale(page: Page, locale: string): Promise<void> {
+  return page.evaluate((languageTag) => {
+    if (navigator.languages[0] === languageTag) return;
+    Object.defineProperty(navigator, "languages", {
+      value: [languageTag],
+      configurable: true,
+    });
+    window.dispatchEvent(new Event("languagechange"));
+  }, locale);
+}

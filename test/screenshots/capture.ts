@@ -4,7 +4,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page, type Route } from "@playwright/test";
 
 import { urls } from "../e2e/addresses";
-import { waitForText } from "../e2e/steps";
+import { setDeviceLocale, waitForText } from "../e2e/steps";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../.dev/screenshots");
 export const SERVER_ERROR = {
@@ -36,18 +36,6 @@ const VARIANTS = [
 
 type Variant = (typeof VARIANTS)[number];
 type ApiRequest = `${string} /${string}`;
-
-/** Runs in the page. */
-function applyDeviceSettings({ locale, fontScale }: Variant): void {
-  if (navigator.languages[0] !== locale) {
-    Object.defineProperty(navigator, "languages", {
-      value: [locale],
-      configurable: true,
-    });
-    window.dispatchEvent(new Event("languagechange"));
-  }
-  window.setFontScale?.(fontScale);
-}
 
 /** Runs in the page. Resolves after 12 frames without a change, or 120 on a screen that keeps moving. */
 async function waitForStableLayout(): Promise<void> {
@@ -130,7 +118,11 @@ export async function captureScreen(
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
-    await page.evaluate(applyDeviceSettings, variant);
+    await setDeviceLocale(page, variant.locale);
+    await page.evaluate(
+      (scale) => window.setFontScale?.(scale),
+      variant.fontScale,
+    );
     await page.evaluate(waitForStableLayout);
     if (prepare) {
       await prepare();
@@ -256,7 +248,7 @@ export async function captureLoadStates(
   await page.context().setOffline(false);
   await waitForText(
     page,
-    /That didn't load|problem on its side|Can't reach Ohmward/,
+    /didn't load|problem on its side|Can't reach Ohmward/,
   );
   await captureScreen(page, `${name}-error`, waitForSkeletonRemoval);
 }

@@ -12,11 +12,10 @@ import { LONG_STATION_NAME } from "./long-content";
 
 const BASEMAP_TIMEOUT_MS = 90_000;
 const MAP_LINK = "ohmward://stations";
+const NEARBY_PATH = "/stations/nearby?lat=52.0908&lon=5.1222";
 
 async function findUtrechtStation(namePrefix: string) {
-  const { stations } = await getFromApi(
-    "/stations/nearby?lat=52.0908&lon=5.1222",
-  );
+  const { stations } = await getFromApi(NEARBY_PATH);
   return stations.find(({ name }) => name.startsWith(namePrefix));
 }
 
@@ -224,6 +223,34 @@ test("favourites", async ({ page, openApp, createDriver }) => {
 
   await clickButton(page, /^Hotel Panorama/);
   await captureScreen(page, "favourites-station");
+});
+
+test("favourites with long names", async ({ page, openApp, createDriver }) => {
+  const { stations } = await getFromApi(NEARBY_PATH);
+  await overrideResponse(
+    page,
+    "GET /favourites",
+    stations.map((station) => ({
+      ...station,
+      name: LONG_STATION_NAME,
+      city: "Saint-Rambert-d'Albon",
+    })),
+  );
+  await openApp({ driver: await createDriver(), link: "ohmward://favourites" });
+  await page.getByText(LONG_STATION_NAME).first().waitFor();
+  await captureScreen(page, "favourites-long");
+});
+
+test("a report without the camera", async ({ page, openApp, createDriver }) => {
+  const { id } = await findUtrechtStation("Ohmward Hub");
+  await openApp({
+    driver: await createDriver(),
+    link: `${MAP_LINK}/${id}`,
+    deny: "camera",
+  });
+  await clickButton(page, /^Report a problem/);
+  await waitForText(page, "Allow the camera to take a photo.");
+  await captureScreenEnd(page, "station-report-camera-denied");
 });
 
 test("alerts", async ({ page, openApp, createDriver }) => {
