@@ -54,7 +54,6 @@ const SCREENS = [
     button: /Free drive/,
     requests: ["/stations/ahead"],
   },
-  { name: "trip", path: "trip", requests: ["/saved-routes"] },
   { name: "account", path: "account", requests: ["/account"] },
   {
     name: "vehicles",

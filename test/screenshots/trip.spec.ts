@@ -7,6 +7,7 @@ import {
   captureScreen,
   captureScreenEnd,
   overrideResponse,
+  SERVER_ERROR,
 } from "./capture";
 
 const link = "ohmward://trip";
@@ -72,6 +73,23 @@ test("Trip without location", async ({ page, openApp }) => {
   await openApp({ link, deny: "location" });
   await waitForText(page, "Choose a start");
   await captureScreen(page, "trip-location-denied");
+});
+
+test("Saved routes that do not load", async ({
+  page,
+  openApp,
+  createDriver,
+}) => {
+  const driver = await createDriver();
+  await overrideResponse(page, "GET /saved-routes");
+  await openApp({ driver, link });
+  await waitForText(page, "Saved routes");
+  await captureScreenEnd(page, "trip-loading");
+
+  await overrideResponse(page, "GET /saved-routes", SERVER_ERROR, 500);
+  await openApp({ driver, link });
+  await waitForText(page, "Your saved routes didn't load.");
+  await captureScreenEnd(page, "trip-error");
 });
 
 test("Trip plan", async ({ page, openApp, createDriver }) => {
