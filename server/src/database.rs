@@ -3,10 +3,13 @@
 use std::time::Duration;
 
 use anyhow::{Context, ensure};
+use futures::TryStreamExt;
+use futures::stream::BoxStream;
 use secrecy::ExposeSecret;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
 use sqlx::{Connection, Executor, PgPool};
+use tokio::task::coop::cooperative;
 
 use crate::jobs::JobQueue;
 use crate::outbound::is_loopback_host;
@@ -79,6 +82,14 @@ fn parse_database_url(url: &str) -> anyhow::Result<PgConnectOptions> {
         PgSslMode::Prefer => options.ssl_mode(PgSslMode::VerifyFull),
         _ => options,
     })
+}
+
+/// Reads one row of a large result. SQLx does not yield while rows are waiting, so without this the
+/// runtime may poll no socket, and answer no request, until the last row.
+pub async fn read_next_row<T>(
+    rows: &mut BoxStream<'_, sqlx::Result<T>>,
+) -> sqlx::Result<Option<T>> {
+    cooperative(rows.try_next()).await
 }
 
 /// Applies the application's migrations and those of the job queue.

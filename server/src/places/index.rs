@@ -4,7 +4,6 @@ use std::sync::Arc;
 use std::time::{Duration, Instant};
 
 use arc_swap::ArcSwap;
-use futures::TryStreamExt;
 use geo::Point;
 use ohmward_places::search::{Document, DocumentKind, IndexBuilder, SearchIndex, SearchOptions};
 use serde::{Deserialize, Serialize};
@@ -13,6 +12,7 @@ use tokio::sync::Notify;
 use uuid::Uuid;
 
 use super::place::{PlaceKind, get_country_name};
+use crate::database::read_next_row;
 use crate::i18n::Language;
 use crate::notifications::{Delivery, Event, Subscription};
 use crate::state::AppState;
@@ -155,7 +155,7 @@ async fn read_places(pool: &PgPool) -> sqlx::Result<(IndexBuilder, Vec<Uuid>)> {
     .fetch(pool);
 
     let (mut builder, mut ids) = (IndexBuilder::default(), Vec::new());
-    while let Some(row) = rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut rows).await? {
         let country_name = get_country_name(&row.country_code.unwrap_or_default(), Language::En);
         builder.add_document(&Document {
             kind: match row.kind {
@@ -184,7 +184,7 @@ async fn read_stations(pool: &PgPool) -> sqlx::Result<(IndexBuilder, Vec<Uuid>)>
     .fetch(pool);
 
     let (mut builder, mut ids) = (IndexBuilder::default(), Vec::new());
-    while let Some(row) = rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut rows).await? {
         builder.add_document(&Document {
             kind: DocumentKind::Station,
             name: &row.name,

@@ -26,6 +26,8 @@ use crate::state::AppState;
 const BATCH_INTERVAL: Duration = Duration::from_millis(100);
 /// Keeps a long import from making clients refetch continuously.
 const MIN_REFETCH_INTERVAL: Duration = Duration::from_secs(2);
+/// Spreads the work, and the requests that follow, when an import concerns every client.
+const MAX_REFETCHES_PER_BATCH: usize = 500;
 const MAX_WATCHES_PER_MINUTE: NonZeroU32 = NonZeroU32::new(600).unwrap();
 
 /// The payload of `watch`, which replaces the client's previous one.
@@ -115,19 +117,26 @@ impl Watcher {
     }
 
     /// `emit` fails when the client's buffer is full. The client then refetches once it has caught up.
-    fn send_batch(&mut self, state: &AppState, changed_stations: &[ChangedStation], now: Instant) {
+    fn send_changes(&mut self, changed_stations: &[ChangedStation]) {
         let changes = self.select_changes(changed_stations);
         if !changes.points.is_empty() && self.socket.emit("changes", &changes).is_err() {
             self.needs_refetch = true;
         }
-        if self.needs_refetch
-            && now >= self.next_refetch_at
-            && self.socket.emit("refetch", &()).is_ok()
-        {
+    }
+
+    fn is_refetch_due(&self, now: Instant) -> bool {
+        self.needs_refetch && now >= self.next_refetch_at
+    }
+
+    /// Returns false if the client's buffer is full.
+    fn send_refetch(&mut self, state: &AppState, now: Instant) -> bool {
+        let is_sent = self.socket.emit("refetch", &()).is_ok();
+        if is_sent {
             self.needs_refetch = false;
             self.next_refetch_at = now + MIN_REFETCH_INTERVAL;
             self.update_unclustered_ids(&state.stations.read_index());
         }
+        is_sent
     }
 }
 
@@ -242,9 +251,16 @@ pub(super) async fn send_batches(state: &AppState) {
             std::mem::take(&mut lock_mutex(&watchers.queued_changes)),
         );
         let detail_ids = std::mem::take(&mut *lock_mutex(&watchers.queued_detail_ids));
+        let mut refetch_count = 0;
         lock_mutex(&watchers.by_socket).retain(|_, watcher| {
             watcher.needs_refetch |= !watcher.station_ids.is_disjoint(&detail_ids);
-            watcher.send_batch(state, &changed_stations, now);
+            watcher.send_changes(&changed_stations);
+            if refetch_count < MAX_REFETCHES_PER_BATCH
+                && watcher.is_refetch_due(now)
+                && watcher.send_refetch(state, now)
+            {
+                refetch_count += 1;
+            }
             watcher.socket.connected()
         });
     }

@@ -5,12 +5,12 @@ use std::collections::{HashMap, HashSet};
 use std::hash::Hash;
 use std::sync::Arc;
 
-use futures::TryStreamExt;
 use sqlx::{PgPool, PgTransaction};
 use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::{IndexedConnector, IndexedPoint, IndexedStation, StationIndex};
+use crate::database::read_next_row;
 use crate::stations::{ConnectorType, CurrentType, PointStatus, Price, Schedule, SourceKind};
 
 /// The current state of some stations.
@@ -121,7 +121,7 @@ async fn load_station_rows(
     };
     let mut operators = HashSet::new();
     let mut schedules = HashMap::new();
-    while let Some(row) = rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut rows).await? {
         update.records.push((row.id, row.merged_into_id));
         if !row.is_listed || row.merged_into_id.is_some() {
             continue;
@@ -168,7 +168,7 @@ async fn load_points(
 
     let mut points_by_station: HashMap<Uuid, Vec<IndexedPoint>> = HashMap::new();
     let mut connector_lists = HashSet::new();
-    while let Some(row) = rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut rows).await? {
         let price = Price::from_columns(row.price_per_kwh, row.price_per_min);
         let connector = [IndexedConnector {
             connector_type: row.connector_type,

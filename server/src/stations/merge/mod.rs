@@ -7,7 +7,6 @@ mod rules;
 use std::collections::HashMap;
 use std::sync::Arc;
 
-use futures::TryStreamExt;
 use itertools::Itertools;
 use ohmward_routing::RoadGraph;
 use sqlx::{PgConnection, PgPool};
@@ -17,6 +16,7 @@ use uuid::Uuid;
 use self::divided_road::is_across_divided_road;
 use self::rules::{MAX_EVSE_DISTANCE_M, Record, decide_merges};
 use super::{BoundingBox, SourceKind, publish_station_changes};
+use crate::database::read_next_row;
 use crate::geography::Coordinates;
 use crate::venues::update_station_surroundings;
 
@@ -175,7 +175,7 @@ async fn load_records(
         area.east,
     )
     .fetch(&mut *connection);
-    while let Some(row) = station_rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut station_rows).await? {
         states.push(StoredState {
             merged_into_id: row.merged_into_id,
             points: Vec::new(),
@@ -222,7 +222,7 @@ async fn load_records(
         area.east,
     )
     .fetch(connection);
-    while let Some(row) = point_rows.try_next().await? {
+    while let Some(row) = read_next_row(&mut point_rows).await? {
         if let Some(&index) = indexes.get(&row.station_id) {
             records[index].evse_keys.push(row.evse_key);
             states[index].points.push((row.id, row.is_duplicate));
