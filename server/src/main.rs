@@ -1,7 +1,7 @@
 use std::io::IsTerminal;
 use std::process::ExitCode;
 
-use anyhow::Context;
+use anyhow::{Context, bail};
 use clap::Parser;
 use mimalloc::MiMalloc;
 use ohmward_server::cli::{self, Cli};
@@ -25,12 +25,7 @@ async fn main() -> ExitCode {
 }
 
 async fn run_program() -> anyhow::Result<()> {
-    // The `.env` file is optional: deployments set the environment directly.
-    if let Err(error) = dotenvy::dotenv()
-        && !error.not_found()
-    {
-        return Err(error).context("cannot read .env (a value with spaces needs quotes)");
-    }
+    load_env_file()?;
     tracing_subscriber::fmt()
         .with_env_filter(
             EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into()),
@@ -40,4 +35,16 @@ async fn run_program() -> anyhow::Result<()> {
         .init();
 
     cli::run_command(Cli::parse().command).await
+}
+
+/// The file is optional: deployments set the environment directly.
+fn load_env_file() -> anyhow::Result<()> {
+    match dotenvy::dotenv().map(drop) {
+        // This error quotes the rest of the file, with its secrets.
+        Err(dotenvy::Error::LineParse(..)) => {
+            bail!("cannot read .env: a value has an unclosed quote, or spaces without quotes")
+        }
+        Err(error) if error.not_found() => Ok(()),
+        result => result.context("cannot read .env"),
+    }
 }

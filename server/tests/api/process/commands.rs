@@ -26,6 +26,17 @@ async fn refuses_a_malformed_env_file() {
 }
 
 #[tokio::test]
+async fn does_not_print_the_content_of_a_malformed_env_file() {
+    let output = run_with_env_file("SELLER_NAME=O'Brien\nJWT_SECRET=hidden\n", &["migrate"]).await;
+
+    let error = String::from_utf8(output.stderr).unwrap();
+    assert!(
+        error.contains(".env") && !error.contains("hidden"),
+        "{error}"
+    );
+}
+
+#[tokio::test]
 async fn names_the_variable_of_a_missing_setting() {
     let output = run_with_env_file("", &["migrate"]).await;
 

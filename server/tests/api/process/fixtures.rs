@@ -73,6 +73,10 @@ impl ServerProcess {
         find_remainder().unwrap()
     }
 
+    pub fn get_log(&self) -> String {
+        self.log_lines.lock().unwrap().join("\n")
+    }
+
     /// Returns `127.0.0.1:PORT`.
     pub async fn wait_for_address(&self) -> String {
         self.wait_for_log("listening on ").await

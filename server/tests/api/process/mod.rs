@@ -4,6 +4,7 @@ mod commands;
 mod database_outage;
 mod database_proxy;
 mod fixtures;
+mod logs;
 mod metrics;
 mod shutdown;
 mod tls;
