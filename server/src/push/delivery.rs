@@ -1,6 +1,7 @@
 //! The durable jobs that deliver notifications to devices.
 
 use std::collections::HashMap;
+use std::time::Duration;
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
@@ -13,6 +14,7 @@ use itertools::Itertools;
 use reqwest::StatusCode;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgPool};
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::tokens::PushPlatform;
@@ -20,8 +22,10 @@ use super::{PushMessage, PushSubject};
 use crate::jobs;
 use crate::state::AppState;
 
-/// Alerts come in bursts, which the queue could not work off at two commits for each.
+/// A job costs two commits, which would limit the delivery rate during a burst of alerts.
 const ALERTS_PER_JOB: usize = 25;
+/// Deliveries wait in turn for a new access token, so one request's timeout does not bound a job.
+const DELIVERY_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// One notification for one device.
 #[derive(Serialize, Deserialize)]
@@ -99,7 +103,7 @@ pub async fn enqueue_notifications(
         ..JobSpec::default()
     };
     while !alerts.is_empty() {
-        let batch = alerts.split_off(alerts.len().saturating_sub(ALERTS_PER_JOB));
+        let batch = alerts.drain(..alerts.len().min(ALERTS_PER_JOB)).collect();
         state
             .jobs
             .enqueue_batch(connection, batch, spec.clone())
@@ -177,24 +181,12 @@ async fn deliver_notification(
         expires_at: job.expires_at,
         now,
     };
-    let outcome = match device.platform {
-        PushPlatform::Ios => {
-            let client = state
-                .push_sender
-                .apns
-                .as_ref()
-                .context("APNS_URL is not set")?;
-            client.send_notification(&attempt).await?
-        }
-        PushPlatform::Android => {
-            let client = state
-                .push_sender
-                .fcm
-                .as_ref()
-                .context("FCM_URL is not set")?;
-            client.send_notification(&attempt).await?
-        }
-    };
+    let outcome = timeout(
+        DELIVERY_TIMEOUT,
+        send_notification(state, device.platform, &attempt),
+    )
+    .await
+    .context("the push service did not answer")??;
 
     match outcome {
         Outcome::Accepted => {}
@@ -211,4 +203,22 @@ async fn deliver_notification(
         Outcome::Refused { description } => tracing::error!("notification refused: {description}"),
     }
     Ok(())
+}
+
+async fn send_notification(
+    state: &AppState,
+    platform: PushPlatform,
+    attempt: &Attempt<'_>,
+) -> anyhow::Result<Outcome> {
+    let sender = &state.push_sender;
+    match platform {
+        PushPlatform::Ios => {
+            let client = sender.apns.as_ref().context("APNS_URL is not set")?;
+            client.send_notification(attempt).await
+        }
+        PushPlatform::Android => {
+            let client = sender.fcm.as_ref().context("FCM_URL is not set")?;
+            client.send_notification(attempt).await
+        }
+    }
 }
