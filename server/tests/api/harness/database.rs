@@ -1,8 +1,8 @@
 //! Migrated databases, each used by one test at a time.
 //!
 //! Emptying a database is much faster than creating, migrating and dropping one, so a run creates
-//! only as many as it has threads. They are named after the database of `DATABASE_URL`, and remain
-//! until the next run replaces them.
+//! only as many as it has threads. They are named after the checkout, and remain until its next run
+//! replaces them.
 
 use std::sync::Mutex;
 use std::sync::atomic::{AtomicUsize, Ordering};
@@ -11,6 +11,7 @@ use itertools::Itertools;
 use ohmward_server::database;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
 use sqlx::{AssertSqlSafe, ConnectOptions, PgPool};
+use uuid::Uuid;
 
 use super::wait_until;
 
@@ -52,9 +53,10 @@ async fn create_database() -> PgPool {
         // Each test opens several connections, and TLS handshakes are slow in a debug build.
         options = options.ssl_mode(PgSslMode::Disable);
     }
+    let checkout_id = Uuid::new_v5(&Uuid::NAMESPACE_URL, env!("CARGO_MANIFEST_DIR").as_bytes());
     let name = format!(
-        "{}_{}",
-        options.get_database().unwrap_or("ohmward"),
+        "_ohmward_api_test_{}_{}",
+        checkout_id.simple(),
         DATABASE_COUNT.fetch_add(1, Ordering::Relaxed)
     );
     let mut connection = options.connect().await.unwrap();
