@@ -26,8 +26,8 @@ use crate::state::AppState;
 const BATCH_INTERVAL: Duration = Duration::from_millis(100);
 /// Keeps a long import from making clients refetch continuously.
 const MIN_REFETCH_INTERVAL: Duration = Duration::from_secs(2);
-/// Spreads the work, and the requests that follow, when an import concerns every client.
-const MAX_REFETCHES_PER_BATCH: usize = 500;
+/// When an import concerns every client, their refetches are spread over this many batches.
+const REFETCH_BATCH_COUNT: usize = 20;
 const MAX_WATCHES_PER_MINUTE: NonZeroU32 = NonZeroU32::new(600).unwrap();
 
 /// The payload of `watch`, which replaces the client's previous one.
@@ -251,11 +251,13 @@ pub(super) async fn send_batches(state: &AppState) {
             std::mem::take(&mut lock_mutex(&watchers.queued_changes)),
         );
         let detail_ids = std::mem::take(&mut *lock_mutex(&watchers.queued_detail_ids));
+        let mut by_socket = lock_mutex(&watchers.by_socket);
+        let max_refetch_count = by_socket.len().div_ceil(REFETCH_BATCH_COUNT);
         let mut refetch_count = 0;
-        lock_mutex(&watchers.by_socket).retain(|_, watcher| {
+        by_socket.retain(|_, watcher| {
             watcher.needs_refetch |= !watcher.station_ids.is_disjoint(&detail_ids);
             watcher.send_changes(&changed_stations);
-            if refetch_count < MAX_REFETCHES_PER_BATCH
+            if refetch_count < max_refetch_count
                 && watcher.is_refetch_due(now)
                 && watcher.send_refetch(state, now)
             {

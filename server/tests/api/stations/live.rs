@@ -160,3 +160,32 @@ async fn makes_a_client_with_a_full_buffer_refetch() {
 
     assert_eq!(slow_socket.receive_event("refetch").await, Value::Null);
 }
+
+#[tokio::test]
+async fn every_client_of_a_changed_area_is_told_to_refetch() {
+    let server = TestServer::start().await;
+    let mut sockets = Vec::new();
+    for _ in 0..3 {
+        sockets.push(watch(&server, json!({ "bbox": UTRECHT })).await);
+    }
+
+    StationFixture::new(52.09, 5.12).insert(&server).await;
+
+    for socket in &mut sockets {
+        assert_eq!(socket.receive_event("refetch").await, Value::Null);
+    }
+}
+
+#[tokio::test]
+async fn refuses_a_flood_of_watch_events() {
+    let server = TestServer::start().await;
+    let mut socket = watch(&server, json!({})).await;
+
+    let mut error_count = 0;
+    for _ in 0..1000 {
+        let reply = socket.emit_with_ack("watch", json!({})).await;
+        error_count += usize::from(!reply["error"].is_null());
+    }
+
+    assert!((1..=401).contains(&error_count), "{error_count}");
+}
