@@ -26,7 +26,7 @@ use tokio::sync::mpsc;
 
 pub use self::report::{ImportReport, RowNote};
 use self::sink::{ReadOutcome, StationSink};
-use self::writer::write_batches;
+use self::writer::{WriteOutcome, write_batches};
 use crate::notifications;
 use crate::places::IndexOutdated;
 use crate::roads::load_graph;
@@ -39,6 +39,8 @@ use crate::stations::{
 /// A file cut at the end of a row looks complete, except that much of its source disappears.
 const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
 const MAX_UNCONFIRMED_REMOVAL_PCT: usize = 20;
+
+const IMPORT_LOCK_KEY: i64 = i64::from_be_bytes(*b"IMPORTER");
 
 /// Keeps batches and joins in memory, and lets `ANALYZE` read a small sample.
 const BEGIN_IMPORT: &str =
@@ -102,15 +104,19 @@ pub async fn import_station_file(
     );
     let now = state.clock.now();
     let source = Source::for_file(arguments.source.trim(), arguments.format.get_source_kind());
-    let graph = load_graph(&state.settings.storage_directory)?;
     let mut transaction = state.pool.begin_with(BEGIN_IMPORT).await?;
-    lock_source(&mut transaction, &source).await?;
+    lock_imports(&mut transaction).await?;
+    check_source_kind(&mut transaction, &source).await?;
+    let graph = load_graph(&state.settings.storage_directory)?;
 
     let (sender, batches) = mpsc::channel(2);
     let sink = StationSink::new(source.id, sender);
     let reader_arguments = arguments.clone();
     let reader = tokio::task::spawn_blocking(move || read_files(&reader_arguments, sink, now));
-    let (written, surroundings_ids) = write_batches(
+    let WriteOutcome {
+        stations: written,
+        ids_with_new_surroundings,
+    } = write_batches(
         &state.pool,
         &mut transaction,
         graph.as_ref(),
@@ -151,7 +157,7 @@ pub async fn import_station_file(
     report.merged_count = merge.merged_counts.get(&source.id).copied().unwrap_or(0);
 
     changed_ids.extend(written.added_ids);
-    changed_ids.extend(surroundings_ids);
+    changed_ids.extend(ids_with_new_surroundings);
     changed_ids.extend(merge.changed_ids);
     publish_station_changes(&mut transaction, &changed_ids).await?;
     notifications::publish(&mut *transaction, &IndexOutdated::Stations).await?;
@@ -159,10 +165,18 @@ pub async fn import_station_file(
     Ok(report)
 }
 
-/// Makes imports of one source run one after the other, and refuses a source of another format.
-async fn lock_source(connection: &mut PgConnection, source: &Source) -> anyhow::Result<()> {
+/// Waits for any other import of stations or venues, since each derives data from the others'.
+/// The lock is held until the transaction of `connection` ends.
+pub async fn lock_imports(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!("SELECT pg_advisory_xact_lock($1)", IMPORT_LOCK_KEY)
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+async fn check_source_kind(connection: &mut PgConnection, source: &Source) -> anyhow::Result<()> {
     let stored_kind = sqlx::query_scalar!(
-        r#"SELECT kind AS "kind: SourceKind" FROM station_sources WHERE id = $1 FOR NO KEY UPDATE"#,
+        r#"SELECT kind AS "kind: SourceKind" FROM station_sources WHERE id = $1"#,
         source.id,
     )
     .fetch_optional(connection)

@@ -14,8 +14,13 @@ use super::sink::Batch;
 use crate::stations::{Source, UpsertOutcome, write_stations};
 use crate::venues::{derive_surroundings, save_surroundings};
 
-/// Derives each batch's surroundings through `pool` while `connection` writes its stations. Also
-/// returns the ids of the stations whose surroundings changed.
+#[derive(Default)]
+pub struct WriteOutcome {
+    pub stations: UpsertOutcome,
+    pub ids_with_new_surroundings: Vec<Uuid>,
+}
+
+/// Derives each batch's surroundings through `pool` while `connection` writes its stations.
 pub async fn write_batches(
     pool: &PgPool,
     connection: &mut PgConnection,
@@ -23,9 +28,8 @@ pub async fn write_batches(
     source: &Source,
     mut batches: mpsc::Receiver<Batch>,
     now: DateTime<Utc>,
-) -> anyhow::Result<(UpsertOutcome, Vec<Uuid>)> {
-    let mut total = UpsertOutcome::default();
-    let mut surroundings_ids = Vec::new();
+) -> anyhow::Result<WriteOutcome> {
+    let mut total = WriteOutcome::default();
     while let Some(Batch { stations, sites }) = batches.recv().await {
         let (outcome, mut surroundings) = tokio::try_join!(
             write_stations(connection, source, &stations, now).err_into(),
@@ -33,12 +37,10 @@ pub async fn write_batches(
         )?;
         let outdated_ids: HashSet<&Uuid> = outcome.outdated_ids.iter().collect();
         surroundings.retain(|item| !outdated_ids.contains(&item.station_id));
-        surroundings_ids.extend(save_surroundings(connection, surroundings).await?);
+        let changed_ids = save_surroundings(connection, surroundings).await?;
 
-        total.outdated_ids.extend(outcome.outdated_ids);
-        total.added_ids.extend(outcome.added_ids);
-        total.updated_ids.extend(outcome.updated_ids);
-        total.removed_ids.extend(outcome.removed_ids);
+        total.ids_with_new_surroundings.extend(changed_ids);
+        total.stations.extend(outcome);
     }
-    Ok((total, surroundings_ids))
+    Ok(total)
 }

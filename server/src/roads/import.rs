@@ -8,6 +8,7 @@ use anyhow::Context;
 use ohmward_routing::RoadGraph;
 
 use super::get_graph_path;
+use crate::import::lock_imports;
 use crate::state::AppState;
 use crate::{places, venues};
 
@@ -43,11 +44,14 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
     })
     .await??;
 
+    let mut lock = state.pool.begin().await?;
+    lock_imports(&mut lock).await?;
     println!(
         "{}",
         places::import_osm(&state.pool, &arguments.files).await?
     );
     venues::update_station_surroundings(&state.pool, Some(&graph), None).await?;
+    lock.commit().await?;
     state.road_network.set_graph(graph);
     Ok(())
 }

@@ -85,36 +85,35 @@ pub async fn derive_surroundings(
     let derivation = spawn_blocking(move || {
         let surroundings = sites.par_iter().map(|site| {
             let host = find_host(site, businesses.get(&site.id).map_or(&[], Vec::as_slice));
-            describe_site(site, graph.as_deref(), service_areas.get(&site.id), host)
+            derive_site_surroundings(site, graph.as_deref(), service_areas.get(&site.id), host)
         });
         surroundings.collect()
     });
     Ok(derivation.await?)
 }
 
-fn describe_site(
-    station: &StationSite,
+fn derive_site_surroundings(
+    site: &StationSite,
     graph: Option<&RoadGraph>,
     service_area: Option<&ServiceArea>,
     host: Option<Host>,
 ) -> Surroundings {
-    let host_name = station.host_name.as_deref().unwrap_or_default();
-    let mention =
-        find_motorway_mention(&format!("{} {host_name} {}", station.name, station.address));
+    let host_name = site.host_name.as_deref().unwrap_or_default();
+    let mention = find_motorway_mention(&format!("{} {host_name} {}", site.name, site.address));
     let exit = graph
-        .and_then(|graph| graph.find_motorway_exit(Coordinate::new(station.lat, station.lon)))
+        .and_then(|graph| graph.find_motorway_exit(Coordinate::new(site.lat, site.lon)))
         .filter(|exit| exit.distance_m <= MAX_EXIT_DISTANCE_M);
 
-    let is_stated = station.source_says_on_highway || mention.is_on_motorway;
+    let is_stated = site.source_says_on_highway || mention.is_on_motorway;
     Surroundings {
-        station_id: station.id,
+        station_id: site.id,
         on_highway: is_stated || service_area.is_some() || exit.is_some(),
         road_number: service_area
             .and_then(|area| area.road_number.clone())
             .or(exit.and_then(|exit| exit.road_number))
             .or(mention.road_number.filter(|_| is_stated))
             .map(|road_number| road_number.replace(' ', "")),
-        is_hospitality: is_hospitality(station, host.as_ref()),
+        is_hospitality: is_hospitality(site, host.as_ref()),
         host,
     }
 }

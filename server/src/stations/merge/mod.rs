@@ -3,9 +3,11 @@
 
 mod divided_road;
 mod rules;
+mod storage;
 
 use std::collections::HashMap;
 use std::sync::Arc;
+use std::time::Duration;
 
 use itertools::Itertools;
 use ohmward_routing::RoadGraph;
@@ -15,21 +17,14 @@ use uuid::Uuid;
 
 use self::divided_road::is_across_divided_road;
 use self::rules::{MAX_EVSE_DISTANCE_M, Record, decide_merges};
-use super::{BoundingBox, SourceKind, publish_station_changes};
-use crate::database::read_next_row;
-use crate::geography::Coordinates;
+pub use self::storage::find_extent;
+use self::storage::{StoredState, load_records, write_changes};
+use super::{BoundingBox, publish_station_changes};
 use crate::venues::update_station_surroundings;
 
 /// The key of the advisory lock that makes merges run one at a time.
 const MERGE_LOCK_KEY: i64 = 0x5354_4154_494f_4e53;
-
-/// What the database holds for the record at the same index.
-#[derive(Default)]
-struct StoredState {
-    merged_into_id: Option<Uuid>,
-    /// The id and `is_duplicate` of each listed point.
-    points: Vec<(Uuid, bool)>,
-}
+const RETRY_DELAY: Duration = Duration::from_millis(500);
 
 #[derive(Default)]
 pub struct MergeOutcome {
@@ -52,12 +47,37 @@ pub async fn update_merges_and_surroundings(
     graph: Option<&Arc<RoadGraph>>,
     station_ids: &[Uuid],
 ) -> anyhow::Result<()> {
-    let mut transaction = pool.begin().await?;
+    while let Err(error) = try_update_merges(pool, graph, station_ids).await {
+        if !is_lock_timeout(&error) {
+            return Err(error);
+        }
+        tokio::time::sleep(RETRY_DELAY).await;
+    }
+    update_station_surroundings(pool, graph, Some(station_ids)).await
+}
+
+/// An import locks its rows before it takes the merge lock. Waiting for one of them while holding
+/// that lock would deadlock, so this transaction times out first and leaves the import running.
+async fn try_update_merges(
+    pool: &PgPool,
+    graph: Option<&Arc<RoadGraph>>,
+    station_ids: &[Uuid],
+) -> anyhow::Result<()> {
+    let mut transaction = pool
+        .begin_with("BEGIN; SET LOCAL lock_timeout = '300ms'")
+        .await?;
     let area = find_extent(&mut transaction, station_ids).await?;
     let outcome = merge_stations(&mut transaction, graph, area).await?;
     publish_station_changes(&mut transaction, &outcome.changed_ids).await?;
-    transaction.commit().await?;
-    update_station_surroundings(pool, graph, Some(station_ids)).await
+    Ok(transaction.commit().await?)
+}
+
+fn is_lock_timeout(error: &anyhow::Error) -> bool {
+    const LOCK_NOT_AVAILABLE: &str = "55P03";
+    matches!(
+        error.downcast_ref(),
+        Some(sqlx::Error::Database(cause)) if cause.code().as_deref() == Some(LOCK_NOT_AVAILABLE)
+    )
 }
 
 /// Updates the merges that changes to the stations within `area` can affect.
@@ -132,128 +152,4 @@ fn find_changes(
             merged_counts,
         },
     }
-}
-
-/// Includes the stations merged into `station_ids`, which stay behind when their target moves.
-pub async fn find_extent(
-    connection: &mut PgConnection,
-    station_ids: &[Uuid],
-) -> sqlx::Result<Option<BoundingBox>> {
-    let extent = sqlx::query!(
-        "SELECT min(lon) AS west, min(lat) AS south, max(lon) AS east, max(lat) AS north
-         FROM stations WHERE id = ANY($1) OR primary_id = ANY($1)",
-        station_ids,
-    )
-    .fetch_one(connection)
-    .await?;
-    let (Some(west), Some(south), Some(east), Some(north)) =
-        (extent.west, extent.south, extent.east, extent.north)
-    else {
-        return Ok(None);
-    };
-    Ok(Some(BoundingBox {
-        west,
-        south,
-        east,
-        north,
-    }))
-}
-
-async fn load_records(
-    connection: &mut PgConnection,
-    area: &BoundingBox,
-) -> sqlx::Result<(Vec<Record>, Vec<StoredState>)> {
-    let mut records = Vec::new();
-    let mut states = Vec::new();
-    let mut station_rows = sqlx::query!(
-        r#"SELECT station.id, source_id, source.kind AS "kind: SourceKind", network_id, lat, lon, station.name, merged_into_id
-           FROM stations AS station JOIN station_sources AS source ON source.id = source_id
-           WHERE is_listed AND lat BETWEEN $1 AND $2 AND lon BETWEEN $3 AND $4"#,
-        area.south,
-        area.north,
-        area.west,
-        area.east,
-    )
-    .fetch(&mut *connection);
-    while let Some(row) = read_next_row(&mut station_rows).await? {
-        states.push(StoredState {
-            merged_into_id: row.merged_into_id,
-            points: Vec::new(),
-        });
-        records.push(Record {
-            id: row.id,
-            source_id: row.source_id,
-            source_kind: row.kind,
-            network_id: row.network_id,
-            position: Coordinates {
-                lat: row.lat,
-                lon: row.lon,
-            },
-            name: row.name,
-            evse_keys: Vec::new(),
-        });
-    }
-    drop(station_rows);
-
-    let has_one_source = records.iter().map(|record| record.source_id).all_equal();
-    let has_merges = states.iter().any(|state| state.merged_into_id.is_some());
-    if has_one_source
-        && !has_merges
-        && records
-            .iter()
-            .all(|record| record.source_kind != SourceKind::Register)
-    {
-        // Nothing can be merged, so the points need not be read.
-        return Ok(Default::default());
-    }
-
-    let indexes: HashMap<Uuid, usize> = records
-        .iter()
-        .enumerate()
-        .map(|(index, record)| (record.id, index))
-        .collect();
-    let mut point_rows = sqlx::query!(
-        "SELECT point.id, station_id, evse_key, is_duplicate
-         FROM charge_points AS point JOIN stations AS station ON station.id = station_id
-         WHERE point.is_listed AND lat BETWEEN $1 AND $2 AND lon BETWEEN $3 AND $4",
-        area.south,
-        area.north,
-        area.west,
-        area.east,
-    )
-    .fetch(connection);
-    while let Some(row) = read_next_row(&mut point_rows).await? {
-        if let Some(&index) = indexes.get(&row.station_id) {
-            records[index].evse_keys.push(row.evse_key);
-            states[index].points.push((row.id, row.is_duplicate));
-        }
-    }
-    Ok((records, states))
-}
-
-async fn write_changes(
-    connection: &mut PgConnection,
-    station_changes: Vec<(Uuid, Option<Uuid>)>,
-    point_changes: Vec<(Uuid, bool)>,
-) -> sqlx::Result<()> {
-    let (station_ids, merged_into_ids): (Vec<_>, Vec<_>) = station_changes.into_iter().unzip();
-    sqlx::query!(
-        "UPDATE stations SET merged_into_id = input.merged_into_id
-         FROM unnest($1::uuid[], $2::uuid[]) AS input (id, merged_into_id) WHERE stations.id = input.id",
-        &station_ids,
-        merged_into_ids as _,
-    )
-    .execute(&mut *connection)
-    .await?;
-
-    let (point_ids, duplicate_flags): (Vec<_>, Vec<_>) = point_changes.into_iter().unzip();
-    sqlx::query!(
-        "UPDATE charge_points SET is_duplicate = input.is_duplicate
-         FROM unnest($1::uuid[], $2::bool[]) AS input (id, is_duplicate) WHERE charge_points.id = input.id",
-        &point_ids,
-        &duplicate_flags,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

@@ -30,6 +30,15 @@ pub struct UpsertOutcome {
     pub removed_ids: Vec<Uuid>,
 }
 
+impl UpsertOutcome {
+    pub fn extend(&mut self, other: Self) {
+        self.outdated_ids.extend(other.outdated_ids);
+        self.added_ids.extend(other.added_ids);
+        self.updated_ids.extend(other.updated_ids);
+        self.removed_ids.extend(other.removed_ids);
+    }
+}
+
 /// Adds or replaces `stations`, leaves the source's other stations alone, and notifies all instances.
 pub async fn upsert_stations(
     connection: &mut PgConnection,

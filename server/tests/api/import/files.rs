@@ -223,3 +223,13 @@ async fn a_rejected_location_keeps_its_stored_station() {
         (1, expected)
     );
 }
+
+#[tokio::test]
+async fn a_file_cut_after_its_first_batch_changes_nothing() {
+    let server = TestServer::start().await;
+    import(&server, OcmCsv, create_csv(2)).await.unwrap();
+    // 30 sites of 1,000 points fill one batch.
+    let rows = create_csv(31).replace(",1,22\n", ",1000,22\n");
+
+    assert_refused(&server, OcmCsv, &format!("{rows}31,Site"), "truncated").await;
+}

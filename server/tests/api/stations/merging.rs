@@ -4,7 +4,9 @@ use ohmward_routing::fixtures::OsmFixture;
 use ohmward_server::stations::ConnectorType::Type2;
 use ohmward_server::stations::PointStatus::Unknown;
 use ohmward_server::stations::SourceKind::{Directory, Partner, Register};
-use ohmward_server::stations::{SourceKind, remove_stations, update_merges_and_surroundings};
+use ohmward_server::stations::{
+    SourceKind, find_extent, merge_stations, remove_stations, update_merges_and_surroundings,
+};
 use serde_json::json;
 
 use super::fixtures::{InsertedStation, StationFixture};
@@ -159,4 +161,41 @@ async fn a_merged_station_reappears_when_its_target_is_dropped() {
         collect_field(&list_pins(&server, json!({})).await, "id") == json!([register.id])
     })
     .await;
+}
+
+#[tokio::test]
+async fn a_merge_that_waits_for_an_import_lets_the_import_finish() {
+    let server = TestServer::start().await;
+    let pool = &server.state.pool;
+    let partner = create_station(Partner, 0.0).insert(&server).await;
+    let register = create_station(Register, 40.0).insert(&server).await;
+    sqlx::query("UPDATE stations SET merged_into_id = NULL")
+        .execute(pool)
+        .await
+        .unwrap();
+    let mut import = pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM stations FOR NO KEY UPDATE")
+        .execute(&mut *import)
+        .await
+        .unwrap();
+    let finish_import = async {
+        let query = "SELECT EXISTS (
+            SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')";
+        wait_until("the merge waits for a row", async || {
+            sqlx::query_scalar(query).fetch_one(pool).await.unwrap()
+        })
+        .await;
+        let area = find_extent(&mut import, &[register.id]).await?;
+        merge_stations(&mut import, None, area).await?;
+        anyhow::Ok(import.commit().await?)
+    };
+
+    let station_ids = [partner.id];
+    tokio::try_join!(
+        update_merges_and_surroundings(pool, None, &station_ids),
+        finish_import
+    )
+    .unwrap();
+
+    assert!(is_merged_into(&server, &register, &partner).await);
 }
