@@ -48,7 +48,7 @@ pub struct Settings {
     #[arg(long, env)]
     pub seller_address: Option<String>,
 
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = receipts::parse_vat_id)]
     pub seller_vat_id: Option<String>,
 }
 

@@ -100,11 +100,19 @@ async fn mail_fee_receipt(state: &AppState, number: String) -> anyhow::Result<()
 }
 
 async fn find_fee_bill(state: &AppState, receipt_number: &str) -> anyhow::Result<Uuid> {
-    sqlx::query_scalar!(
-        "SELECT bill_id FROM fee_receipts WHERE number = $1",
+    let current = sqlx::query!(
+        "SELECT bill_id, current.number
+         FROM fee_receipts AS requested JOIN fee_receipts AS current USING (bill_id)
+         WHERE requested.number = $1 AND current.is_current",
         receipt_number
     )
     .fetch_optional(&state.pool)
     .await?
-    .with_context(|| format!("no fee has the receipt number {receipt_number}"))
+    .with_context(|| format!("no fee has the receipt number {receipt_number}"))?;
+    anyhow::ensure!(
+        current.number == receipt_number,
+        "receipt {receipt_number} was replaced by {}",
+        current.number
+    );
+    Ok(current.bill_id)
 }

@@ -84,6 +84,14 @@ fn get_vat_country_code(vat_id: &str) -> String {
     }
 }
 
+/// Parses `SELLER_VAT_ID`, whose prefix selects the VAT rate of fees.
+pub fn parse_vat_id(text: &str) -> Result<String, &'static str> {
+    match get_standard_vat_pct(&get_vat_country_code(text)) {
+        Some(_) => Ok(text.trim().to_owned()),
+        None => Err("must begin with a European country code, as in NL123456789B01"),
+    }
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
@@ -91,5 +99,10 @@ mod tests {
     #[test]
     fn maps_the_greek_vat_prefix_to_its_country() {
         assert_eq!(get_vat_country_code("EL000000000"), "GR");
+    }
+
+    #[test]
+    fn refuses_a_vat_id_without_a_country() {
+        assert!(parse_vat_id("B12345678").is_err());
     }
 }

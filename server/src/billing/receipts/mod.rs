@@ -9,6 +9,6 @@ mod numbers;
 
 pub(super) use self::commands::{ReceiptsCommand, run_command};
 pub use self::document::{Block, ReceiptDocument, Row};
-pub(super) use self::fee_issuance::issue_fee_receipt;
+pub(super) use self::fee_issuance::{issue_fee_receipt, parse_vat_id};
 pub(super) use self::fee_mail::SendFeeReceipt;
 pub use self::numbers::allocate_receipt_number;

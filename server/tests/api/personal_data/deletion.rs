@@ -96,6 +96,19 @@ async fn keeps_the_receipts() {
 }
 
 #[tokio::test]
+async fn keeps_the_fee_receipts_without_their_user() {
+    let account = PopulatedAccount::create().await;
+    let server = &account.charging.server;
+
+    request_deletion(&account.charging.user).await;
+    run_deletion_after_days(server, 14).await;
+
+    let query = sqlx::query_scalar("SELECT user_id IS NULL FROM fee_receipts");
+    let detached_flags: Vec<bool> = query.fetch_all(&server.state.pool).await.unwrap();
+    assert_eq!(detached_flags, [true]);
+}
+
+#[tokio::test]
 async fn deletes_the_customer_at_the_card_processor() {
     let fixture = ChargingFixture::start().await;
 

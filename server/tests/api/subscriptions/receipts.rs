@@ -98,8 +98,9 @@ async fn declined_fee_gets_no_receipt() {
     let scenario = Scenario::start().await;
     scenario.processor.decline_payments();
 
-    subscribe(&scenario.user, &scenario.plan).await;
+    let response = subscribe(&scenario.user, &scenario.plan).await;
 
+    assert_eq!(response.status, 402);
     assert!(list_receipts(&scenario.user).await.is_empty());
 }
 
@@ -125,6 +126,23 @@ async fn refund_replaces_the_receipt() {
     assert_eq!(scenario.processor.list_refunds(), ["succeeded 499"]);
     assert_eq!(second["replacesNumber"], first["number"]);
     assert_eq!(second["totalEur"].as_f64(), Some(0.0));
+}
+
+#[tokio::test]
+async fn a_replaced_receipt_is_not_mailed_again() {
+    let (scenario, _inbox) = start_with_inbox().await;
+    run_receipt_command(&scenario, "refund-fee").await;
+    scenario.server.run_jobs().await;
+    let receipts = list_receipts(&scenario.user).await;
+
+    let arguments = [
+        "receipts",
+        "mail-fee",
+        receipts[0]["number"].as_str().unwrap(),
+    ];
+    let error = scenario.server.run_command(&arguments).await.unwrap_err();
+
+    assert!(error.to_string().ends_with("-000002"), "{error}");
 }
 
 #[tokio::test]
