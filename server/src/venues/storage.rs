@@ -63,9 +63,12 @@ impl OsmImport {
     }
 
     pub async fn finish(self, connection: &mut PgConnection) -> sqlx::Result<()> {
+        // The statistics do not know the venues of this transaction, so an anti join would be
+        // planned as a nested loop.
         sqlx::query!(
-            "DELETE FROM venues WHERE source_station_id IS NULL
-                 AND NOT EXISTS (SELECT FROM unnest($1::uuid[]) AS imported_id WHERE imported_id = id)",
+            "DELETE FROM venues WHERE id IN (
+                 SELECT id FROM venues WHERE source_station_id IS NULL EXCEPT SELECT unnest($1::uuid[])
+             )",
             &self.imported_ids.into_iter().collect_vec(),
         )
         .execute(connection)
