@@ -128,15 +128,12 @@ impl Watcher {
         self.needs_refetch && now >= self.next_refetch_at
     }
 
-    /// Returns false if the client's buffer is full.
-    fn send_refetch(&mut self, state: &AppState, now: Instant) -> bool {
-        let is_sent = self.socket.emit("refetch", &()).is_ok();
-        if is_sent {
+    fn send_refetch(&mut self, state: &AppState, now: Instant) {
+        self.next_refetch_at = now + MIN_REFETCH_INTERVAL;
+        if self.socket.emit("refetch", &()).is_ok() {
             self.needs_refetch = false;
-            self.next_refetch_at = now + MIN_REFETCH_INTERVAL;
             self.update_unclustered_ids(&state.stations.read_index());
         }
-        is_sent
     }
 }
 
@@ -252,19 +249,18 @@ pub(super) async fn send_batches(state: &AppState) {
         );
         let detail_ids = std::mem::take(&mut *lock_mutex(&watchers.queued_detail_ids));
         let mut by_socket = lock_mutex(&watchers.by_socket);
-        let max_refetch_count = by_socket.len().div_ceil(REFETCH_BATCH_COUNT);
-        let mut refetch_count = 0;
         by_socket.retain(|_, watcher| {
             watcher.needs_refetch |= !watcher.station_ids.is_disjoint(&detail_ids);
             watcher.send_changes(&changed_stations);
-            if refetch_count < max_refetch_count
-                && watcher.is_refetch_due(now)
-                && watcher.send_refetch(state, now)
-            {
-                refetch_count += 1;
-            }
             watcher.socket.connected()
         });
+
+        let max_refetch_count = by_socket.len().div_ceil(REFETCH_BATCH_COUNT);
+        by_socket
+            .values_mut()
+            .filter(|watcher| watcher.is_refetch_due(now))
+            .k_smallest_by_key(max_refetch_count, |watcher| watcher.next_refetch_at)
+            .for_each(|watcher| watcher.send_refetch(state, now));
     }
 }
 

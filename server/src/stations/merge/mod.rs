@@ -51,20 +51,21 @@ pub async fn update_merges_and_surroundings(
         if !is_lock_timeout(&error) {
             return Err(error);
         }
+        tracing::info!("a merge waits for an import or another merge");
         tokio::time::sleep(RETRY_DELAY).await;
     }
     update_station_surroundings(pool, graph, Some(station_ids)).await
 }
 
 /// An import locks its rows before it takes the merge lock. Waiting for one of them while holding
-/// that lock would deadlock, so this transaction times out first and leaves the import running.
+/// that lock is a deadlock, so this transaction times out well within PostgreSQL's `deadlock_timeout`.
 async fn try_update_merges(
     pool: &PgPool,
     graph: Option<&Arc<RoadGraph>>,
     station_ids: &[Uuid],
 ) -> anyhow::Result<()> {
     let mut transaction = pool
-        .begin_with("BEGIN; SET LOCAL lock_timeout = '300ms'")
+        .begin_with("BEGIN; SET LOCAL lock_timeout = '100ms'")
         .await?;
     let area = find_extent(&mut transaction, station_ids).await?;
     let outcome = merge_stations(&mut transaction, graph, area).await?;
