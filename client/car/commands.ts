@@ -179,11 +179,18 @@ export function createCommandHandler(
     }
   }
 
+  /** Closes the confirmation first, because a sent request cannot be withdrawn. */
   async function stopRunningSession(): Promise<void> {
+    update({ views: SESSION_VIEWS });
     const id = getState().session?.id;
     if (id === undefined) return;
-    const { data } = await stopSession({ path: { id }, throwOnError: true });
-    applySession(store, data);
+    try {
+      const { data } = await stopSession({ path: { id }, throwOnError: true });
+      applySession(store, data);
+    } catch (error) {
+      // The failure is shown even if a later command has superseded this one.
+      update({ views: addMessageView(SESSION_VIEWS, createErrorView(error)) });
+    }
   }
 
   function createErrorView(error: unknown): CarView {
@@ -220,7 +227,7 @@ export function createCommandHandler(
         return [...SESSION_VIEWS, { kind: "stopConfirmation" }];
       case "stopSession":
         await stopRunningSession();
-        return SESSION_VIEWS;
+        return getState().views;
     }
   }
 

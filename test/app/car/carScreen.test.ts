@@ -436,6 +436,28 @@ describe("session", () => {
     expect(car.getRows()).toContain("€22.51: Total");
   });
 
+  test("a confirmed Stop closes the confirmation before the server answers", async () => {
+    mockApiPending("POST", `/sessions/${SESSION_ID}/stop`);
+    const car = await openRunningSession();
+
+    await car.press("Stop charging", "Stop charging");
+
+    expect(car.getActionLabels()).not.toContain("Keep charging");
+  });
+
+  test("a failed Stop is shown after the driver has left the session", async () => {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    mockApi("POST", `/sessions/${SESSION_ID}/stop`, () => response, 404);
+    const car = await openRunningSession();
+    await car.press("Stop charging", "Stop charging", "Back");
+
+    sendResponse({ code: "session_not_found" });
+    await flushPromises();
+
+    expect(car.getRows()[0]).toMatch(/can't find this charge/);
+  });
+
   test("a failure is explained", async () => {
     const car = await openRunningSession();
 
