@@ -6,6 +6,15 @@ import { i18n } from "@/lib/i18n";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
+/** Returns undefined for a body that is not JSON, such as a proxy's error page. */
+function parseBinaryBody(body: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return undefined;
+  }
+}
+
 /** Sets the address, the timeout, the headers and 401 handling on the generated client. */
 export function configureHttpClient(
   apiUrl: string,
@@ -32,6 +41,16 @@ export function configureHttpClient(
         await authStore.signOut("expired");
       }
     }
+    throw error;
+  });
+
+  // The error body of a download arrives as bytes, like the file.
+  response.use(undefined, (error: unknown) => {
+    if (
+      isAxiosError(error) &&
+      error.response?.config.responseType === "arraybuffer"
+    )
+      error.response.data = parseBinaryBody(error.response.data);
     throw error;
   });
 }

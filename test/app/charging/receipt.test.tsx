@@ -92,6 +92,16 @@ test("says so when the PDF cannot be loaded", async () => {
   expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
 });
 
+test("gives the server's reason for a refused PDF", async () => {
+  const body = JSON.stringify({ code: "session_not_found" });
+  mockApi("GET", PDF_PATH, new TextEncoder().encode(body).buffer, 404);
+  await renderReceipt();
+
+  await press("Share PDF");
+
+  expect(await screen.findByText(/can't find this charge/)).toBeOnTheScreen();
+});
+
 test("leads to History", async () => {
   await renderReceipt();
 
