@@ -16,7 +16,7 @@ import { isTransientError } from "@/api/errors";
 
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Change this when a response type changes, to discard caches written by earlier releases. */
+/** A new value discards stored caches. Change it only when an earlier release's cache can no longer be read. */
 const CACHE_VERSION = "1";
 
 /** Android cannot read back an AsyncStorage value of 2 MB or more. */

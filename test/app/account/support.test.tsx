@@ -3,7 +3,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { clearPersonalStorage } from "@/lib/storage";
 
-import { createFailedSession, SESSION_ID } from "../charging/fixtures";
+import {
+  createFailedSession,
+  createSession,
+  SESSION_ID,
+} from "../charging/fixtures";
 import { fillField, press } from "../support/actions";
 import { getRequests, mockApi, mockApiTimeout } from "../support/api";
 import { setOnline } from "../support/network";
@@ -65,8 +69,11 @@ test("calls the stored number when the cache is gone and the server does not ans
   expect(services.links.openUrl).toHaveBeenCalledWith("tel:+442079460000");
 });
 
-test("calls the support line from a failed charge", async () => {
-  mockApi("GET", `/sessions/${SESSION_ID}`, createFailedSession());
+test.each([
+  ["running", createSession],
+  ["failed", createFailedSession],
+])("calls the support line from a %s charge", async (_, createState) => {
+  mockApi("GET", `/sessions/${SESSION_ID}`, createState());
   const { services } = await renderApp({
     route: "ActiveCharging",
     params: { sessionId: SESSION_ID },

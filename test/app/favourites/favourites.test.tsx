@@ -20,7 +20,11 @@ import {
   mockApiTimeout,
 } from "../support/api";
 import { setOnline } from "../support/network";
-import { getCurrentRoute, renderApp } from "../support/renderApp";
+import {
+  getCurrentRoute,
+  renderApp,
+  waitForCacheWrite,
+} from "../support/renderApp";
 import { getSentSocketEvents } from "../support/socket";
 
 const FAVOURITE_PATH = `/favourites/${STATION_ID}`;
@@ -59,6 +63,18 @@ describe("list", () => {
     await renderFavourites();
 
     expect(await screen.findByText(/^Diez/)).toBeOnTheScreen();
+  });
+
+  test("opens a persisted list whose stations have no city", async () => {
+    mockApi("GET", "/favourites", [createSummary({ city: undefined })]);
+    const { unmount } = await renderFavourites();
+    await waitForCacheWrite("listFavourites", "Limburg Süd");
+    unmount();
+    setOnline(false);
+
+    await renderFavourites();
+
+    expect(await screen.findByText("Limburg Süd")).toBeOnTheScreen();
   });
 
   test("lists the nearest station first", async () => {
