@@ -74,9 +74,6 @@ function createStationRow(
   return {
     title: station.name,
     detail: joinDetails([
-      !station.isOpen &&
-        station.status !== "out_of_service" &&
-        t("station:opening.closed"),
       describeAvailability(station),
       station.maxPowerKw !== null &&
         getCarFormatter().formatPower(station.maxPowerKw),

@@ -1,9 +1,13 @@
 import { getLocales } from "expo-localization";
 
-import type { ConnectorType, StationPin } from "@/api/generated";
+import type { ConnectorType } from "@/api/generated";
 import { preferencesSchema } from "@/context/PreferencesContext";
 import { getFormatter } from "@/hooks/useFormatter";
 import { selectLanguage } from "@/hooks/useLanguage";
+import {
+  getAvailabilityTextKey,
+  type StationAvailability,
+} from "@/lib/availability";
 import type { Formatter } from "@/lib/formatter";
 import { i18n } from "@/lib/i18n";
 import { joinDetails } from "@/lib/joinDetails";
@@ -24,14 +28,12 @@ export async function loadLanguage(): Promise<void> {
   );
 }
 
-export function describeAvailability({
-  status,
-  availableCount,
-  pointCount,
-}: Pick<StationPin, "status" | "availableCount" | "pointCount">): string {
-  return status === "available" || status === "occupied"
-    ? t("station:freeCount.long", { availableCount, pointCount })
-    : t(`station:status.${status}`);
+export function describeAvailability(station: StationAvailability): string {
+  const { availableCount, pointCount } = station;
+  return t(`station:${getAvailabilityTextKey(station, "long")}`, {
+    availableCount,
+    pointCount,
+  });
 }
 
 export function describeConnector(

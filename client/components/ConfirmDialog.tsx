@@ -8,6 +8,7 @@ import { ErrorBanner } from "@/components/ErrorBanner";
 import { Surface } from "@/components/Surface";
 import { radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -37,6 +38,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { hasLargeText } = useScreenSize();
+  const margin = hasLargeText ? spacing.lg : spacing.xl;
   const insets = useSafeAreaInsets();
 
   if (!visible) return null;
@@ -55,20 +58,33 @@ export function ConfirmDialog({
           styles.backdrop,
           {
             backgroundColor: colors.scrim,
+            paddingHorizontal: margin,
             paddingTop: insets.top + spacing.lg,
             paddingBottom: insets.bottom + spacing.lg,
           },
         ]}
       >
-        <Surface testID="confirm-dialog" style={styles.dialog}>
+        <Surface
+          testID="confirm-dialog"
+          style={[styles.dialog, { padding: margin }]}
+        >
           <ScrollView
             style={styles.texts}
             contentContainerStyle={styles.textsContent}
           >
-            <AppText role="heading" variant="heading" align="center">
+            <AppText
+              role="heading"
+              variant={hasLargeText ? "subheading" : "heading"}
+              align="center"
+            >
               {title}
             </AppText>
-            <AppText color="textMuted" align="center" style={styles.message}>
+            <AppText
+              variant={hasLargeText ? "detail" : "body"}
+              color="textMuted"
+              align="center"
+              style={styles.message}
+            >
               {message}
             </AppText>
           </ScrollView>
@@ -95,14 +111,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.xl,
   },
   dialog: {
     width: "100%",
     maxWidth: 380,
     maxHeight: "100%",
     gap: spacing.sm,
-    padding: spacing.xl,
     borderRadius: radii.sheet,
   },
   texts: { flexGrow: 0 },

@@ -22,6 +22,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** When set, the row is a radio button with this state. */
   isSelected?: boolean;
+  /** Gives the title the danger colour. */
+  isDestructive?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
   accessibilityHint?: string;
@@ -46,6 +48,7 @@ export function ListRow({
   value,
   trailing,
   isSelected,
+  isDestructive = false,
   disabled = false,
   accessibilityLabel,
   accessibilityHint,
@@ -57,6 +60,7 @@ export function ListRow({
   const hasIndicator =
     onPress !== undefined &&
     [badge, value, trailing].every((part) => part === undefined);
+  const titleColor = isDestructive ? "danger" : "text";
   const content = (
     <>
       {icon && !hasLargeText && (
@@ -66,7 +70,7 @@ export function ListRow({
         <View style={isBadgeBelow ? styles.titleColumn : styles.titleRow}>
           <AppText
             variant="bodyStrong"
-            color={disabled ? "textMuted" : "text"}
+            color={disabled ? "textMuted" : titleColor}
             numberOfLines={hasLargeText ? undefined : 2}
             style={styles.title}
           >

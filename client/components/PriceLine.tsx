@@ -30,21 +30,21 @@ interface PriceLineProps {
 }
 
 export function PriceLine({ label, amount, kind = "item" }: PriceLineProps) {
-  const isStacked = useScreenSize().hasLargeText && kind === "total";
+  const canWrap = useScreenSize().hasLargeText && kind === "total";
 
   return (
     <View
       accessible
       aria-label={`${label}: ${amount}`}
-      style={!isStacked && styles.line}
+      style={[styles.line, canWrap && styles.wrappingLine]}
     >
       <AppText {...LINE_STYLES[kind].label} style={styles.label}>
         {label}
       </AppText>
       <AppText
         {...LINE_STYLES[kind].amount}
-        align={isStacked ? undefined : "right"}
-        style={!isStacked && styles.amount}
+        align="right"
+        style={canWrap ? styles.wrappingAmount : styles.amount}
       >
         {amount}
       </AppText>
@@ -53,7 +53,9 @@ export function PriceLine({ label, amount, kind = "item" }: PriceLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: spacing.md },
+  line: { flexDirection: "row", columnGap: spacing.md },
+  wrappingLine: { flexWrap: "wrap" },
   label: { flexGrow: 1, flexShrink: 1 },
   amount: { flexShrink: 0, maxWidth: "65%" },
+  wrappingAmount: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -7,7 +7,7 @@ export function SheetHandle() {
   const { colors } = useAppTheme();
 
   return (
-    <View style={styles.container}>
+    <View testID="sheet-handle" style={styles.container}>
       <View style={[styles.indicator, { backgroundColor: colors.textMuted }]} />
     </View>
   );

@@ -74,8 +74,12 @@ test("Start charge that cannot go ahead", async ({
   await waitForText(page, "CCS · 300 kW");
   await captureScreen(page, "start-charge-long");
 
+  await overrideResponse(page, QUOTE_REQUEST, {
+    ...QUOTE,
+    price: { ...QUOTE.price, pricePerKwh: 0.65, discountedPricePerKwh: 0.52 },
+  });
   for (const [name, code, text] of [
-    ["price-changed", "price_changed", /^The price has just changed/],
+    ["price-changed", "price_changed", /^The price has just changed to/],
     ["balance", "balance_outstanding", /^Pay your open balance/],
   ]) {
     await overrideResponse(page, "POST /sessions", { code }, 409);

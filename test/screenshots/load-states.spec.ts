@@ -34,7 +34,13 @@ const SCREENS = [
   {
     name: "wallet",
     path: "wallet",
-    requests: ["/wallet", "/payment-methods", "/sessions"],
+    requests: [
+      "/wallet",
+      "/payment-methods",
+      "/subscriptions",
+      "/rfid-orders",
+      "/sessions",
+    ],
   },
   {
     name: "subscriptions",

@@ -27,6 +27,14 @@ async function waitForMap(page: Page) {
   );
 }
 
+async function removeStations(page: Page) {
+  await overrideResponse(page, "GET /stations", { stations: [], clusters: [] });
+  await overrideResponse(page, "GET /stations/nearby", {
+    stations: [],
+    totalCount: 0,
+  });
+}
+
 test("map", async ({ page, openApp, createDriver }) => {
   await openApp({ driver: await createDriver({ hasVehicle: true }) });
   await waitForMap(page);
@@ -47,21 +55,23 @@ test("map", async ({ page, openApp, createDriver }) => {
 });
 
 test("map without stations", async ({ page, openApp }) => {
-  await openApp({ link: MAP_LINK, position: "55,3" });
+  await removeStations(page);
+  await openApp({ link: MAP_LINK });
   await waitForText(page, "No stations here");
   await waitForMap(page);
   await captureScreen(page, "map-empty");
 
   await clickButton(page, "Scan code");
   await page.getByRole("textbox").fill("DE*XXX*E0");
+  await captureOffline(page, "scan");
   await clickButton(page, "Find point");
   await waitForText(page, /don't know that charging point/);
   await captureScreen(page, "scan-unknown");
-  await captureOffline(page, "scan");
 });
 
 test("map with filters that match nothing", async ({ page, openApp }) => {
-  await openApp({ link: MAP_LINK, position: "55,3" });
+  await removeStations(page);
+  await openApp({ link: MAP_LINK });
   await page.getByRole("checkbox", { name: "Highway" }).click();
   await waitForText(page, "No stations match");
   await waitForMap(page);
@@ -249,7 +259,7 @@ test("a report without the camera", async ({ page, openApp, createDriver }) => {
     deny: "camera",
   });
   await clickButton(page, /^Report a problem/);
-  await waitForText(page, "Allow the camera to take a photo.");
+  await waitForText(page, "Allow camera access to add a photo.");
   await captureScreenEnd(page, "station-report-camera-denied");
 });
 

@@ -60,6 +60,7 @@ test("Navigator on a trip", async ({ page, openApp, createDriver }) => {
 
   await clickTopmostButton(page, "Resume trip");
   await page.getByText("You've arrived").waitFor({ timeout: 60_000 });
+  await expect(page.getByText(/^Battery about/)).toBeVisible();
   await captureScreen(page, "navigator-arrived");
 });
 

@@ -29,7 +29,7 @@ test("Trip of a guest", async ({ page, openApp }) => {
   await page.getByRole("textbox").fill("qqqqqq");
   await waitForText(page, "No such model");
   await captureScreen(page, "vehicle-catalogue-empty");
-  await page.getByRole("textbox").clear();
+  await clickButton(page, "Clear search");
 
   await page.getByRole("button", { name: /ID\.3/ }).first().click();
   await page.getByRole("button", { name: /Trip options/ }).click();
@@ -99,7 +99,6 @@ test("Trip plan", async ({ page, openApp, createDriver }) => {
   await submitTrip(page);
   await expect(page.getByText(/^1 · /)).toBeVisible();
   await captureScreen(page, "trip-plan");
-  await captureScreenEnd(page, "trip-plan");
 
   await page.getByText(/^1 · /).click();
   await captureScreen(page, "trip-stop");
@@ -109,6 +108,12 @@ test("Trip plan", async ({ page, openApp, createDriver }) => {
   await page.getByRole("button", { name: "Save route" }).click();
   await expect(page.getByRole("button", { name: "Route saved" })).toBeVisible();
   await captureOffline(page, "trip-plan");
+  // The plan scrolls only while its sheet is fully open.
+  await page.getByTestId("sheet-handle").last().hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 60, { steps: 20 });
+  await page.mouse.up();
+  await captureScreenEnd(page, "trip-plan");
   await page.getByRole("button", { name: "Back" }).click();
   await choosePlace(page, "Add a place on the way", "Strasbourg");
   await captureScreen(page, "trip-filled");
@@ -154,15 +159,19 @@ test("Vehicles", async ({ page, openApp, createDriver }) => {
 
 test("Vehicles with long names", async ({ page, openApp, createDriver }) => {
   const driver = await createDriver();
-  for (const model of [
-    "Mercedes-Benz EQS SUV 580 4MATIC Electric Art Business Class",
-    "Volkswagen ID. Buzz Cargo Pro 4MOTION long wheelbase",
-    "Renault Zoe",
+  for (const [model, batteryKwh, consumptionKwhPer100km] of [
+    [
+      "Mercedes-Benz EQS SUV 580 4MATIC Electric Art Business Class",
+      108.4,
+      23.5,
+    ],
+    ["Volkswagen ID. Buzz Cargo Pro 4MOTION long wheelbase", 86, 24.8],
+    ["Renault Zoe", 52, 17.2],
   ]) {
     await driver.callApi("POST", "/vehicles", {
       model,
-      batteryKwh: 108.4,
-      consumptionKwhPer100km: 23.5,
+      batteryKwh,
+      consumptionKwhPer100km,
       connectorTypes: ["CCS", "Type2", "CHAdeMO", "Schuko"],
     });
   }

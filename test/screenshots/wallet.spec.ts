@@ -40,7 +40,6 @@ const SESSIONS = [
     stationName: "Würzburg Süd",
     kwh: 70,
     costEur: 55.3,
-    paymentStatus: "outstanding",
     startedAt: "2026-12-28T12:00:00Z",
   },
   {
@@ -186,9 +185,14 @@ test.describe("a regular driver", () => {
       ...WALLET,
       balance: { outstandingEur: 5.3, isPaymentPending: false },
     });
+    await overrideResponse(page, "GET /sessions", {
+      sessions: [{ ...SESSIONS[3], paymentStatus: "outstanding" }],
+      nextCursor: null,
+    });
     await openApp({ driver: await createDriver(), link });
     await expect(page.getByText("€5.30 still to pay")).toBeVisible();
     await captureScreen(page, "wallet-balance");
+    await captureScreenEnd(page, "wallet-balance");
   });
 
   test("subscriptions", async ({ page, openApp, createDriver }) => {

@@ -1,34 +1,39 @@
 import { useTranslation } from "react-i18next";
 
-import type { StationPin } from "@/api/generated";
 import { Badge } from "@/components/Badge";
 import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
+import {
+  getAvailabilityTextKey,
+  getDisplayStatus,
+  type StationAvailability,
+} from "@/lib/availability";
 
 interface AvailabilityBadgeProps {
-  station: Pick<StationPin, "status" | "availableCount" | "pointCount">;
+  station: Omit<StationAvailability, "isOpen">;
+  /** Leave it out for a trip's stop, whose `isOpen` holds for the time of planning only. */
+  isOpen?: boolean;
   /** `long` has an icon and spells the count out. */
   variant?: "short" | "long";
   isOutdated?: boolean;
 }
 
-/** Shows "5/8 free", or the status when a count of free points would mislead. */
 export function AvailabilityBadge({
   station,
+  isOpen,
   variant = "short",
   isOutdated,
 }: AvailabilityBadgeProps) {
   const { t } = useTranslation("station");
-  const { status, availableCount, pointCount } = station;
-  const { icon, tone } = STATUS_APPEARANCE[status];
-  const hasCount = status === "available" || status === "occupied";
+  const { availableCount, pointCount } = station;
+  const availability = { ...station, isOpen };
+  const { icon, tone } = STATUS_APPEARANCE[getDisplayStatus(availability)];
 
   return (
     <Badge
-      label={
-        hasCount
-          ? t(`freeCount.${variant}`, { availableCount, pointCount })
-          : t(`status.${status}`)
-      }
+      label={t(getAvailabilityTextKey(availability, variant), {
+        availableCount,
+        pointCount,
+      })}
       icon={variant === "long" ? icon : undefined}
       tone={isOutdated ? "neutral" : tone}
     />

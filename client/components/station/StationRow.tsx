@@ -7,6 +7,7 @@ import { STATUS_APPEARANCE } from "@/components/station/statusAppearance";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
 import { useScreenSize } from "@/hooks/useScreenSize";
+import { getDisplayStatus } from "@/lib/availability";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { joinDetails } from "@/lib/joinDetails";
 import type { ListedStation } from "@/lib/savedStations";
@@ -26,37 +27,33 @@ function AgeBadge({ savedAt }: { savedAt: number }) {
 }
 
 export function StationRow({ station, origin, onPress }: StationRowProps) {
-  const { t } = useTranslation(["station", "common"]);
+  const { t } = useTranslation();
   const { formatDistance, formatMoney, formatPower } = useFormatter();
   const { isNarrow } = useScreenSize();
-  const { icon, tone } = STATUS_APPEARANCE[station.status];
+  const { icon, tone } = STATUS_APPEARANCE[getDisplayStatus(station)];
   const { maxPowerKw, pricePerKwh, savedAt } = station;
   const isLive = savedAt === undefined;
-  const isClosed = station.isOpen === false;
   const details = joinDetails([
     origin && formatDistance(getDistanceKm(origin, station)),
     maxPowerKw !== null && formatPower(maxPowerKw),
     typeof pricePerKwh === "number" &&
-      t("common:units.perKwh", { price: formatMoney(pricePerKwh) }),
+      t("units.perKwh", { price: formatMoney(pricePerKwh) }),
   ]);
-
-  function renderBadge() {
-    if (savedAt !== undefined) return <AgeBadge savedAt={savedAt} />;
-    return isClosed ? (
-      <Badge tone="neutral" label={t("opening.closed")} />
-    ) : (
-      <AvailabilityBadge station={station} />
-    );
-  }
 
   return (
     <ListRow
       // The badge of a saved station shows its age, which leaves the status to the icon.
       icon={isNarrow && isLive ? undefined : icon}
-      tone={isLive && !isClosed ? tone : "neutral"}
+      tone={isLive ? tone : "neutral"}
       title={station.name}
       subtitle={[station.city, details].filter(Boolean).join("\n") || undefined}
-      badge={renderBadge()}
+      badge={
+        isLive ? (
+          <AvailabilityBadge station={station} isOpen={station.isOpen} />
+        ) : (
+          <AgeBadge savedAt={savedAt} />
+        )
+      }
       onPress={() => onPress(station.id)}
     />
   );

@@ -203,7 +203,10 @@ export class GuidanceStore {
     if (laterLegs.length === 0) {
       this.tracker.stop();
       // The car may be charged here, so the estimate does not carry over to another journey.
-      this.setJourneyState({ battery: null });
+      this.setJourneyState({
+        battery: null,
+        finalSocPct: this.state.battery?.socPct ?? null,
+      });
     } else if (leg.stop) {
       this.setJourneyState({
         visit: { estimatedAt: fix.timestamp, chargedSocPct: null },

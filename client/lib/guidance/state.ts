@@ -48,6 +48,8 @@ interface LegState {
   isStopStatusOutdated: boolean;
   isBackupDeclined: boolean;
   visit: StopVisit | null;
+  /** The estimate with which the car reached the destination. */
+  finalSocPct: number | null;
 }
 
 export interface GuidanceState extends LegState {
@@ -84,6 +86,7 @@ export function createLegState(
     isStopStatusOutdated: false,
     isBackupDeclined: false,
     visit: null,
+    finalSocPct: null,
   };
 }
 

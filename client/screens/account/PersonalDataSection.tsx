@@ -43,6 +43,7 @@ export function PersonalDataSection() {
         <ListRow
           icon="trash-2"
           tone="danger"
+          isDestructive
           title={t("deletion.action")}
           subtitle={offlineReason}
           disabled={offlineReason !== undefined}

@@ -6,6 +6,8 @@ import { HeroCard } from "@/components/HeroCard";
 import { Icon } from "@/components/Icon";
 import { createTint, radii, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
+import { useScreenSize } from "@/hooks/useScreenSize";
+import { allowWrapping } from "@/lib/allowWrapping";
 
 interface ProfileHeroProps {
   user: User;
@@ -15,20 +17,23 @@ interface ProfileHeroProps {
 
 export function ProfileHero({ user, isSummary = false }: ProfileHeroProps) {
   const { colors } = useAppTheme();
+  const { hasLargeText } = useScreenSize();
   const [initial = ""] = user.displayName;
 
   return (
     <HeroCard style={styles.card}>
-      <View
-        style={[
-          styles.avatar,
-          { backgroundColor: createTint(colors.onHeroAccent) },
-        ]}
-      >
-        <AppText variant="heading" color="onHeroAccent">
-          {initial.toLocaleUpperCase()}
-        </AppText>
-      </View>
+      {!hasLargeText && (
+        <View
+          style={[
+            styles.avatar,
+            { backgroundColor: createTint(colors.onHeroAccent) },
+          ]}
+        >
+          <AppText variant="heading" color="onHeroAccent">
+            {initial.toLocaleUpperCase()}
+          </AppText>
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText
           variant="subheading"
@@ -43,7 +48,7 @@ export function ProfileHero({ user, isSummary = false }: ProfileHeroProps) {
           numberOfLines={isSummary ? 1 : undefined}
           ellipsizeMode="middle"
         >
-          {user.email}
+          {hasLargeText ? allowWrapping(user.email) : user.email}
         </AppText>
       </View>
       {isSummary && <Icon name="chevron-right" color={colors.onHeroMuted} />}

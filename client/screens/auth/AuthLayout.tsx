@@ -20,11 +20,18 @@ import { LegalLinks } from "./LegalLinks";
 
 interface AuthLayoutProps {
   mode: "signIn" | "signUp" | "resetPassword";
+  /** Replaces the tagline of `mode`. */
+  tagline?: string;
   onSwitchMode: () => void;
   children: ReactNode;
 }
 
-export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
+export function AuthLayout({
+  mode,
+  tagline,
+  onSwitchMode,
+  children,
+}: AuthLayoutProps) {
   const { t } = useTranslation(["auth", "common"]);
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -69,7 +76,7 @@ export function AuthLayout({ mode, onSwitchMode, children }: AuthLayoutProps) {
           </AppText>
           {!isShort && (
             <AppText color="textMuted" style={styles.tagline}>
-              {t(`${mode}.tagline`)}
+              {tagline ?? t(`${mode}.tagline`)}
             </AppText>
           )}
         </View>

@@ -117,6 +117,7 @@ export default function ResetPasswordScreen({
   navigation,
   route,
 }: StackScreenProps<"ResetPassword">) {
+  const { t } = useTranslation("auth");
   const { email } = route.params;
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -128,6 +129,7 @@ export default function ResetPasswordScreen({
   return (
     <AuthLayout
       mode="resetPassword"
+      tagline={isCodeSent ? t("resetPassword.codeSent") : undefined}
       onSwitchMode={() => navigation.replace("SignIn")}
     >
       {isCodeSent ? (

@@ -11,6 +11,7 @@ import { Surface } from "@/components/Surface";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useScreenSize } from "@/hooks/useScreenSize";
+import { useOwnPriceParts } from "@/screens/charging/useOwnPriceParts";
 
 export function QuoteSummary({
   quote: { location, price },
@@ -20,6 +21,7 @@ export function QuoteSummary({
   const { t } = useTranslation(["charging", "common", "station"]);
   const { formatPercent, formatPower, formatUnitPrice } = useFormatter();
   const { hasLargeText } = useScreenSize();
+  const ownPriceParts = useOwnPriceParts(price);
   const { stationName, pointLabel, connectorType, powerKw } = location;
   const connectorName = t(
     `station:connectorTypes.${connectorType ?? "unknown"}`,
@@ -71,11 +73,7 @@ export function QuoteSummary({
           <PriceLine
             kind="total"
             label={t("start.youPay")}
-            amount={
-              price.pricePerMin > 0
-                ? `${formatPerKwh(price.discountedPricePerKwh)}\n+ ${formatPerMinute(price.discountedPricePerMin)}`
-                : formatPerKwh(price.discountedPricePerKwh)
-            }
+            amount={ownPriceParts.join("\n+ ")}
           />
         </Surface>
       </View>

@@ -23,8 +23,11 @@ import { reportError } from "@/lib/reportError";
 import { LimitRow } from "@/screens/charging/LimitRow";
 import { QuoteSummary } from "@/screens/charging/QuoteSummary";
 import { useOpenWallet } from "@/screens/charging/useOpenWallet";
+import { useOwnPriceParts } from "@/screens/charging/useOwnPriceParts";
 import { VehicleRow } from "@/screens/charging/VehicleRow";
 import { CardPickerSheet } from "@/screens/wallet/cards/CardPickerSheet";
+
+const PRICE_FIELDS = ["pricePerKwh", "pricePerMin", "discountPct"] as const;
 
 interface StartChargeFormProps {
   quote: ChargeQuote;
@@ -61,6 +64,13 @@ export function StartChargeForm({
     selectedVehicleId ? id === selectedVehicleId : isDefault,
   );
   const isCardRefused = getErrorCode(start.error) === "payment_refused";
+  const ownPriceParts = useOwnPriceParts(quote.price);
+  const refusedPrice =
+    getErrorCode(start.error) === "price_changed" &&
+    start.variables?.confirmedPrice;
+  const isNewPriceLoaded =
+    refusedPrice &&
+    PRICE_FIELDS.some((field) => refusedPrice[field] !== quote.price[field]);
   const isStarting = start.isPending || start.isSuccess;
 
   function openSession(sessionId: string) {
@@ -131,7 +141,14 @@ export function StartChargeForm({
     }
     return (
       <>
-        <ErrorBanner error={start.error} />
+        {isNewPriceLoaded ? (
+          <Banner
+            icon="alert-circle"
+            message={t("start.newPrice", { price: ownPriceParts.join(" + ") })}
+          />
+        ) : (
+          <ErrorBanner error={start.error} />
+        )}
         {isShort && !start.error && !offlineReason && (
           <AppText variant="caption" color="textMuted" align="center">
             {t("start.holdSummary", {

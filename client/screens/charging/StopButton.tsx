@@ -41,8 +41,8 @@ export function StopButton({ session }: { session: Session }) {
       />
       <ConfirmDialog
         visible={isConfirming}
-        title={t(`${action}.title`)}
-        message={t(stop.error ? "active.loadFailedNote" : `${action}.message`)}
+        title={t(stop.error ? `${action}.failedTitle` : `${action}.title`)}
+        message={t(stop.error ? "stop.failedMessage" : `${action}.message`)}
         confirmLabel={t(`${action}.action`)}
         cancelLabel={t(`${action}.decline`)}
         isLoading={stop.isPending}

@@ -99,6 +99,8 @@ function MapContent({
     searchedPlace,
     pointsPerKm: size.width / getWidthKm(viewport),
   });
+  const hasStations =
+    stations.pins.length > 0 || Boolean(stations.nearby?.stations.length);
   const activeFilterCount = countActiveFilters(filterControl.selection);
 
   const sheetHeight =
@@ -121,8 +123,11 @@ function MapContent({
       viewportHeight / size.width,
     );
   });
-  // The map grows when the station sheet replaces the tab bar.
-  useEffect(() => showSelectedStation(), [selectedStation?.id, size.height]);
+  // The map grows when the station sheet replaces the tab bar, and its padding follows the font size.
+  useEffect(
+    () => showSelectedStation(),
+    [selectedStation?.id, size.width, viewportHeight],
+  );
 
   function selectStation(nextStationId: string) {
     navigation.setParams({
@@ -208,7 +213,10 @@ function MapContent({
           )}
           <View pointerEvents="box-none" style={styles.banners}>
             {stations.isUnreachable && (
-              <OutdatedBanner onRetry={stations.refetch} />
+              <OutdatedBanner
+                hasStations={hasStations}
+                onRetry={stations.refetch}
+              />
             )}
             {isUnavailable && (
               <Banner

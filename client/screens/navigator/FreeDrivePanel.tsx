@@ -16,6 +16,7 @@ import { useRuntime } from "@/context/RuntimeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useScreenSize } from "@/hooks/useScreenSize";
+import { getDisplayStatus } from "@/lib/availability";
 import { createStationJourney } from "@/lib/guidance/journey";
 import { joinDetails } from "@/lib/joinDetails";
 
@@ -33,12 +34,12 @@ function StationAheadRow({
   entry: StationAhead;
   isOutdated: boolean;
 }) {
-  const { t } = useTranslation(["navigator", "station"]);
+  const { t } = useTranslation("navigator");
   const { formatDistance, formatPower } = useFormatter();
   const { guidance } = useRuntime();
   const { isNarrow } = useScreenSize();
   const { station, roadDistanceKm, detourKm } = entry;
-  const { icon, tone } = STATUS_APPEARANCE[station.status];
+  const { icon, tone } = STATUS_APPEARANCE[getDisplayStatus(station)];
 
   return (
     <ListRow
@@ -46,15 +47,18 @@ function StationAheadRow({
       tone={isOutdated ? "neutral" : tone}
       title={station.name}
       subtitle={joinDetails([
-        !station.isOpen &&
-          station.status !== "out_of_service" &&
-          t("station:opening.closed"),
         formatDistance(roadDistanceKm),
         station.maxPowerKw !== null && formatPower(station.maxPowerKw),
         detourKm !== null &&
           t("freeDrive.detour", { distance: formatDistance(detourKm) }),
       ])}
-      badge={<AvailabilityBadge station={station} isOutdated={isOutdated} />}
+      badge={
+        <AvailabilityBadge
+          station={station}
+          isOpen={station.isOpen}
+          isOutdated={isOutdated}
+        />
+      }
       onPress={() => guidance.setJourney(createStationJourney(station))}
     />
   );

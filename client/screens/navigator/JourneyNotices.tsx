@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { isDefinitiveRefusal } from "@/api/errors";
 import { ActionButton } from "@/components/ActionButton";
 import { Banner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { spacing } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -161,7 +162,7 @@ export function JourneyNotices({
       />
     );
   }
-  return null;
+  return <OfflineBanner message={t("offline")} />;
 }
 
 const styles = StyleSheet.create({

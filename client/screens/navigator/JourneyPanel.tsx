@@ -33,6 +33,8 @@ import { JourneyNotices } from "./JourneyNotices";
 
 /** On a narrower screen, the stop's texts need the room of its icon. */
 const MIN_WIDTH_FOR_ICON = 360;
+/** The planned charge time is shown while the start level is this close to the planned one. */
+const MAX_START_SOC_DEVIATION_PCT = 5;
 
 interface JourneyPanelProps {
   state: GuidanceState;
@@ -54,16 +56,22 @@ function StopRow({ state, stop }: StopProps) {
   const { width } = useWindowDimensions();
   const { track, progress, stopStatus, isStopStatusOutdated, visit } = state;
   const station = stopStatus?.station ?? stop.station;
-  const { icon, tone } = STATUS_APPEARANCE[station.status];
+  const isOutdated = !visit && (!isOnline || isStopStatusOutdated);
+  // The driver's own charge makes the stop occupied.
+  const { icon, tone } =
+    STATUS_APPEARANCE[hasCharged(state) ? "available" : station.status];
   const distance =
     track &&
     !visit &&
     preventWrapping(formatDistance(getRemainder(track, progress).distanceKm));
-  const startSocPct = visit
-    ? getBattery(state)?.socPct
-    : estimateArrivalSocPct(state);
+  const startSocPct =
+    (visit ? getBattery(state)?.socPct : estimateArrivalSocPct(state)) ??
+    stop.arrivalSocPct;
+  const isChargeTimeValid =
+    !hasCharged(state) &&
+    Math.abs(startSocPct - stop.arrivalSocPct) <= MAX_START_SOC_DEVIATION_PCT;
   const charge = t("stop.charge", {
-    from: formatNumber(roundSocPct(startSocPct ?? stop.arrivalSocPct)),
+    from: formatNumber(roundSocPct(startSocPct)),
     to: formatPercent(Math.ceil(stop.chargeToPct)),
   });
 
@@ -71,21 +79,18 @@ function StopRow({ state, stop }: StopProps) {
     <RowGroup>
       <ListRow
         icon={width >= MIN_WIDTH_FOR_ICON ? icon : undefined}
-        tone={tone}
+        tone={isOutdated ? "neutral" : tone}
         title={
           distance ? `${stop.station.name} · ${distance}` : stop.station.name
         }
         subtitle={joinDetails([
           !hasEnoughCharge(state) && charge,
-          !hasCharged(state) && formatDuration(stop.chargeMin),
+          isChargeTimeValid && formatDuration(stop.chargeMin),
         ])}
         // The status is no longer refreshed at the stop.
         trailing={
           visit ? undefined : (
-            <AvailabilityBadge
-              station={station}
-              isOutdated={!isOnline || isStopStatusOutdated}
-            />
+            <AvailabilityBadge station={station} isOutdated={isOutdated} />
           )
         }
         onPress={() =>
@@ -132,6 +137,29 @@ function StopActions({ state, stop }: StopProps) {
   );
 }
 
+function DestinationRow({ state, journey }: Omit<JourneyPanelProps, "onEnd">) {
+  const { t } = useTranslation("navigator");
+  const { formatPercent } = useFormatter();
+  const { finalSocPct } = state;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="map-pin"
+        tone="info"
+        title={journey.leg.target.name}
+        subtitle={
+          finalSocPct !== null
+            ? t("battery.estimate", {
+                percent: formatPercent(roundSocPct(finalSocPct)),
+              })
+            : undefined
+        }
+      />
+    </RowGroup>
+  );
+}
+
 export function JourneyPanel({ state, journey, onEnd }: JourneyPanelProps) {
   const { t } = useTranslation("common");
   const { guidance } = useRuntime();
@@ -140,7 +168,10 @@ export function JourneyPanel({ state, journey, onEnd }: JourneyPanelProps) {
 
   if (isAtDestination(state))
     return (
-      <ActionButton label={t("actions.done")} icon="check" onPress={onEnd} />
+      <>
+        <DestinationRow state={state} journey={journey} />
+        <ActionButton label={t("actions.done")} icon="check" onPress={onEnd} />
+      </>
     );
 
   return (

@@ -7,7 +7,11 @@ import { createStationMarker } from "@/components/map/createMarkers";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { EUROPE_BOUNDS, getBoundsAround } from "@/lib/geography";
-import { getCarPosition, type GuidanceState } from "@/lib/guidance/state";
+import {
+  getCarPosition,
+  type GuidanceState,
+  hasCharged,
+} from "@/lib/guidance/state";
 import { createRoutePolylines } from "@/lib/tripPlan";
 import type { MapHandle, MapMarker, MapPadding } from "@/platform/map/types";
 
@@ -63,9 +67,12 @@ export function NavigatorMap({
   }, [car, isFollowing, zoom]);
 
   const stopStation = state.stopStatus?.station ?? leg?.stop?.station;
-  const pins = stopStation
-    ? [...stations.filter(({ id }) => id !== stopStation.id), stopStation]
-    : stations;
+  const otherStations = stations.filter(({ id }) => id !== stopStation?.id);
+  // The driver's own charge makes the stop occupied, so it then has a marker without a status.
+  const pins =
+    stopStation && !hasCharged(state)
+      ? [...otherStations, stopStation]
+      : otherStations;
   const markers: MapMarker[] = pins.map((pin) =>
     createStationMarker(pin, formatter),
   );

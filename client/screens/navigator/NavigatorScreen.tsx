@@ -16,6 +16,7 @@ import { sizes, spacing } from "@/constants/theme";
 import { usePlatform, useRuntime } from "@/context/RuntimeContext";
 import { useGuidanceState } from "@/hooks/useGuidance";
 import { usePermission } from "@/hooks/usePermission";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useSheetAppearance } from "@/hooks/useSheetAppearance";
 import { isAtDestination } from "@/lib/guidance/state";
 import { reportError } from "@/lib/reportError";
@@ -29,7 +30,11 @@ import { MapControls } from "./MapControls";
 import { NavigatorMap } from "./NavigatorMap";
 import { useStationsAhead } from "./useStationsAhead";
 
-const MAX_PANEL_SHARE = { journey: 0.56, freeDrive: 0.42 };
+const MAX_PANEL_SHARE = {
+  journey: 0.56,
+  largeTextJourney: 0.7,
+  freeDrive: 0.42,
+};
 /** The camera centres the car in a strip of this height above the panel. */
 const CAR_STRIP_HEIGHT = 128;
 
@@ -88,11 +93,13 @@ export default function NavigatorScreen({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { hasLargeText } = useScreenSize();
   const { backgroundStyle } = useSheetAppearance();
   const stationsAhead = useStationsAhead(state.fix !== null);
   const [isFollowing, setIsFollowing] = useState(true);
   const [panelHeight, setPanelHeight] = useState(0);
   const { journey, progress } = state;
+  const journeyPanelKind = hasLargeText ? "largeTextJourney" : "journey";
   const reachedStationId =
     progress.status === "arrived" ? journey?.leg.target.stationId : undefined;
 
@@ -177,7 +184,8 @@ export default function NavigatorScreen({
           {
             paddingBottom: Math.max(insets.bottom, spacing.lg),
             maxHeight:
-              height * MAX_PANEL_SHARE[journey ? "journey" : "freeDrive"],
+              height *
+              MAX_PANEL_SHARE[journey ? journeyPanelKind : "freeDrive"],
           },
         ]}
       >

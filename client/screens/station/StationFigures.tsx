@@ -12,10 +12,10 @@ export function StationFigures({ station }: { station: StationDetail }) {
   const { t } = useTranslation("station");
   const {
     formatDuration,
-    formatMoney,
     formatNumber,
     formatPercent,
     formatPower,
+    formatUnitPrice,
   } = useFormatter();
   const { chargePoints, discount, expectedCharge, startSuccessPct } = station;
   const price = findHeadlinePrice(chargePoints);
@@ -23,7 +23,8 @@ export function StationFigures({ station }: { station: StationDetail }) {
 
   const tiles: ValueTile[] = [
     {
-      value: price === undefined ? t("tiles.unknownPrice") : formatMoney(price),
+      value:
+        price === undefined ? t("tiles.unknownPrice") : formatUnitPrice(price),
       label: t(discount ? "tiles.ownPrice" : "tiles.price"),
     },
   ];

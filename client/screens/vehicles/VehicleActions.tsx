@@ -44,6 +44,7 @@ export function VehicleActions({ vehicle, deletion }: VehicleActionsProps) {
         <ListRow
           icon="trash-2"
           tone="danger"
+          isDestructive
           title={t("form.delete")}
           trailing={null}
           disabled={!isOnline}

@@ -18,6 +18,8 @@ import { TextInputBox } from "@/components/TextInputBox";
 import { contentColumn, spacing } from "@/constants/theme";
 import { useAppTheme } from "@/context/ThemeContext";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useScreenSize } from "@/hooks/useScreenSize";
+import { allowWrapping } from "@/lib/allowWrapping";
 import { joinDetails } from "@/lib/joinDetails";
 import { preventWrapping } from "@/lib/preventWrapping";
 
@@ -30,10 +32,12 @@ interface VehicleCatalogueProps {
 
 /** A full-screen search in the vehicle catalogue. */
 export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
-  const { t } = useTranslation(["vehicles", "common"]);
+  const { t } = useTranslation(["vehicles", "common", "map"]);
   const { colors } = useAppTheme();
   const { formatEnergy, formatPower } = useFormatter();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useScreenSize();
+  const credit = t("catalogue.credit");
   const [text, setText] = useState("");
   const results = useQuery({
     ...searchVehicleModelsOptions({ query: { query: text.trim() } }),
@@ -113,6 +117,9 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
                   tone="neutral"
                   title={t("catalogue.emptyTitle")}
                   message={t("catalogue.emptyMessage")}
+                  actionLabel={t("map:search.clear")}
+                  actionIcon="x"
+                  onAction={() => setText("")}
                 />
               ) : (
                 <RowGroup>
@@ -129,7 +136,7 @@ export function VehicleCatalogue({ onSelect, onClose }: VehicleCatalogueProps) {
             }
           </QueryContent>
           <AppText variant="caption" color="textMuted">
-            {t("catalogue.credit")}
+            {hasLargeText ? allowWrapping(credit) : credit}
           </AppText>
         </KeyboardAwareScrollView>
       </View>

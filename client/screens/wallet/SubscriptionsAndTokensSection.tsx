@@ -3,22 +3,28 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
+import { SkeletonRows } from "@/components/SkeletonRows";
 import { useRfidOrders } from "@/hooks/useRfidOrders";
 import { useSubscriptions } from "@/hooks/useSubscriptions";
 import { OrderStatusBadge } from "@/screens/wallet/rfid/OrderStatusBadge";
 import { useSubscriptionSummary } from "@/screens/wallet/subscriptions/useSubscriptionSummary";
 
-/** Leads to subscriptions and tokens. Those screens show loading and error states. */
+/** Leads to subscriptions and tokens. Those screens show the error states. */
 export function SubscriptionsAndTokensSection() {
   const { t } = useTranslation("wallet");
   const navigation = useNavigation();
   const summarizeSubscription = useSubscriptionSummary();
+  const subscriptionsQuery = useSubscriptions();
+  const ordersQuery = useRfidOrders();
   const subscriptions =
-    useSubscriptions().data?.filter(({ status }) => status === "active") ?? [];
+    subscriptionsQuery.data?.filter(({ status }) => status === "active") ?? [];
   const orders =
-    useRfidOrders().data?.filter(({ blockedAt }) => blockedAt === null) ?? [];
+    ordersQuery.data?.filter(({ blockedAt }) => blockedAt === null) ?? [];
   const openSubscriptions = () => navigation.navigate("Subscriptions");
   const openTokens = () => navigation.navigate("RfidTokens");
+
+  if (subscriptionsQuery.isLoading && ordersQuery.isLoading)
+    return <SkeletonRows rowCount={2} title={t("subscriptionsAndTokens")} />;
 
   return (
     <RowGroup title={t("subscriptionsAndTokens")}>

@@ -197,13 +197,13 @@ test("shows the new price when it changed before the start", async () => {
   await screen.findByText("CCS · 300 kW");
   mockApi("GET", QUOTE_PATH, {
     ...QUOTE,
-    price: { ...QUOTE.price, discountedPricePerKwh: 0.52 },
+    price: { ...QUOTE.price, pricePerKwh: 0.65, discountedPricePerKwh: 0.52 },
   });
 
   await press("Start charging");
 
   expect(await screen.findByLabelText("You pay: €0.52/kWh")).toBeOnTheScreen();
-  expect(screen.getByText(/The price has just changed/)).toBeOnTheScreen();
+  expect(screen.getByText(/has just changed to €0.52\/kWh/)).toBeOnTheScreen();
 });
 
 test("repeats the idempotency key after a timeout", async () => {

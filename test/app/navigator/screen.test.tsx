@@ -9,7 +9,12 @@ import { mockMapStations, mockStation } from "../map/fixtures";
 import { createFakeMapServices, createFakePermission } from "../map/services";
 import { renderStation } from "../station/renderStation";
 import { press } from "../support/actions";
-import { getRequests, mockApi, mockApiError } from "../support/api";
+import {
+  getRequests,
+  mockApi,
+  mockApiError,
+  mockApiTimeout,
+} from "../support/api";
 import { setOnline } from "../support/network";
 import { getCurrentRoute, renderApp, waitForRoute } from "../support/renderApp";
 import { createFakeServices } from "../support/services";
@@ -84,6 +89,24 @@ test("shows the time and distance to the destination, with the stop", async () =
   await drive(await renderJourney(), 50);
 
   expect(screen.getByText("35 min · 6 km to Munich")).toBeOnTheScreen();
+});
+
+test("says that directions carry on while offline", async () => {
+  await drive(await renderJourney(), 0);
+
+  setOnline(false);
+
+  expect(screen.getByText(/offline. Directions carry on/)).toBeOnTheScreen();
+});
+
+test("hides the planned charge time when the battery level differs from the plan", async () => {
+  mockApiTimeout("POST", "/routes");
+  await drive(await renderJourney(), 0);
+  expect(screen.getByText(/^Charge .*min$/)).toBeOnTheScreen();
+
+  await enterBatteryLevel("Battery about 20%. Correct it", 50);
+
+  expect(screen.getByText(/^Charge .*80%$/)).toBeOnTheScreen();
 });
 
 test("shows the speed limit", async () => {
@@ -250,7 +273,9 @@ test("Navigate on a station says why there is no route", async () => {
   await press("Navigate");
   await drive(services, 0);
 
-  expect(await screen.findByText(/No road or ferry/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/can't find a road or ferry/),
+  ).toBeOnTheScreen();
 });
 
 test("free drive shows the detour of a station across the motorway", async () => {
@@ -272,6 +297,25 @@ test("free drive names the next free station on this side of the road", async ()
   expect(
     await screen.findByText("Next free station: Bad Camberg"),
   ).toBeOnTheScreen();
+});
+
+test("free drive lists a closed station as closed, whatever its status", async () => {
+  const station = { ...STATION, status: "out_of_service", isOpen: false };
+  mockApi("GET", "/stations/ahead", [{ ...STATIONS_AHEAD[0], station }]);
+  const { services } = await renderApp({ route: "Navigator" });
+
+  await drive(services, 0);
+
+  expect(await screen.findByText("Closed")).toBeOnTheScreen();
+});
+
+test("free drive says that the stations did not load", async () => {
+  mockApiTimeout("GET", "/stations/ahead");
+  const { services } = await renderApp({ route: "Navigator" });
+
+  await drive(services, 0);
+
+  expect(await screen.findByText(/The stations didn't load/)).toBeOnTheScreen();
 });
 
 test("one tap in free drive navigates to the station", async () => {

@@ -94,6 +94,6 @@ test("says why a photo cannot be taken without the camera permission", async () 
   await renderReport(overridePermission("camera", "denied"));
 
   expect(
-    await screen.findByText("Allow the camera to take a photo."),
+    await screen.findByText("Allow camera access to add a photo."),
   ).toBeOnTheScreen();
 });

@@ -184,9 +184,7 @@ describe("a stop", () => {
 
     await press("Stop 1, Königsforst West");
 
-    expect(
-      screen.getByText("No station in reach after this one"),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("No backup station in reach")).toBeOnTheScreen();
   });
 
   test("is replaced by the chosen alternative", async () => {
@@ -240,7 +238,7 @@ describe("without a plan", () => {
     await openPlan({ request: { ...REQUEST, startSocPct: 5 } });
 
     expect(
-      await screen.findByText(/5% leaves nothing above your arrival reserve/),
+      await screen.findByText(/5% leaves nothing above “Arrive with at least”/),
     ).toBeOnTheScreen();
   });
 

@@ -36,7 +36,7 @@ test("opens the receipt of a charge", async () => {
 test.each([
   [{ state: "failed", kwh: 0 }, /Didn't start/],
   [{ state: "failed" }, /Ended early/],
-  [{ paymentStatus: "outstanding" }, /Unpaid/],
+  [{ paymentStatus: "outstanding" }, /Payment due/],
 ])("marks a session with %j", async (overrides, expected) => {
   await renderHistory([{ ...SESSION_SUMMARY, ...overrides }]);
 
