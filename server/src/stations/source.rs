@@ -114,14 +114,6 @@ impl SourcePoint {
     pub fn is_visible(&self) -> bool {
         self.is_listed && !self.connectors.is_empty()
     }
-
-    pub(super) fn get_evse_key(&self) -> Option<String> {
-        self.evse_id.as_deref().and_then(normalize_evse_id)
-    }
-
-    pub(super) fn get_status_time(&self, now: DateTime<Utc>) -> Option<DateTime<Utc>> {
-        self.status_updated_at.map(|time| time.min(now))
-    }
 }
 
 /// `None` means unknown.

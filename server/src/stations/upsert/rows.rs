@@ -5,12 +5,14 @@
 //! rows directly; in `FROM` it would first copy each array into a temporary table.
 
 use chrono::{DateTime, Utc};
+use rust_decimal::Decimal;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::stations::networks::insert_networks;
 use crate::stations::{
-    SourceConnector, SourcePoint, SourceStation, find_time_zone, get_display_name,
+    ConnectorType, CurrentType, PointStatus, SourceConnector, SourcePoint, SourceStation,
+    find_time_zone, get_display_name, normalize_evse_id,
 };
 
 /// A record with its derived id and the id of its parent row.
@@ -122,11 +124,44 @@ pub async fn upsert_station_rows(
     .await
 }
 
+struct PointColumns<'a> {
+    ids: Vec<Uuid>,
+    station_ids: Vec<Uuid>,
+    references: Vec<&'a str>,
+    evse_ids: Vec<Option<&'a str>>,
+    evse_keys: Vec<Option<String>>,
+    labels: Vec<Option<&'a str>>,
+    listed_flags: Vec<bool>,
+    statuses: Vec<PointStatus>,
+    status_times: Vec<Option<DateTime<Utc>>>,
+}
+
+impl<'a> PointColumns<'a> {
+    fn new(rows: &[Row<'a, SourcePoint>], now: DateTime<Utc>) -> Self {
+        Self {
+            ids: collect_ids(rows),
+            station_ids: collect_parent_ids(rows),
+            references: collect_column(rows, |point| point.reference.as_str()),
+            evse_ids: collect_column(rows, |point| point.evse_id.as_deref()),
+            evse_keys: collect_column(rows, |point| {
+                point.evse_id.as_deref().and_then(normalize_evse_id)
+            }),
+            labels: collect_column(rows, |point| point.label.as_deref()),
+            listed_flags: collect_column(rows, SourcePoint::is_visible),
+            statuses: collect_column(rows, |point| point.status),
+            status_times: collect_column(rows, |point| {
+                point.status_updated_at.map(|time| time.min(now))
+            }),
+        }
+    }
+}
+
 pub async fn insert_point_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourcePoint>],
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
+    let columns = PointColumns::new(rows, now);
     sqlx::query!(
         "INSERT INTO charge_points (
              id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
@@ -134,15 +169,15 @@ pub async fn insert_point_rows(
          SELECT
              unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::text[]), unnest($5::text[]),
              unnest($6::text[]), unnest($7::bool[]), unnest($8::point_status[]), unnest($9::timestamptz[])",
-        &collect_ids(rows),
-        &collect_parent_ids(rows),
-        collect_column(rows, |point| point.reference.as_str()) as _,
-        collect_column(rows, |point| point.evse_id.as_deref()) as _,
-        collect_column(rows, SourcePoint::get_evse_key) as _,
-        collect_column(rows, |point| point.label.as_deref()) as _,
-        &collect_column(rows, SourcePoint::is_visible),
-        collect_column(rows, |point| point.status) as _,
-        collect_column(rows, |point| point.get_status_time(now)) as _,
+        columns.ids as _,
+        columns.station_ids as _,
+        columns.references as _,
+        columns.evse_ids as _,
+        columns.evse_keys as _,
+        columns.labels as _,
+        columns.listed_flags as _,
+        columns.statuses as _,
+        columns.status_times as _,
     )
     .execute(connection)
     .await?;
@@ -156,6 +191,7 @@ pub async fn upsert_point_rows(
     rows: &[Row<'_, SourcePoint>],
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Uuid>> {
+    let columns = PointColumns::new(rows, now);
     sqlx::query_scalar!(
         "INSERT INTO charge_points AS old (
              id, station_id, reference, evse_id, evse_key, label, is_listed, status, status_updated_at
@@ -172,24 +208,55 @@ pub async fn upsert_point_rows(
              IS DISTINCT FROM (excluded.reference, excluded.evse_id, excluded.label, excluded.is_listed)
              OR (old.status <> excluded.status AND coalesce(old.status_updated_at, excluded.status_updated_at) IS NULL)
          RETURNING station_id",
-        &collect_ids(rows),
-        &collect_parent_ids(rows),
-        collect_column(rows, |point| point.reference.as_str()) as _,
-        collect_column(rows, |point| point.evse_id.as_deref()) as _,
-        collect_column(rows, SourcePoint::get_evse_key) as _,
-        collect_column(rows, |point| point.label.as_deref()) as _,
-        &collect_column(rows, SourcePoint::is_visible),
-        collect_column(rows, |point| point.status) as _,
-        collect_column(rows, |point| point.get_status_time(now)) as _,
+        columns.ids as _,
+        columns.station_ids as _,
+        columns.references as _,
+        columns.evse_ids as _,
+        columns.evse_keys as _,
+        columns.labels as _,
+        columns.listed_flags as _,
+        columns.statuses as _,
+        columns.status_times as _,
     )
     .fetch_all(connection)
     .await
+}
+
+struct ConnectorColumns<'a> {
+    ids: Vec<Uuid>,
+    point_ids: Vec<Uuid>,
+    references: Vec<&'a str>,
+    connector_types: Vec<Option<ConnectorType>>,
+    current_types: Vec<Option<CurrentType>>,
+    powers_kw: Vec<Option<f64>>,
+    tariffs_per_kwh: Vec<Option<Decimal>>,
+    tariffs_per_min: Vec<Option<Decimal>>,
+}
+
+impl<'a> ConnectorColumns<'a> {
+    fn new(rows: &[Row<'a, SourceConnector>]) -> Self {
+        Self {
+            ids: collect_ids(rows),
+            point_ids: collect_parent_ids(rows),
+            references: collect_column(rows, |connector| connector.reference.as_str()),
+            connector_types: collect_column(rows, |connector| connector.connector_type),
+            current_types: collect_column(rows, |connector| connector.current_type),
+            powers_kw: collect_column(rows, |connector| connector.power_kw),
+            tariffs_per_kwh: collect_column(rows, |connector| {
+                connector.price.map(|price| price.per_kwh)
+            }),
+            tariffs_per_min: collect_column(rows, |connector| {
+                connector.price.map(|price| price.per_min)
+            }),
+        }
+    }
 }
 
 pub async fn insert_connector_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourceConnector>],
 ) -> sqlx::Result<()> {
+    let columns = ConnectorColumns::new(rows);
     sqlx::query!(
         "INSERT INTO connectors (
              id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
@@ -197,14 +264,14 @@ pub async fn insert_connector_rows(
          SELECT
              unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::text[]), unnest($4::connector_type[]),
              unnest($5::current_type[]), unnest($6::float8[]), unnest($7::numeric[]), unnest($8::numeric[])",
-        &collect_ids(rows),
-        &collect_parent_ids(rows),
-        collect_column(rows, |connector| connector.reference.as_str()) as _,
-        collect_column(rows, |connector| connector.connector_type) as _,
-        collect_column(rows, |connector| connector.current_type) as _,
-        collect_column(rows, |connector| connector.power_kw) as _,
-        collect_column(rows, |connector| connector.price.map(|price| price.per_kwh)) as _,
-        collect_column(rows, |connector| connector.price.map(|price| price.per_min)) as _,
+        columns.ids as _,
+        columns.point_ids as _,
+        columns.references as _,
+        columns.connector_types as _,
+        columns.current_types as _,
+        columns.powers_kw as _,
+        columns.tariffs_per_kwh as _,
+        columns.tariffs_per_min as _,
     )
     .execute(connection)
     .await?;
@@ -216,6 +283,7 @@ pub async fn upsert_connector_rows(
     connection: &mut PgConnection,
     rows: &[Row<'_, SourceConnector>],
 ) -> sqlx::Result<Vec<Uuid>> {
+    let columns = ConnectorColumns::new(rows);
     sqlx::query_scalar!(
         "INSERT INTO connectors AS old (
              id, charge_point_id, reference, connector_type, current_type, power_kw, tariff_per_kwh, tariff_per_min
@@ -229,14 +297,14 @@ pub async fn upsert_connector_rows(
              tariff_per_kwh = excluded.tariff_per_kwh, tariff_per_min = excluded.tariff_per_min
          WHERE old IS DISTINCT FROM excluded
          RETURNING charge_point_id",
-        &collect_ids(rows),
-        &collect_parent_ids(rows),
-        collect_column(rows, |connector| connector.reference.as_str()) as _,
-        collect_column(rows, |connector| connector.connector_type) as _,
-        collect_column(rows, |connector| connector.current_type) as _,
-        collect_column(rows, |connector| connector.power_kw) as _,
-        collect_column(rows, |connector| connector.price.map(|price| price.per_kwh)) as _,
-        collect_column(rows, |connector| connector.price.map(|price| price.per_min)) as _,
+        columns.ids as _,
+        columns.point_ids as _,
+        columns.references as _,
+        columns.connector_types as _,
+        columns.current_types as _,
+        columns.powers_kw as _,
+        columns.tariffs_per_kwh as _,
+        columns.tariffs_per_min as _,
     )
     .fetch_all(connection)
     .await
