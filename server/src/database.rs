@@ -8,7 +8,7 @@ use futures::stream::BoxStream;
 use secrecy::ExposeSecret;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
-use sqlx::{Connection, Executor, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 use tokio::task::coop::cooperative;
 
 use crate::jobs::JobQueue;
@@ -82,6 +82,26 @@ fn parse_database_url(url: &str) -> anyhow::Result<PgConnectOptions> {
         PgSslMode::Prefer => options.ssl_mode(PgSslMode::VerifyFull),
         _ => options,
     })
+}
+
+/// Work that runs one transaction at a time, across all instances and commands.
+#[derive(Clone, Copy)]
+pub enum AdvisoryLock {
+    /// Imports of stations and venues, since each derives data from the others'.
+    Import,
+    Merge,
+}
+
+/// Waits for `lock`, and holds it until the transaction of `connection` ends.
+pub async fn acquire_lock(connection: &mut PgConnection, lock: AdvisoryLock) -> sqlx::Result<()> {
+    let key = i64::from_be_bytes(match lock {
+        AdvisoryLock::Import => *b"IMPORTER",
+        AdvisoryLock::Merge => *b"STATIONS",
+    });
+    sqlx::query!("SELECT pg_advisory_xact_lock($1)", key)
+        .execute(connection)
+        .await?;
+    Ok(())
 }
 
 /// Reads one row of a large result. SQLx does not yield while rows are waiting, so without this the

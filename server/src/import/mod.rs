@@ -27,6 +27,7 @@ use tokio::sync::mpsc;
 pub use self::report::{ImportReport, RowNote};
 use self::sink::{ReadOutcome, StationSink};
 use self::writer::{WriteOutcome, write_batches};
+use crate::database::{AdvisoryLock, acquire_lock};
 use crate::notifications;
 use crate::places::IndexOutdated;
 use crate::roads::load_graph;
@@ -39,8 +40,6 @@ use crate::stations::{
 /// A file cut at the end of a row looks complete, except that much of its source disappears.
 const MAX_UNCONFIRMED_REMOVAL_COUNT: usize = 100;
 const MAX_UNCONFIRMED_REMOVAL_PCT: usize = 20;
-
-const IMPORT_LOCK_KEY: i64 = i64::from_be_bytes(*b"IMPORTER");
 
 /// Keeps batches and joins in memory, and lets `ANALYZE` read a small sample.
 const BEGIN_IMPORT: &str =
@@ -105,7 +104,7 @@ pub async fn import_station_file(
     let now = state.clock.now();
     let source = Source::for_file(arguments.source.trim(), arguments.format.get_source_kind());
     let mut transaction = state.pool.begin_with(BEGIN_IMPORT).await?;
-    lock_imports(&mut transaction).await?;
+    acquire_lock(&mut transaction, AdvisoryLock::Import).await?;
     check_source_kind(&mut transaction, &source).await?;
     let graph = load_graph(&state.settings.storage_directory)?;
 
@@ -163,15 +162,6 @@ pub async fn import_station_file(
     notifications::publish(&mut *transaction, &IndexOutdated::Stations).await?;
     transaction.commit().await?;
     Ok(report)
-}
-
-/// Waits for any other import of stations or venues, since each derives data from the others'.
-/// The lock is held until the transaction of `connection` ends.
-pub async fn lock_imports(connection: &mut PgConnection) -> sqlx::Result<()> {
-    sqlx::query!("SELECT pg_advisory_xact_lock($1)", IMPORT_LOCK_KEY)
-        .execute(connection)
-        .await?;
-    Ok(())
 }
 
 async fn check_source_kind(connection: &mut PgConnection, source: &Source) -> anyhow::Result<()> {

@@ -8,7 +8,7 @@ use anyhow::Context;
 use ohmward_routing::RoadGraph;
 
 use super::get_graph_path;
-use crate::import::lock_imports;
+use crate::database::{AdvisoryLock, acquire_lock};
 use crate::state::AppState;
 use crate::{places, venues};
 
@@ -45,7 +45,7 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
     .await??;
 
     let mut lock = state.pool.begin().await?;
-    lock_imports(&mut lock).await?;
+    acquire_lock(&mut lock, AdvisoryLock::Import).await?;
     println!(
         "{}",
         places::import_osm(&state.pool, &arguments.files).await?

@@ -20,10 +20,9 @@ use self::rules::{MAX_EVSE_DISTANCE_M, Record, decide_merges};
 pub use self::storage::find_extent;
 use self::storage::{StoredState, load_records, write_changes};
 use super::{BoundingBox, publish_station_changes};
+use crate::database::{AdvisoryLock, acquire_lock};
 use crate::venues::update_station_surroundings;
 
-/// The key of the advisory lock that makes merges run one at a time.
-const MERGE_LOCK_KEY: i64 = 0x5354_4154_494f_4e53;
 const RETRY_DELAY: Duration = Duration::from_millis(500);
 
 #[derive(Default)]
@@ -90,9 +89,7 @@ pub async fn merge_stations(
     let Some(area) = area else {
         return Ok(MergeOutcome::default());
     };
-    sqlx::query!("SELECT pg_advisory_xact_lock($1)", MERGE_LOCK_KEY)
-        .execute(&mut *connection)
-        .await?;
+    acquire_lock(connection, AdvisoryLock::Merge).await?;
 
     // The records in the outer margin are read only as targets of those inside.
     let area = area.expand(MAX_EVSE_DISTANCE_M);
