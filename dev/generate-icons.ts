@@ -9,6 +9,7 @@ const CAR_ICON_PATHS = {
   "status-available": "M54 10 14 58H50L46 90 86 42H50Z",
   "status-occupied": "M50 10a40 40 0 1 0 .01 0M50 27V50L66 58",
   "status-out-of-service": "M24 24 76 76M76 24 24 76",
+  "status-closed": "M18 46H82V88H18ZM32 46V30a18 18 0 0 1 36 0V46",
   "status-unknown":
     "M50 10a40 40 0 1 0 .01 0M38 38a12 12 0 1 1 18 11L50 54M50 70v.1",
   notice: "M50 10a40 40 0 1 0 .01 0M50 48V68M50 32v.1",

@@ -13,6 +13,7 @@ import {
   getCarFormatter,
   t,
 } from "@/car/texts";
+import { getDisplayStatus } from "@/lib/availability";
 import { findFastestConnector, getPointLabel } from "@/lib/chargePoints";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { joinDetails } from "@/lib/joinDetails";
@@ -79,7 +80,7 @@ function createStationRow(
         getCarFormatter().formatPower(station.maxPowerKw),
       describeDistance(state.position, station),
     ]),
-    icon: isOutdated ? "unknown" : station.status,
+    icon: isOutdated ? "unknown" : getDisplayStatus(station),
     command: { type: "openStation", stationId: station.id },
   };
 }

@@ -20,6 +20,10 @@ export const ROW_ICONS: Record<
     image: require("../../../assets/car-status-out-of-service.png"),
     colorName: "statusOutOfService",
   },
+  closed: {
+    image: require("../../../assets/car-status-closed.png"),
+    colorName: "textMuted",
+  },
   unknown: {
     image: require("../../../assets/car-status-unknown.png"),
     colorName: "statusUnknown",

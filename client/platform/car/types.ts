@@ -1,4 +1,4 @@
-import type { PointStatus } from "@/api/generated";
+import type { DisplayStatus } from "@/lib/availability";
 import type { Coordinates } from "@/lib/geography";
 
 /** What a press asks for. Commands are plain data, so that templates compare by value. */
@@ -14,7 +14,7 @@ export type CarCommand =
   | { type: "refresh" }
   | { type: "back" };
 
-export type CarIcon = PointStatus | "notice" | "warning" | "retry";
+export type CarIcon = DisplayStatus | "notice" | "warning" | "retry";
 
 export interface CarRow {
   title: string;

@@ -9,6 +9,8 @@ import { createTestRuntime } from "../support/runtime";
 import { createFakeServices } from "../support/services";
 import { MASTERCARD, VISA } from "../wallet/fixtures";
 
+export const STATION = "Limburg Süd";
+export const STATION_ROW = "Limburg Süd: 5 of 8 free · 300 kW · 1.1 km";
 export const QUOTE_PATH = "/connectors/connector-E01/quote";
 
 let disconnect = () => undefined;
