@@ -10,6 +10,7 @@ use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions, PgSslMode};
 use sqlx::{Connection, Executor, PgConnection, PgPool};
 use tokio::task::coop::cooperative;
+use uuid::Uuid;
 
 use crate::jobs::JobQueue;
 use crate::outbound::is_loopback_host;
@@ -84,24 +85,56 @@ fn parse_database_url(url: &str) -> anyhow::Result<PgConnectOptions> {
     })
 }
 
-/// Work that runs one transaction at a time, across all instances and commands.
+/// A lock across all instances and commands, held until the transaction that took it ends.
 #[derive(Clone, Copy)]
 pub enum AdvisoryLock {
     /// Imports of stations and venues, since each derives data from the others'.
     Import,
     Merge,
+    /// Exclusive to change a partner's tariff, and shared to derive prices from its tariffs.
+    Tariffs {
+        partner_id: Uuid,
+    },
 }
 
-/// Waits for `lock`, and holds it until the transaction of `connection` ends.
+impl AdvisoryLock {
+    fn to_key(self) -> i64 {
+        i64::from_be_bytes(match self {
+            Self::Import => *b"IMPORTER",
+            Self::Merge => *b"STATIONS",
+            Self::Tariffs { partner_id } => partner_id.as_u64_pair().1.to_be_bytes(),
+        })
+    }
+}
+
 pub async fn acquire_lock(connection: &mut PgConnection, lock: AdvisoryLock) -> sqlx::Result<()> {
-    let key = i64::from_be_bytes(match lock {
-        AdvisoryLock::Import => *b"IMPORTER",
-        AdvisoryLock::Merge => *b"STATIONS",
-    });
-    sqlx::query!("SELECT pg_advisory_xact_lock($1)", key)
+    sqlx::query!("SELECT pg_advisory_xact_lock($1)", lock.to_key())
         .execute(connection)
         .await?;
     Ok(())
+}
+
+pub async fn acquire_shared_lock(
+    connection: &mut PgConnection,
+    lock: AdvisoryLock,
+) -> sqlx::Result<()> {
+    sqlx::query!("SELECT pg_advisory_xact_lock_shared($1)", lock.to_key())
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+/// Returns `false` at once if another transaction holds `lock`.
+pub async fn try_acquire_lock(
+    connection: &mut PgConnection,
+    lock: AdvisoryLock,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT pg_try_advisory_xact_lock($1) AS "is_acquired!""#,
+        lock.to_key()
+    )
+    .fetch_one(connection)
+    .await
 }
 
 /// Reads one row of a large result. SQLx does not yield while rows are waiting, so without this the

@@ -6,15 +6,18 @@ use std::time::Duration;
 
 use serde::Serialize;
 use serde::de::DeserializeOwned;
-use sqlx::postgres::PgListener;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::postgres::{PgListener, PgNotification};
+use sqlx::{Acquire, Connection, PgExecutor, PgPool};
 use tokio::sync::broadcast;
+use tokio::time::timeout;
 
 use crate::state::AppState;
 
 const CHANNEL: &str = "ohmward_events";
 const BUFFER_CAPACITY: usize = 16_384;
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+const PING_INTERVAL: Duration = Duration::from_secs(5);
+const PING_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// An event that every instance receives. Its JSON form must stay under 7,900 bytes.
 pub trait Event: Serialize + DeserializeOwned {
@@ -111,8 +114,7 @@ pub async fn start(state: &AppState) -> anyhow::Result<()> {
 
 async fn forward_payloads(state: &AppState, mut listener: PgListener) {
     loop {
-        // `recv` would reconnect silently and lose events; `try_recv` reports the lost connection.
-        while let Ok(Some(notification)) = listener.try_recv().await {
+        while let Some(notification) = receive_notification(&mut listener).await {
             state
                 .notifications
                 .distribute(Delivery::Event(notification.payload().into()));
@@ -121,6 +123,19 @@ async fn forward_payloads(state: &AppState, mut listener: PgListener) {
         drop(listener);
         listener = reconnect_listener(&state.pool).await;
         state.notifications.distribute(Delivery::Resynchronize);
+    }
+}
+
+/// Returns `None` once the connection is lost. A failover can drop it without a TCP reset, which
+/// only an unanswered ping reveals.
+async fn receive_notification(listener: &mut PgListener) -> Option<PgNotification> {
+    loop {
+        // `recv` would reconnect silently and lose events; `try_recv` reports the lost connection.
+        if let Ok(result) = timeout(PING_INTERVAL, listener.try_recv()).await {
+            return result.ok().flatten();
+        }
+        let connection = listener.acquire().await.ok()?;
+        timeout(PING_TIMEOUT, connection.ping()).await.ok()?.ok()?;
     }
 }
 

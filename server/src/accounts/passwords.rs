@@ -4,9 +4,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use garde::Validate;
 use serde::Deserialize;
-use sqlx::PgConnection;
 use utoipa::ToSchema;
-use uuid::Uuid;
 
 use super::AuthenticatedUser;
 use super::credentials::{EmailAddress, NewPassword, hash_password, verify_password};
@@ -81,7 +79,13 @@ pub async fn reset_password(
         &request.code.0,
     )
     .await?;
-    store_password_hash(&mut transaction, user_id, &password_hash).await?;
+    sqlx::query!(
+        "UPDATE users SET password_hash = $2 WHERE id = $1",
+        user_id,
+        password_hash
+    )
+    .execute(&mut *transaction)
+    .await?;
     revoke_tokens(&mut *transaction, user_id, None).await?;
     commit_sign_in(&state, transaction, user_id).await
 }
@@ -103,32 +107,28 @@ pub async fn change_password(
         .auth_rate_limits
         .password_checks_by_email
         .check(&account.email)?;
-    if !verify_password(request.current_password, account.password_hash).await? {
-        return Err(
-            ApiError::unprocessable("wrong_password", "currentPassword is wrong")
-                .with_field("currentPassword"),
-        );
+    if !verify_password(request.current_password, account.password_hash.clone()).await? {
+        return Err(create_wrong_password_error());
     }
 
     let password_hash = hash_password(request.new_password.0).await?;
     let mut transaction = state.pool.begin().await?;
-    store_password_hash(&mut transaction, user.id, &password_hash).await?;
+    // A reset that has committed since the verification must not be undone.
+    sqlx::query!(
+        "UPDATE users SET password_hash = $2 WHERE id = $1 AND password_hash = $3 RETURNING id",
+        user.id,
+        password_hash,
+        account.password_hash,
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(create_wrong_password_error)?;
     revoke_tokens(&mut *transaction, user.id, Some(user.auth_session_id)).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
-async fn store_password_hash(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    password_hash: &str,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE users SET password_hash = $2 WHERE id = $1",
-        user_id,
-        password_hash
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+fn create_wrong_password_error() -> ApiError {
+    ApiError::unprocessable("wrong_password", "currentPassword is wrong")
+        .with_field("currentPassword")
 }

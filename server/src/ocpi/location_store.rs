@@ -4,13 +4,14 @@ use std::collections::HashSet;
 
 use chrono::{DateTime, Utc};
 use itertools::Itertools;
-use sqlx::PgConnection;
 use sqlx::types::Json;
+use sqlx::{PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
 use super::document::ObjectKey;
 use super::partners::Partner;
 use super::response::{OcpiError, OcpiResult};
+use crate::database::acquire_shared_lock;
 use crate::import::ocpi::{Location, Tariff, TariffCatalog, map_location};
 use crate::state::AppState;
 use crate::stations::{self, SourceStation};
@@ -57,6 +58,17 @@ struct MappedLocation<'a> {
 
 pub fn derive_station_id(partner: &Partner, key: &ObjectKey) -> Uuid {
     stations::derive_station_id(partner.id, key.party.as_str(), &key.id)
+}
+
+/// Begins a transaction during which the partner's tariffs are not changed by a push. Otherwise it
+/// could save prices from a tariff whose replacement has already been applied to the locations.
+pub async fn begin_with_stable_tariffs(
+    pool: &PgPool,
+    partner: &Partner,
+) -> sqlx::Result<PgTransaction<'static>> {
+    let mut transaction = pool.begin().await?;
+    acquire_shared_lock(&mut transaction, partner.to_tariff_lock()).await?;
+    Ok(transaction)
 }
 
 /// Saves `locations`, except those of which a copy arrived after `received_at`.

@@ -74,9 +74,18 @@ async fn poll_partner(
     tokens::push_changed_tokens(state, &partner).await
 }
 
-/// After a long gap on either side, pushes have been missed, so a full pull becomes due.
+/// After a long gap on either side, pushes have been missed, so a full pull becomes due. It must
+/// not resume an interrupted one, whose saved pages predate the gap.
 async fn record_contact(state: &AppState, partner_id: Uuid) -> sqlx::Result<()> {
     let now = state.clock.now();
+    sqlx::query!(
+        "DELETE FROM ocpi_pulls USING ocpi_partners
+         WHERE partner_id = $1 AND ocpi_partners.id = $1 AND last_contact_at <= $2",
+        partner_id,
+        now - CONTACT_TIMEOUT,
+    )
+    .execute(&state.pool)
+    .await?;
     sqlx::query!(
         "UPDATE ocpi_partners
          SET last_contact_at = $2, is_lost = false,

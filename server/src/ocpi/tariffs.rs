@@ -10,6 +10,7 @@ use super::document::{Document, Object, ObjectKey, format_object, parse_document
 use super::location_store::reprice_locations;
 use super::partners::Partner;
 use super::response::{Acknowledgement, Data, OcpiError, OcpiResult};
+use crate::database::acquire_lock;
 use crate::import::ocpi::Tariff;
 use crate::state::AppState;
 
@@ -76,8 +77,9 @@ pub async fn put_tariff(
     object.key.check_document(&document)?;
     let tariff = ValidTariff::parse(&object.partner, &document)?;
 
-    let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
+    acquire_lock(&mut transaction, object.partner.to_tariff_lock()).await?;
+    let now = state.clock.now();
     let stored_document = find_document(&mut *transaction, &object).await?;
     save_tariffs(&mut transaction, &object.partner, &[tariff], now).await?;
     if stored_document.as_ref() != Some(&document) {
@@ -92,6 +94,7 @@ pub async fn delete_tariff(
     OwnedObject { partner, key, .. }: OwnedObject,
 ) -> OcpiResult<Acknowledgement> {
     let mut transaction = state.pool.begin().await?;
+    acquire_lock(&mut transaction, partner.to_tariff_lock()).await?;
     let result = sqlx::query!(
         "DELETE FROM ocpi_tariffs WHERE partner_id = $1 AND id = $2 AND party = $3",
         partner.id,

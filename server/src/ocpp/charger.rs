@@ -5,7 +5,7 @@ use chrono::TimeDelta;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::dispatch::close_other_connections;
+use super::dispatch::close_outdated_connections;
 use super::statuses::{publish_statuses, publish_unknown};
 use crate::state::AppState;
 
@@ -16,6 +16,8 @@ const SILENCE_TIMEOUT: TimeDelta = TimeDelta::seconds(2 * HEARTBEAT_INTERVAL_SEC
 /// One connection of a charger.
 pub struct Charger {
     pub identity: String,
+    /// The stored hash with which this connection authenticated.
+    pub password_hash: Vec<u8>,
     pub connection_id: Uuid,
 }
 
@@ -49,19 +51,33 @@ impl Charger {
     pub async fn record_connection(&self, state: &AppState) -> anyhow::Result<()> {
         let mut transaction = state.pool.begin().await?;
         sqlx::query!(
-            "UPDATE ocpp_chargers SET connection_id = $2, last_seen_at = $3 WHERE identity = $1
-             RETURNING identity",
+            "UPDATE ocpp_chargers SET connection_id = $2, last_seen_at = $3
+             WHERE identity = $1 AND password_hash = $4 RETURNING identity",
             self.identity,
             self.connection_id,
             state.clock.now(),
+            self.password_hash,
         )
         .fetch_optional(&mut *transaction)
         .await?
-        .context("the charger was removed")?;
+        .context("the charger was removed, or its password changed")?;
         publish_statuses(state, &mut transaction, &self.identity).await?;
-        close_other_connections(&mut *transaction, &self.identity, Some(self.connection_id))
-            .await?;
+        close_outdated_connections(&mut *transaction, &self.identity).await?;
         Ok(transaction.commit().await?)
+    }
+
+    /// Returns whether the charger's record names this connection and its password.
+    pub async fn is_current(&self, pool: &PgPool) -> sqlx::Result<bool> {
+        sqlx::query_scalar!(
+            r#"SELECT EXISTS (
+                   SELECT FROM ocpp_chargers WHERE identity = $1 AND connection_id = $2 AND password_hash = $3
+               ) AS "is_current!""#,
+            self.identity,
+            self.connection_id,
+            self.password_hash,
+        )
+        .fetch_one(pool)
+        .await
     }
 
     /// Updates `last_seen_at`. Returns `false` if the charger has a newer connection or was removed.
@@ -82,7 +98,6 @@ impl Charger {
     }
 
     pub async fn record_disconnection(&self, state: &AppState) -> anyhow::Result<()> {
-        let now = state.clock.now();
         let mut transaction = state.pool.begin().await?;
         let result = sqlx::query!(
             "UPDATE ocpp_chargers SET connection_id = NULL WHERE identity = $1 AND connection_id = $2",
@@ -92,7 +107,7 @@ impl Charger {
         .execute(&mut *transaction)
         .await?;
         if result.rows_affected() == 1 {
-            publish_unknown(&mut transaction, &self.identity, now).await?;
+            publish_unknown(state, &mut transaction, &self.identity).await?;
         }
         Ok(transaction.commit().await?)
     }
@@ -101,18 +116,17 @@ impl Charger {
 /// Marks as offline each charger without a message for `SILENCE_TIMEOUT`, which also covers the
 /// chargers of an instance that crashed.
 pub async fn expire_silent_chargers(state: AppState) -> anyhow::Result<()> {
-    let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let identities = sqlx::query_scalar!(
         "UPDATE ocpp_chargers SET connection_id = NULL
          WHERE connection_id IS NOT NULL AND last_seen_at < $1
          RETURNING identity",
-        now - SILENCE_TIMEOUT,
+        state.clock.now() - SILENCE_TIMEOUT,
     )
     .fetch_all(&mut *transaction)
     .await?;
     for identity in identities {
-        publish_unknown(&mut transaction, &identity, now).await?;
+        publish_unknown(&state, &mut transaction, &identity).await?;
     }
     Ok(transaction.commit().await?)
 }

@@ -7,7 +7,7 @@ use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::dispatch::close_other_connections;
+use super::dispatch::close_outdated_connections;
 use super::handshake::hash_password;
 use super::station_file::{ChargerRecord, StationRecord, parse_station_file};
 use super::statuses::publish_statuses;
@@ -65,6 +65,7 @@ async fn import_stations(state: &AppState, path: &Path) -> anyhow::Result<()> {
         .collect_vec();
 
     let mut transaction = state.pool.begin().await?;
+    lock_chargers(&mut transaction, &station_ids).await?;
     stations::upsert_stations(
         &mut transaction,
         &Source::own_platform(),
@@ -85,6 +86,18 @@ async fn import_stations(state: &AppState, path: &Path) -> anyhow::Result<()> {
     transaction.commit().await?;
     update_merges_and_surroundings(state, &station_ids).await?;
     println!("Imported {} stations", records.len());
+    Ok(())
+}
+
+/// A charger's messages lock the charger and then its points, so an import keeps the same order.
+async fn lock_chargers(connection: &mut PgConnection, station_ids: &[Uuid]) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT identity FROM ocpp_chargers WHERE station_id = ANY($1) ORDER BY identity
+         FOR NO KEY UPDATE",
+        station_ids,
+    )
+    .fetch_all(connection)
+    .await?;
     Ok(())
 }
 
@@ -114,7 +127,7 @@ async fn save_charger(
             bail!("charger {identity} belongs to a station that is not in the file")
         }
         Some(stored) if stored.password_hash != password_hash => {
-            close_other_connections(&mut *connection, identity, None).await?;
+            close_outdated_connections(&mut *connection, identity).await?;
         }
         _ => {}
     }
@@ -173,7 +186,7 @@ async fn delete_other_chargers(
     .fetch_all(&mut *connection)
     .await?;
     for identity in &deleted_identities {
-        close_other_connections(&mut *connection, identity, None).await?;
+        close_outdated_connections(&mut *connection, identity).await?;
     }
     Ok(deleted_identities.len())
 }

@@ -3,7 +3,7 @@
 use std::collections::VecDeque;
 use std::time::Duration;
 
-use anyhow::{bail, ensure};
+use anyhow::ensure;
 use axum::extract::ws::{Message, WebSocket};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
@@ -95,7 +95,7 @@ impl Connection<'_> {
                         None => return Ok(()),
                     }
                 }
-                Some(command) = commands.recv() => self.receive_command(command)?,
+                Some(command) = commands.recv() => self.receive_command(command).await?,
                 () = sleep_until(call_deadline.unwrap_or(received_at)), if call_deadline.is_some() => {
                     self.sent_call = None;
                 }
@@ -184,7 +184,7 @@ impl Connection<'_> {
         }
     }
 
-    fn receive_command(&mut self, command: ChargerCommand) -> anyhow::Result<()> {
+    async fn receive_command(&mut self, command: ChargerCommand) -> anyhow::Result<()> {
         match command {
             ChargerCommand::Start {
                 session_id,
@@ -210,8 +210,10 @@ impl Connection<'_> {
                 };
                 self.enqueue_call(call, None);
             }
-            ChargerCommand::Close { except } if except == Some(self.charger.connection_id) => {}
-            ChargerCommand::Close { .. } => bail!("the charger reconnected, or its record changed"),
+            ChargerCommand::Revalidate => ensure!(
+                self.charger.is_current(&self.state.pool).await?,
+                "the charger reconnected, or its record changed"
+            ),
         }
         Ok(())
     }

@@ -28,8 +28,9 @@ pub enum ChargerCommand {
         transaction_id: i32,
         charger_key: String,
     },
-    /// Closes every connection of the charger except the given one.
-    Close { except: Option<Uuid> },
+    /// The charger's record has changed, so each of its connections checks that it is still the
+    /// current one. The command names no connection, because it can arrive after a later change.
+    Revalidate,
 }
 
 #[derive(Serialize, Deserialize)]
@@ -65,16 +66,23 @@ impl StationConnections {
         }
     }
 
+    fn revalidate_connections(&self) {
+        for senders in self.lock_senders().values_mut() {
+            senders.retain(|sender| sender.send(ChargerCommand::Revalidate).is_ok());
+        }
+    }
+
     fn lock_senders(&self) -> MutexGuard<'_, Senders> {
         self.0.lock().unwrap_or_else(PoisonError::into_inner)
     }
 }
 
-/// A lost command needs no recovery here: the session times out a start, and repeats a stop.
+/// A lost start or stop needs no recovery here: the session times out a start, and repeats a stop.
 pub async fn forward_commands(state: &AppState, mut subscription: Subscription<CommandIssued>) {
     loop {
-        if let Delivery::Event(event) = subscription.receive().await {
-            state.station_connections.deliver_command(event);
+        match subscription.receive().await {
+            Delivery::Event(event) => state.station_connections.deliver_command(event),
+            Delivery::Resynchronize => state.station_connections.revalidate_connections(),
         }
     }
 }
@@ -129,12 +137,12 @@ pub async fn send_stop(state: &AppState, session_id: Uuid) -> anyhow::Result<()>
     Ok(publish_command(&state.pool, &row.identity, command).await?)
 }
 
-pub async fn close_other_connections(
+/// Closes the charger's connections that its record no longer admits, on every instance.
+pub async fn close_outdated_connections(
     executor: impl PgExecutor<'_>,
     identity: &str,
-    except: Option<Uuid>,
 ) -> sqlx::Result<()> {
-    publish_command(executor, identity, ChargerCommand::Close { except }).await
+    publish_command(executor, identity, ChargerCommand::Revalidate).await
 }
 
 pub async fn publish_command(

@@ -62,6 +62,7 @@ pub async fn connect_charger(
         if let Some(version) = version {
             let charger = Charger {
                 identity,
+                password_hash,
                 connection_id: Uuid::new_v4(),
             };
             serve_connection(state, charger, version, socket).await;

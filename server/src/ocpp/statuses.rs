@@ -1,6 +1,5 @@
 //! Derives the status of each point from the statuses that its charger reports, and handles faults.
 
-use chrono::{DateTime, Utc};
 use itertools::Itertools;
 use rust_decimal::prelude::ToPrimitive;
 use sqlx::{PgConnection, PgExecutor};
@@ -122,9 +121,9 @@ pub async fn publish_statuses(
 
 /// Makes the points of an offline charger unknown, dated when the charger was last seen.
 pub async fn publish_unknown(
+    state: &AppState,
     connection: &mut PgConnection,
     identity: &str,
-    now: DateTime<Utc>,
 ) -> anyhow::Result<()> {
     let updates = sqlx::query_as!(
         StatusUpdate,
@@ -138,7 +137,7 @@ pub async fn publish_unknown(
     )
     .fetch_all(&mut *connection)
     .await?;
-    stations::update_statuses(connection, &updates, now).await?;
+    stations::update_statuses(connection, &updates, state.clock.now()).await?;
     Ok(())
 }
 

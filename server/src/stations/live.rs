@@ -44,6 +44,10 @@ pub struct StationWatchRequest {
     #[garde(length(max = 500))]
     #[schema(max_items = 500)]
     station_ids: Vec<Uuid>,
+    /// Messages are handled concurrently, so a watch with a lower number than the current is ignored.
+    #[serde(default)]
+    #[garde(skip)]
+    sequence: u32,
 }
 
 /// The payload of `changes`.
@@ -62,6 +66,7 @@ pub struct StationChanges {
 
 struct Watcher {
     socket: SocketRef,
+    sequence: u32,
     area: Option<BoundingBox>,
     filters: StationFilters,
     /// The stations drawn as pins, if the others in `area` are inside clusters.
@@ -213,6 +218,7 @@ fn start_watching(state: &AppState, socket: SocketRef, request: &Value) -> ApiRe
     let area = request.bbox.map(|bbox| bbox.parse()).transpose();
     let mut watcher = Watcher {
         socket,
+        sequence: request.sequence,
         area: area.map_err(|reason: &str| ApiError::invalid_field("bbox", reason))?,
         filters: request.filters,
         unclustered_ids: None,
@@ -230,9 +236,12 @@ fn start_watching(state: &AppState, socket: SocketRef, request: &Value) -> ApiRe
     drop(index);
 
     let mut watchers = lock_mutex(&state.stations.watchers.by_socket);
-    watcher.needs_refetch = watchers
-        .get(&watcher.socket.id)
-        .is_some_and(|previous| previous.needs_refetch);
+    if let Some(previous) = watchers.get(&watcher.socket.id) {
+        if previous.sequence > watcher.sequence {
+            return Ok(());
+        }
+        watcher.needs_refetch = previous.needs_refetch;
+    }
     watchers.insert(watcher.socket.id, watcher);
     Ok(())
 }

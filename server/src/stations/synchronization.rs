@@ -59,7 +59,11 @@ async fn reload_stations(state: &AppState, station_ids: &[Uuid]) -> anyhow::Resu
 
 fn apply_status_changes(state: &AppState, mut changes: Vec<PointStatusChange>) {
     let mut index = state.stations.write_index();
-    changes.retain(|change| {
+    changes.retain_mut(|change| {
+        // A merge may have committed between the status change and its commit.
+        if let Some(station) = index.get_station(change.station_id) {
+            change.station_id = station.id;
+        }
         index.set_point_status(change.station_id, change.charge_point_id, change.status)
     });
     drop(index);

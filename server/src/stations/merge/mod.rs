@@ -20,10 +20,11 @@ use self::rules::{MAX_EVSE_DISTANCE_M, Record, decide_merges};
 pub use self::storage::find_extent;
 use self::storage::{StoredState, load_records, write_changes};
 use super::{BoundingBox, publish_station_changes};
-use crate::database::{AdvisoryLock, acquire_lock};
+use crate::database::{AdvisoryLock, acquire_lock, try_acquire_lock};
 use crate::venues::update_station_surroundings;
 
 const RETRY_DELAY: Duration = Duration::from_millis(500);
+const LOCK_POLL_INTERVAL: Duration = Duration::from_millis(20);
 
 #[derive(Default)]
 pub struct MergeOutcome {
@@ -56,8 +57,8 @@ pub async fn update_merges_and_surroundings(
     update_station_surroundings(pool, graph, Some(station_ids)).await
 }
 
-/// An import locks its rows before it takes the merge lock. Waiting for one of them while holding
-/// that lock is a deadlock, so this transaction times out well within PostgreSQL's `deadlock_timeout`.
+/// An import locks its rows before it takes the merge lock, so this transaction times out rather
+/// than wait for one of them while it holds that lock.
 async fn try_update_merges(
     pool: &PgPool,
     graph: Option<&Arc<RoadGraph>>,
@@ -66,8 +67,11 @@ async fn try_update_merges(
     let mut transaction = pool
         .begin_with("BEGIN; SET LOCAL lock_timeout = '100ms'")
         .await?;
-    let area = find_extent(&mut transaction, station_ids).await?;
-    let outcome = merge_stations(&mut transaction, graph, area).await?;
+    let Some(area) = find_extent(&mut transaction, station_ids).await? else {
+        return Ok(transaction.commit().await?);
+    };
+    acquire_lock(&mut transaction, AdvisoryLock::Merge).await?;
+    let outcome = write_merges(&mut transaction, graph, area).await?;
     publish_station_changes(&mut transaction, &outcome.changed_ids).await?;
     Ok(transaction.commit().await?)
 }
@@ -80,7 +84,7 @@ fn is_lock_timeout(error: &anyhow::Error) -> bool {
     )
 }
 
-/// Updates the merges that changes to the stations within `area` can affect.
+/// Updates the merges within `area`, in the transaction of an import that has locked its rows.
 pub async fn merge_stations(
     connection: &mut PgConnection,
     graph: Option<&Arc<RoadGraph>>,
@@ -89,8 +93,20 @@ pub async fn merge_stations(
     let Some(area) = area else {
         return Ok(MergeOutcome::default());
     };
-    acquire_lock(connection, AdvisoryLock::Merge).await?;
+    // The holder may be waiting for one of those rows. Waiting for it in PostgreSQL would form a
+    // deadlock, which could abort the import.
+    while !try_acquire_lock(connection, AdvisoryLock::Merge).await? {
+        tokio::time::sleep(LOCK_POLL_INTERVAL).await;
+    }
+    write_merges(connection, graph, area).await
+}
 
+/// Updates the merges that changes to the stations within `area` can affect. Needs the merge lock.
+async fn write_merges(
+    connection: &mut PgConnection,
+    graph: Option<&Arc<RoadGraph>>,
+    area: BoundingBox,
+) -> anyhow::Result<MergeOutcome> {
     // The records in the outer margin are read only as targets of those inside.
     let area = area.expand(MAX_EVSE_DISTANCE_M);
     let (records, states) = load_records(connection, &area.expand(MAX_EVSE_DISTANCE_M)).await?;

@@ -134,3 +134,21 @@ async fn change_requires_the_current_password() {
         .await
         .assert_error(422, "wrong_password");
 }
+
+#[tokio::test]
+async fn change_does_not_undo_a_concurrent_reset() {
+    let server = TestServer::start().await;
+    let user = server.create_user().await;
+    let reset = server
+        .begin_with_statement("UPDATE users SET password_hash = 'other'")
+        .await;
+    let commit_reset = async {
+        server.wait_for_blocked_statements(1).await;
+        reset.commit().await.unwrap();
+    };
+
+    let request = json!({ "currentPassword": PASSWORD, "newPassword": NEW_PASSWORD });
+    let (response, ()) = tokio::join!(user.put("/account/password", request), commit_reset);
+
+    response.assert_error(422, "wrong_password");
+}

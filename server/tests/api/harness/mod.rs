@@ -18,7 +18,7 @@ use ohmward_server::settings::Settings;
 use ohmward_server::state::AppState;
 use ohmward_server::{jobs, serve};
 use serde_json::json;
-use sqlx::PgPool;
+use sqlx::{PgPool, PgTransaction};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use uuid::Uuid;
@@ -154,6 +154,34 @@ impl TestServer {
             .await
             .unwrap()
             .rows_affected()
+    }
+
+    /// Runs `statement` in a transaction, which keeps its locks until the caller ends it.
+    pub async fn begin_with_statement(&self, statement: &'static str) -> PgTransaction<'static> {
+        let mut transaction = self.state.pool.begin().await.unwrap();
+        let query = sqlx::query(statement);
+        query.execute(&mut *transaction).await.unwrap();
+        transaction
+    }
+
+    pub async fn wait_for_blocked_statements(&self, count: i64) {
+        let query = "SELECT count(*) >= $1 FROM pg_stat_activity
+             WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        wait_until(&format!("{count} statements wait for a lock"), async || {
+            let query = sqlx::query_scalar(query).bind(count);
+            query.fetch_one(&self.state.pool).await.unwrap()
+        })
+        .await;
+    }
+
+    /// Makes a change without an event, and then terminates the connections that listen for events.
+    pub async fn execute_with_lost_event(&self, change: &'static str) {
+        let terminate_listeners = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+             WHERE datname = current_database() AND query LIKE 'LISTEN%'";
+        for statement in [change, terminate_listeners] {
+            let query = sqlx::query(statement);
+            query.execute(&self.state.pool).await.unwrap();
+        }
     }
 
     /// Runs an operator command, given without the binary's name.

@@ -128,6 +128,41 @@ async fn changed_tariff_reprices_its_locations() {
 }
 
 #[tokio::test]
+async fn changed_tariff_reprices_a_location_that_is_being_saved() {
+    let server = TestServer::start().await;
+    let partner = FakePartner::register(&server).await;
+    expect_data(
+        partner
+            .put_object("tariffs", partner.create_tariff(0.4))
+            .await,
+    );
+    // Blocks the location's push after it has read the tariff.
+    let lock = server
+        .begin_with_statement("LOCK TABLE ocpi_locations IN SHARE MODE")
+        .await;
+    let change_tariff = async {
+        server.wait_for_blocked_statements(1).await;
+        expect_data(
+            partner
+                .put_object("tariffs", partner.create_tariff(0.6))
+                .await,
+        );
+    };
+    let release_lock = async {
+        server.wait_for_blocked_statements(2).await;
+        lock.rollback().await.unwrap();
+    };
+
+    let push_location = partner.put_object("locations", partner.create_location("L1"));
+    tokio::join!(push_location, change_tariff, release_lock);
+
+    assert_eq!(
+        get_point(&server, &partner).await["connectors"][0]["pricePerKwh"],
+        0.75
+    );
+}
+
+#[tokio::test]
 async fn deleted_tariff_makes_the_price_unknown() {
     let (server, partner) = start_with_station().await;
 

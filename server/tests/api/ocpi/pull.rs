@@ -223,3 +223,23 @@ async fn contact_after_a_lost_connection_restores_the_statuses() {
 
     assert_eq!(get_point(&server, &partner).await["status"], "available");
 }
+
+#[tokio::test]
+async fn contact_after_a_lost_connection_restarts_an_interrupted_pull() {
+    let (server, partner) = start_with_partner().await;
+    serve_first_page(&partner, "/page-2").await;
+    run_pull(&server).await.unwrap_err();
+    partner
+        .api
+        .answer_get("/versions", ResponseTemplate::new(503))
+        .await;
+    poll_after_minutes(&server, 5).await;
+    partner.api.restore_defaults().await;
+    serve_first_page(&partner, "/page-2").await;
+    serve_second_page(&partner).await;
+
+    poll_after_minutes(&server, 1).await;
+    pull_due_partners(server.state.clone()).await.unwrap();
+
+    assert_eq!(get_point(&server, &partner).await["status"], "available");
+}

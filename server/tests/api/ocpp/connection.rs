@@ -1,6 +1,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use ohmward_server::ocpp::expire_silent_chargers;
 use serde_json::{Value, json};
+use sqlx::postgres::{PgListener, PgNotification};
 use tokio_tungstenite::tungstenite::Error;
 
 use super::fixtures::*;
@@ -17,6 +18,19 @@ async fn connect_available_charger(server: &TestServer) -> TestCharger {
     let mut charger = TestCharger::connect(server, V16).await;
     charger.report_status("Available").await;
     charger
+}
+
+/// Connects a charger, and returns the event that tells its other connections.
+async fn record_connection_event(server: &TestServer) -> PgNotification {
+    let mut listener = PgListener::connect_with(&server.state.pool).await.unwrap();
+    listener.listen("ohmward_events").await.unwrap();
+    let _charger = TestCharger::connect(server, V16).await;
+    loop {
+        let event = listener.recv().await.unwrap();
+        if event.payload().starts_with("ocpp_command_issued") {
+            return event;
+        }
+    }
 }
 
 async fn expire_chargers_after_minutes(server: &TestServer, minutes: i64) {
@@ -166,6 +180,48 @@ async fn connection_to_another_instance_replaces_the_old_one() {
 
     assert_eq!(old_charger.receive_frame().await, None);
     assert_eq!(get_point(&server).await["status"], "available");
+}
+
+#[tokio::test]
+async fn late_event_of_an_earlier_connection_keeps_the_current_one() {
+    let mut charge = OwnCharge::prepare(V16).await;
+    let earlier_event = record_connection_event(&charge.server).await;
+    charge.charger = TestCharger::connect(&charge.server, V16).await;
+
+    sqlx::query("SELECT pg_notify($1, $2)")
+        .bind(earlier_event.channel())
+        .bind(earlier_event.payload())
+        .execute(&charge.server.state.pool)
+        .await
+        .unwrap();
+
+    // Commands arrive in order, so this one shows that the connection outlived the event.
+    charge.request_start().await;
+    let call = charge
+        .charger
+        .answer_call("RemoteStartTransaction", "Accepted")
+        .await;
+    assert_eq!(call["connectorId"], 1);
+}
+
+#[tokio::test]
+async fn disconnection_during_an_import_makes_the_points_unknown() {
+    let server = start_with_station().await;
+    let charger = connect_available_charger(&server).await;
+    let mut import = server
+        .begin_with_statement("SELECT FROM ocpp_chargers FOR UPDATE")
+        .await;
+
+    drop(charger);
+    server.wait_for_blocked_statements(1).await;
+    sqlx::query("UPDATE charge_points SET status_updated_at = $1")
+        .bind(server.state.clock.now())
+        .execute(&mut *import)
+        .await
+        .unwrap();
+    import.commit().await.unwrap();
+
+    wait_for_status(&server, "unknown").await;
 }
 
 #[tokio::test]

@@ -30,6 +30,26 @@ async fn second_import_keeps_the_connection_and_the_status() {
 }
 
 #[tokio::test]
+async fn import_does_not_deadlock_with_a_status_report() {
+    let server = start_with_station().await;
+    let mut report = server
+        .begin_with_statement("UPDATE ocpp_chargers SET last_seen_at = now()")
+        .await;
+    let finish_report = async {
+        server.wait_for_blocked_statements(1).await;
+        sqlx::query("UPDATE charge_points SET status = 'available'")
+            .execute(&mut *report)
+            .await?;
+        anyhow::Ok(report.commit().await?)
+    };
+
+    let import = import_stations(&server, json!([create_station_record()]));
+    let result = tokio::try_join!(import, finish_report);
+
+    assert!(result.is_ok(), "{result:?}");
+}
+
+#[tokio::test]
 async fn new_password_disconnects_the_charger() {
     let server = start_with_station().await;
     let mut charger = TestCharger::connect(&server, V16).await;
@@ -37,6 +57,18 @@ async fn new_password_disconnects_the_charger() {
     record["chargers"][0]["password"] = json!("a new password of 16");
 
     import_stations(&server, json!([record])).await.unwrap();
+
+    assert_eq!(charger.receive_frame().await, None);
+}
+
+#[tokio::test]
+async fn new_password_disconnects_the_charger_when_its_event_is_lost() {
+    let server = start_with_station().await;
+    let mut charger = TestCharger::connect(&server, V16).await;
+
+    server
+        .execute_with_lost_event("UPDATE ocpp_chargers SET password_hash = 'other'")
+        .await;
 
     assert_eq!(charger.receive_frame().await, None);
 }

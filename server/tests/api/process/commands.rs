@@ -1,5 +1,5 @@
 use std::fs;
-use std::process::Output;
+use std::process::{Output, Stdio};
 
 use chrono::{Datelike, NaiveTime, Utc};
 use rust_decimal::dec;
@@ -42,6 +42,19 @@ async fn names_the_variable_of_a_missing_setting() {
 
     let error = String::from_utf8(output.stderr).unwrap();
     assert!(error.ends_with(":\n  DATABASE_URL\n"), "{error}");
+}
+
+#[tokio::test]
+async fn prints_no_error_when_its_output_pipe_is_closed() {
+    let directory = TempDir::new().unwrap();
+    let mut command = create_command(&directory);
+    command.stdout(Stdio::piped()).stderr(Stdio::piped());
+    let mut child = command.arg("openapi").spawn().unwrap();
+
+    drop(child.stdout.take());
+
+    let output = child.wait_with_output().await.unwrap();
+    assert_eq!(String::from_utf8(output.stderr).unwrap(), "");
 }
 
 #[tokio::test]

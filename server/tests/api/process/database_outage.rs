@@ -1,5 +1,6 @@
 use serde_json::json;
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use super::database_proxy::DatabaseProxy;
 use super::fixtures::{BlockedRequest, ServerProcess, sign_up};
@@ -19,6 +20,15 @@ async fn terminate_connections(pool: &PgPool) {
         .execute(pool)
         .await;
     assert!(result.unwrap().rows_affected() > 0);
+}
+
+async fn wait_for_pin(server: &ServerProcess, station_id: Uuid) {
+    let client = server.create_client().await;
+    wait_until("the map shows the station", async || {
+        let response = client.get(&format!("/stations?bbox={EUROPE}")).await;
+        response.body["stations"][0]["id"] == json!(station_id)
+    })
+    .await;
 }
 
 #[tokio::test]
@@ -88,18 +98,25 @@ async fn requests_and_jobs_resume_after_the_connections_are_terminated() {
 async fn map_shows_a_station_that_was_added_during_the_outage() {
     let other_instance = TestServer::start().await;
     let (proxy, server) = DatabaseProxy::start_with_server(&other_instance.state.pool).await;
-    let client = server.create_client().await;
     proxy.disconnect();
     server.wait_for_log(LISTENER_LOST).await;
     let station = StationFixture::new(52.0, 5.0).insert(&other_instance).await;
 
     proxy.reconnect();
 
-    wait_until("the map shows the station", async || {
-        let response = client.get(&format!("/stations?bbox={EUROPE}")).await;
-        response.body["stations"][0]["id"] == json!(station.id)
-    })
-    .await;
+    wait_for_pin(&server, station.id).await;
+}
+
+#[tokio::test]
+async fn map_shows_a_station_that_was_added_while_the_listener_was_silent() {
+    let other_instance = TestServer::start().await;
+    let (proxy, server) = DatabaseProxy::start_with_server(&other_instance.state.pool).await;
+
+    proxy.stall_listeners();
+    let station = StationFixture::new(52.0, 5.0).insert(&other_instance).await;
+
+    server.wait_for_log(LISTENER_LOST).await;
+    wait_for_pin(&server, station.id).await;
 }
 
 #[tokio::test]

@@ -1,13 +1,17 @@
 //! A TCP proxy that makes PostgreSQL unavailable to one server process.
 
+use futures::FutureExt;
 use sqlx::{ConnectOptions, PgPool};
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::watch;
+use tokio_util::sync::CancellationToken;
 
 use super::fixtures::ServerProcess;
 
 pub struct DatabaseProxy {
     is_connected: watch::Sender<bool>,
+    stall: CancellationToken,
 }
 
 impl DatabaseProxy {
@@ -23,20 +27,38 @@ impl DatabaseProxy {
 
         let (is_connected, receiver) = watch::channel(true);
         let upstream = (options.get_host().to_owned(), options.get_port());
+        let stall = CancellationToken::new();
+        let proxy_stall = stall.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
-                tokio::spawn(forward_bytes(stream, upstream.clone(), receiver.clone()));
+                tokio::spawn(forward_bytes(
+                    stream,
+                    upstream.clone(),
+                    receiver.clone(),
+                    proxy_stall.clone(),
+                ));
             }
         });
 
         let server = ServerProcess::spawn(pool, &[("DATABASE_URL", proxy_url.as_str())]).await;
         server.wait_for_address().await;
-        (Self { is_connected }, server)
+        (
+            Self {
+                is_connected,
+                stall,
+            },
+            server,
+        )
     }
 
     /// Closes every connection, and each new one until `reconnect`.
     pub fn disconnect(&self) {
         self.is_connected.send_replace(false);
+    }
+
+    /// Makes the connections that now listen for events silent, without closing them.
+    pub fn stall_listeners(&self) {
+        self.stall.cancel();
     }
 
     pub fn reconnect(&self) {
@@ -48,11 +70,25 @@ async fn forward_bytes(
     mut stream: TcpStream,
     upstream_address: (String, u16),
     mut is_connected: watch::Receiver<bool>,
+    stall: CancellationToken,
 ) -> std::io::Result<()> {
     let mut upstream = TcpStream::connect(upstream_address).await?;
-    tokio::select! {
-        biased;
-        _ = is_connected.wait_for(|is_connected| !is_connected) => Ok(()),
-        result = tokio::io::copy_bidirectional(&mut stream, &mut upstream) => result.map(drop),
+    let (mut request, mut response) = ([0; 8192], [0; 8192]);
+    let mut can_stall = false;
+    loop {
+        tokio::select! {
+            biased;
+            _ = is_connected.wait_for(|is_connected| !is_connected).map(drop) => return Ok(()),
+            () = stall.cancelled(), if can_stall => std::future::pending().await,
+            length = stream.read(&mut request) => {
+                let bytes @ [_, ..] = &request[..length?] else { return Ok(()) };
+                can_stall |= !stall.is_cancelled() && String::from_utf8_lossy(bytes).contains("LISTEN");
+                upstream.write_all(bytes).await?;
+            }
+            length = upstream.read(&mut response) => {
+                let bytes @ [_, ..] = &response[..length?] else { return Ok(()) };
+                stream.write_all(bytes).await?;
+            }
+        }
     }
 }

@@ -38,6 +38,21 @@ async fn sends_changed_pins_of_the_watched_area_only() {
 }
 
 #[tokio::test]
+async fn ignores_a_watch_with_a_lower_sequence() {
+    let server = TestServer::start().await;
+    let station = StationFixture::new(52.09, 5.12).insert(&server).await;
+    let mut socket = watch(&server, json!({ "bbox": UTRECHT, "sequence": 2 })).await;
+
+    socket
+        .emit_with_ack("watch", json!({ "sequence": 1 }))
+        .await;
+
+    station.set_status(&server, 0, Occupied).await;
+    let changes = socket.receive_event("changes").await;
+    assert_eq!(changes["pins"][0]["id"], json!(station.id));
+}
+
+#[tokio::test]
 async fn removes_a_pin_that_no_longer_matches_the_filters() {
     let server = TestServer::start().await;
     let station = StationFixture::new(52.09, 5.12).insert(&server).await;

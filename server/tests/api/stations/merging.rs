@@ -1,19 +1,22 @@
 use std::sync::Arc;
 
 use ohmward_routing::fixtures::OsmFixture;
+use ohmward_server::database::{AdvisoryLock, acquire_lock};
 use ohmward_server::stations::ConnectorType::Type2;
-use ohmward_server::stations::PointStatus::Unknown;
+use ohmward_server::stations::PointStatus::{Occupied, Unknown};
 use ohmward_server::stations::SourceKind::{Directory, Partner, Register};
 use ohmward_server::stations::{
-    SourceKind, find_extent, merge_stations, remove_stations, update_merges_and_surroundings,
+    SourceKind, StatusUpdate, find_extent, merge_stations, remove_stations,
+    update_merges_and_surroundings, update_statuses,
 };
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::fixtures::{InsertedStation, StationFixture};
 use super::{collect_field, get_detail, list_pins};
 use crate::harness::{TestServer, wait_until};
 
 const METRES_PER_DEGREE: f64 = 111_195.0;
+const LOCK_STATIONS: &str = "SELECT FROM stations FOR NO KEY UPDATE";
 
 /// Returns a station `north_m` north of a fixed position.
 fn create_station(kind: SourceKind, north_m: f64) -> StationFixture {
@@ -26,6 +29,14 @@ async fn is_merged_into(
     target: &InsertedStation,
 ) -> bool {
     get_detail(server, station.id).await["id"] == json!(target.id)
+}
+
+async fn wait_for_available_counts(server: &TestServer, expected: Value) {
+    wait_until(
+        &format!("the pins have {expected} available points"),
+        async || collect_field(&list_pins(server, json!({})).await, "availableCount") == expected,
+    )
+    .await;
 }
 
 #[tokio::test]
@@ -164,6 +175,28 @@ async fn a_merged_station_reappears_when_its_target_is_dropped() {
 }
 
 #[tokio::test]
+async fn an_import_outlasts_a_merge_that_waits_for_its_rows() {
+    let server = TestServer::start().await;
+    let pool = &server.state.pool;
+    let register = create_station(Register, 0.0).insert(&server).await;
+    let mut import = server.begin_with_statement(LOCK_STATIONS).await;
+    let area = find_extent(&mut import, &[register.id]).await.unwrap();
+    // Longer than `deadlock_timeout`, so that the import's deadlock check falls within this wait.
+    let begin_merge = "BEGIN; SET LOCAL lock_timeout = '1500ms'";
+    let mut merge = pool.begin_with(begin_merge).await.unwrap();
+    acquire_lock(&mut merge, AdvisoryLock::Merge).await.unwrap();
+
+    let (import_result, merge_result) = tokio::join!(
+        merge_stations(&mut import, None, area),
+        sqlx::query(LOCK_STATIONS).execute(&mut *merge)
+    );
+
+    import_result.unwrap();
+    let error = merge_result.unwrap_err().into_database_error().unwrap();
+    assert_eq!(error.code().unwrap(), "55P03", "{error}");
+}
+
+#[tokio::test]
 async fn a_merge_that_waits_for_an_import_lets_the_import_finish() {
     let server = TestServer::start().await;
     let pool = &server.state.pool;
@@ -173,18 +206,9 @@ async fn a_merge_that_waits_for_an_import_lets_the_import_finish() {
         .execute(pool)
         .await
         .unwrap();
-    let mut import = pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM stations FOR NO KEY UPDATE")
-        .execute(&mut *import)
-        .await
-        .unwrap();
+    let mut import = server.begin_with_statement(LOCK_STATIONS).await;
     let finish_import = async {
-        let query = "SELECT EXISTS (
-            SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')";
-        wait_until("the merge waits for a row", async || {
-            sqlx::query_scalar(query).fetch_one(pool).await.unwrap()
-        })
-        .await;
+        server.wait_for_blocked_statements(1).await;
         let area = find_extent(&mut import, &[register.id]).await?;
         merge_stations(&mut import, None, area).await?;
         anyhow::Ok(import.commit().await?)
@@ -198,4 +222,33 @@ async fn a_merge_that_waits_for_an_import_lets_the_import_finish() {
     .unwrap();
 
     assert!(is_merged_into(&server, &register, &partner).await);
+}
+
+#[tokio::test]
+async fn a_status_that_commits_after_a_merge_reaches_the_merged_pin() {
+    let server = TestServer::start().await;
+    let register = create_station(Register, 300.0)
+        .with_evse("FR*ABC*E1*A")
+        .with_evse("FR*ABC*E1*B")
+        .insert(&server)
+        .await;
+    let now = server.state.clock.now();
+    let update = StatusUpdate {
+        point_id: register.point_ids[1],
+        status: Occupied,
+        updated_at: now,
+    };
+    let mut status_change = server.state.pool.begin().await.unwrap();
+    update_statuses(&mut status_change, &[update], now)
+        .await
+        .unwrap();
+    create_station(Partner, 0.0)
+        .with_evse("FR*ABC*E1*A")
+        .insert(&server)
+        .await;
+    wait_for_available_counts(&server, json!([2])).await;
+
+    status_change.commit().await.unwrap();
+
+    wait_for_available_counts(&server, json!([1])).await;
 }

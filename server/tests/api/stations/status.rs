@@ -136,16 +136,10 @@ async fn a_change_reaches_the_index_of_another_instance() {
 async fn the_index_is_rebuilt_after_a_lost_database_connection() {
     let server = TestServer::start().await;
     StationFixture::new(52.09, 5.12).insert(&server).await;
-    let change_without_event = "UPDATE charge_points SET status = 'occupied'";
-    let terminate_listener = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = current_database() AND query LIKE 'LISTEN%'";
 
-    for statement in [change_without_event, terminate_listener] {
-        sqlx::query(statement)
-            .execute(&server.state.pool)
-            .await
-            .unwrap();
-    }
+    server
+        .execute_with_lost_event("UPDATE charge_points SET status = 'occupied'")
+        .await;
 
     wait_for_pin_statuses(&server, json!(["occupied"])).await;
 }
