@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
+// The expected dates and times must not depend on the machine's time zone.
+process.env.TZ = "UTC";
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,

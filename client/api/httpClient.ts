@@ -1,4 +1,4 @@
-import { isAxiosError } from "axios";
+import { CanceledError, isAxiosError } from "axios";
 
 import { client } from "@/api/generated/client.gen";
 import type { AuthStore } from "@/lib/authStore";
@@ -31,6 +31,17 @@ export function configureHttpClient(
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
     config.headers.set("Accept-Language", i18n.language, false);
     return config;
+  });
+
+  // A reply that arrives after a sign-out would put the driver's data back into the cleared cache.
+  response.use(async (reply) => {
+    const { Authorization } = reply.config.headers;
+    if (
+      Authorization &&
+      Authorization !== `Bearer ${await authStore.loadToken()}`
+    )
+      throw new CanceledError("the request's sign-in has ended");
+    return reply;
   });
 
   response.use(undefined, async (error: unknown) => {

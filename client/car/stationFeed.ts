@@ -9,7 +9,7 @@ import type { CarStore } from "@/car/state";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { reportError } from "@/lib/reportError";
 import type { Runtime } from "@/lib/runtime";
-import { createSocket, reconnectSocket } from "@/lib/socket";
+import { createSocket, reconnectSocket, sendWatch } from "@/lib/socket";
 import { applyDetailChanges, mergePins } from "@/lib/stationChanges";
 
 const RADIUS_KM = 30;
@@ -31,14 +31,20 @@ export function createStationFeed(
   const socket = createSocket(apiUrl, "/stations");
   let requestPosition: Coordinates | undefined;
   let requestCount = 0;
+  let eventCount = 0;
+  let watchedIdsKey: string | undefined;
   let positionWatch: Promise<(() => void) | undefined> | undefined;
   let isStopped = false;
 
+  /** Reloads once a new watch is in place, because the changes before it send no event. */
   function watchStations(): void {
     const { stations = [], station } = getState();
     const stationIds = new Set(stations.map(({ id }) => id));
     if (station) stationIds.add(station.id);
-    if (socket.connected) socket.emit("watch", { stationIds: [...stationIds] });
+    const idsKey = [...stationIds].sort().join();
+    if (!socket.connected || idsKey === watchedIdsKey) return;
+    watchedIdsKey = idsKey;
+    sendWatch(socket, { stationIds: [...stationIds] }, reloadAll);
   }
 
   async function loadStations(): Promise<void> {
@@ -46,6 +52,7 @@ export function createStationFeed(
     if (typeof position !== "object" || !isOnline || isStopped) return;
     requestPosition = position;
     const requestNumber = ++requestCount;
+    const initialEventCount = eventCount;
     const { lat, lon } = position;
     const { data } = await listNearbyStations({
       query: { lat, lon, radiusKm: RADIUS_KM, limit: STATION_COUNT },
@@ -56,13 +63,17 @@ export function createStationFeed(
       hasStationsRequestFailed: !data,
     });
     watchStations();
+    // The response may predate an event that overtook it.
+    if (eventCount !== initialEventCount) await loadStations();
   }
 
   async function reloadOpenStation(): Promise<void> {
     const id = getState().station?.id;
     if (id === undefined) return;
+    const initialEventCount = eventCount;
     const { data } = await getStation({ path: { id }, throwOnError: true });
     if (getState().station?.id === id) update({ station: data });
+    if (eventCount !== initialEventCount) await reloadOpenStation();
   }
 
   function reloadAll(): void {
@@ -102,9 +113,13 @@ export function createStationFeed(
     positionWatch = watchPosition().catch(reportError);
   });
 
-  socket.on("connect", reloadAll);
+  socket.on("connect", () => {
+    watchedIdsKey = undefined;
+    watchStations();
+  });
   socket.on("refetch", reloadAll);
   socket.on("changes", (changes: StationChanges) => {
+    eventCount += 1;
     const { stations, station } = getState();
     update({
       stations: stations && mergePins(stations, changes.stations),

@@ -16,6 +16,7 @@ import { useRuntime } from "@/context/RuntimeContext";
 import { useToast } from "@/context/ToastContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useShareDownload } from "@/hooks/useShareDownload";
+import { storeQueryData } from "@/lib/queryCache";
 
 export function useAccount() {
   const { isSignedIn } = useAuth();
@@ -24,12 +25,7 @@ export function useAccount() {
 
 function useStoreUser(): (user: User) => void {
   const queryClient = useQueryClient();
-  return (user) => {
-    const queryKey = getAccountQueryKey();
-    // A request in flight may predate the change.
-    void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, user);
-  };
+  return (user) => storeQueryData(queryClient, getAccountQueryKey(), user);
 }
 
 export function useUpdateAccount() {

@@ -13,6 +13,7 @@ import {
 } from "@/api/generated/@tanstack/react-query.gen";
 import { useAuth } from "@/context/AuthContext";
 import { useToast } from "@/context/ToastContext";
+import { storeQueryData } from "@/lib/queryCache";
 
 interface AlertSettingsUpdate {
   /** The settings that are being saved, to show in place of the stored ones. */
@@ -33,7 +34,7 @@ export function useUpdateAlertSettings(): AlertSettingsUpdate {
     // Quick changes must reach the server in order.
     scope: { id: "alertSettings" },
     onSuccess: (settings) =>
-      queryClient.setQueryData(getAlertSettingsOptions().queryKey, settings),
+      storeQueryData(queryClient, getAlertSettingsOptions().queryKey, settings),
     onError: (error) => showToast(getErrorMessage(error), "danger"),
   });
 

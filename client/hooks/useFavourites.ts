@@ -14,6 +14,7 @@ import {
 import { useAuth } from "@/context/AuthContext";
 import { useToast } from "@/context/ToastContext";
 import { useSignInGate } from "@/hooks/useSignInGate";
+import { reloadQueries } from "@/lib/queryCache";
 
 interface FavouriteControl {
   isFavourite: boolean;
@@ -40,8 +41,7 @@ export function useFavourite(stationId: string): FavouriteControl {
         throwOnError: true,
       });
     },
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: listFavouritesQueryKey() }),
+    onSuccess: () => reloadQueries(queryClient, listFavouritesQueryKey()),
     onError: (error) => showToast(getErrorMessage(error), "danger"),
   });
   const isFavourite = mutation.isPending

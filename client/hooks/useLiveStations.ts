@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 
 import type { StationChanges, StationWatchRequest } from "@/api/generated";
 import { useSocket, useSocketEvent } from "@/hooks/useSocket";
+import { sendWatch } from "@/lib/socket";
 
 interface LiveStationHandlers {
   onChanges: (changes: StationChanges) => void;
@@ -20,21 +21,20 @@ export function useLiveStations(
     "/stations",
     isFocused && watch !== undefined,
   );
-  const hasConnectedBefore = useRef(false);
+  const isWatching = useRef(false);
   // Callers build `watch` on each render, so it is compared by value.
   const watchJson = watch && JSON.stringify(watch);
 
-  useEffect(() => {
-    if (isConnected && watchJson) socket.emit("watch", JSON.parse(watchJson));
-  }, [socket, isConnected, watchJson]);
-
-  const handleConnect = useEffectEvent(() => {
-    if (hasConnectedBefore.current) onStale();
-    hasConnectedBefore.current = true;
+  // A connection's first watch starts later than the request for the data, so it leaves a gap.
+  const handleAcknowledgement = useEffectEvent(() => {
+    if (!isWatching.current) onStale();
+    isWatching.current = true;
   });
   useEffect(() => {
-    if (isConnected) handleConnect();
-  }, [isConnected]);
+    if (!isConnected) isWatching.current = false;
+    else if (watchJson)
+      sendWatch(socket, JSON.parse(watchJson), () => handleAcknowledgement());
+  }, [socket, isConnected, watchJson]);
 
   useSocketEvent(socket, "changes", onChanges);
   useSocketEvent(socket, "refetch", onStale);

@@ -1,8 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { listStopStatuses, type TripStop } from "@/api/generated";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLiveStations } from "@/hooks/useLiveStations";
+import { reloadQueries } from "@/lib/queryCache";
 
 interface LiveStops {
   stops: TripStop[];
@@ -13,6 +14,7 @@ interface LiveStops {
 
 /** Returns `stops` with the current availability of their stations. */
 export function useLiveStops(stops: TripStop[]): LiveStops {
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const hasStops = stops.length > 0;
   const body = {
@@ -21,19 +23,16 @@ export function useLiveStops(stops: TripStop[]): LiveStops {
       connectorType,
     })),
   };
-  const {
-    data: pins,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ["stopStatuses", body],
+  const queryKey = ["stopStatuses", body];
+  const { data: pins, isError } = useQuery({
+    queryKey,
     queryFn: async ({ signal }) =>
       (await listStopStatuses({ body, signal, throwOnError: true })).data,
     enabled: hasStops,
     gcTime: 0,
     meta: { persist: false },
   });
-  const refresh = () => void refetch();
+  const refresh = () => void reloadQueries(queryClient, queryKey);
 
   // The event counts every point of a station, while a stop counts only those that fit the car.
   useLiveStations(

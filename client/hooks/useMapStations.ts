@@ -18,6 +18,7 @@ import {
 import { useAuth } from "@/context/AuthContext";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLiveStations } from "@/hooks/useLiveStations";
+import { usePolling } from "@/hooks/usePolling";
 import {
   type Bounds,
   containsPoint,
@@ -27,6 +28,7 @@ import {
   getWidthKm,
 } from "@/lib/geography";
 import { hasLastFetchFailed } from "@/lib/hasLastFetchFailed";
+import { patchQueryData, reloadQueries } from "@/lib/queryCache";
 import {
   type ListedStation,
   matchesFilters,
@@ -53,7 +55,6 @@ const QUERY_OPTIONS = {
   gcTime: 30_000,
   meta: { persist: false },
   placeholderData: keepPreviousData,
-  refetchInterval: REFRESH_INTERVAL_MS,
 };
 
 interface MapArea {
@@ -141,10 +142,6 @@ export function useMapStations(area: MapArea): MapStations {
       saveStations(queryClient, data.stations, area.filters);
       return data;
     },
-    refetchInterval: ({ state }) =>
-      area.filters.availableOnly && state.data?.clusters.length
-        ? AVAILABLE_CLUSTERS_REFRESH_INTERVAL_MS
-        : REFRESH_INTERVAL_MS,
   });
   const nearbyQuery = useQuery({
     ...QUERY_OPTIONS,
@@ -166,8 +163,17 @@ export function useMapStations(area: MapArea): MapStations {
     structuralSharing: false,
   });
 
+  usePolling(
+    viewportQuery.refetch,
+    area.filters.availableOnly && viewportQuery.data?.clusters.length
+      ? AVAILABLE_CLUSTERS_REFRESH_INTERVAL_MS
+      : REFRESH_INTERVAL_MS,
+    isFocused,
+  );
+  usePolling(nearbyQuery.refetch, REFRESH_INTERVAL_MS, isFocused);
+
   function refetch() {
-    void queryClient.invalidateQueries({ queryKey: ["mapStations"] });
+    void reloadQueries(queryClient, ["mapStations"]);
   }
 
   useLiveStations(
@@ -175,12 +181,10 @@ export function useMapStations(area: MapArea): MapStations {
     {
       onStale: refetch,
       onChanges: (changes) => {
-        queryClient.setQueryData<StationViewport>(
-          viewportKey,
-          (data) => data && applyViewportChanges(data, changes),
+        patchQueryData<StationViewport>(queryClient, viewportKey, (data) =>
+          applyViewportChanges(data, changes),
         );
-        queryClient.setQueryData<NearbyStations>(nearbyKey, (data) => {
-          if (!data) return undefined;
+        patchQueryData<NearbyStations>(queryClient, nearbyKey, (data) => {
           const stations = applyFilteredChanges(data.stations, changes);
           return {
             stations,

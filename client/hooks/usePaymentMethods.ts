@@ -12,6 +12,7 @@ import {
 import { useAuth } from "@/context/AuthContext";
 import { usePlatform } from "@/context/RuntimeContext";
 import { useToast } from "@/context/ToastContext";
+import { storeQueryData } from "@/lib/queryCache";
 
 const SETUP_POLL_COUNT = 5;
 const SETUP_POLL_INTERVAL_MS = 1000;
@@ -86,7 +87,7 @@ export function useSetDefaultCard() {
   return useMutation({
     ...setDefaultPaymentMethodMutation(),
     onSuccess: (cards) =>
-      queryClient.setQueryData(listPaymentMethodsQueryKey(), cards),
+      storeQueryData(queryClient, listPaymentMethodsQueryKey(), cards),
   });
 }
 

@@ -9,7 +9,9 @@ import type { StationDetail, StationPin } from "@/api/generated";
 import { getStationOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { useAuth } from "@/context/AuthContext";
 import { useLiveStations } from "@/hooks/useLiveStations";
+import { usePolling } from "@/hooks/usePolling";
 import { findFastestConnector } from "@/lib/chargePoints";
+import { patchQueryData, reloadQueries } from "@/lib/queryCache";
 import { applyDetailChanges } from "@/lib/stationChanges";
 
 /** Updates the opening state, which gets no live events, and retries an unreachable server. */
@@ -22,21 +24,23 @@ export function useStationDetail(
   const queryClient = useQueryClient();
   const { isSignedIn } = useAuth();
   const options = getStationOptions({ path: { id: stationId } });
-  const query = useQuery({ ...options, refetchInterval: REFRESH_INTERVAL_MS });
+  const query = useQuery(options);
   const refetch = useEffectEvent(() => query.refetch({ cancelRefetch: false }));
 
   // Prices and the charge time depend on the driver.
   useEffect(() => void refetch(), [isSignedIn]);
+  usePolling(query.refetch, REFRESH_INTERVAL_MS);
 
   // The server answers with another id if the station was merged into that one.
   useLiveStations(
     { stationIds: [query.data?.id ?? stationId] },
     {
-      onStale: () => void query.refetch(),
+      onStale: () => void reloadQueries(queryClient, options.queryKey),
       onChanges: (changes) =>
-        queryClient.setQueryData(
+        patchQueryData<StationDetail>(
+          queryClient,
           options.queryKey,
-          (station) => station && applyDetailChanges(station, changes),
+          (station) => applyDetailChanges(station, changes),
         ),
     },
   );

@@ -46,6 +46,8 @@ const test = base.extend({
       );
       clients.push(client);
       await client.connect();
+      // The server answers only after it has recorded the charger as online.
+      await client.call("Heartbeat", {});
       return client;
     });
     await Promise.all(clients.map((client) => client.close()));

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -78,13 +79,24 @@ function AlertSettingsForm({
   const enableNotifications = useEnableNotifications();
   const { pendingSettings, saveSettings } = useUpdateAlertSettings();
   const settings = pendingSettings ?? storedSettings;
+  // `enableAlerts` saves the settings that it started with, so they must not change meanwhile.
+  const [isEnabling, setIsEnabling] = useState(false);
+  const isDisabled = !isOnline || isEnabling;
 
-  async function setEnabled(enabled: boolean) {
-    const canSave =
-      !enabled ||
-      ((await location.request()) === "granted" &&
-        (await enableNotifications()));
-    if (canSave) saveSettings({ ...settings, enabled });
+  async function enableAlerts() {
+    if (
+      (await location.request()) === "granted" &&
+      (await enableNotifications())
+    )
+      saveSettings({ ...settings, enabled: true });
+  }
+
+  function setEnabled(enabled: boolean) {
+    if (!enabled) return saveSettings({ ...settings, enabled });
+    setIsEnabling(true);
+    enableAlerts()
+      .catch(reportError)
+      .finally(() => setIsEnabling(false));
   }
 
   if (location.state === "denied") {
@@ -111,19 +123,19 @@ function AlertSettingsForm({
           title={t("enable")}
           subtitle={t("enableHint")}
           value={settings.enabled}
-          disabled={!isOnline}
-          onValueChange={(enabled) => setEnabled(enabled).catch(reportError)}
+          disabled={isDisabled}
+          onValueChange={setEnabled}
         />
         {settings.enabled && <BackgroundLocationRow />}
       </RowGroup>
       <RadiusCard
         radiusKm={settings.radiusKm}
-        disabled={!isOnline}
+        disabled={isDisabled}
         onChange={(radiusKm) => saveSettings({ ...settings, radiusKm })}
       />
       <ConnectorChips
         value={settings.connectorTypes}
-        disabled={!isOnline}
+        disabled={isDisabled}
         onChange={(connectorTypes) =>
           saveSettings({ ...settings, connectorTypes })
         }

@@ -3,7 +3,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listFavouritesOptions } from "@/api/generated/@tanstack/react-query.gen";
+import type { Favourite } from "@/api/generated";
+import { listFavouritesQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { GuestState } from "@/components/GuestState";
 import { QueryContent } from "@/components/QueryContent";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -19,6 +20,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLiveStations } from "@/hooks/useLiveStations";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
 import { hasLastFetchFailed } from "@/lib/hasLastFetchFailed";
+import { patchQueryData, reloadQueries } from "@/lib/queryCache";
 import type { ListedStation } from "@/lib/savedStations";
 import { mergePins } from "@/lib/stationChanges";
 import type { TabScreenProps } from "@/navigation/types";
@@ -43,6 +45,7 @@ function FavouriteList({ navigation }: FavouritesProps) {
   const bars = useBarInsets();
   const { position } = useDevicePosition();
   const query = useFavourites();
+  const queryKey = listFavouritesQueryKey();
   const { refetch } = query;
   const isOutdated = !isOnline || hasLastFetchFailed(query);
 
@@ -54,11 +57,10 @@ function FavouriteList({ navigation }: FavouritesProps) {
   useLiveStations(
     query.data && { stationIds: query.data.map(({ id }) => id) },
     {
-      onStale: () => void refetch({ cancelRefetch: false }),
+      onStale: () => void reloadQueries(queryClient, queryKey),
       onChanges: (changes) =>
-        queryClient.setQueryData(
-          listFavouritesOptions().queryKey,
-          (stations) => stations && mergePins(stations, changes.stations),
+        patchQueryData<Favourite[]>(queryClient, queryKey, (stations) =>
+          mergePins(stations, changes.stations),
         ),
     },
   );

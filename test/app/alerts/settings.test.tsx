@@ -22,6 +22,7 @@ import {
   getRequests,
   mockApi,
   mockApiError,
+  mockApiPending,
   mockApiTimeout,
 } from "../support/api";
 import { setOnline } from "../support/network";
@@ -67,6 +68,15 @@ describe("Alerts", () => {
     await setSwitch(ALERTS_SWITCH, true);
 
     await expectSaved({ enabled: true });
+  });
+
+  test("takes no other change while it is turning on", async () => {
+    mockApiPending("PUT", "/push-token");
+    await renderAlerts();
+
+    await setSwitch(ALERTS_SWITCH, true);
+
+    expect(screen.getByLabelText("CCS")).toBeDisabled();
   });
 
   test("stays off when notifications are refused", async () => {

@@ -3,9 +3,18 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getAccount } from "@/api/generated";
 import { createAuthStore } from "@/lib/authStore";
 
-import { getRequests, mockApi, mockApiError } from "../support/api";
+import {
+  getRequests,
+  mockApi,
+  mockApiDeferred,
+  mockApiError,
+} from "../support/api";
 import { getCurrentRoute, renderApp, TOKEN } from "../support/renderApp";
-import { createFakeSecureStorage } from "../support/services";
+import { createTestRuntime } from "../support/runtime";
+import {
+  createFakeSecureStorage,
+  createFakeServices,
+} from "../support/services";
 
 test("sends the stored token as a bearer header", async () => {
   await renderApp({ isSignedIn: true });
@@ -36,6 +45,18 @@ test("a 401 clears the token and returns to Sign-in", async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe("SignIn"));
   expect(screen.getByText("You were signed out.")).toBeOnTheScreen();
   expect(await services.secureStorage.getItem("sessionToken")).toBeNull();
+});
+
+test("a reply that arrives after the sign-out yields no data", async () => {
+  const { authStore } = createTestRuntime(createFakeServices({ token: TOKEN }));
+  const sendResponse = mockApiDeferred("GET", "/account", { id: "driver" });
+  const request = getAccount({ throwOnError: true });
+  await waitFor(() => expect(getRequests("GET", "/account")).toHaveLength(1));
+
+  await authStore.signOut("requested");
+  sendResponse();
+
+  await expect(request).rejects.toThrow("sign-in has ended");
 });
 
 test("a server error keeps the driver signed in", async () => {

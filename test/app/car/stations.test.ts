@@ -14,10 +14,10 @@ import {
   STATION_ID,
 } from "../map/fixtures";
 import { createFakePermission } from "../map/services";
-import { getRequests, mockApiTimeout } from "../support/api";
+import { getRequests, mockApiDeferred, mockApiTimeout } from "../support/api";
 import { setOnline } from "../support/network";
 import { createFakeServices } from "../support/services";
-import { getSentSocketEvents } from "../support/socket";
+import { acknowledgeWatches, getSentSocketEvents } from "../support/socket";
 import { connectCar, flushPromises, STATION, STATION_ROW } from "./connectCar";
 
 describe("nearby stations", () => {
@@ -56,9 +56,35 @@ describe("nearby stations", () => {
   test("the listed stations are watched", async () => {
     await connectCar();
 
-    expect(getSentSocketEvents("/stations", "watch").at(-1)).toEqual({
+    expect(getSentSocketEvents("/stations", "watch").at(-1)).toMatchObject({
       stationIds: [STATION_ID],
     });
+  });
+
+  test("a change before the watch began is shown", async () => {
+    const car = await connectCar();
+    mockMapStations([createSummary({ status: "out_of_service" })]);
+
+    await acknowledgeWatches();
+    await flushPromises();
+
+    expect(car.getRows()[0]).toContain("Out of service");
+  });
+
+  test("a response that an event has overtaken is loaded again", async () => {
+    const car = await connectCar();
+    const sendResponse = mockApiDeferred("GET", "/stations/nearby", {
+      stations: [createSummary()],
+    });
+    await acknowledgeWatches();
+    await flushPromises();
+    mockMapStations([createSummary({ status: "out_of_service" })]);
+
+    emitStationChanges({ stations: [createPin({ status: "out_of_service" })] });
+    sendResponse();
+    await flushPromises();
+
+    expect(car.getRows()[0]).toContain("Out of service");
   });
 
   test.each([

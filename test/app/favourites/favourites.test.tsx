@@ -25,12 +25,21 @@ import {
   renderApp,
   waitForCacheWrite,
 } from "../support/renderApp";
-import { getSentSocketEvents } from "../support/socket";
+import { acknowledgeWatches, getSentSocketEvents } from "../support/socket";
 
 const FAVOURITE_PATH = `/favourites/${STATION_ID}`;
 
 function renderFavourites() {
   return renderApp({ route: "Favourites", isSignedIn: true });
+}
+
+async function renderWatchedFavourites() {
+  await renderFavourites();
+  await waitFor(() =>
+    expect(getSentSocketEvents("/stations", "watch")).toContainEqual(
+      expect.objectContaining({ stationIds: [STATION_ID] }),
+    ),
+  );
 }
 
 beforeEach(() => {
@@ -106,14 +115,18 @@ describe("list", () => {
   });
 
   test("updates the free points live", async () => {
-    await renderFavourites();
-    await waitFor(() =>
-      expect(getSentSocketEvents("/stations", "watch")).toContainEqual({
-        stationIds: [STATION_ID],
-      }),
-    );
+    await renderWatchedFavourites();
 
     emitStationChanges({ stations: [createPin({ availableCount: 1 })] });
+
+    expect(await screen.findByText("1/8 free")).toBeOnTheScreen();
+  });
+
+  test("shows a change that happened before the watch began", async () => {
+    await renderWatchedFavourites();
+    mockApi("GET", "/favourites", [createSummary({ availableCount: 1 })]);
+
+    await acknowledgeWatches();
 
     expect(await screen.findByText("1/8 free")).toBeOnTheScreen();
   });

@@ -6,6 +6,7 @@ import { press } from "../support/actions";
 import { getRequests, mockApiPending } from "../support/api";
 import { renderApp } from "../support/renderApp";
 import {
+  acknowledgeWatches,
   emitSocketEvent,
   getSentSocketEvents,
   setSocketConnected,
@@ -193,6 +194,7 @@ describe("live status", () => {
     const { queryClient } = await renderApp();
     await moveMap(LIMBURG_BOUNDS);
     await screen.findByText("1.1 km · 300 kW · €0.59/kWh");
+    await acknowledgeWatches();
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   }
 
@@ -202,6 +204,16 @@ describe("live status", () => {
     expect(getSentSocketEvents("/stations", "watch").at(-1).bbox).toBe(
       getRequests("GET", "/stations").at(-1).query.bbox,
     );
+  });
+
+  test("numbers its watches in ascending order", async () => {
+    await renderLiveMap();
+
+    const [previous, latest] = getSentSocketEvents("/stations", "watch").slice(
+      -2,
+    );
+
+    expect(latest.sequence).toBeGreaterThan(previous.sequence);
   });
 
   test("updates a pin and its row", async () => {
@@ -225,6 +237,7 @@ describe("live status", () => {
 
     setSocketConnected("/stations", false);
     setSocketConnected("/stations", true);
+    await acknowledgeWatches();
 
     expect(await screen.findByText("2/8 free")).toBeOnTheScreen();
   });

@@ -22,12 +22,16 @@ import {
   TO_STOP,
 } from "./fixtures";
 
-// The store compares fixes with the clock, so they begin when the test does.
+// The store compares fixes with the clock, so it stands still at the first fix.
 let fixes;
 
 beforeEach(() => {
-  fixes = createFixes(TO_STOP);
+  const startTime = Date.now();
+  jest.spyOn(Date, "now").mockReturnValue(startTime);
+  fixes = createFixes(TO_STOP, startTime);
 });
+
+afterEach(() => jest.mocked(Date.now).mockRestore());
 
 function listPlanRequests() {
   return getRequests("POST", "/routes").map(({ body }) => body);

@@ -56,6 +56,16 @@ export function mockApiPending(method: string, path: string) {
   handlers.set(`${method} ${path}`, () => new Promise(() => undefined));
 }
 
+/** Holds the response with `body` back until the returned function is called. */
+export function mockApiDeferred(method: string, path: string, body: unknown) {
+  let sendResponse;
+  const response = new Promise(
+    (resolve) => (sendResponse = () => resolve(body)),
+  );
+  mockApi(method, path, () => response);
+  return sendResponse;
+}
+
 export function getRequests(method: string, path: string) {
   return requests.filter(
     (request) => request.method === method && request.path === path,

@@ -40,7 +40,8 @@ interface RenderOptions {
   services?: Partial<PlatformServices>;
 }
 
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, a wait can include the Babel transform of lazily loaded modules.
+configure({ asyncUtilTimeout: 60_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
 /** Renders the whole app on fake services. A second call in one test acts as a restart. */

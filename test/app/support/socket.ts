@@ -7,7 +7,11 @@ let sockets: FakeSocket[] = [];
 class FakeSocket {
   connected = false;
   readonly incoming = new EventEmitter();
-  readonly sentEvents: { eventName: string; payload: unknown }[] = [];
+  readonly sentEvents: {
+    eventName: string;
+    payload: unknown;
+    acknowledge?: () => void;
+  }[] = [];
 
   constructor(readonly namespace: string) {}
 
@@ -21,8 +25,8 @@ class FakeSocket {
     return this;
   }
 
-  emit(eventName: string, payload: unknown) {
-    this.sentEvents.push({ eventName, payload });
+  emit(eventName: string, payload: unknown, acknowledge?: () => void) {
+    this.sentEvents.push({ eventName, payload, acknowledge });
     return this;
   }
 
@@ -66,6 +70,15 @@ export function getSentSocketEvents(namespace: string, eventName: string) {
     .flatMap((socket) => socket.sentEvents)
     .filter((event) => event.eventName === eventName)
     .map((event) => event.payload);
+}
+
+/** Acknowledges the newest `watch` of each connected socket, as the server does once it applies. */
+export async function acknowledgeWatches() {
+  await act(async () => {
+    for (const { connected, sentEvents } of findSockets("/stations")) {
+      if (connected) sentEvents.at(-1)?.acknowledge();
+    }
+  });
 }
 
 /** Drops or restores the newest connection to `namespace`. */
