@@ -76,7 +76,7 @@ pub fn parse_decimal(text: &str) -> Result<Decimal, rust_decimal::Error> {
 pub async fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Openapi => {
-            println!("{}", router::create_openapi().to_pretty_json()?);
+            anstream::println!("{}", router::create_openapi().to_pretty_json()?);
             Ok(())
         }
         Command::Migrate => {

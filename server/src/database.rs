@@ -91,10 +91,8 @@ pub enum AdvisoryLock {
     /// Imports of stations and venues, since each derives data from the others'.
     Import,
     Merge,
-    /// Exclusive to change a partner's tariff, and shared to derive prices from its tariffs.
-    Tariffs {
-        partner_id: Uuid,
-    },
+    /// Shared to save a partner's locations. Exclusive to change its tariffs or to remove it.
+    Partner(Uuid),
 }
 
 impl AdvisoryLock {
@@ -102,7 +100,7 @@ impl AdvisoryLock {
         i64::from_be_bytes(match self {
             Self::Import => *b"IMPORTER",
             Self::Merge => *b"STATIONS",
-            Self::Tariffs { partner_id } => partner_id.as_u64_pair().1.to_be_bytes(),
+            Self::Partner(id) => id.as_u64_pair().1.to_be_bytes(),
         })
     }
 }

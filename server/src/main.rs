@@ -4,7 +4,7 @@ use std::process::ExitCode;
 use anyhow::{Context, bail};
 use clap::Parser;
 use mimalloc::MiMalloc;
-use ohmward_server::cli::{self, Cli, Command};
+use ohmward_server::cli::{self, Cli};
 use tracing_subscriber::EnvFilter;
 
 const DEFAULT_LOG_FILTER: &str = "warn,sqlx::query=error,ohmward_server=info";
@@ -34,12 +34,7 @@ async fn run_program() -> anyhow::Result<()> {
         .with_writer(std::io::stderr)
         .init();
 
-    let command = Cli::parse().command;
-    if !matches!(command, Command::Serve) {
-        // Ends quietly when the reader of the output, such as `head`, exits.
-        sigpipe::reset();
-    }
-    cli::run_command(command).await
+    cli::run_command(Cli::parse().command).await
 }
 
 /// The file is optional: deployments set the environment directly.

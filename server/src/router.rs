@@ -32,11 +32,14 @@ const MAX_BODY_BYTES: usize = 64 * 1024;
 /// A smaller body saves less time on the network than it takes to set up the encoder.
 const MIN_COMPRESSED_BYTES: u64 = 4096;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
+/// Includes reading the body, so it must cover a photo on a weak mobile connection.
+const UPLOAD_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(OpenApi)]
 #[openapi(info(title = "Ohmward API"), components(schemas(ErrorBody)))]
 struct ApiDocument;
 
+/// Every route except those of `reports`, which take uploads.
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .routes(routes!(get_health))
@@ -50,7 +53,6 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(personal_data::create_router())
         .merge(places::create_router())
         .merge(push::create_router())
-        .merge(reports::create_router())
         .merge(rfid::create_router())
         .merge(roads::create_router())
         .merge(sessions::create_router())
@@ -63,6 +65,16 @@ fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn create_router(state: &AppState) -> Router {
+    let routes = Router::from(collect_routes())
+        .fallback(async || ApiError::not_found("route_not_found", "no route has this path"));
+    let upload_routes = Router::from(reports::create_router());
+
+    add_layers(routes, state, REQUEST_TIMEOUT)
+        .merge(add_layers(upload_routes, state, UPLOAD_TIMEOUT))
+        .with_state(state.clone())
+}
+
+fn add_layers(routes: Router<AppState>, state: &AppState, timeout: Duration) -> Router<AppState> {
     let cors = CorsLayer::new()
         .allow_origin(state.settings.cors_origins.clone())
         .allow_methods(AllowMethods::mirror_request())
@@ -80,16 +92,15 @@ pub fn create_router(state: &AppState) -> Router {
         middleware::from_fn(monitoring::record_request),
         TraceLayer::new_for_http().make_span_with(create_request_span),
         compression,
-        middleware::map_response(add_timeout_body),
-        TimeoutLayer::with_status_code(StatusCode::GATEWAY_TIMEOUT, REQUEST_TIMEOUT),
+        middleware::map_response_with_state(timeout, add_timeout_body),
+        TimeoutLayer::with_status_code(StatusCode::GATEWAY_TIMEOUT, timeout),
         CatchPanicLayer::custom(|_| {
             ApiError::internal(anyhow::anyhow!("handler panicked")).into_response()
         }),
         DefaultBodyLimit::max(MAX_BODY_BYTES),
     );
 
-    Router::from(collect_routes())
-        .fallback(async || ApiError::not_found("route_not_found", "no route has this path"))
+    routes
         .method_not_allowed_fallback(async || {
             ApiError::new(
                 StatusCode::METHOD_NOT_ALLOWED,
@@ -98,11 +109,12 @@ pub fn create_router(state: &AppState) -> Router {
             )
         })
         .layer(layers)
-        .with_state(state.clone())
 }
 
 pub fn create_openapi() -> utoipa::openapi::OpenApi {
-    let mut document = collect_routes().into_openapi();
+    let mut document = collect_routes()
+        .merge(reports::create_router())
+        .into_openapi();
     document.info.license = None;
     document
         .components
@@ -146,15 +158,15 @@ async fn get_health(State(pool): State<PgPool>) -> ApiResult<()> {
     Ok(())
 }
 
-async fn add_timeout_body(response: impl IntoResponse) -> Response {
+async fn add_timeout_body(
+    State(timeout): State<Duration>,
+    response: impl IntoResponse,
+) -> Response {
     let response = response.into_response();
     if response.status() != StatusCode::GATEWAY_TIMEOUT {
         return response;
     }
-    let message = format!(
-        "the request took longer than {} s",
-        REQUEST_TIMEOUT.as_secs()
-    );
+    let message = format!("the request took longer than {} s", timeout.as_secs());
     ApiError::new(StatusCode::GATEWAY_TIMEOUT, "request_timeout", message).into_response()
 }
 

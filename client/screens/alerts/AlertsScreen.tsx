@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -79,24 +78,13 @@ function AlertSettingsForm({
   const enableNotifications = useEnableNotifications();
   const { pendingSettings, saveSettings } = useUpdateAlertSettings();
   const settings = pendingSettings ?? storedSettings;
-  // `enableAlerts` saves the settings that it started with, so they must not change meanwhile.
-  const [isEnabling, setIsEnabling] = useState(false);
-  const isDisabled = !isOnline || isEnabling;
 
-  async function enableAlerts() {
-    if (
-      (await location.request()) === "granted" &&
-      (await enableNotifications())
-    )
-      saveSettings({ ...settings, enabled: true });
-  }
-
-  function setEnabled(enabled: boolean) {
-    if (!enabled) return saveSettings({ ...settings, enabled });
-    setIsEnabling(true);
-    enableAlerts()
-      .catch(reportError)
-      .finally(() => setIsEnabling(false));
+  async function setEnabled(enabled: boolean) {
+    const canSave =
+      !enabled ||
+      ((await location.request()) === "granted" &&
+        (await enableNotifications()));
+    if (canSave) saveSettings({ ...settings, enabled });
   }
 
   if (location.state === "denied") {
@@ -123,19 +111,19 @@ function AlertSettingsForm({
           title={t("enable")}
           subtitle={t("enableHint")}
           value={settings.enabled}
-          disabled={isDisabled}
-          onValueChange={setEnabled}
+          disabled={!isOnline}
+          onValueChange={(enabled) => setEnabled(enabled).catch(reportError)}
         />
         {settings.enabled && <BackgroundLocationRow />}
       </RowGroup>
       <RadiusCard
         radiusKm={settings.radiusKm}
-        disabled={isDisabled}
+        disabled={!isOnline}
         onChange={(radiusKm) => saveSettings({ ...settings, radiusKm })}
       />
       <ConnectorChips
         value={settings.connectorTypes}
-        disabled={isDisabled}
+        disabled={!isOnline}
         onChange={(connectorTypes) =>
           saveSettings({ ...settings, connectorTypes })
         }

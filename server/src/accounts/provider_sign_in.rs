@@ -30,7 +30,8 @@ const SIGN_IN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
 pub struct StartProviderSignInRequest {
     #[garde(length(max = 100))]
     provider_id: String,
-    /// Where the browser goes afterwards, with `code` in the query unless the driver declined.
+    /// Where the browser goes afterwards, with `code` in the query, `error` if the provider
+    /// failed, or neither if the driver declined.
     #[garde(length(max = 500))]
     return_url: String,
 }
@@ -48,6 +49,8 @@ pub struct CallbackQuery {
     state: String,
     #[garde(skip)]
     code: Option<String>,
+    #[garde(skip)]
+    error: Option<String>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -113,6 +116,9 @@ pub async fn return_to_app(
     let mut return_url = Url::parse(&return_url).map_err(ApiError::internal)?;
     if let Some(code) = query.code {
         return_url.query_pairs_mut().append_pair("code", &code);
+    } else if let Some(error) = query.error.filter(|error| error != "access_denied") {
+        tracing::warn!("an identity provider answered with the error {error:?}");
+        return_url.query_pairs_mut().append_pair("error", &error);
     }
     Ok(Redirect::to(return_url.as_str()))
 }

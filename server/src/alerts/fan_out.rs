@@ -2,6 +2,7 @@
 
 use chrono::{DateTime, TimeDelta, Utc};
 use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext};
+use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use sqlx::types::Json;
@@ -23,16 +24,26 @@ pub struct FanOutAlerts {
     changed_at: DateTime<Utc>,
 }
 
+/// A point that became available.
+pub struct FreedPoint {
+    pub id: Uuid,
+    /// A charger's idle points return from unknown on each reconnection, which alerts only a watch.
+    pub was_unknown: bool,
+}
+
 /// Queues one job for a batch of points that became available, with the transaction of
 /// `connection`. Points that no driver is near or watches cause no job.
 pub async fn enqueue_fan_out(
     connection: &mut PgConnection,
-    point_ids: &[Uuid],
+    points: &[FreedPoint],
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    if point_ids.is_empty() {
+    if points.is_empty() {
         return Ok(());
     }
+    let point_ids = points.iter().map(|point| point.id).collect_vec();
+    let known_points = points.iter().filter(|point| !point.was_unknown);
+    let known_point_ids = known_points.map(|point| point.id).collect_vec();
     let job = sqlx::query_as!(
         FanOutAlerts,
         r#"SELECT
@@ -40,7 +51,7 @@ pub async fn enqueue_fan_out(
                    SELECT FROM station_watches JOIN stations AS watched ON watched.id = station_watches.station_id
                    WHERE watched.primary_id = stations.primary_id
                )), '{}') AS "watched_point_ids!",
-               coalesce(array_agg(charge_points.id) FILTER (WHERE EXISTS (
+               coalesce(array_agg(charge_points.id) FILTER (WHERE charge_points.id = ANY($4) AND EXISTS (
                    SELECT FROM alert_settings AS settings
                    WHERE enabled AND NOT is_at_limit AND position_updated_at > $2
                        AND create_search_box(settings.lat, settings.lon, radius_km * 1000)
@@ -49,9 +60,10 @@ pub async fn enqueue_fan_out(
                $3::timestamptz AS "changed_at!"
            FROM charge_points JOIN stations ON stations.id = station_id
            WHERE charge_points.id = ANY($1)"#,
-        point_ids,
+        &point_ids,
         now - POSITION_LIFETIME,
         now,
+        &known_point_ids,
     )
     .fetch_one(&mut *connection)
     .await?;

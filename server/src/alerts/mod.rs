@@ -11,7 +11,7 @@ use graphile_worker::WorkerOptions;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use self::fan_out::enqueue_fan_out;
+pub use self::fan_out::{FreedPoint, enqueue_fan_out};
 
 use crate::jobs;
 use crate::state::AppState;

@@ -16,6 +16,7 @@ const USERS_PER_TRANSACTION: usize = 100;
 
 pub async fn send_radius_alerts(state: &AppState, point_ids: &[Uuid]) -> anyhow::Result<()> {
     let now = state.clock.now();
+    let point_ids = &select_open_points(state, point_ids, now).await?;
     let due_alerts = list_due_alerts(&state.pool, point_ids, None, now).await?;
     let user_ids = due_alerts
         .iter()
@@ -49,6 +50,26 @@ pub async fn send_radius_alerts(state: &AppState, point_ids: &[Uuid]) -> anyhow:
         transaction.commit().await?;
     }
     Ok(())
+}
+
+/// Returns those of `point_ids` whose station is not outside its opening hours.
+async fn select_open_points(
+    state: &AppState,
+    point_ids: &[Uuid],
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<Uuid>> {
+    let points = sqlx::query!(
+        "SELECT id, station_id FROM charge_points WHERE id = ANY($1)",
+        point_ids
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    let index = state.stations.read_index();
+    let open_points = points.into_iter().filter(|point| {
+        let station = index.get_station(point.station_id);
+        station.is_none_or(|station| station.schedule.is_open_at(now))
+    });
+    Ok(open_points.map(|point| point.id).collect())
 }
 
 /// Returns the drivers whose oldest counted alert has expired to the fan-out.

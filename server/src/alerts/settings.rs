@@ -75,7 +75,8 @@ pub async fn update_alert_settings(
     Ok(Json(settings))
 }
 
-/// Replaces the user's position. It is rounded to about 100 m and kept for 2 hours.
+/// Replaces the user's position. It is rounded to about 100 m and kept for 2 hours, and is ignored
+/// while alerts are off.
 #[utoipa::path(put, path = "/alerts/position", security(("bearer" = [])), responses((status = NO_CONTENT)))]
 pub async fn update_alert_position(
     State(state): State<AppState>,
@@ -84,11 +85,9 @@ pub async fn update_alert_position(
 ) -> ApiResult<StatusCode> {
     let round_degrees = |degrees: f64| (degrees * 1000.0).round() / 1000.0;
     sqlx::query!(
-        "INSERT INTO alert_settings (user_id, enabled, radius_km, connector_types, lat, lon, position_updated_at)
-         VALUES ($1, false, $2, '{}', $3, $4, $5)
-         ON CONFLICT (user_id) DO UPDATE SET lat = $3, lon = $4, position_updated_at = $5",
+        "UPDATE alert_settings SET lat = $2, lon = $3, position_updated_at = $4
+         WHERE user_id = $1 AND enabled",
         user.id,
-        DEFAULT_RADIUS_KM,
         round_degrees(position.lat),
         round_degrees(position.lon),
         state.clock.now(),

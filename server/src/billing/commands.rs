@@ -47,13 +47,14 @@ async fn print_unsettled_bills(state: &AppState) -> anyhow::Result<()> {
     )
     .fetch_all(&state.pool)
     .await?;
-    println!("bill_id\ttotal_eur\toutstanding_eur\tfailed_attempts");
+    anstream::println!("bill_id\ttotal_eur\toutstanding_eur\tfailed_attempts");
     for bill in bills {
         let total_eur = convert_to_euros(bill.total_cents.unwrap_or_default());
         let outstanding_eur = convert_to_euros(bill.outstanding_cents);
-        println!(
+        anstream::println!(
             "{}\t{total_eur}\t{outstanding_eur}\t{}",
-            bill.id, bill.failed_attempt_count
+            bill.id,
+            bill.failed_attempt_count
         );
     }
     Ok(())
@@ -61,15 +62,17 @@ async fn print_unsettled_bills(state: &AppState) -> anyhow::Result<()> {
 
 async fn print_payments(state: &AppState, bill_id: Uuid) -> anyhow::Result<()> {
     let bill = load_bill(&state.pool, bill_id).await?;
-    println!("payment_id\tkind\tstatus\tamount_eur\tnet_eur");
+    anstream::println!("payment_id\tkind\tstatus\tamount_eur\tnet_eur");
     for payment in bill.ledger.payments {
         let (amount_eur, net_eur) = (
             convert_to_euros(payment.amount_cents),
             convert_to_euros(payment.net_cents),
         );
-        println!(
+        anstream::println!(
             "{}\t{:?}\t{:?}\t{amount_eur}\t{net_eur}",
-            payment.id, payment.kind, payment.status
+            payment.id,
+            payment.kind,
+            payment.status
         );
     }
     Ok(())

@@ -160,7 +160,7 @@ fn read_token(parts: &Parts) -> OcpiResult<&str> {
         .ok_or_else(create_unauthorized_error)
 }
 
-fn create_unauthorized_error() -> OcpiError {
+pub fn create_unauthorized_error() -> OcpiError {
     let message = "the Authorization header holds no valid token for this module";
     OcpiError::with_http_status(StatusCode::UNAUTHORIZED, message)
 }

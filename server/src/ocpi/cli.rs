@@ -110,7 +110,7 @@ async fn pull_partner(state: &AppState, name: &str) -> anyhow::Result<()> {
         report.rejections.len(),
     );
     for rejection in report.rejections.iter().take(MAX_PRINTED_REJECTIONS) {
-        println!("  {}", rejection.escape_debug());
+        anstream::println!("  {}", rejection.escape_debug());
     }
     Ok(())
 }
@@ -142,13 +142,16 @@ async fn print_partners(state: &AppState) -> anyhow::Result<()> {
     .fetch_all(&state.pool)
     .await?;
 
-    println!("name\tstate\tlocations\tunmatched CDRs\tlast contact\tlast pull");
+    anstream::println!("name\tstate\tlocations\tunmatched CDRs\tlast contact\tlast pull");
     for row in rows {
         let [last_contact, last_pull] = [row.last_contact_at, row.last_pull_finished_at]
             .map(|time| time.map_or_else(|| "never".to_owned(), |time| time.to_string()));
-        println!(
+        anstream::println!(
             "{}\t{}\t{}\t{}\t{last_contact}\t{last_pull}",
-            row.name, row.state, row.location_count, row.unmatched_cdr_count,
+            row.name,
+            row.state,
+            row.location_count,
+            row.unmatched_cdr_count,
         );
     }
     Ok(())
@@ -162,7 +165,7 @@ async fn print_unmatched_cdrs(state: &AppState, name: &str) -> anyhow::Result<()
     .fetch_all(&state.pool)
     .await?;
     for document in documents {
-        println!("{document}");
+        anstream::println!("{document}");
     }
     Ok(())
 }

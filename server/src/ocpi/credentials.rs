@@ -11,13 +11,14 @@ use sqlx::types::Json;
 use url::Url;
 use uuid::Uuid;
 
-use super::authentication::{TokenHolder, hash_token};
+use super::authentication::{TokenHolder, create_unauthorized_error, hash_token};
 use super::client::{AccessToken, send_request};
 use super::document::{Document, Party, parse_object};
 use super::location_store::finish_locations;
 use super::partners::{ModuleUrls, Partner};
 use super::response::{Acknowledgement, Data, OcpiError, OcpiResult};
 use super::versions::{VERSIONS_PATH, build_own_url, discover_modules};
+use crate::database::{AdvisoryLock, acquire_lock};
 use crate::error::{ApiError, ConstraintResult};
 use crate::state::AppState;
 use crate::stations;
@@ -45,6 +46,8 @@ struct BusinessDetails {
 /// What both sides agreed on in a credentials exchange.
 struct Registration {
     partner_id: Uuid,
+    /// Our token under which the exchange ran. A removal or another exchange may have revoked it.
+    exchange_token: String,
     inbound_token: String,
     partner_credentials: Credentials,
     module_urls: ModuleUrls,
@@ -93,6 +96,7 @@ pub async fn send_credentials(
 
     let registration = Registration {
         partner_id,
+        exchange_token: inbound_token.clone(),
         inbound_token,
         partner_credentials,
         module_urls,
@@ -103,6 +107,7 @@ pub async fn send_credentials(
 /// Ends the registration on our side. The partner's stations disappear and its CDRs stay.
 pub async fn delete_registration(state: &AppState, partner_id: Uuid) -> anyhow::Result<()> {
     let mut transaction = state.pool.begin().await?;
+    acquire_lock(&mut transaction, AdvisoryLock::Partner(partner_id)).await?;
     sqlx::query!(
         "WITH parties AS (DELETE FROM ocpi_parties WHERE partner_id = $1),
               pulls AS (DELETE FROM ocpi_pulls WHERE partner_id = $1),
@@ -152,6 +157,7 @@ pub async fn receive_credentials(
     let versions_url = parse_versions_url(&partner_credentials)?;
     let registration = Registration {
         partner_id: holder.partner_id,
+        exchange_token: holder.token,
         inbound_token: generate_token(),
         module_urls: discover_modules(&state, &versions_url, &token).await?,
         partner_credentials,
@@ -201,7 +207,7 @@ async fn save_registration(state: &AppState, registration: &Registration) -> Ocp
          SET registration_token_hash = NULL, inbound_token_hash = $2, outbound_token = $3,
              versions_url = $4, module_urls = $5, is_hub = $6, last_contact_at = $7, is_lost = false,
              poll_due_at = $7, pull_due_at = $7, polled_until = coalesce(polled_until, $7)
-         WHERE id = $1",
+         WHERE id = $1 AND $8 IN (inbound_token_hash, registration_token_hash) RETURNING id",
         registration.partner_id,
         hash_token(&registration.inbound_token),
         credentials.token,
@@ -209,9 +215,11 @@ async fn save_registration(state: &AppState, registration: &Registration) -> Ocp
         Json(&registration.module_urls) as _,
         is_hub,
         state.clock.now(),
+        hash_token(&registration.exchange_token),
     )
-    .execute(&mut *transaction)
-    .await?;
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(create_unauthorized_error)?;
     sqlx::query!(
         "INSERT INTO ocpi_parties (partner_id, party, name)
          SELECT $1, * FROM unnest($2::text[], $3::text[])",

@@ -8,10 +8,11 @@ use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool, PgTransaction};
 use uuid::Uuid;
 
+use super::authentication::create_unauthorized_error;
 use super::document::ObjectKey;
 use super::partners::Partner;
 use super::response::{OcpiError, OcpiResult};
-use crate::database::acquire_shared_lock;
+use crate::database::{AdvisoryLock, acquire_shared_lock};
 use crate::import::ocpi::{Location, Tariff, TariffCatalog, map_location};
 use crate::state::AppState;
 use crate::stations::{self, SourceStation};
@@ -60,14 +61,21 @@ pub fn derive_station_id(partner: &Partner, key: &ObjectKey) -> Uuid {
     stations::derive_station_id(partner.id, key.party.as_str(), &key.id)
 }
 
-/// Begins a transaction during which the partner's tariffs are not changed by a push. Otherwise it
-/// could save prices from a tariff whose replacement has already been applied to the locations.
-pub async fn begin_with_stable_tariffs(
+/// Begins a transaction during which `partner` stays registered and no push changes its tariffs.
+/// Otherwise a location could keep a replaced tariff's price, or outlive its partner.
+pub async fn begin_for_partner(
     pool: &PgPool,
     partner: &Partner,
-) -> sqlx::Result<PgTransaction<'static>> {
+) -> OcpiResult<PgTransaction<'static>> {
     let mut transaction = pool.begin().await?;
-    acquire_shared_lock(&mut transaction, partner.to_tariff_lock()).await?;
+    acquire_shared_lock(&mut transaction, AdvisoryLock::Partner(partner.id)).await?;
+    sqlx::query!(
+        "SELECT id FROM ocpi_partners WHERE id = $1 AND inbound_token_hash IS NOT NULL",
+        partner.id,
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(create_unauthorized_error)?;
     Ok(transaction)
 }
 

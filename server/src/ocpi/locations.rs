@@ -11,7 +11,7 @@ use super::document::{
     Document, Object, format_object, get_last_updated, get_text, parse_document,
 };
 use super::location_store::{
-    ParsedLocation, begin_with_stable_tariffs, derive_station_id, finish_locations, save_locations,
+    ParsedLocation, begin_for_partner, derive_station_id, finish_locations, save_locations,
 };
 use super::location_update::{UpdateKind, apply_update, find_object};
 use super::response::{Acknowledgement, Data, OcpiError, OcpiResult};
@@ -53,7 +53,7 @@ pub async fn update_location(
         return Ok(Acknowledgement::Updated);
     }
 
-    let mut transaction = begin_with_stable_tariffs(&state.pool, &object.partner).await?;
+    let mut transaction = begin_for_partner(&state.pool, &object.partner).await?;
     let stored_location = lock_location(&mut transaction, station_id).await?;
     let did_exist = stored_location
         .as_ref()

@@ -12,7 +12,6 @@ use uuid::Uuid;
 use super::client::AccessToken;
 use super::document::Party;
 use super::response::{OcpiError, OcpiResult};
-use crate::database::AdvisoryLock;
 use crate::stations::{Source, SourceKind};
 
 /// Endpoint URLs by module identifier.
@@ -86,12 +85,6 @@ impl Partner {
     /// Returns the party to address when a request concerns all of the partner's objects.
     pub fn get_sole_party(&self) -> Option<&Party> {
         self.list_parties().exactly_one().ok()
-    }
-
-    pub fn to_tariff_lock(&self) -> AdvisoryLock {
-        AdvisoryLock::Tariffs {
-            partner_id: self.id,
-        }
     }
 
     pub fn to_source(&self) -> Source {

@@ -8,9 +8,7 @@ use url::Url;
 use uuid::Uuid;
 
 use super::client::{Page, build_first_page_url};
-use super::location_store::{
-    ParsedLocation, begin_with_stable_tariffs, finish_locations, save_locations,
-};
+use super::location_store::{ParsedLocation, begin_for_partner, finish_locations, save_locations};
 use super::partners::Partner;
 use super::response::OcpiError;
 use super::tariffs::{ValidTariff, save_tariffs};
@@ -170,7 +168,7 @@ async fn save_page(
     report: &mut PullReport,
 ) -> anyhow::Result<()> {
     let next_url = page.next_url.as_ref().map(Url::as_str);
-    let mut transaction = begin_with_stable_tariffs(&state.pool, partner).await?;
+    let mut transaction = begin_for_partner(&state.pool, partner).await?;
     let position_update = match module {
         Module::Tariffs => sqlx::query!(
             "UPDATE ocpi_pulls SET tariffs_url = $2 WHERE partner_id = $1",

@@ -10,7 +10,7 @@ use super::document::{Document, Object, ObjectKey, format_object, parse_document
 use super::location_store::reprice_locations;
 use super::partners::Partner;
 use super::response::{Acknowledgement, Data, OcpiError, OcpiResult};
-use crate::database::acquire_lock;
+use crate::database::{AdvisoryLock, acquire_lock};
 use crate::import::ocpi::Tariff;
 use crate::state::AppState;
 
@@ -78,7 +78,7 @@ pub async fn put_tariff(
     let tariff = ValidTariff::parse(&object.partner, &document)?;
 
     let mut transaction = state.pool.begin().await?;
-    acquire_lock(&mut transaction, object.partner.to_tariff_lock()).await?;
+    acquire_lock(&mut transaction, AdvisoryLock::Partner(object.partner.id)).await?;
     let now = state.clock.now();
     let stored_document = find_document(&mut *transaction, &object).await?;
     save_tariffs(&mut transaction, &object.partner, &[tariff], now).await?;
@@ -94,7 +94,7 @@ pub async fn delete_tariff(
     OwnedObject { partner, key, .. }: OwnedObject,
 ) -> OcpiResult<Acknowledgement> {
     let mut transaction = state.pool.begin().await?;
-    acquire_lock(&mut transaction, partner.to_tariff_lock()).await?;
+    acquire_lock(&mut transaction, AdvisoryLock::Partner(partner.id)).await?;
     let result = sqlx::query!(
         "DELETE FROM ocpi_tariffs WHERE partner_id = $1 AND id = $2 AND party = $3",
         partner.id,

@@ -79,8 +79,14 @@ pub async fn authorize_transaction(
         (Some(session_id), _, _) => Ok(session_id),
         (None, Some(id_tag), Some(point)) => {
             let reference = format!("ocpp-{}", transaction.id);
-            sessions::start_token_session(state, id_tag, point.token_connector_id, &reference)
-                .await?
+            let connector_id = point.token_connector_id;
+            match sessions::start_token_session(state, id_tag, connector_id, &reference).await {
+                // Energy is already flowing, and an error reply would not stop it.
+                Err(error) if error.code() == "card_processor_unavailable" => {
+                    Err(TokenRefusal::NotStartable)
+                }
+                result => result?,
+            }
         }
         (None, Some(_), None) => Err(TokenRefusal::NotStartable),
         (None, None, _) => return Ok(None),

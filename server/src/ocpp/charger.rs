@@ -119,7 +119,10 @@ pub async fn expire_silent_chargers(state: AppState) -> anyhow::Result<()> {
     let mut transaction = state.pool.begin().await?;
     let identities = sqlx::query_scalar!(
         "UPDATE ocpp_chargers SET connection_id = NULL
-         WHERE connection_id IS NOT NULL AND last_seen_at < $1
+         WHERE identity IN (
+             SELECT identity FROM ocpp_chargers WHERE connection_id IS NOT NULL AND last_seen_at < $1
+             FOR NO KEY UPDATE SKIP LOCKED
+         )
          RETURNING identity",
         state.clock.now() - SILENCE_TIMEOUT,
     )

@@ -211,7 +211,7 @@ async fn print_chargers(state: &AppState) -> anyhow::Result<()> {
     .fetch_all(&state.pool)
     .await?;
 
-    println!("identity\tstation\tstate\tlast seen");
+    anstream::println!("identity\tstation\tstate\tlast seen");
     for row in rows {
         let connection_state = if row.connection_id.is_some() {
             "online"
@@ -221,9 +221,10 @@ async fn print_chargers(state: &AppState) -> anyhow::Result<()> {
         let last_seen = row
             .last_seen_at
             .map_or_else(|| "never".to_owned(), |time| time.to_string());
-        println!(
+        anstream::println!(
             "{}\t{}\t{connection_state}\t{last_seen}",
-            row.identity, row.name
+            row.identity,
+            row.name
         );
     }
     Ok(())

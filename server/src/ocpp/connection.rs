@@ -3,7 +3,7 @@
 use std::collections::VecDeque;
 use std::time::Duration;
 
-use anyhow::ensure;
+use anyhow::{bail, ensure};
 use axum::extract::ws::{Message, WebSocket};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
@@ -49,6 +49,7 @@ struct Connection<'a> {
     /// OCPP allows one unanswered request in each direction.
     sent_call: Option<SentCall>,
     activity_recorded_at: DateTime<Utc>,
+    needs_revalidation: bool,
 }
 
 pub async fn serve_connection(
@@ -65,6 +66,7 @@ pub async fn serve_connection(
         queue: VecDeque::new(),
         sent_call: None,
         activity_recorded_at: state.clock.now(),
+        needs_revalidation: false,
     };
     if let Err(error) = connection.exchange_messages().await {
         tracing::info!(charger = charger.identity, "connection ended: {error:#}");
@@ -95,7 +97,7 @@ impl Connection<'_> {
                         None => return Ok(()),
                     }
                 }
-                Some(command) = commands.recv() => self.receive_command(command).await?,
+                Some(command) = commands.recv() => self.receive_command(command),
                 () = sleep_until(call_deadline.unwrap_or(received_at)), if call_deadline.is_some() => {
                     self.sent_call = None;
                 }
@@ -104,6 +106,9 @@ impl Connection<'_> {
                     self.send_message(Message::Ping(Default::default())).await?;
                 }
                 () = self.state.shutdown.cancelled() => return Ok(()),
+            }
+            if self.needs_revalidation {
+                self.revalidate().await?;
             }
             self.send_next_call().await?;
         }
@@ -184,7 +189,7 @@ impl Connection<'_> {
         }
     }
 
-    async fn receive_command(&mut self, command: ChargerCommand) -> anyhow::Result<()> {
+    fn receive_command(&mut self, command: ChargerCommand) {
         match command {
             ChargerCommand::Start {
                 session_id,
@@ -210,9 +215,18 @@ impl Connection<'_> {
                 };
                 self.enqueue_call(call, None);
             }
-            ChargerCommand::Revalidate => ensure!(
-                self.charger.is_current(&self.state.pool).await?,
-                "the charger reconnected, or its record changed"
+            ChargerCommand::Revalidate => self.needs_revalidation = true,
+        }
+    }
+
+    /// A database error keeps the connection, and leaves the check to the next message or ping.
+    async fn revalidate(&mut self) -> anyhow::Result<()> {
+        match self.charger.is_current(&self.state.pool).await {
+            Ok(true) => self.needs_revalidation = false,
+            Ok(false) => bail!("the charger reconnected, or its record changed"),
+            Err(error) => tracing::warn!(
+                charger = self.charger.identity,
+                "cannot revalidate the connection: {error}"
             ),
         }
         Ok(())

@@ -15,6 +15,10 @@ const MAX_IDENTIFIER_LENGTH: usize = 36;
 pub struct Timestamp(Option<DateTime<Utc>>);
 
 impl Timestamp {
+    pub fn is_undated(self) -> bool {
+        self.0.is_none()
+    }
+
     pub fn unwrap_or(self, received_at: DateTime<Utc>) -> DateTime<Utc> {
         self.0.unwrap_or(received_at)
     }

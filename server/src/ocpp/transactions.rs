@@ -55,6 +55,23 @@ impl Transaction {
         .await
     }
 
+    /// Makes `charger_key` available to a new transaction if the one that has it has ended.
+    pub async fn release_ended_key(
+        pool: &PgPool,
+        charger: &Charger,
+        charger_key: &str,
+    ) -> sqlx::Result<()> {
+        sqlx::query!(
+            "UPDATE ocpp_transactions SET charger_key = charger_key || ' ' || id
+             WHERE identity = $1 AND charger_key = $2 AND ended_at IS NOT NULL",
+            charger.identity,
+            charger_key,
+        )
+        .execute(pool)
+        .await?;
+        Ok(())
+    }
+
     pub async fn find_by_id(
         pool: &PgPool,
         charger: &Charger,

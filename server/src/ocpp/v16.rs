@@ -134,6 +134,10 @@ async fn handle_start(
     } = request;
     let id_tag = request.id_tag.to_id_tag();
     let charger_key = format!("{connector_id} {id_tag} {meter_start} {timestamp}");
+    // Without a time, the next charge of a charger whose meter starts at zero has the same key.
+    if timestamp.is_undated() {
+        Transaction::release_ended_key(&state.pool, charger, &charger_key).await?;
+    }
     let mut transaction = Transaction::find_or_create(&state.pool, charger, &charger_key).await?;
     transaction.point_number = Some(connector_id);
     transaction.id_tag = Some(id_tag);

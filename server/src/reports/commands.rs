@@ -44,7 +44,7 @@ struct ReportLine {
 pub async fn run_command(state: &AppState, command: Command) -> anyhow::Result<()> {
     let Command::Reports(ReportsCommand::List { days, station }) = command;
     for line in export_reports(state, days, station).await? {
-        println!("{line}");
+        anstream::println!("{line}");
     }
     Ok(())
 }

@@ -53,7 +53,7 @@ async fn print_open_orders(state: &AppState) -> anyhow::Result<()> {
     .fetch_all(&state.pool)
     .await?;
     for order in orders {
-        println!("{order}");
+        anstream::println!("{order}");
     }
     Ok(())
 }

@@ -51,7 +51,7 @@ pub async fn run_command(
         SessionsCommand::Flagged => print_flagged_sessions(state).await?,
         SessionsCommand::Show { session } => {
             let resource = create_resource(state, find_session(state, &session).await?).await?;
-            println!("{}", serde_json::to_string_pretty(&resource)?);
+            anstream::println!("{}", serde_json::to_string_pretty(&resource)?);
         }
         SessionsCommand::ClearFlag { session } => {
             let id = find_session(state, &session).await?.id;
@@ -101,9 +101,9 @@ async fn print_flagged_sessions(state: &AppState) -> anyhow::Result<()> {
     )
     .fetch_all(&state.pool)
     .await?;
-    println!("session_id\treason\treported_kwh\tbilled_kwh\ttotal_eur\tstation");
+    anstream::println!("session_id\treason\treported_kwh\tbilled_kwh\ttotal_eur\tstation");
     for row in rows {
-        println!(
+        anstream::println!(
             "{}\t{:?}\t{:.3}\t{:.3}\t{:.2}\t{:?}",
             row.id,
             row.reason,

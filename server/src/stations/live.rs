@@ -44,7 +44,8 @@ pub struct StationWatchRequest {
     #[garde(length(max = 500))]
     #[schema(max_items = 500)]
     station_ids: Vec<Uuid>,
-    /// Messages are handled concurrently, so a watch with a lower number than the current is ignored.
+    /// Messages are handled concurrently, so a watch is ignored if the active one has a higher
+    /// `sequence`.
     #[serde(default)]
     #[garde(skip)]
     sequence: u32,

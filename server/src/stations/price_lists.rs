@@ -98,9 +98,12 @@ async fn print_prices(pool: &PgPool) -> anyhow::Result<()> {
     .fetch_all(pool)
     .await?;
     for row in rows {
-        println!(
+        anstream::println!(
             "{}\t{}\t{} EUR/kWh\t{} EUR/min",
-            row.name, row.current_type, row.price_per_kwh, row.price_per_min
+            row.name,
+            row.current_type,
+            row.price_per_kwh,
+            row.price_per_min
         );
     }
     Ok(())

@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use super::PointStatus;
 use super::events::{PointStatusChange, StationEvent, publish_status_changes};
-use crate::alerts::enqueue_fan_out;
+use crate::alerts::{FreedPoint, enqueue_fan_out};
 use crate::notifications::publish;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -45,12 +45,13 @@ pub(super) async fn apply_status_updates(
 ) -> sqlx::Result<HashSet<Uuid>> {
     let mut listed_ids = HashSet::new();
     let mut changes = Vec::new();
+    let mut freed_points = Vec::new();
     for round in split_into_rounds(updates) {
         let rows = sqlx::query!(
             r#"WITH input AS (
                    SELECT * FROM unnest($1::uuid[], $2::point_status[], $3::timestamptz[]) AS input (id, status, updated_at)
                ), locked AS (
-                   SELECT input.*, point.status <> input.status AS has_changed
+                   SELECT input.*, point.status <> input.status AS has_changed, point.status = 'unknown' AS was_unknown
                    FROM input JOIN charge_points AS point USING (id)
                    WHERE coalesce(point.status_updated_at <= input.updated_at, true)
                        AND (point.status, point.status_updated_at) IS DISTINCT FROM (input.status, input.updated_at)
@@ -64,7 +65,8 @@ pub(super) async fn apply_status_updates(
                SELECT
                    point.id AS "id!", stations.primary_id AS "primary_id!",
                    input.status AS "status!: PointStatus", input.updated_at,
-                   coalesce(locked.has_changed AND NOT point.is_duplicate, false) AS "is_visible_change!"
+                   coalesce(locked.has_changed AND NOT point.is_duplicate, false) AS "is_visible_change!",
+                   coalesce(locked.was_unknown, false) AS "was_unknown!"
                FROM input
                JOIN charge_points AS point USING (id)
                LEFT JOIN locked USING (id)
@@ -78,25 +80,22 @@ pub(super) async fn apply_status_updates(
         .fetch_all(&mut *connection)
         .await?;
         listed_ids.extend(rows.iter().map(|row| row.id));
-        changes.extend(rows.iter().filter(|row| row.is_visible_change).map(|row| {
-            PointStatusChange {
+        for row in rows.iter().filter(|row| row.is_visible_change) {
+            changes.push(PointStatusChange {
                 station_id: row.primary_id,
                 charge_point_id: row.id,
                 status: row.status,
                 status_updated_at: row.updated_at,
+            });
+            if is_live && row.status == PointStatus::Available {
+                freed_points.push(FreedPoint {
+                    id: row.id,
+                    was_unknown: row.was_unknown,
+                });
             }
-        }));
+        }
     }
-    if is_live {
-        let available_changes = changes
-            .iter()
-            .filter(|change| change.status == PointStatus::Available);
-        let point_ids = available_changes
-            .map(|change| change.charge_point_id)
-            .unique()
-            .collect_vec();
-        enqueue_fan_out(connection, &point_ids, now).await?;
-    }
+    enqueue_fan_out(connection, &freed_points, now).await?;
     publish_status_changes(connection, &changes).await?;
     Ok(listed_ids)
 }

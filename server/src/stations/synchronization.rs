@@ -60,7 +60,7 @@ async fn reload_stations(state: &AppState, station_ids: &[Uuid]) -> anyhow::Resu
 fn apply_status_changes(state: &AppState, mut changes: Vec<PointStatusChange>) {
     let mut index = state.stations.write_index();
     changes.retain_mut(|change| {
-        // A merge may have committed between the status change and its commit.
+        // The station may have been merged while the transaction of this change was open.
         if let Some(station) = index.get_station(change.station_id) {
             change.station_id = station.id;
         }

@@ -60,7 +60,7 @@ async fn print_plans(state: &AppState) -> anyhow::Result<()> {
         } else {
             "withdrawn"
         };
-        println!(
+        anstream::println!(
             "{}\t{}\t{}%\t{:.2} EUR\t{availability}",
             plan.name,
             plan.network_name,

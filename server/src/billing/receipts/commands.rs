@@ -60,9 +60,9 @@ async fn print_receipts(state: &AppState, month: NaiveDate) -> anyhow::Result<()
 
     let format_decimal =
         |value: Option<Decimal>| value.map_or_else(String::new, |value| format!("{value:.2}"));
-    println!("number\tissued_on\tkind\treplaces\tcountry\ttotal_eur\tvat_pct\tvat_eur");
+    anstream::println!("number\tissued_on\tkind\treplaces\tcountry\ttotal_eur\tvat_pct\tvat_eur");
     for receipt in receipts {
-        println!(
+        anstream::println!(
             "{}\t{}\t{}\t{}\t{}\t{:.2}\t{}\t{}",
             receipt.number,
             receipt.issued_at.date_naive(),

@@ -163,6 +163,11 @@ impl Transition<'_> {
         {
             return;
         }
+        // A transaction can outlast its energy flow until the cable is unplugged.
+        let is_idle = reading.energy_kwh.unwrap_or_default() <= progress.energy_kwh;
+        if is_idle && progress.state.is_final() && progress.confirmed_at.is_some() {
+            return;
+        }
         let previous_values = (progress.metered_at, progress.energy_kwh);
         progress.metered_at = Some(reading.read_at);
         progress.energy_kwh = progress

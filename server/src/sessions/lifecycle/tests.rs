@@ -185,6 +185,20 @@ fn completes_a_session_whose_station_stays_silent() {
 }
 
 #[test]
+fn ignores_a_sample_without_new_energy_after_the_session_completed() {
+    let mut session = Simulation::create_charging();
+    session.report(create_reading(10, dec!(8), None));
+    session.report(StationEvent::Ending);
+    session.advance(STOP_TIMEOUT);
+    session.effects.clear();
+
+    session.report(create_reading(26, dec!(8), None));
+    session.advance(STOP_TIMEOUT);
+
+    assert_eq!(session.effects, []);
+}
+
+#[test]
 fn waits_for_final_values_after_a_fault() {
     let mut session = Simulation::create_charging();
     session.report(create_reading(10, dec!(8), None));

@@ -1,8 +1,27 @@
 //! The end-to-end tests cover the whole flow against a real provider.
 
+use reqwest::redirect::Policy;
 use serde_json::json;
 
 use crate::harness::TestServer;
+
+/// Returns the address to which the provider's redirect with `query` sends the browser.
+async fn get_return_url(query: &str) -> String {
+    let server = TestServer::start().await;
+    let statement = "INSERT INTO provider_sign_ins (state, code_challenge, provider_id, nonce, return_url, expires_at)
+         VALUES ('state', 'challenge', 'example', 'nonce', 'ohmward://return', 'infinity')";
+    sqlx::query(statement)
+        .execute(&server.state.pool)
+        .await
+        .unwrap();
+    let client = reqwest::Client::builder()
+        .redirect(Policy::none())
+        .build()
+        .unwrap();
+    let url = format!("{}/auth/providers/callback?state=state&{query}", server.url);
+    let response = client.get(url).send().await.unwrap();
+    response.headers()["location"].to_str().unwrap().to_owned()
+}
 
 #[tokio::test]
 async fn lists_no_provider_unless_configured() {
@@ -35,4 +54,20 @@ async fn completion_rejects_an_unknown_verifier() {
         .post("/auth/providers/complete", request)
         .await
         .assert_error(422, "provider_sign_in_failed");
+}
+
+#[tokio::test]
+async fn callback_forwards_an_error_of_the_provider() {
+    assert_eq!(
+        get_return_url("error=invalid_scope").await,
+        "ohmward://return?error=invalid_scope"
+    );
+}
+
+#[tokio::test]
+async fn callback_forwards_no_error_when_the_driver_declined() {
+    assert_eq!(
+        get_return_url("error=access_denied").await,
+        "ohmward://return"
+    );
 }

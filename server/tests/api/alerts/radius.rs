@@ -72,6 +72,31 @@ async fn ignores_station_outside_radius() {
 }
 
 #[tokio::test]
+async fn ignores_point_that_returns_from_unknown() {
+    let scenario = Scenario::start_with_alerts().await;
+    let station = scenario.insert_occupied_station(3.0).await;
+
+    scenario
+        .free_point_from(PointStatus::Unknown, &station, 0)
+        .await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[tokio::test]
+async fn ignores_closed_station() {
+    let scenario = Scenario::start_with_alerts().await;
+    let station = Scenario::create_occupied_station(3.0)
+        .with_opening_hours("off")
+        .insert(&scenario.server)
+        .await;
+
+    scenario.free_point(&station, 0).await;
+
+    assert_eq!(scenario.count_notifications().await, 0);
+}
+
+#[tokio::test]
 async fn queues_no_job_when_no_driver_is_near() {
     let scenario = Scenario::start_with_alerts().await;
     let station = scenario.insert_occupied_station(30.0).await;

@@ -49,21 +49,35 @@ impl Scenario {
             .expect_success();
     }
 
-    /// Inserts a station north-east of the driver. Point 0 is CCS and point 1 is Type 2.
     pub async fn insert_occupied_station(&self, distance_km: f64) -> InsertedStation {
+        Self::create_occupied_station(distance_km)
+            .insert(&self.server)
+            .await
+    }
+
+    /// Returns a station north-east of the driver. Point 0 is CCS and point 1 is Type 2.
+    pub fn create_occupied_station(distance_km: f64) -> StationFixture {
         let offset_degrees = distance_km / 111.195 / 2_f64.sqrt();
         let lon = DRIVER_LON + offset_degrees / DRIVER_LAT.to_radians().cos();
         StationFixture::new(DRIVER_LAT + offset_degrees, lon)
             .with_name("Lage Weide")
             .with_point(ConnectorType::Ccs, 150.0, PointStatus::Occupied)
             .with_point(ConnectorType::Type2, 22.0, PointStatus::Occupied)
-            .insert(&self.server)
-            .await
     }
 
     /// Changes a point to available, from occupied, and runs the resulting jobs.
     pub async fn free_point(&self, station: &InsertedStation, point_index: usize) {
-        for status in [PointStatus::Occupied, PointStatus::Available] {
+        self.free_point_from(PointStatus::Occupied, station, point_index)
+            .await;
+    }
+
+    pub async fn free_point_from(
+        &self,
+        previous_status: PointStatus,
+        station: &InsertedStation,
+        point_index: usize,
+    ) {
+        for status in [previous_status, PointStatus::Available] {
             station.set_status(&self.server, point_index, status).await;
         }
         self.server.run_jobs().await;

@@ -91,3 +91,13 @@ async fn turning_alerts_off_deletes_position() {
 
     assert_eq!(read_stored_position(&scenario).await, (None, None));
 }
+
+#[tokio::test]
+async fn stores_no_position_while_alerts_are_off() {
+    let scenario = Scenario::start().await;
+    scenario.update_settings(false, &[]).await;
+
+    scenario.send_position().await;
+
+    assert_eq!(read_stored_position(&scenario).await, (None, None));
+}

@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use ohmward_server::stations::SourceKind;
+use ohmward_server::stations::{PointStatus, SourceKind};
 use serde_json::{Value, json};
 
 use super::scenario::Scenario;
@@ -36,6 +36,17 @@ async fn alerts_once_and_ends() {
         scenario.user.get("/alerts/watches").await.expect_success(),
         json!([])
     );
+}
+
+#[tokio::test]
+async fn alerts_for_point_that_returns_from_unknown() {
+    let (scenario, station) = start_with_watch(json!({})).await;
+
+    scenario
+        .free_point_from(PointStatus::Unknown, &station, 0)
+        .await;
+
+    assert_eq!(scenario.count_notifications().await, 1);
 }
 
 #[tokio::test]

@@ -86,6 +86,43 @@ async fn registration_revokes_the_registration_token() {
 }
 
 #[tokio::test]
+async fn registration_fails_if_its_token_is_revoked_meanwhile() {
+    let server = TestServer::start().await;
+    let api = PartnerApi::start("ABC").await;
+    let token = invite_partner(&server).await;
+    let removal = server
+        .begin_with_statement("UPDATE ocpi_partners SET registration_token_hash = NULL")
+        .await;
+    let commit_removal = async {
+        server.wait_for_blocked_statements(1).await;
+        removal.commit().await.unwrap();
+    };
+
+    let registration = post_credentials(&server, &token, api.create_credentials());
+    let (response, ()) = tokio::join!(registration, commit_removal);
+
+    assert_statuses(&response, 401, 2000);
+}
+
+#[tokio::test]
+async fn instance_with_a_cached_token_refuses_a_location_after_the_removal() {
+    let server = TestServer::start().await;
+    let partner = FakePartner::register(&server).await;
+    let other_server = server.start_other_instance(|_| {}).await;
+    partner.push_station().await;
+    other_server
+        .run_command(&["partners", "remove", PARTNER_NAME])
+        .await
+        .unwrap();
+
+    let response = partner
+        .put_object("locations", partner.create_location("L2"))
+        .await;
+
+    assert_statuses(&response, 401, 2000);
+}
+
+#[tokio::test]
 async fn registration_token_is_refused_by_functional_modules() {
     let server = TestServer::start().await;
     let token = invite_partner(&server).await;

@@ -63,14 +63,20 @@ async fn new_password_disconnects_the_charger() {
 
 #[tokio::test]
 async fn new_password_disconnects_the_charger_when_its_event_is_lost() {
-    let server = start_with_station().await;
-    let mut charger = TestCharger::connect(&server, V16).await;
+    let mut charge = OwnCharge::prepare(V16).await;
+    // Commands arrive in order, so the connection's own revalidation precedes this one.
+    charge.request_start().await;
+    charge
+        .charger
+        .answer_call("RemoteStartTransaction", "Accepted")
+        .await;
 
-    server
+    charge
+        .server
         .execute_with_lost_event("UPDATE ocpp_chargers SET password_hash = 'other'")
         .await;
 
-    assert_eq!(charger.receive_frame().await, None);
+    assert_eq!(charge.charger.receive_frame().await, None);
 }
 
 #[tokio::test]

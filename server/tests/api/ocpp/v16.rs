@@ -2,6 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::fixtures::*;
+use crate::card_processor::fixtures::Fault;
 use crate::harness::wait_until;
 use crate::rfid::fixtures::create_active_token;
 
@@ -307,6 +308,37 @@ async fn rfid_token_with_a_declined_card_is_refused_and_stopped() {
         .answer_call("RemoteStopTransaction", "Accepted")
         .await;
     assert_eq!(result["idTagInfo"]["status"], "Blocked");
+}
+
+#[tokio::test]
+async fn rfid_token_is_refused_and_stopped_while_the_card_processor_is_unavailable() {
+    let mut charge = OwnCharge::prepare(V16).await;
+    create_active_token(&charge.server, &charge.user, RFID_UID).await;
+    charge.processor.inject_faults(Fault::ErrorBefore, 100);
+
+    let result = start_transaction(&mut charge, &json!(RFID_UID), 0).await;
+
+    charge
+        .charger
+        .answer_call("RemoteStopTransaction", "Accepted")
+        .await;
+    assert_eq!(result["idTagInfo"]["status"], "Invalid");
+}
+
+#[tokio::test]
+async fn equal_undated_start_after_an_end_is_a_new_transaction() {
+    let mut charge = OwnCharge::prepare(V16).await;
+    create_active_token(&charge.server, &charge.user, RFID_UID).await;
+    let payload = json!({ "connectorId": 1, "idTag": RFID_UID, "meterStart": 0, "timestamp": "" });
+    let first = charge
+        .charger
+        .call("StartTransaction", payload.clone())
+        .await;
+    stop_transaction(&mut charge, &first["transactionId"], 1000, "Local").await;
+
+    let second = charge.charger.call("StartTransaction", payload).await;
+
+    assert_ne!(second["transactionId"], first["transactionId"]);
 }
 
 #[tokio::test]
