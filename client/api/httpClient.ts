@@ -1,4 +1,4 @@
-import { CanceledError, isAxiosError } from "axios";
+import { isAxiosError } from "axios";
 
 import { client } from "@/api/generated/client.gen";
 import type { AuthStore } from "@/lib/authStore";
@@ -33,15 +33,13 @@ export function configureHttpClient(
     return config;
   });
 
-  // A reply that arrives after a sign-out would put the driver's data back into the cleared cache.
-  response.use(async (reply) => {
-    const { Authorization } = reply.config.headers;
-    if (
-      Authorization &&
-      Authorization !== `Bearer ${await authStore.loadToken()}`
-    )
-      throw new CanceledError("the request's sign-in has ended");
-    return reply;
+  // A response that arrives after a sign-out would put the driver's data back into the cleared cache.
+  response.use(async (result) => {
+    const { Authorization } = result.config.headers;
+    const token = await authStore.loadToken();
+    if (Authorization && Authorization !== `Bearer ${token}`)
+      throw new Error("the request's sign-in has ended");
+    return result;
   });
 
   response.use(undefined, async (error: unknown) => {

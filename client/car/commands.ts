@@ -1,7 +1,6 @@
 import { getErrorCode, isDefinitiveRefusal } from "@/api/errors";
 import {
   getChargeQuote,
-  getStation,
   listPaymentMethods,
   listVehicles,
   stopSession,
@@ -14,6 +13,7 @@ import type {
   CarView,
   ConfirmationView,
 } from "@/car/state";
+import type { StationFeed } from "@/car/stationFeed";
 import { loadNavigatorId } from "@/hooks/useNavigatorChoice";
 import { createCarUrl } from "@/lib/externalNavigators";
 import type { Coordinates } from "@/lib/geography";
@@ -70,6 +70,7 @@ export function createCommandHandler(
   { authStore, services: { links } }: Runtime,
   store: CarStore,
   display: CarDisplay,
+  { loadStation }: StationFeed,
 ): (command: ViewCommand) => Promise<void> {
   const { getState, update } = store;
   let commandCount = 0;
@@ -88,8 +89,8 @@ export function createCommandHandler(
     if (summary && !isOnline)
       return [{ kind: "stationSummary", station: summary }];
     try {
-      const { data } = await getStation({ path: { id }, throwOnError: true });
-      if (isLatest()) update({ station: data });
+      const station = await loadStation(id);
+      if (isLatest()) update({ station });
       return [{ kind: "station" }];
     } catch (error) {
       if (!summary || isDefinitiveRefusal(error)) throw error;

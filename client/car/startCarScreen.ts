@@ -22,7 +22,12 @@ function connectDisplay(runtime: Runtime, display: CarDisplay): () => void {
   const store = createCarStore(onlineManager.isOnline(), render);
   const stationFeed = createStationFeed(runtime, store);
   const sessionFeed = createSessionFeed(runtime, store);
-  const handleCommand = createCommandHandler(runtime, store, display);
+  const handleCommand = createCommandHandler(
+    runtime,
+    store,
+    display,
+    stationFeed,
+  );
 
   function refresh(): void {
     if (!isConnected) return;

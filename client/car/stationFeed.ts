@@ -4,6 +4,7 @@ import {
   getStation,
   listNearbyStations,
   type StationChanges,
+  type StationDetail,
 } from "@/api/generated";
 import type { CarStore } from "@/car/state";
 import { type Coordinates, getDistanceKm } from "@/lib/geography";
@@ -20,6 +21,8 @@ const RELOAD_DISTANCE_KM = 1;
 export interface StationFeed {
   /** Checks the location permission, restores the socket and reloads the stations. */
   refresh: () => void;
+  /** Loads a station, with the changes that arrive meanwhile. */
+  loadStation: (id: string) => Promise<StationDetail>;
   stop: () => void;
 }
 
@@ -31,7 +34,6 @@ export function createStationFeed(
   const socket = createSocket(apiUrl, "/stations");
   let requestPosition: Coordinates | undefined;
   let requestCount = 0;
-  let eventCount = 0;
   let watchedIdsKey: string | undefined;
   let positionWatch: Promise<(() => void) | undefined> | undefined;
   let isStopped = false;
@@ -47,33 +49,54 @@ export function createStationFeed(
     sendWatch(socket, { stationIds: [...stationIds] }, reloadAll);
   }
 
+  /** Also returns the changes that overtake the response, which may predate them. */
+  async function awaitWithChanges<Result>(
+    request: Promise<Result>,
+  ): Promise<[Result, StationChanges[]]> {
+    const changesList: StationChanges[] = [];
+    const addChanges = (changes: StationChanges) => changesList.push(changes);
+    socket.on("changes", addChanges);
+    try {
+      return [await request, changesList];
+    } finally {
+      socket.off("changes", addChanges);
+    }
+  }
+
   async function loadStations(): Promise<void> {
     const { position, isOnline } = getState();
     if (typeof position !== "object" || !isOnline || isStopped) return;
     requestPosition = position;
     const requestNumber = ++requestCount;
-    const initialEventCount = eventCount;
     const { lat, lon } = position;
-    const { data } = await listNearbyStations({
-      query: { lat, lon, radiusKm: RADIUS_KM, limit: STATION_COUNT },
-    });
+    const [{ data }, changesList] = await awaitWithChanges(
+      listNearbyStations({
+        query: { lat, lon, radiusKm: RADIUS_KM, limit: STATION_COUNT },
+      }),
+    );
     if (requestNumber !== requestCount) return;
+    const changedPins = changesList.flatMap(({ stations }) => stations);
     update({
-      stations: data?.stations ?? getState().stations,
+      stations: data
+        ? mergePins(data.stations, changedPins)
+        : getState().stations,
       hasStationsRequestFailed: !data,
     });
     watchStations();
-    // The response may predate an event that overtook it.
-    if (eventCount !== initialEventCount) await loadStations();
+  }
+
+  async function loadStation(id: string): Promise<StationDetail> {
+    const [{ data }, changesList] = await awaitWithChanges(
+      getStation({ path: { id }, throwOnError: true }),
+    );
+    return changesList.reduce(applyDetailChanges, data);
   }
 
   async function reloadOpenStation(): Promise<void> {
     const id = getState().station?.id;
     if (id === undefined) return;
-    const initialEventCount = eventCount;
-    const { data } = await getStation({ path: { id }, throwOnError: true });
-    if (getState().station?.id === id) update({ station: data });
-    if (eventCount !== initialEventCount) await reloadOpenStation();
+    const station = await loadStation(id);
+    if (getState().station?.id === id) update({ station });
   }
 
   function reloadAll(): void {
@@ -119,7 +142,6 @@ export function createStationFeed(
   });
   socket.on("refetch", reloadAll);
   socket.on("changes", (changes: StationChanges) => {
-    eventCount += 1;
     const { stations, station } = getState();
     update({
       stations: stations && mergePins(stations, changes.stations),
@@ -134,6 +156,7 @@ export function createStationFeed(
       reloadAll();
       reconnectSocket(socket);
     },
+    loadStation,
     stop() {
       isStopped = true;
       socket.disconnect();

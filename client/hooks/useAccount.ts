@@ -16,7 +16,7 @@ import { useRuntime } from "@/context/RuntimeContext";
 import { useToast } from "@/context/ToastContext";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useShareDownload } from "@/hooks/useShareDownload";
-import { storeQueryData } from "@/lib/queryCache";
+import { patchQueryData, storeQueryData } from "@/lib/queryCache";
 
 export function useAccount() {
   const { isSignedIn } = useAuth();
@@ -76,6 +76,10 @@ export function useCancelDeletion() {
   return useMutation({
     ...cancelAccountDeletionMutation(),
     onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: getAccountQueryKey() }),
+      patchQueryData<User>(queryClient, getAccountQueryKey(), (user) => ({
+        ...user,
+        deletionRequestedAt: null,
+        deletesAt: null,
+      })),
   });
 }

@@ -21,19 +21,23 @@ export function useLiveStations(
     "/stations",
     isFocused && watch !== undefined,
   );
-  const isWatching = useRef(false);
+  const acknowledgedIdsKey = useRef<string>(undefined);
   // Callers build `watch` on each render, so it is compared by value.
   const watchJson = watch && JSON.stringify(watch);
 
-  // A connection's first watch starts later than the request for the data, so it leaves a gap.
-  const handleAcknowledgement = useEffectEvent(() => {
-    if (!isWatching.current) onStale();
-    isWatching.current = true;
+  // Changes between the data's request and the start of its watch send no event. Only a moved
+  // `bbox` is exempt: a pan would cost two requests, and the map's polling covers that short gap.
+  const handleAcknowledgement = useEffectEvent((idsKey: string) => {
+    if (idsKey !== acknowledgedIdsKey.current) onStale();
+    acknowledgedIdsKey.current = idsKey;
   });
   useEffect(() => {
-    if (!isConnected) isWatching.current = false;
-    else if (watchJson)
-      sendWatch(socket, JSON.parse(watchJson), () => handleAcknowledgement());
+    if (!isConnected) acknowledgedIdsKey.current = undefined;
+    if (!isConnected || !watchJson) return;
+    const request: StationWatchRequest = JSON.parse(watchJson);
+    sendWatch(socket, request, () =>
+      handleAcknowledgement(request.stationIds?.join() ?? ""),
+    );
   }, [socket, isConnected, watchJson]);
 
   useSocketEvent(socket, "changes", onChanges);

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 type Refetch = (options: { cancelRefetch: boolean }) => unknown;
 
 /**
- * Calls `refetch` every `intervalMs` while the app is in front. Live queries cannot use
+ * Calls `refetch` every `intervalMs` while the app is in the foreground. Live queries cannot use
  * `refetchInterval`, because each event that updates their data restarts its timer.
  */
 export function usePolling(

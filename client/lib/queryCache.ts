@@ -10,7 +10,7 @@ export function storeQueryData(
   queryClient.setQueryData(queryKey, data);
 }
 
-/** Applies a live event to the cached data, and again to a response in flight, which may predate it. */
+/** Applies a change to the cached data, and again to a response in flight, which may predate it. */
 export function patchQueryData<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,

@@ -42,6 +42,8 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     queryClient.clear();
     clearPersonalStorage().catch(reportError);
     services.files.deleteSharedFiles().catch(reportError);
+    // A background task can meet the 401 while no screen is mounted.
+    services.location.setBackgroundUpdatesEnabled(false).catch(reportError);
     // After a sign-out without a connection, the server still holds the push token.
     services.notifications.unregister().catch(reportError);
   });

@@ -23,6 +23,7 @@ import { Stack } from "@/navigation/stack";
 import TabNavigator from "@/navigation/TabNavigator";
 import { renderTripScreens } from "@/navigation/tripScreens";
 import { renderWalletScreens } from "@/navigation/walletScreens";
+import { PendingDeletionGuard } from "@/screens/account/PendingDeletionGuard";
 import { AlertsRuntime } from "@/screens/alerts/AlertsRuntime";
 
 import { BarBackground } from "./BarBackground";
@@ -102,6 +103,7 @@ export default function AppNavigation() {
         {renderWalletScreens(t)}
       </Stack.Navigator>
       <AlertsRuntime />
+      <PendingDeletionGuard />
     </NavigationContainer>
   );
 }

@@ -5,13 +5,19 @@ import type { BrowserService } from "@/platform/types";
 
 const RETURN_URL = `${LINK_PREFIX}return`;
 
+async function openPage(
+  url: string,
+  preferEphemeralSession: boolean,
+): Promise<string | null> {
+  const result = await openAuthSessionAsync(url, RETURN_URL, {
+    preferEphemeralSession,
+  });
+  return result.type === "success" ? result.url : null;
+}
+
 export const nativeBrowser: BrowserService = {
   returnUrl: RETURN_URL,
-  async openHostedPage(url) {
-    // An ephemeral session shares no cookies with Safari, so iOS asks for no consent.
-    const result = await openAuthSessionAsync(url, RETURN_URL, {
-      preferEphemeralSession: true,
-    });
-    return result.type === "success" ? result.url : null;
-  },
+  // An ephemeral session shares no cookies with Safari, so iOS asks for no consent.
+  openHostedPage: (url) => openPage(url, true),
+  openSignInPage: (url) => openPage(url, false),
 };

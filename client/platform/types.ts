@@ -25,6 +25,8 @@ export interface BrowserService {
   returnUrl: string;
   /** Opens a web page. Resolves with the URL of its redirect to `returnUrl`, or null if it is closed. */
   openHostedPage: (url: string) => Promise<string | null>;
+  /** Like `openHostedPage`, with the browser's cookies, so that an existing sign-in there counts. */
+  openSignInPage: (url: string) => Promise<string | null>;
 }
 
 export interface LinkService {

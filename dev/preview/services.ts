@@ -26,16 +26,20 @@ export const previewFiles: FileService = {
 };
 
 /** Opens the page in a popup, which `return.html` closes. */
+function openPopup(url: string): Promise<string | null> {
+  return new Promise((resolve) => {
+    localStorage.removeItem("hostedPageReturnUrl");
+    const popup = window.open(url, "_blank", "width=390,height=720");
+    const timer = setInterval(() => {
+      if (popup && !popup.closed) return;
+      clearInterval(timer);
+      resolve(localStorage.getItem("hostedPageReturnUrl"));
+    }, POPUP_POLL_INTERVAL_MS);
+  });
+}
+
 export const previewBrowser: BrowserService = {
   returnUrl: `${window.location.origin}/return.html`,
-  openHostedPage: (url) =>
-    new Promise((resolve) => {
-      localStorage.removeItem("hostedPageReturnUrl");
-      const popup = window.open(url, "_blank", "width=390,height=720");
-      const timer = setInterval(() => {
-        if (popup && !popup.closed) return;
-        clearInterval(timer);
-        resolve(localStorage.getItem("hostedPageReturnUrl"));
-      }, POPUP_POLL_INTERVAL_MS);
-    }),
+  openHostedPage: openPopup,
+  openSignInPage: openPopup,
 };

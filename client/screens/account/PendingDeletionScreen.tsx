@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "@/components/ActionButton";
@@ -12,6 +13,7 @@ import { useAuthFlow } from "@/screens/auth/useAuthFlow";
 
 /** Offers a driver who signs in during the grace period to keep the account. */
 export default function PendingDeletionScreen({
+  navigation,
   route,
 }: StackScreenProps<"PendingDeletion">) {
   const { t } = useTranslation("account");
@@ -20,6 +22,15 @@ export default function PendingDeletionScreen({
   const { continueSignedIn } = useAuthFlow();
   const cancelDeletion = useCancelDeletion();
   const signOut = useSignOut();
+
+  // Android's Back would leave the driver signed in, with the deletion still due.
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", (event) => {
+        if (event.data.action.type === "GO_BACK") event.preventDefault();
+      }),
+    [navigation],
+  );
 
   return (
     <ScreenLayout

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -78,13 +79,18 @@ function AlertSettingsForm({
   const enableNotifications = useEnableNotifications();
   const { pendingSettings, saveSettings } = useUpdateAlertSettings();
   const settings = pendingSettings ?? storedSettings;
+  // The driver can change the other settings while `setEnabled` registers the device.
+  const latestSettings = useRef(settings);
+  useEffect(() => {
+    latestSettings.current = settings;
+  });
 
   async function setEnabled(enabled: boolean) {
     const canSave =
       !enabled ||
       ((await location.request()) === "granted" &&
         (await enableNotifications()));
-    if (canSave) saveSettings({ ...settings, enabled });
+    if (canSave) saveSettings({ ...latestSettings.current, enabled });
   }
 
   if (location.state === "denied") {

@@ -21,8 +21,12 @@ function useProviderSignIn() {
         body: { providerId, returnUrl: browser.returnUrl },
         throwOnError: true,
       });
-      const returnUrl = await browser.openHostedPage(signIn.authorizationUrl);
-      const code = returnUrl && new URL(returnUrl).searchParams.get("code");
+      const returnUrl = await browser.openSignInPage(signIn.authorizationUrl);
+      const query = returnUrl ? new URL(returnUrl).searchParams : undefined;
+      const providerError = query?.get("error");
+      if (providerError)
+        throw new Error(`the identity provider answered ${providerError}`);
+      const code = query?.get("code");
       // Without a code, the driver closed the page or declined.
       if (!code) return;
       const { data } = await completeProviderSignIn({

@@ -1,4 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { navigationRef } from "@/navigation/navigationRef";
 
 import { fillField, press, pressInDialog } from "../support/actions";
 import { getRequests, mockApi, mockApiTimeout } from "../support/api";
@@ -79,6 +81,22 @@ test("a driver who continues with the deletion is signed out", async () => {
 
   await waitForRoute("SignIn");
   expect(getRequests("DELETE", "/account/deletion")).toEqual([]);
+});
+
+test("a restart repeats the unanswered question about a pending deletion", async () => {
+  await renderApp({ isSignedIn: true, user: { ...USER, ...DELETION } });
+
+  await waitForRoute("PendingDeletion");
+  expect(screen.getByText(/will be deleted on 24 Jan/)).toBeOnTheScreen();
+});
+
+test("Back does not dismiss the question about a pending deletion", async () => {
+  await renderApp({ isSignedIn: true, user: { ...USER, ...DELETION } });
+  await waitForRoute("PendingDeletion");
+
+  act(() => navigationRef.goBack());
+
+  expect(getCurrentRoute().name).toBe("PendingDeletion");
 });
 
 test("names the day on which a pending deletion happens", async () => {

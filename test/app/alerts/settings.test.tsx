@@ -21,8 +21,8 @@ import { press } from "../support/actions";
 import {
   getRequests,
   mockApi,
+  mockApiDeferred,
   mockApiError,
-  mockApiPending,
   mockApiTimeout,
 } from "../support/api";
 import { setOnline } from "../support/network";
@@ -70,13 +70,21 @@ describe("Alerts", () => {
     await expectSaved({ enabled: true });
   });
 
-  test("takes no other change while it is turning on", async () => {
-    mockApiPending("PUT", "/push-token");
+  test("keeps a change that is made while it is turning on", async () => {
+    const sendResponse = mockApiDeferred("PUT", "/push-token", "");
     await renderAlerts();
+    // `setSwitch` would wait for the registration.
+    fireEvent(
+      await screen.findByRole("switch", { name: ALERTS_SWITCH }),
+      "valueChange",
+      true,
+    );
+    await userEvent.press(screen.getByLabelText("CCS"));
+    await expectSaved({ connectorTypes: ["CCS"] });
 
-    await setSwitch(ALERTS_SWITCH, true);
+    sendResponse();
 
-    expect(screen.getByLabelText("CCS")).toBeDisabled();
+    await expectSaved({ enabled: true, connectorTypes: ["CCS"] });
   });
 
   test("stays off when notifications are refused", async () => {

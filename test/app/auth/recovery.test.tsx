@@ -54,10 +54,10 @@ describe("an identity provider", () => {
       user: USER,
     });
     const { services } = await renderApp({ isFirstLaunch: true });
-    services.browser.openHostedPage.mockResolvedValue(returnUrl);
+    services.browser.openSignInPage.mockResolvedValue(returnUrl);
     await press("Continue with Example");
     await waitFor(() =>
-      expect(services.browser.openHostedPage).toHaveBeenCalled(),
+      expect(services.browser.openSignInPage).toHaveBeenCalled(),
     );
   }
 
@@ -76,6 +76,12 @@ describe("an identity provider", () => {
     expect(
       getRequests("POST", "/auth/providers/complete")[0].body,
     ).toMatchObject({ code: "a+b", codeVerifier: "verifier" });
+  });
+
+  test("reports a failure of the provider", async () => {
+    await continueWithProvider("ohmward://return?error=invalid_scope");
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
   test("changes nothing when the driver closes its page", async () => {

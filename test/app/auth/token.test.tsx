@@ -47,7 +47,7 @@ test("a 401 clears the token and returns to Sign-in", async () => {
   expect(await services.secureStorage.getItem("sessionToken")).toBeNull();
 });
 
-test("a reply that arrives after the sign-out yields no data", async () => {
+test("a response that arrives after the sign-out yields no data", async () => {
   const { authStore } = createTestRuntime(createFakeServices({ token: TOKEN }));
   const sendResponse = mockApiDeferred("GET", "/account", { id: "driver" });
   const request = getAccount({ throwOnError: true });
@@ -57,6 +57,17 @@ test("a reply that arrives after the sign-out yields no data", async () => {
   sendResponse();
 
   await expect(request).rejects.toThrow("sign-in has ended");
+});
+
+test("a 401 stops the background positions while no screen is mounted", async () => {
+  const { services } = createTestRuntime(createFakeServices({ token: TOKEN }));
+  mockApiError("GET", "/account", 401, "invalid_token");
+
+  await getAccount();
+
+  expect(services.location.setBackgroundUpdatesEnabled).toHaveBeenCalledWith(
+    false,
+  );
 });
 
 test("a server error keeps the driver signed in", async () => {

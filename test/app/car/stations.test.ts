@@ -7,6 +7,7 @@ import { PREFERENCES_KEY } from "@/lib/storage";
 import {
   createPin,
   createPoint,
+  createStation,
   createSummary,
   emitStationChanges,
   mockMapStations,
@@ -71,14 +72,13 @@ describe("nearby stations", () => {
     expect(car.getRows()[0]).toContain("Out of service");
   });
 
-  test("a response that an event has overtaken is loaded again", async () => {
+  test("an event that overtakes the list is applied to it", async () => {
     const car = await connectCar();
     const sendResponse = mockApiDeferred("GET", "/stations/nearby", {
       stations: [createSummary()],
     });
     await acknowledgeWatches();
     await flushPromises();
-    mockMapStations([createSummary({ status: "out_of_service" })]);
 
     emitStationChanges({ stations: [createPin({ status: "out_of_service" })] });
     sendResponse();
@@ -192,6 +192,22 @@ describe("station", () => {
         android: "geo:50.400000,8.090000",
       }),
     );
+  });
+
+  test("an event that overtakes the details is applied to them", async () => {
+    const sendResponse = mockApiDeferred(
+      "GET",
+      `/stations/${STATION_ID}`,
+      createStation(),
+    );
+    const car = await connectCar();
+    await car.press(STATION);
+
+    emitStationChanges({ stations: [createPin({ status: "out_of_service" })] });
+    sendResponse();
+    await flushPromises();
+
+    expect(car.getRows()).toContain("Status: Out of service");
   });
 
   test("Navigate works offline", async () => {

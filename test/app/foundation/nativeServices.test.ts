@@ -64,6 +64,16 @@ test.each([
   ).toBe(expected);
 });
 
+test("opens a sign-in page with the browser's cookies", async () => {
+  openAuthSessionAsync.mockResolvedValue({ type: "cancel" });
+
+  await nativeBrowser.openSignInPage("https://id.example.com/auth");
+
+  expect(openAuthSessionAsync.mock.lastCall[2]).toEqual({
+    preferEphemeralSession: false,
+  });
+});
+
 test("passes incoming links to the listener", () => {
   const listener = jest.fn();
   nativeLinks.subscribe(listener);

@@ -38,6 +38,7 @@ export function createFakeServices({
     browser: {
       returnUrl: "ohmward://return",
       openHostedPage: jest.fn(async () => "ohmward://return"),
+      openSignInPage: jest.fn(async () => "ohmward://return"),
     },
     links: {
       canOpenUrl: jest.fn(async () => true),
