@@ -87,7 +87,7 @@ pub async fn import_stations(
     state: &AppState,
     arguments: ImportStationsArguments,
 ) -> anyhow::Result<()> {
-    println!("{}", import_station_file(state, arguments).await?);
+    anstream::println!("{}", import_station_file(state, arguments).await?);
     Ok(())
 }
 

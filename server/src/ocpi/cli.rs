@@ -75,7 +75,7 @@ pub async fn run_command(
                 "Versions URL: {}",
                 build_own_url(&state.settings, VERSIONS_PATH)
             );
-            println!("Token A: {token}");
+            anstream::println!("Token A: {token}");
         }
         PartnerCommand::Pull { name } => pull_partner(state, &name).await?,
         PartnerCommand::RotateTokens { name } => {

@@ -3,7 +3,7 @@
 use super::charger::Charger;
 use super::dispatch::{ChargerCommand, publish_command};
 use super::transactions::Transaction;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::sessions::{self, TokenRefusal};
 use crate::state::AppState;
 
@@ -81,8 +81,11 @@ pub async fn authorize_transaction(
             let reference = format!("ocpp-{}", transaction.id);
             let connector_id = point.token_connector_id;
             match sessions::start_token_session(state, id_tag, connector_id, &reference).await {
-                // Energy is already flowing, and an error reply would not stop it.
-                Err(error) if error.code() == "card_processor_unavailable" => {
+                // An error reply would not stop the energy that has just begun to flow. For an older
+                // transaction it is better, because the charger's next attempt can still be billed.
+                Err(error)
+                    if is_processor_outage(&error) && has_just_started(state, transaction) =>
+                {
                     Err(TokenRefusal::NotStartable)
                 }
                 result => result?,
@@ -106,4 +109,19 @@ pub async fn authorize_transaction(
     Ok(Some(
         result.map_or_else(TokenStatus::from, |_| TokenStatus::Accepted),
     ))
+}
+
+fn is_processor_outage(error: &ApiError) -> bool {
+    matches!(
+        error.code(),
+        "card_processor_unavailable" | "card_processor_not_configured"
+    )
+}
+
+fn has_just_started(state: &AppState, transaction: &Transaction) -> bool {
+    let earliest_start = state.clock.now() - sessions::START_TIMEOUT;
+    transaction.ended_at.is_none()
+        && transaction
+            .started_at
+            .is_none_or(|time| time > earliest_start)
 }

@@ -102,14 +102,14 @@ pub async fn import_places(
 
 impl Summary {
     fn print(&self) {
-        println!(
+        anstream::println!(
             "Cities: {} imported, {} other features skipped, {} rejected",
             self.imported_count,
             self.skipped_count,
             self.rejections.len()
         );
         for rejection in &self.rejections {
-            println!("  {rejection}");
+            anstream::println!("  {rejection}");
         }
     }
 }

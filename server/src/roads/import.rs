@@ -33,7 +33,7 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
             .with_context(|| format!("cannot write {}", graph_path.display()))?;
 
         let statistics = graph.get_statistics();
-        println!(
+        anstream::println!(
             "Road graph: {} edges, {} turns, {} connected components, built in {:.1} s",
             statistics.edge_count,
             statistics.turn_count,
@@ -46,7 +46,7 @@ pub async fn import_osm(state: &AppState, arguments: ImportOsmArguments) -> anyh
 
     let mut lock = state.pool.begin().await?;
     acquire_lock(&mut lock, AdvisoryLock::Import).await?;
-    println!(
+    anstream::println!(
         "{}",
         places::import_osm(&state.pool, &arguments.files).await?
     );

@@ -164,7 +164,10 @@ impl Transition<'_> {
             return;
         }
         // A transaction can outlast its energy flow until the cable is unplugged.
-        let is_idle = reading.energy_kwh.unwrap_or_default() <= progress.energy_kwh;
+        let is_idle = match reading.energy_kwh {
+            Some(energy_kwh) => energy_kwh <= progress.energy_kwh,
+            None => reading.power_kw.unwrap_or_default() <= Decimal::ZERO,
+        };
         if is_idle && progress.state.is_final() && progress.confirmed_at.is_some() {
             return;
         }

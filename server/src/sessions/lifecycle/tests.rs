@@ -199,6 +199,23 @@ fn ignores_a_sample_without_new_energy_after_the_session_completed() {
 }
 
 #[test]
+fn stops_a_completed_session_that_reports_power_without_energy() {
+    let mut session = Simulation::create_charging();
+    session.report(StationEvent::Ending);
+    session.advance(STOP_TIMEOUT);
+    session.effects.clear();
+
+    session.report(StationEvent::MeterValues(MeterReading {
+        read_at: START + STOP_TIMEOUT,
+        energy_kwh: None,
+        power_kw: Some(dec!(50)),
+        soc_pct: None,
+    }));
+
+    assert_eq!(session.effects, [Effect::SendStop]);
+}
+
+#[test]
 fn waits_for_final_values_after_a_fault() {
     let mut session = Simulation::create_charging();
     session.report(create_reading(10, dec!(8), None));

@@ -109,11 +109,13 @@ async fn instance_with_a_cached_token_refuses_a_location_after_the_removal() {
     let server = TestServer::start().await;
     let partner = FakePartner::register(&server).await;
     let other_server = server.start_other_instance(|_| {}).await;
+    let cached_at = server.state.clock.now();
     partner.push_station().await;
     other_server
         .run_command(&["partners", "remove", PARTNER_NAME])
         .await
         .unwrap();
+    server.set_clock(cached_at);
 
     let response = partner
         .put_object("locations", partner.create_location("L2"))

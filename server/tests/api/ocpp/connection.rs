@@ -5,7 +5,7 @@ use sqlx::postgres::{PgListener, PgNotification};
 use tokio_tungstenite::tungstenite::Error;
 
 use super::fixtures::*;
-use crate::harness::{TestServer, wait_until};
+use crate::harness::{TestServer, WAIT_TIMEOUT, wait_until};
 
 async fn get_refusal_status(server: &TestServer, identity: &str, password: &str) -> u16 {
     match TestCharger::try_connect(server, identity, password.as_bytes(), Some(V16)).await {
@@ -222,6 +222,19 @@ async fn disconnection_during_an_import_makes_the_points_unknown() {
     import.commit().await.unwrap();
 
     wait_for_status(&server, "unknown").await;
+}
+
+#[tokio::test]
+async fn expiry_skips_a_charger_that_an_import_has_locked() {
+    let server = start_with_station().await;
+    let _charger = connect_available_charger(&server).await;
+    let _import = server
+        .begin_with_statement("SELECT FROM ocpp_chargers FOR UPDATE")
+        .await;
+
+    let expiry = tokio::time::timeout(WAIT_TIMEOUT, expire_chargers_after_minutes(&server, 15));
+
+    assert!(expiry.await.is_ok());
 }
 
 #[tokio::test]

@@ -326,6 +326,23 @@ async fn rfid_token_is_refused_and_stopped_while_the_card_processor_is_unavailab
 }
 
 #[tokio::test]
+async fn queued_rfid_start_is_accepted_when_it_is_repeated_after_a_processor_outage() {
+    let mut charge = OwnCharge::prepare(V16).await;
+    create_active_token(&charge.server, &charge.user, RFID_UID).await;
+    let payload = json!({ "connectorId": 1, "idTag": RFID_UID, "meterStart": 0, "timestamp": charge.get_time(-60) });
+    charge.processor.inject_faults(Fault::ErrorBefore, 100);
+    charge
+        .charger
+        .send_request("StartTransaction", payload.clone())
+        .await;
+    charge.processor.inject_faults(Fault::ErrorBefore, 0);
+
+    let result = charge.charger.call("StartTransaction", payload).await;
+
+    assert_eq!(result["idTagInfo"]["status"], "Accepted");
+}
+
+#[tokio::test]
 async fn equal_undated_start_after_an_end_is_a_new_transaction() {
     let mut charge = OwnCharge::prepare(V16).await;
     create_active_token(&charge.server, &charge.user, RFID_UID).await;
