@@ -1,11 +1,11 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "@/components/ActionButton";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { StateMessage } from "@/components/StateMessage";
-import { useCancelDeletion, useSignOut } from "@/hooks/useAccount";
+import { useAccount, useCancelDeletion, useSignOut } from "@/hooks/useAccount";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useOfflineReason } from "@/hooks/useOfflineReason";
 import type { StackScreenProps } from "@/navigation/types";
@@ -22,6 +22,13 @@ export default function PendingDeletionScreen({
   const { continueSignedIn } = useAuthFlow();
   const cancelDeletion = useCancelDeletion();
   const signOut = useSignOut();
+  const isCancelled = useAccount().data?.deletesAt === null;
+
+  // The driver may also have kept the account on another device.
+  const closeScreen = useEffectEvent(continueSignedIn);
+  useEffect(() => {
+    if (isCancelled) closeScreen();
+  }, [isCancelled]);
 
   // Android's Back would leave the driver signed in, with the deletion still due.
   useEffect(
@@ -41,9 +48,7 @@ export default function PendingDeletionScreen({
             label={t("deletion.keep")}
             isLoading={cancelDeletion.isPending}
             disabledReason={offlineReason}
-            onPress={() =>
-              cancelDeletion.mutate({}, { onSuccess: continueSignedIn })
-            }
+            onPress={() => cancelDeletion.mutate({})}
           />
           <ActionButton
             label={t("deletion.continue")}

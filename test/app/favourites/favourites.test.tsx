@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { StationList } from "@/components/station/StationList";
 import FavouritesScreen from "@/screens/favourites/FavouritesScreen";
@@ -33,13 +33,18 @@ function renderFavourites() {
   return renderApp({ route: "Favourites", isSignedIn: true });
 }
 
-async function renderWatchedFavourites() {
-  await renderFavourites();
-  await waitFor(() =>
+function waitForWatch(stationIds: string[]) {
+  return waitFor(() =>
     expect(getSentSocketEvents("/stations", "watch")).toContainEqual(
-      expect.objectContaining({ stationIds: [STATION_ID] }),
+      expect.objectContaining({ stationIds }),
     ),
   );
+}
+
+async function renderWatchedFavourites() {
+  const app = await renderFavourites();
+  await waitForWatch([STATION_ID]);
+  return app;
 }
 
 beforeEach(() => {
@@ -125,6 +130,21 @@ describe("list", () => {
   test("shows a change that happened before the watch began", async () => {
     await renderWatchedFavourites();
     mockApi("GET", "/favourites", [createSummary({ availableCount: 1 })]);
+
+    await acknowledgeWatches();
+
+    expect(await screen.findByText("1/8 free")).toBeOnTheScreen();
+  });
+
+  test("shows a change that happened before a new favourite was watched", async () => {
+    const { queryClient } = await renderWatchedFavourites();
+    await acknowledgeWatches();
+    mockApi("GET", "/favourites", [createSummary({ id: "new" })]);
+    await act(() => queryClient.invalidateQueries());
+    await waitForWatch(["new"]);
+    mockApi("GET", "/favourites", [
+      createSummary({ id: "new", availableCount: 1 }),
+    ]);
 
     await acknowledgeWatches();
 
