@@ -5,6 +5,7 @@ import {
   getWalletSummaryQueryKey,
   listSessionsQueryKey,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { storeQueryData } from "@/lib/queryCache";
 
 const SESSIONS_KEY = "sessions";
 
@@ -60,10 +61,7 @@ export function storeSession(queryClient: QueryClient, session: Session): void {
     refreshWallet(queryClient);
     return;
   }
-  const { queryKey } = activeSessionIdOptions;
-  // A request in flight may predate the session.
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, session.id);
+  storeQueryData(queryClient, activeSessionIdOptions.queryKey, session.id);
 }
 
 /** Refetches everything that a missed event may have changed. */

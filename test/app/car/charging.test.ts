@@ -9,6 +9,7 @@ import {
 import {
   getRequests,
   mockApi,
+  mockApiDeferred,
   mockApiError,
   mockApiPending,
   mockApiTimeout,
@@ -218,13 +219,16 @@ describe("session", () => {
   });
 
   test("a failed Stop is shown after the driver has left the session", async () => {
-    let sendResponse;
-    const response = new Promise((resolve) => (sendResponse = resolve));
-    mockApi("POST", `/sessions/${SESSION_ID}/stop`, () => response, 404);
+    const sendResponse = mockApiDeferred(
+      "POST",
+      `/sessions/${SESSION_ID}/stop`,
+      { code: "session_not_found" },
+      404,
+    );
     const car = await openRunningSession();
     await car.press("Stop charging", "Stop charging", "Back");
 
-    sendResponse({ code: "session_not_found" });
+    sendResponse();
     await flushPromises();
 
     expect(car.getRows()[0]).toMatch(/can't find this charge/);

@@ -57,12 +57,17 @@ export function mockApiPending(method: string, path: string) {
 }
 
 /** Holds the response with `body` back until the returned function is called. */
-export function mockApiDeferred(method: string, path: string, body: unknown) {
+export function mockApiDeferred(
+  method: string,
+  path: string,
+  body: unknown,
+  status = 200,
+) {
   let sendResponse;
   const response = new Promise(
     (resolve) => (sendResponse = () => resolve(body)),
   );
-  mockApi(method, path, () => response);
+  mockApi(method, path, () => response, status);
   return sendResponse;
 }
 

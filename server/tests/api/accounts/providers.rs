@@ -1,6 +1,5 @@
 //! The end-to-end tests cover the whole flow against a real provider.
 
-use reqwest::redirect::Policy;
 use serde_json::json;
 
 use crate::harness::TestServer;
@@ -14,13 +13,9 @@ async fn get_return_url(query: &str) -> String {
         .execute(&server.state.pool)
         .await
         .unwrap();
-    let client = reqwest::Client::builder()
-        .redirect(Policy::none())
-        .build()
-        .unwrap();
-    let url = format!("{}/auth/providers/callback?state=state&{query}", server.url);
-    let response = client.get(url).send().await.unwrap();
-    response.headers()["location"].to_str().unwrap().to_owned()
+    let path = format!("/auth/providers/callback?state=state&{query}");
+    let response = server.guest().get(&path).await;
+    response.headers["location"].to_str().unwrap().to_owned()
 }
 
 #[tokio::test]

@@ -43,6 +43,13 @@ async fn serve_second_page(partner: &FakePartner) {
         .await;
 }
 
+async fn fail_version_requests(partner: &FakePartner) {
+    partner
+        .api
+        .answer_get("/versions", ResponseTemplate::new(503))
+        .await;
+}
+
 async fn poll_after_minutes(server: &TestServer, minutes: i64) {
     server.advance_clock(TimeDelta::minutes(minutes));
     poll_due_partners(server.state.clone()).await.unwrap();
@@ -180,10 +187,7 @@ async fn new_partner_is_pulled_in_the_background() {
 async fn one_failed_contact_keeps_the_statuses() {
     let (server, partner) = start_with_partner().await;
     partner.push_station().await;
-    partner
-        .api
-        .answer_get("/versions", ResponseTemplate::new(503))
-        .await;
+    fail_version_requests(&partner).await;
 
     poll_after_minutes(&server, 1).await;
 
@@ -194,10 +198,7 @@ async fn one_failed_contact_keeps_the_statuses() {
 async fn lost_partner_makes_its_points_unknown() {
     let (server, partner) = start_with_partner().await;
     partner.push_station().await;
-    partner
-        .api
-        .answer_get("/versions", ResponseTemplate::new(503))
-        .await;
+    fail_version_requests(&partner).await;
 
     poll_after_minutes(&server, 5).await;
 
@@ -210,10 +211,7 @@ async fn contact_after_a_lost_connection_restores_the_statuses() {
     let locations = json!([partner.create_location("L1")]);
     serve_locations(&partner, locations.clone()).await;
     run_pull(&server).await.unwrap();
-    partner
-        .api
-        .answer_get("/versions", ResponseTemplate::new(503))
-        .await;
+    fail_version_requests(&partner).await;
     poll_after_minutes(&server, 5).await;
     partner.api.restore_defaults().await;
     serve_locations(&partner, locations).await;
@@ -229,10 +227,7 @@ async fn contact_after_a_lost_connection_restarts_an_interrupted_pull() {
     let (server, partner) = start_with_partner().await;
     serve_first_page(&partner, "/page-2").await;
     run_pull(&server).await.unwrap_err();
-    partner
-        .api
-        .answer_get("/versions", ResponseTemplate::new(503))
-        .await;
+    fail_version_requests(&partner).await;
     poll_after_minutes(&server, 5).await;
     partner.api.restore_defaults().await;
     serve_first_page(&partner, "/page-2").await;
